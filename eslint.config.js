@@ -1,0 +1,101 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+
+const tests = ['**/tests/**', '**/*.test.js'];
+
+/** Imports run one way. Each entry names a layer and the import paths that it may not use. */
+const layer = (files, regex, message) => ({
+  files,
+  ignores: tests,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
+});
+
+const network = '^(axios|socket\\.io-client)$|/Src/apiClient|/utils/socket';
+const roleFolders = ['Entry', 'Asker', 'Sharer', 'Operator', 'Common'];
+const otherRoles = (role) => roleFolders.filter((other) => ![role, 'Common'].includes(other));
+
+export default defineConfig([
+  {
+    ignores: ['Frontend/{dist,android,ios}/', '**/.cache/', '**/.expo/', 'data*/', 'test-results/'],
+  },
+  js.configs.recommended,
+  { ignores: ['Frontend/**', 'Shared/**'], languageOptions: { globals: globals.node } },
+  { files: ['Shared/tests/**', '**/*.cjs'], languageOptions: { globals: globals.node } },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['Frontend/**/*.js'],
+    extends: [expo],
+    languageOptions: { ecmaVersion: 'latest' },
+    // The bundler resolves imports, platform twins included, and the exports in `npm test` prove it.
+    rules: {
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['Frontend/tests/**'], languageOptions: { globals: globals.jest } },
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+
+  layer(
+    ['Shared/**'],
+    '^node:|Backend/|Frontend/',
+    'Shared/ does no I/O and imports neither side.',
+  ),
+  layer(['Backend/**'], 'Frontend/', 'The server does not import the app.'),
+  layer(
+    ['Backend/Routes/**', 'Backend/socket.js'],
+    'Frontend/|/Models/|^mongoose$',
+    'Routes and the socket call services.',
+  ),
+  layer(
+    ['Backend/Services/**', 'Backend/Models/**'],
+    'Frontend/|/Routes/|/Middleware/|^(express|socket\\.io)$',
+    'A service never sees a request or a socket.',
+  ),
+  layer(['Frontend/**'], 'Backend/', 'The app does not import the server.'),
+  ...roleFolders.map((role) =>
+    layer(
+      [`Frontend/Screens/${role}/**`],
+      `Backend/|/Navigation/|/Services/|${network}|/(${otherRoles(role).join('|')})/`,
+      'Screens use hooks, and role folders do not import each other.',
+    ),
+  ),
+  layer(
+    ['Frontend/components/**'],
+    `Backend/|/Navigation/|/Screens/|/Services/|${network}`,
+    'The kit uses hooks, and no screen.',
+  ),
+  layer(
+    ['Frontend/Src/Hooks/**'],
+    'Backend/|/Navigation/|/Screens/|/components/|^axios$|/apiClient',
+    'Hooks call services.',
+  ),
+  layer(
+    ['Frontend/Src/Services/**', 'Frontend/utils/**'],
+    'Backend/|/Navigation/|/Screens/|/components/|/Hooks/',
+    'Services and utilities know nothing of the screens.',
+  ),
+  {
+    files: ['Frontend/**/*.js'],
+    ignores: [...tests, 'Frontend/Src/Theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Colours live in Theme/.',
+        },
+        { selector: 'JSXText[value=/[a-z\\u3040-\\u9fff]/i]', message: 'Words live in Locales/.' },
+      ],
+    },
+  },
+]);
