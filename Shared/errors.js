@@ -1,0 +1,62 @@
+/**
+ * Every refusal, by its stable code: the HTTP status, and a sentence for developers.
+ * The app shows its own sentence for the code, in the reader's language.
+ */
+export const ERRORS = {
+  invalid_input: [400, 'Some fields are not valid; see details.fields.'],
+  slot_too_soon: [400, 'A slot must be at least 2 hours ahead.'],
+  slot_too_far: [400, 'A slot must be at most 30 days ahead.'],
+  contact_details: [400, 'Phone numbers, e-mail addresses, links and handles cannot be shared.'],
+
+  unauthenticated: [401, 'Sign in again.'],
+  wrong_password: [401, 'The password does not match.'],
+
+  forbidden: [403, 'This account may not do that.'],
+  account_suspended: [403, 'This account is suspended.'],
+  nickname_required: [403, 'Choose a nickname first.'],
+  own_record: [403, 'An operator cannot decide on their own record.'],
+
+  not_found: [404, 'There is no such record.'],
+
+  request_limit: [409, 'An asker may have at most 5 open requests.'],
+  request_exists: [409, 'A request to this sharer is already under way.'],
+  request_to_self: [409, 'Nobody can send a request to themselves.'],
+  request_not_open: [409, 'This request is no longer open.'],
+  sharer_unavailable: [409, 'This sharer is not taking requests.'],
+  thread_closed: [409, 'This chat is read-only.'],
+  proposal_closed: [409, 'This proposal is no longer open.'],
+  slot_taken: [409, 'That time is not free; see details.nearest.'],
+  already_talked: [409, 'Another call needs a new request.'],
+  too_late_to_change: [409, 'A booking can be moved or cancelled until 1 hour before it starts.'],
+  booking_ended: [409, 'This booking has ended.'],
+  outside_call_window: [409, 'The call cannot be started now.'],
+  review_closed: [409, 'This call cannot be rated.'],
+  already_decided: [409, 'This has already been decided.'],
+  too_many_records: [409, 'No more of these can be added.'],
+
+  too_large: [413, 'The request is too large.'],
+  unsupported_image: [415, 'A proof must be a JPEG or PNG image.'],
+  rate_limited: [429, 'Too many attempts; see details.retryAfterSeconds.'],
+  internal: [500, 'Something went wrong on the server.'],
+  unavailable: [503, 'The server cannot reach its database. Try again.'],
+};
+
+/** A refusal that people are told about. Anything else that is thrown is a fault. */
+export class Refusal extends Error {
+  constructor(code, details) {
+    const [status, message] = ERRORS[code];
+    super(message);
+    this.code = code;
+    this.status = status;
+    this.details = details;
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, details: this.details };
+  }
+}
+
+/** The rules answer "why not" with a code, or null. This turns a code into a refusal. */
+export function refuseIf(code, details) {
+  if (code) throw new Refusal(code, details);
+}

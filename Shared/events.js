@@ -1,0 +1,17 @@
+/** The socket's event names. docs/api.md gives their payloads. */
+export const EVENTS = {
+  // From the app
+  messageSend: 'message.send',
+  heartbeat: 'heartbeat',
+
+  // From the server
+  messageNew: 'message.new',
+  messageBlocked: 'message.blocked',
+  bookingUpdated: 'booking.updated',
+  noticeNew: 'notice.new',
+  sessionEnded: 'session.ended',
+  refused: 'event.refused',
+
+  // Both ways
+  callSignal: 'call.signal',
+};

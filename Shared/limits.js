@@ -1,0 +1,43 @@
+import { DAY, HOUR, MINUTE } from './time.js';
+
+/** Lengths in characters as people see them: an emoji is one. */
+export const LENGTH = {
+  nickname: { min: 2, max: 20 },
+  password: { min: 8, max: 128 },
+  intro: { min: 0, max: 800 },
+  cramSchool: { min: 0, max: 40 },
+  examClass: { min: 0, max: 40 },
+  firstMessage: { min: 10, max: 500 },
+  chatMessage: { min: 1, max: 2000 },
+  proposalNote: { min: 0, max: 200 },
+  declineReason: { min: 0, max: 300 },
+  reviewComment: { min: 0, max: 300 },
+  rejectReason: { min: 1, max: 300 },
+  reportReason: { min: 1, max: 1000 },
+};
+
+export const PRICE = { min: 0, max: 10000, step: 500 };
+export const GRADES = [1, 2, 3];
+export const PROOF_MAX_BYTES = 10 * 1024 * 1024;
+
+export const MAX_OPEN_REQUESTS = 5;
+export const MAX_REQUEST_SLOTS = 3;
+export const REQUEST_LIFETIME = 72 * HOUR;
+
+export const SLOT_MINUTES = 30;
+export const SLOT_LENGTH = SLOT_MINUTES * MINUTE;
+export const SLOT_MIN_AHEAD = 2 * HOUR;
+export const SLOT_MAX_AHEAD = 30 * DAY;
+
+export const CANCEL_CUTOFF = HOUR;
+export const TALK_OPENS_BEFORE = 10 * MINUTE;
+export const TALK_CLOSES_AFTER = 15 * MINUTE;
+export const CALL_WARNING_AFTER = 25 * MINUTE;
+export const COMPLETION_SECONDS = 300;
+
+export const CHAT_GRACE = 7 * DAY;
+export const REVIEW_WINDOW = 14 * DAY;
+
+export const PAGE_SIZE = 20;
+export const MESSAGE_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;

@@ -1,0 +1,32 @@
+import { findSplitContactDetails, SPLIT_LOOKBACK } from './contactFilter.js';
+import { Refusal, refuseIf } from './errors.js';
+import { parseInput } from './fields.js';
+import { arrangingProblem } from './proposalLifecycle.js';
+import { isThreadWritable } from './requestLifecycle.js';
+import { outgoingMessageSchema } from './schemas/arranging.js';
+import { slotProblem } from './slots.js';
+
+/** How many of a thread's latest messages are searched for the start of a split phone number. */
+export const RECENT_MESSAGES = SPLIT_LOOKBACK * 2;
+
+/** The contact details in `body`, read after the sender's own texts among `recent` (oldest first). */
+export function contactDetailsIn(body, senderId, recent) {
+  const earlier = recent
+    .slice(-RECENT_MESSAGES)
+    .filter((message) => message.senderId === senderId && message.body)
+    .slice(-SPLIT_LOOKBACK)
+    .map((message) => message.body);
+  return findSplitContactDetails(earlier, body);
+}
+
+/** The message as it would be stored, `{ kind, body, slotAt? }`, or a thrown Refusal. */
+export function checkOutgoing(input, { thread, senderId, recent, now }) {
+  const message = parseInput(outgoingMessageSchema, input);
+  if (!isThreadWritable(thread, now)) throw new Refusal('thread_closed');
+  if (message.kind === 'proposal') {
+    refuseIf(arrangingProblem(thread, now) ?? slotProblem(message.slotAt, now));
+  }
+  const found = contactDetailsIn(message.body, senderId, recent);
+  if (found.length > 0) throw new Refusal('contact_details', { found });
+  return message;
+}

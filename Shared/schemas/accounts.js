@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { publicLine, text } from '../fields.js';
+import { LENGTH } from '../limits.js';
+import { foldEmail } from '../text.js';
+
+export const email = z
+  .string()
+  .max(254, { error: 'too_long', abort: true })
+  .overwrite(foldEmail)
+  .min(1, { error: 'required', abort: true })
+  // The HTML pattern, which takes the "a..b.@docomo.ne.jp" addresses that carriers issued.
+  .regex(z.regexes.html5Email, { error: 'invalid_email', abort: true })
+  .regex(/@.+\./, 'invalid_email');
+
+export const password = text(LENGTH.password, { tidy: (typed) => typed.normalize('NFKC').trim() });
+
+export const nickname = publicLine(LENGTH.nickname);
+
+/** The roles that people give themselves. Only a server command makes an operator. */
+export const parentRole = z.enum(['asker', 'sharer']);
+
+export const signInSchema = z.object({ email, password });
+export const roleChoiceSchema = z.object({ role: parentRole, nickname });
+export const accountChangeSchema = roleChoiceSchema.partial();
+export const passwordChangeSchema = z.object({ currentPassword: password, newPassword: password });
