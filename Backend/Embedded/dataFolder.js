@@ -1,0 +1,46 @@
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import lockfile from 'proper-lockfile';
+import { StartupError } from '../utils/StartupError.js';
+
+export class FolderInUseError extends StartupError {
+  constructor(dataDir) {
+    super(`The data folder ${dataDir} is in use. Stop the other server, or set another DATA_DIR.`);
+  }
+}
+
+function hasEnded(pid) {
+  try {
+    process.kill(pid, 0);
+    return false;
+  } catch (error) {
+    return error.code === 'ESRCH';
+  }
+}
+
+/** Takes the data folder for this process, and resolves to the function that gives it back. */
+export async function lockDataFolder(dataDir) {
+  const lockfilePath = path.join(dataDir, 'server.lock');
+  const ownerFile = path.join(dataDir, 'server.pid');
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+
+  // A lock goes stale by itself in 10 s, but a restart after a crash should not have to wait.
+  if (existsSync(ownerFile) && hasEnded(Number(readFileSync(ownerFile, 'utf8')))) {
+    rmSync(ownerFile, { force: true });
+    rmSync(lockfilePath, { recursive: true, force: true });
+  }
+
+  let held = true;
+  // Losing the lock is no reason to crash: mongod holds a lock of its own on the database's files.
+  const onCompromised = () => (held = false);
+  const release = await lockfile.lock(dataDir, { lockfilePath, onCompromised }).catch((error) => {
+    throw error.code === 'ELOCKED' ? new FolderInUseError(dataDir) : error;
+  });
+  writeFileSync(ownerFile, String(process.pid));
+
+  return async () => {
+    if (!held) return;
+    rmSync(ownerFile, { force: true });
+    await release();
+  };
+}

@@ -1,0 +1,72 @@
+import net from 'node:net';
+import { openApplication } from './application.js';
+import { lockDataFolder } from './Embedded/dataFolder.js';
+import { startPrivateDatabase } from './Embedded/privateDatabase.js';
+import { startRelay } from './Embedded/Relay/relay.js';
+import { systemClock } from './utils/clock.js';
+import { explainListenError, requireFreePort } from './utils/ports.js';
+
+function addressOf(host, port) {
+  if (['0.0.0.0', '::'].includes(host)) return `http://127.0.0.1:${port}`;
+  return `http://${net.isIPv6(host) ? `[${host}]` : host}:${port}`;
+}
+
+/**
+ * Starts everything that one server needs, and undoes it all if any part fails. `beforeOpen` is for
+ * slow work that should wait until the port and the data folder are known to be free.
+ */
+export async function startServer({
+  config,
+  clock = systemClock,
+  onProgress = () => {},
+  beforeOpen = () => {},
+}) {
+  const started = [];
+  async function stopInReverse() {
+    const failures = [];
+    for (const stopPart of started.reverse()) {
+      await stopPart().catch((error) => failures.push(error));
+    }
+    if (failures.length > 0) throw failures[0];
+  }
+  let stopped;
+  const stop = () => (stopped ??= stopInReverse());
+
+  try {
+    await requireFreePort(config);
+    started.push(await lockDataFolder(config.dataDir));
+
+    let relay = null;
+    if (!config.turnUrls?.length) {
+      relay = await startRelay({
+        host: config.relayHost ?? config.host,
+        port: config.relayPort ?? config.port,
+        secret: config.turnSecret,
+        clock,
+      });
+      started.push(relay.stop);
+    }
+
+    let database = null;
+    if (!config.mongoUri) {
+      database = await startPrivateDatabase({ dataDir: config.dataDir, onProgress });
+      started.push(database.stop);
+    }
+
+    await beforeOpen();
+    const { port, context, close } = await openApplication({
+      config: {
+        ...config,
+        mongoUri: database?.uri ?? config.mongoUri,
+        relayPort: relay?.port ?? null,
+      },
+      clock,
+    });
+    started.push(async () => close());
+
+    return { url: addressOf(config.host, port), port, context, database, stop };
+  } catch (error) {
+    await stop();
+    throw error.syscall === 'listen' ? explainListenError(error, config) : error;
+  }
+}

@@ -1,0 +1,100 @@
+// Modules that need a library are imported only once the libraries are known to be there.
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+import { DEFAULT_HOST, DEFAULT_PORT } from '../../Backend/utils/defaults.js';
+import { isCheckout } from '../../Backend/utils/paths.js';
+import { requireFreePort } from '../../Backend/utils/ports.js';
+import { installMissingLibraries, librariesAreMissing } from './install.js';
+
+export const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+export const OPERATOR_COMMAND = isCheckout ? 'npm run operator --' : 'school-advice-call operator';
+
+const REMINDER_MS = 15_000;
+const STOP_PATIENCE_MS = 20_000;
+
+/** Prints each step as it begins, and a sign of life while a slow one lasts. */
+function createProgress() {
+  let began = Date.now();
+  const reminder = setInterval(() => {
+    const waited = Date.now() - began;
+    if (waited >= REMINDER_MS) console.log(`  still working (${Math.round(waited / 1000)} s)`);
+  }, REMINDER_MS).unref();
+  return {
+    onProgress(step) {
+      began = Date.now();
+      console.log(`${step}...`);
+    },
+    finish: () => clearInterval(reminder),
+  };
+}
+
+/** Spares the wait for an install that would end at a busy port. The full check comes after it. */
+async function tryPortEarly(overrides) {
+  const fromFile = existsSync('.env') ? parseEnv(readFileSync('.env', 'utf8')) : {};
+  const { PORT, HOST } = { ...fromFile, ...process.env, ...overrides };
+  const port = Number(PORT || DEFAULT_PORT);
+  if (Number.isInteger(port) && port > 0 && port < 65_536) {
+    await requireFreePort({ port, host: HOST?.trim() || DEFAULT_HOST });
+  }
+}
+
+/** On a signal, stops the server if there is one yet. If not, mongod's guard sees us go. */
+function stopOnSignal(currentServer) {
+  const stopping = new AbortController();
+  async function stop() {
+    // Ctrl-C arrives twice under npm: from the terminal, and again from npm itself.
+    if (stopping.signal.aborted) return;
+    stopping.abort();
+    setTimeout(() => process.exit(1), STOP_PATIENCE_MS);
+    await currentServer()?.stop();
+    process.exit(0);
+  }
+  for (const signal of STOP_SIGNALS) process.on(signal, stop);
+  return stopping.signal;
+}
+
+const operatorHint = () => [
+  'To make an operator, sign in once with their address and then run:',
+  `  ${OPERATOR_COMMAND} grant EMAIL`,
+];
+
+/**
+ * Installs, builds and starts the product, and keeps it up until Ctrl-C.
+ *
+ * `settings` overrides the environment's (an empty string unsets one). `afterStart({ server, config,
+ * onProgress })` runs before the address is printed, and gives the lines to print under it.
+ */
+export async function launch({ settings = {}, afterStart = operatorHint } = {}) {
+  const running = {};
+  const signal = stopOnSignal(() => running.server);
+  const { onProgress, finish } = createProgress();
+
+  if (librariesAreMissing()) await tryPortEarly(settings);
+  await installMissingLibraries({ onProgress, signal });
+
+  const { environmentSettings, loadConfiguration } =
+    await import('../../Backend/utils/configuration.js');
+  const config = loadConfiguration({ ...environmentSettings(), ...settings });
+  const { startServer } = await import('../../Backend/Server.js');
+  const { buildWebIfStale } = await import('../buildWeb.js');
+  const beforeOpen = () => buildWebIfStale({ onProgress, signal });
+  const server = await startServer({ config, onProgress, beforeOpen });
+  running.server = server;
+
+  try {
+    const lines = await afterStart({ server, config, onProgress });
+    finish();
+    console.log(
+      [
+        `\nSchool Advice Call is running at ${server.url}`,
+        `Its data folder is ${config.dataDir}\n`,
+        ...lines,
+        '\nPress Ctrl-C to stop.',
+      ].join('\n'),
+    );
+    return server;
+  } catch (error) {
+    await server.stop();
+    throw error;
+  }
+}

@@ -1,0 +1,79 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { backUp } from '../../Backend/Embedded/backup.js';
+import { FolderInUseError, lockDataFolder } from '../../Backend/Embedded/dataFolder.js';
+import {
+  databaseFolder,
+  runningDatabaseUri,
+  startPrivateDatabase,
+} from '../../Backend/Embedded/privateDatabase.js';
+import { grantOperator, resetPassword } from '../../Backend/Services/Accounts/operatorCommands.js';
+import { checkSettings, environmentSettings } from '../../Backend/utils/configuration.js';
+import { connectDatabase, disconnectDatabase } from '../../Backend/utils/database.js';
+import { StartupError } from '../../Backend/utils/StartupError.js';
+import { OPERATOR_COMMAND, STOP_SIGNALS } from './launcher.js';
+
+/** Lends `work` the database's address: the running server's, or one started for the moment. */
+async function withDatabase({ mongoUri, dataDir }, work) {
+  if (mongoUri) return work(mongoUri);
+  if (!existsSync(databaseFolder(dataDir))) {
+    throw new StartupError(
+      `There is no database in ${dataDir}. Start the server, or set DATA_DIR.`,
+    );
+  }
+
+  const release = await lockDataFolder(dataDir).catch((error) => {
+    if (!(error instanceof FolderInUseError)) throw error;
+  });
+  if (!release) {
+    const uri = await runningDatabaseUri(dataDir);
+    if (!uri) throw new StartupError('The server is still starting. Try again in a moment.');
+    return work(uri);
+  }
+
+  try {
+    const database = await startPrivateDatabase({ dataDir });
+    return await work(database.uri).finally(database.stop);
+  } finally {
+    await release();
+  }
+}
+
+const onAccounts = (config, work) =>
+  withDatabase(config, async (uri) => {
+    await connectDatabase(uri);
+    return work().finally(disconnectDatabase);
+  });
+
+const commands = {
+  grant: (config, email) =>
+    onAccounts(config, async () => {
+      await grantOperator(email);
+      return `${email} is now an operator.`;
+    }),
+
+  'reset-password': (config, email) =>
+    onAccounts(
+      config,
+      async () => `The new password of ${email} is: ${await resetPassword(email)}`,
+    ),
+
+  async backup(config, folder) {
+    if (config.mongoUri) throw new StartupError('With MONGO_URI, back up with mongodump instead.');
+    // npm runs scripts in the project's root, and INIT_CWD is where the person typed the command.
+    const target = path.resolve(process.env.INIT_CWD ?? '.', folder);
+    // Stopping halfway would leave the running server's writes waiting for ever.
+    for (const signal of STOP_SIGNALS) process.on(signal, () => {});
+    await withDatabase(config, (uri) => backUp({ uri, dataDir: config.dataDir, target }));
+    return `Backed up to ${target}`;
+  },
+};
+
+export async function runOperatorCommand([name, argument, ...extra]) {
+  if (!Object.hasOwn(commands, name) || !argument || extra.length > 0) {
+    throw new StartupError(
+      `Usage: ${OPERATOR_COMMAND} grant EMAIL | reset-password EMAIL | backup FOLDER`,
+    );
+  }
+  console.log(await commands[name](checkSettings(environmentSettings()), argument));
+}

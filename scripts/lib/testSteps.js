@@ -1,0 +1,53 @@
+import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import { frontendDir, projectRoot } from '../../Backend/utils/paths.js';
+import { expoExport, runCommand, toolCommand } from './commands.js';
+
+export const STEPS_AT_ONCE = Math.min(3, availableParallelism());
+const workers = Math.max(1, Math.floor(availableParallelism() / 2));
+
+const tool = (...command) => runCommand(toolCommand(...command));
+
+function nodeTests(folder) {
+  const files = readdirSync(path.join(projectRoot, folder), { recursive: true })
+    .filter((name) => name.endsWith('.test.js'))
+    .map((name) => path.join(folder, name));
+  if (files.length === 0) return { ok: false, output: `${folder} has no tests.` };
+  // These tests wait on a database for much of their time, so they get a worker more.
+  const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${workers + 1}`];
+  return runCommand([process.execPath, ...flags, ...files]);
+}
+
+// Hermes ships no compiler for Linux on Arm. Elsewhere, compiling finds syntax that phones refuse.
+const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+
+/** Longest first, so that the cores finish together. A step marked `alone` runs after the rest. */
+export const testSteps = [
+  { name: 'web', run: () => runCommand([process.execPath, 'scripts/buildWeb.js']) },
+  { name: 'backend', quick: true, needs: 'mongod', run: () => nodeTests('Backend/tests') },
+  {
+    name: 'phones',
+    run: () =>
+      expoExport(['ios', 'android'], '.cache/phones', {
+        flags: hasHermesCompiler ? [] : ['--no-bytecode'],
+      }),
+  },
+  {
+    name: 'screens',
+    quick: true,
+    run: () =>
+      runCommand(toolCommand('jest', '--ci', `--maxWorkers=${workers}`), { cwd: frontendDir }),
+  },
+  { name: 'lint', quick: true, run: () => tool('eslint', '--max-warnings', '0', '.') },
+  { name: 'rules', quick: true, run: () => nodeTests('Shared/tests') },
+  { name: 'format', quick: true, run: () => tool('prettier', '--check', '.') },
+  { name: 'launcher', needs: 'mongod', run: () => nodeTests('scripts/tests') },
+  {
+    name: 'journeys',
+    // Calls carry real audio, which a busy machine breaks up.
+    alone: true,
+    needs: 'browser',
+    run: () => runCommand(toolCommand('@playwright/test', 'test'), { stdio: 'inherit' }),
+  },
+];
