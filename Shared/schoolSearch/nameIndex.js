@@ -1,0 +1,51 @@
+import { shortSchoolName } from '../schools.js';
+import { looseForms } from './looseForms.js';
+import { KANJI, spokenForm, wordsOf, writtenForm } from './spelling.js';
+
+/** Every form in which a school may be typed, mapped to the lowest level that gives it. */
+function formsOf(school) {
+  const levels = new Map();
+  const add = (whole, isOfficial) => {
+    for (const { text, level } of looseForms(whole)) {
+      // The 中 of a short name such as 明中 is no ending: 明 alone does not name the school.
+      if (!isOfficial && level > 0 && text.length < 2) continue;
+      levels.set(text, Math.min(level, levels.get(text) ?? level));
+    }
+  };
+  const official = [school.name, school.reading];
+  const others = [shortSchoolName(school), ...school.shortNames, ...(school.searchTerms ?? [])];
+  for (const term of [...official, ...others]) {
+    const written = writtenForm(wordsOf(term));
+    add(written, official.includes(term));
+    if (!KANJI.test(written)) add(spokenForm(written), official.includes(term));
+  }
+  return levels;
+}
+
+/** One entry per school, and an index from each character to the forms that contain it. */
+export function buildNameIndex(schools) {
+  const index = new Map();
+  const entries = schools.map((school, order) => {
+    const forms = formsOf(school);
+    const entry = { school, order, allForms: [...forms.keys()].join(' ') };
+    for (const [text, level] of forms) {
+      const form = { text, level, entry };
+      for (const character of new Set(text)) {
+        if (!index.has(character)) index.set(character, []);
+        index.get(character).push(form);
+      }
+    }
+    return entry;
+  });
+  return { index, entries };
+}
+
+/**
+ * The forms under each character of `text`, shortest list first. A form that holds the text is
+ * in the first list, and a form one slip away from it is in one of the first two.
+ */
+export function candidateLists(index, text) {
+  return [...new Set(text)]
+    .map((character) => index.get(character) ?? [])
+    .sort((a, b) => a.length - b.length);
+}
