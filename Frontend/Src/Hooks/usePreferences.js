@@ -1,0 +1,4 @@
+import { preferences, setPreferences } from '../../utils/preferences';
+import { useStore } from './useStore';
+
+export const usePreferences = () => ({ ...useStore(preferences), setPreferences });

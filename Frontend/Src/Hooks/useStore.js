@@ -1,0 +1,3 @@
+import { useSyncExternalStore } from 'react';
+
+export const useStore = (store) => useSyncExternalStore(store.subscribe, store.getSnapshot);

@@ -1,0 +1,15 @@
+import { watchConnectivity } from '../../utils/connectivity';
+import { loadPreferences } from '../../utils/preferences';
+import { loadServerTime } from '../../utils/serverTime';
+import { restoreSession, whileSignedIn } from './session';
+
+/** What runs for the signed-in account: each is `(account) => stop`. */
+const ACCOUNT_SERVICES = [];
+
+/** Everything that happens once, before the first screen. None of it waits for the network. */
+export async function launch() {
+  ACCOUNT_SERVICES.forEach(whileSignedIn);
+  watchConnectivity();
+  await Promise.allSettled([loadPreferences(), loadServerTime()]);
+  await restoreSession();
+}

@@ -1,0 +1,132 @@
+import { createStore } from '../../utils/createStore';
+import { forgetLink } from '../../utils/host';
+import { openAccountStorage } from '../../utils/storage';
+import { vault } from '../../utils/vault';
+import { api, setCaller } from '../apiClient';
+import { openQueryCache } from './queryCache';
+
+const NOBODY = { user: null, role: null, account: null, justJoined: false, expiredEmail: null };
+
+/** status: loading, signedOut or signedIn. `role` is the active one, which picks the tabs. */
+export const session = createStore({ status: 'loading', ...NOBODY });
+
+let token = null;
+let stops = [];
+const starters = [];
+
+/**
+ * Runs `start(account)` for each account that signs in, before its first screen shows. It returns
+ * the function that stops it. account: `{ userId, storage, queryClient, getToken, expire }`.
+ */
+export function whileSignedIn(start) {
+  starters.push(start);
+}
+
+function activeRole({ roles }, wanted) {
+  return [wanted, 'operator', ...roles].find((role) => roles.includes(role)) ?? 'asker';
+}
+
+async function open(newToken, user, storage) {
+  const role = activeRole(user, await storage.read('role'));
+  const cache = await openQueryCache(storage);
+  const account = {
+    userId: user.id,
+    storage,
+    queryClient: cache.queryClient,
+    getToken: () => (session.getSnapshot().account === account ? token : null),
+    expire: () => expire(account),
+  };
+  token = newToken;
+  setCaller(account);
+  session.set({ ...NOBODY, user, role, account });
+  stops = [...starters.map((start) => start(account)), cache.close];
+  session.set({ status: 'signedIn' });
+}
+
+async function close(patch) {
+  const closing = token;
+  token = null;
+  setCaller(null);
+  for (const stop of stops.splice(0)) stop?.();
+  session.set({ status: 'signedOut', ...NOBODY, ...patch });
+  // Another browser tab may have signed in since.
+  if ((await vault.read())?.token === closing) await vault.clear();
+}
+
+/** A refused token returns to Sign-in, and keeps the account's cache and queue for its return. */
+async function expire(account) {
+  const current = session.getSnapshot();
+  if (current.account === account) await close({ expiredEmail: current.user.email });
+}
+
+async function forget(account) {
+  await close();
+  forgetLink();
+  await account.storage.wipe();
+}
+
+/** Signs in from what the device holds, without the network. */
+export async function restoreSession() {
+  try {
+    const saved = await vault.read();
+    const storage = saved && (await openAccountStorage(saved.userId));
+    // The keychain outlives an uninstall, so a token without its user record is ignored.
+    const user = await storage?.read('user');
+    if (user) await open(saved.token, user, storage);
+  } finally {
+    if (session.getSnapshot().status !== 'signedIn') session.set({ status: 'signedOut' });
+  }
+}
+
+export async function signIn(credentials) {
+  const { token: newToken, user } = await api.post('/auth/session', credentials);
+  const storage = await openAccountStorage(user.id);
+  await storage.write('user', user);
+  await vault.write({ token: newToken, userId: user.id });
+  await open(newToken, user, storage);
+}
+
+/** Works offline too: the device forgets the account whether or not the server hears. */
+export async function signOut() {
+  const { account } = session.getSnapshot();
+  if (!account) return;
+  await api.delete('/auth/session', { timeout: 3000 }).catch(() => {});
+  await forget(account);
+}
+
+export async function deleteAccount(body) {
+  const { account } = session.getSnapshot();
+  // The server also closes the socket, which can end the session before this reply arrives.
+  await api.delete('/me', { data: body, outlivesSession: true });
+  await forget(account);
+}
+
+/** Takes the token that replaces this device's, as after a password change. */
+export async function replaceToken(newToken) {
+  token = newToken;
+  await vault.write({ token, userId: session.getSnapshot().user.id });
+}
+
+/** Takes a newer user record from any reply. */
+export async function setUser(user, patch) {
+  const { account, role: current } = session.getSnapshot();
+  if (account?.userId !== user.id) return user;
+  const role = activeRole(user, patch?.role ?? current);
+  session.set({ ...patch, user, role });
+  await Promise.all([account.storage.write('user', user), account.storage.write('role', role)]);
+  return user;
+}
+
+export const refreshUser = async () => setUser(await api.get('/me'));
+
+export const updateMe = async (changes) => setUser(await api.patch('/me', changes));
+
+export async function join({ nickname, role }) {
+  await setUser(await api.patch('/me', { nickname, role }), { role, justJoined: true });
+}
+
+/** Changes the tabs. A role that the account does not have yet is added first. */
+export async function switchRole(role) {
+  const { user } = session.getSnapshot();
+  await setUser(user.roles.includes(role) ? user : await api.patch('/me', { role }), { role });
+}

@@ -1,0 +1,31 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { preferences } from '../../utils/preferences';
+import { useStore } from '../Hooks/useStore';
+import { palettes } from './palettes';
+
+export { tones } from './palettes';
+export * from './tokens';
+
+const PaletteContext = createContext(palettes.light);
+
+/** Follows the device unless Settings overrides it. `scheme` pins one part of a screen. */
+export function PaletteProvider({ scheme, children }) {
+  const device = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { theme } = useStore(preferences);
+  const palette = palettes[scheme ?? theme] ?? palettes[device];
+  return <PaletteContext value={palette}>{children}</PaletteContext>;
+}
+
+export const usePalette = () => useContext(PaletteContext);
+
+const sheets = { dark: new WeakMap(), light: new WeakMap() };
+
+function sheetFor(build, palette) {
+  const built = sheets[palette.scheme];
+  if (!built.has(build)) built.set(build, StyleSheet.create(build(palette)));
+  return built.get(build);
+}
+
+/** `build` is a module-level `(palette) => styles`; it runs once for each palette. */
+export const useStyles = (build) => sheetFor(build, usePalette());

@@ -1,0 +1,55 @@
+const fills = { primary: '#2563eb', onPrimary: '#ffffff', clear: 'transparent' };
+
+export const palettes = {
+  dark: {
+    ...fills,
+    scheme: 'dark',
+    page: '#080f1a',
+    bar: '#0c1623',
+    card: '#0f1e30',
+    border: '#162840',
+    text: '#f0f6ff',
+    secondary: '#6b90b8',
+    muted: '#6087b4',
+    link: '#60a5fa',
+    selected: '#132c52',
+    teal: '#0ea5a0',
+    tealTint: '#0b282e',
+    amber: '#f59e0b',
+    amberTint: '#2b2415',
+    red: '#f87171',
+    redTint: '#2e1b26',
+    incoming: '#1e2130',
+    scrim: 'rgba(2, 6, 12, 0.72)',
+  },
+  light: {
+    ...fills,
+    scheme: 'light',
+    page: '#f0f4f8',
+    bar: '#dce8f5',
+    card: '#ffffff',
+    border: '#c2d4e8',
+    text: '#0d1f35',
+    secondary: '#334f6b',
+    muted: '#466b8d',
+    link: '#1d4ed8',
+    selected: '#e3ecfd',
+    teal: '#0f746c',
+    tealTint: '#e0f3f0',
+    amber: '#9c5604',
+    amberTint: '#fdf1dc',
+    red: '#ca2121',
+    redTint: '#fdecec',
+    incoming: '#d4e4f5',
+    scrim: 'rgba(13, 31, 53, 0.48)',
+  },
+};
+
+/** The palette's ink and fill for each tone of a tag or note. */
+export const tones = {
+  blue: { ink: 'link', fill: 'selected' },
+  teal: { ink: 'teal', fill: 'tealTint' },
+  amber: { ink: 'amber', fill: 'amberTint' },
+  red: { ink: 'red', fill: 'redTint' },
+  neutral: { ink: 'secondary', fill: 'page' },
+};

@@ -1,0 +1,49 @@
+import { useController } from 'react-hook-form';
+import { useErrorText } from '../Src/Hooks/useErrorText';
+import Labelled from './Labelled';
+import Note from './Note';
+import TextBox from './TextBox';
+
+/** A list's error sits on the entry that caused it, so look inside for the first message. */
+function firstError(error) {
+  if (!error || typeof error.message === 'string') return error;
+  return Object.values(error).map(firstError).find(Boolean);
+}
+
+function useBinding(form, name) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const errorText = useErrorText();
+  const fault = firstError(fieldState.error);
+  return { ...field, error: fault && errorText(fault.message) };
+}
+
+/** A TextBox bound to one field of a `useSchemaForm`. */
+export function FormText({ form, name, ...rest }) {
+  const { ref, value, onChange, onBlur, error } = useBinding(form, name);
+  return <TextBox {...{ ref, value, onBlur, error }} onChangeText={onChange} {...rest} />;
+}
+
+/** Binds any other control: `children` is `({ value, onChange }) => element`. */
+export function FormControl({ form, name, children, ...rest }) {
+  const { value, onChange, error } = useBinding(form, name);
+  return (
+    <Labelled error={error} {...rest}>
+      {children({ value, onChange })}
+    </Labelled>
+  );
+}
+
+/** Shows a failed submit that belongs to no field, with Retry where that can help. */
+export function FormFailure({ form }) {
+  return <ErrorNote error={form.failure} onRetry={form.submit} />;
+}
+
+const WORTH_RETRYING = ['timeout', 'offline', 'unexpected'];
+
+/** Any failed action as a sentence. Shows nothing without an error. */
+export function ErrorNote({ error, onRetry }) {
+  const errorText = useErrorText();
+  if (!error) return null;
+  const passing = WORTH_RETRYING.includes(error.code) || error.status >= 500;
+  return <Note tone="error" text={errorText(error)} onAction={passing ? onRetry : undefined} />;
+}

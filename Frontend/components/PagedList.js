@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../Src/Hooks/useOnline';
+import { itemsOf } from '../Src/Hooks/usePagedQuery';
+import { size } from '../Src/Theme';
+import { ErrorNote } from './Form';
+import QueryView, { Spinner } from './QueryView';
+
+const byId = (item) => item.id;
+const Gap = () => <View style={styles.gap} />;
+
+/**
+ * The list of a `usePagedQuery`, with its loading, error, offline and `empty` states, pull to
+ * refresh and paging. `rows` replaces the items, to add headings. Other props go to FlashList.
+ */
+export default function PagedList({ query, rows, header, empty, ...rest }) {
+  const { data, error, isFetching, isFetchingNextPage, isFetchNextPageError } = query;
+  const items = useMemo(() => rows ?? itemsOf({ data }), [rows, data]);
+  const online = useOnline();
+  const [pulled, setPulled] = useState(false);
+  const refresh = () => {
+    if (!online) return;
+    setPulled(true);
+    query.refetch().finally(() => setPulled(false));
+  };
+  const failure = data && !isFetching && error && (
+    <View style={styles.failure}>
+      <ErrorNote
+        error={error}
+        onRetry={isFetchNextPageError ? query.fetchNextPage : query.refetch}
+      />
+    </View>
+  );
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={byId}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={
+        <>
+          {header}
+          {!isFetchNextPageError && online && failure}
+        </>
+      }
+      ListEmptyComponent={<QueryView query={query}>{() => empty ?? null}</QueryView>}
+      ListFooterComponent={
+        <>{isFetchingNextPage ? <Spinner /> : isFetchNextPageError && failure}</>
+      }
+      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      onEndReachedThreshold={1}
+      refreshing={pulled && online}
+      onRefresh={refresh}
+      // Left on, a row that arrives at the top would be added out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: size.gutter, paddingTop: 8, paddingBottom: 24 },
+  gap: { height: 10 },
+  failure: { paddingVertical: 10 },
+});

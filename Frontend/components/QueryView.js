@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useErrorText } from '../Src/Hooks/useErrorText';
+import { recheckConnection } from '../Src/Hooks/useOnline';
+import { usePalette } from '../Src/Theme';
+import EmptyView from './EmptyView';
+
+export function Spinner() {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={usePalette().link}
+      style={{ flexGrow: 1, padding: 32 }}
+    />
+  );
+}
+
+/** Calls `children(data)` once there is data, even cached. Until then: loading, offline or error. */
+export default function QueryView({ query, children }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  if (query.data !== undefined) return children(query.data);
+  if (query.isFetching || !(query.isPaused || query.error)) return <Spinner />;
+
+  const offline = query.isPaused || query.error.code === 'offline';
+  const retry = () => {
+    recheckConnection();
+    query.refetch();
+  };
+  return (
+    <EmptyView
+      icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={t(offline ? 'common.offlineTitle' : 'common.loadFailed')}
+      text={offline ? t('common.offlineText') : errorText(query.error)}
+      action={t('common.retry')}
+      onAction={retry}
+    />
+  );
+}

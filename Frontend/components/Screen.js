@@ -1,0 +1,79 @@
+import { createContext, useContext } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, useStyles } from '../Src/Theme';
+import AppText from './AppText';
+import { KeyboardAvoidingView } from './keyboard';
+import { Row } from './layout';
+import TopBar from './TopBar';
+
+/** What the navigator tells each screen: `{ isTab, hasTabBar, strip }`. */
+export const ScreenPlace = createContext({});
+
+/**
+ * The frame of every screen. A tab gets a large title, and any other screen a bar with Back
+ * (`onBack={null}` hides that). `scroll={false}` gives the children the whole unpadded body.
+ */
+export default function Screen({
+  title,
+  actions,
+  pinned,
+  footer,
+  scroll = true,
+  wide,
+  gap = 12,
+  children,
+  ...bar
+}) {
+  const styles = useStyles(build);
+  const insets = useSafeAreaInsets();
+  const { isTab, hasTabBar, strip } = useContext(ScreenPlace);
+  const bottom = hasTabBar ? 0 : insets.bottom;
+  const column = [styles.column, { maxWidth: wide ? size.wideColumn : size.column }];
+  return (
+    <View style={[styles.page, { paddingBottom: bottom }]}>
+      {isTab ? (
+        <Row style={[column, styles.largeTitle, { marginTop: insets.top + 8 }]}>
+          <AppText role="heading" variant="title" style={styles.fill}>
+            {title}
+          </AppText>
+          {actions}
+        </Row>
+      ) : (
+        <TopBar {...{ title, actions, column }} {...bar} />
+      )}
+      {(pinned || strip) && (
+        <View style={column}>
+          {pinned}
+          {strip}
+        </View>
+      )}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={[column, styles.content, isTab && styles.underTitle, { gap }]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{children}</View>
+        )}
+        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const build = (palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  scroller: { flex: 1, outlineOffset: -2 },
+  column: { width: '100%', alignSelf: 'center' },
+  largeTitle: { minHeight: 48, paddingLeft: size.gutter, paddingRight: 8 },
+  content: { flexGrow: 1, padding: size.gutter, paddingBottom: 24 },
+  underTitle: { paddingTop: 4 },
+  footer: { gap: 8, paddingHorizontal: size.gutter, paddingTop: 10, paddingBottom: 12 },
+});

@@ -1,0 +1,20 @@
+/** The address bar keeps the link through Sign-in, and the navigator reads it from there. */
+export const linkOptions = {};
+
+export function forgetLink() {
+  window.history.replaceState(null, '', '/app/');
+}
+
+/** The language picks Japanese glyph shapes; the scheme colours scroll bars and focus rings. */
+export function dressHost({ palette, language }) {
+  const root = document.documentElement;
+  root.lang = language;
+  root.style.colorScheme = palette.scheme;
+  root.style.backgroundColor = palette.page;
+}
+
+/** NetInfo ignores these two events in browsers that have `navigator.connection`. */
+export function onHostNetworkChange(listener) {
+  window.addEventListener('online', listener);
+  window.addEventListener('offline', listener);
+}
