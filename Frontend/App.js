@@ -11,7 +11,9 @@ export default function App() {
       <SafeAreaProvider>
         <KeyboardProvider>
           <PaletteProvider>
-            <SessionProvider><AppRoot /></SessionProvider>
+            <SessionProvider>
+              <AppRoot />
+            </SessionProvider>
           </PaletteProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

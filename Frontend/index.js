@@ -1,4 +1,3 @@
-import './utils/strictPolicy';
 import { registerRootComponent } from 'expo';
 import App from './App';
 import { launch } from './Src/Services/launch';

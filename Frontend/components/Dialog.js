@@ -54,7 +54,11 @@ export function DialogHost() {
         {/* Cancel is first in reading order, so that it takes the focus, and drawn last. */}
         <View style={styles.buttons}>
           {cancel !== null && <Button kind="text" title={cancel} onPress={() => answer(false)} />}
-          <Button kind={danger ? 'danger' : 'primary'} title={action} onPress={() => answer(true)} />
+          <Button
+            kind={danger ? 'danger' : 'primary'}
+            title={action}
+            onPress={() => answer(true)}
+          />
         </View>
       </View>
     </Overlay>

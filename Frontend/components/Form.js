@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { useErrorText } from '../Src/Hooks/useErrorText';
+import { useErrorText, useProblemText } from '../Src/Hooks/useErrorText';
 import Labelled from './Labelled';
 import Note from './Note';
 import TextBox from './TextBox';
@@ -10,17 +10,18 @@ function firstError(error) {
   return Object.values(error).map(firstError).find(Boolean);
 }
 
-function useBinding(form, name) {
+function useBinding(form, name, length) {
   const { field, fieldState } = useController({ control: form.control, name });
-  const errorText = useErrorText();
+  const problemText = useProblemText();
   const fault = firstError(fieldState.error);
-  return { ...field, error: fault && errorText(fault.message) };
+  return { ...field, error: fault && problemText(fault.message, length) };
 }
 
-/** A TextBox bound to one field of a `useSchemaForm`. */
-export function FormText({ form, name, ...rest }) {
-  const { ref, value, onChange, onBlur, error } = useBinding(form, name);
-  return <TextBox {...{ ref, value, onBlur, error }} onChangeText={onChange} {...rest} />;
+/** A TextBox bound to one field of a `useSchemaForm`. `length` is the field's entry of LENGTH. */
+export function FormText({ form, name, length, ...rest }) {
+  const { ref, value, onChange, onBlur, error } = useBinding(form, name, length);
+  const limit = rest.secret ? undefined : length?.max;
+  return <TextBox {...{ ref, value, onBlur, error, limit }} onChangeText={onChange} {...rest} />;
 }
 
 /** Binds any other control: `children` is `({ value, onChange }) => element`. */

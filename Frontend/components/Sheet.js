@@ -19,7 +19,12 @@ export default function Sheet({ visible, onClose, title, subtitle, footer, tall,
   return (
     <Overlay label={title} onClose={onClose} centered={wide}>
       <View
-        style={[styles.sheet, wide && styles.floating, tall && styles.tall, { paddingBottom: bottom }]}
+        style={[
+          styles.sheet,
+          wide && styles.floating,
+          tall && styles.tall,
+          { paddingBottom: bottom },
+        ]}
       >
         <Row top style={styles.head}>
           <Column grow gap={4} style={styles.titles}>

@@ -1,7 +1,7 @@
+import { countCharacters, tidyText } from '@advice/shared/text.js';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { radius, size, usePalette, useStyles } from '../Src/Theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -33,7 +33,7 @@ export default function TextBox({
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  const count = limit ? countGraphemes((value ?? '').trim()) : 0;
+  const count = limit ? countCharacters(tidyText(value ?? '')) : 0;
   const counter = limit && (
     <AppText variant="caption" color={count > limit ? 'red' : 'secondary'}>
       {`${count}/${limit}`}
@@ -57,7 +57,11 @@ export default function TextBox({
           placeholderTextColor={palette.muted}
           maxFontSizeMultiplier={2}
           style={[styles.input, rest.multiline && styles.multiline]}
-          {...(secret && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
+          {...(secret && {
+            secureTextEntry: !revealed,
+            autoCapitalize: 'none',
+            autoCorrect: false,
+          })}
           {...rest}
         />
         {secret && (

@@ -4,14 +4,7 @@ import { queryKeys } from '../Services/queryKeys';
 import { refreshUser, session } from '../Services/session';
 import { useStore } from './useStore';
 
-export {
-  deleteAccount,
-  join,
-  signIn,
-  signOut,
-  switchRole,
-  updateMe,
-} from '../Services/session';
+export { deleteAccount, join, signIn, signOut, switchRole, updateMe } from '../Services/session';
 
 const SessionContext = createContext(null);
 

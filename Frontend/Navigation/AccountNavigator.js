@@ -1,0 +1,67 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from '../Src/Hooks/useReducedMotion';
+import { useSession } from '../Src/Hooks/useSession';
+import { usePalette } from '../Src/Theme';
+import { AboveScreens } from './accountChrome';
+import { linking } from './linking';
+import RoleTabs from './RoleTabs';
+import { STACK } from './screens';
+import ScreenSlot from './ScreenSlot';
+
+const Stack = createNativeStackNavigator();
+
+const NEW_SHARER = { index: 1, routes: [{ name: 'Tabs' }, { name: 'SharerSetup' }] };
+
+const inSlot = ({ children }) => <ScreenSlot>{children}</ScreenSlot>;
+
+function navigationTheme({ scheme, link, page, bar, text, border }) {
+  const colors = {
+    ...DefaultTheme.colors,
+    primary: link,
+    background: page,
+    card: bar,
+    text,
+    border,
+  };
+  return { ...DefaultTheme, dark: scheme === 'dark', colors };
+}
+
+export default function AccountNavigator() {
+  const { t } = useTranslation();
+  const { user, role, justJoined } = useSession();
+  const palette = usePalette();
+  const theme = useMemo(() => navigationTheme(palette), [palette]);
+  const still = useReducedMotion();
+  const screens = Object.entries(STACK).filter(([, s]) => !s.role || user.roles.includes(s.role));
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={justJoined && role === 'sharer' ? NEW_SHARER : undefined}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="Tabs" component={RoleTabs} />
+        {screens.map(([name, { component, options }]) => (
+          <Stack.Screen
+            key={name}
+            {...{ name, component, options }}
+            layout={inSlot}
+            getId={subjectOf}
+          />
+        ))}
+      </Stack.Navigator>
+      <AboveScreens />
+    </NavigationContainer>
+  );
+}
+
+/** Opening another thread or booking makes a new screen, never the old one with new params. */
+function subjectOf({ params }) {
+  return params?.bookingId ?? params?.requestId ?? params?.childId ?? params?.sharerId;
+}

@@ -1,0 +1,52 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DialogHost } from '../components/Dialog';
+import { ToastHost } from '../components/Toast';
+import RoleChoice from '../Screens/Entry/RoleChoice';
+import SignIn from '../Screens/Entry/SignIn';
+import { usePreferences } from '../Src/Hooks/usePreferences';
+import { useFreshUser, useSession } from '../Src/Hooks/useSession';
+import { i18n } from '../Src/Locales';
+import { usePalette } from '../Src/Theme';
+import { fonts } from '../Src/Theme/fonts';
+import { dressHost } from '../utils/host';
+import AccountNavigator from './AccountNavigator';
+
+/** Sign-in and Role Choice come before the navigator, so a link waits untouched until they end. */
+export default function AppRoot() {
+  const { status, account } = useSession();
+  const palette = usePalette();
+  const { theme } = usePreferences();
+  const { language } = useTranslation(undefined, { i18n }).i18n;
+  const [fontsLoaded, fontError] = useFonts(fonts);
+  const ready = fontsLoaded || Boolean(fontError);
+  useEffect(() => dressHost({ theme, palette, language }), [theme, palette, language]);
+
+  return (
+    <View style={{ flex: 1, backgroundColor: palette.page }}>
+      <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
+      {ready && status === 'signedOut' && <SignIn />}
+      {ready && status === 'signedIn' && (
+        <QueryClientProvider key={account.userId} client={account.queryClient}>
+          <SignedIn />
+        </QueryClientProvider>
+      )}
+      <ToastHost />
+    </View>
+  );
+}
+
+function SignedIn() {
+  const { user } = useSession();
+  useFreshUser();
+  return (
+    <>
+      {user.nickname ? <AccountNavigator /> : <RoleChoice />}
+      <DialogHost />
+    </>
+  );
+}

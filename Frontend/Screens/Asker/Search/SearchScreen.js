@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../components';
+
+export default function SearchScreen() {
+  const { t } = useTranslation();
+  return <Screen title={t('common.tabs.Search')} />;
+}

@@ -1,0 +1,33 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from '../../components/keyboard';
+import { size, useStyles } from '../../Src/Theme';
+
+/** The centred page of the two screens that come before the navigator. */
+export default function EntryFrame({ children }) {
+  const styles = useStyles(build);
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View role="main" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const build = (palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 472,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: 16,
+    padding: size.gutter,
+  },
+});

@@ -1,0 +1,105 @@
+import { LENGTH } from '@advice/shared/limits.js';
+import { signInSchema } from '@advice/shared/schemas/accounts.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Button,
+  Column,
+  FormFailure,
+  FormText,
+  Icon,
+  Note,
+  Panel,
+  Row,
+} from '../../components';
+import Wordmark from '../../components/Wordmark';
+import { useSchemaForm } from '../../Src/Hooks/useSchemaForm';
+import { signIn, useSession } from '../../Src/Hooks/useSession';
+import { PaletteProvider, radius } from '../../Src/Theme';
+import EntryFrame from './EntryFrame';
+
+const PROMISES = { verified: 'shield-checkmark', free: 'wallet', private: 'lock-closed' };
+
+export default function SignIn() {
+  const { t } = useTranslation();
+  return (
+    <EntryFrame>
+      <PaletteProvider scheme="dark">
+        <Panel gap={24} style={styles.card}>
+          <Wordmark />
+          <Column>
+            <AppText role="heading" variant="title">
+              {t('entry.pitch')}
+            </AppText>
+            <AppText color="secondary">{t('entry.about')}</AppText>
+          </Column>
+          <CredentialsForm />
+        </Panel>
+      </PaletteProvider>
+      <Row top style={styles.promises}>
+        {Object.entries(PROMISES).map(([name, icon]) => (
+          <Column key={name} grow gap={6} style={styles.promise}>
+            <Icon name={icon} color="teal" />
+            <AppText center variant="caption" color="secondary">
+              {t(`entry.promises.${name}`)}
+            </AppText>
+          </Column>
+        ))}
+      </Row>
+    </EntryFrame>
+  );
+}
+
+function CredentialsForm() {
+  const { t } = useTranslation();
+  const { expiredEmail } = useSession();
+  const form = useSchemaForm(signInSchema, {
+    defaultValues: { email: expiredEmail ?? '', password: '' },
+    fieldForCode: { wrong_password: 'password' },
+    onSubmit: signIn,
+  });
+  const refused = form.formState.errors.password?.message === 'wrong_password';
+  return (
+    <Column gap={16}>
+      {expiredEmail && <Note text={t('entry.expired')} />}
+      <FormText
+        form={form}
+        name="email"
+        label={t('entry.email')}
+        icon="mail-outline"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormText
+        secret
+        form={form}
+        name="password"
+        length={LENGTH.password}
+        label={t('entry.password')}
+        hint={t('entry.passwordHint', LENGTH.password)}
+        icon="key-outline"
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <FormFailure form={form} />
+      <Button title={t('entry.signIn')} busy={form.busy} onPress={form.submit} />
+      <AppText center variant="caption" color="secondary">
+        {t(refused ? 'entry.forgot' : 'entry.newAddress')}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 20, paddingVertical: 24, borderRadius: radius.sheet },
+  promises: { paddingVertical: 8 },
+  promise: { alignItems: 'center' },
+});

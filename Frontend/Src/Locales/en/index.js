@@ -1,0 +1,14 @@
+export { default as bookings } from './bookings';
+export { default as call } from './call';
+export { default as chats } from './chats';
+export { default as common } from './common';
+export { default as connection } from './connection';
+export { default as entry } from './entry';
+export { default as errors } from './errors';
+export { default as notices } from './notices';
+export { default as operator } from './operator';
+export { default as safety } from './safety';
+export { default as search } from './search';
+export { default as settings } from './settings';
+export { default as sharer } from './sharer';
+export { default as slots } from './slots';

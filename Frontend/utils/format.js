@@ -1,0 +1,98 @@
+import { SLOT_LENGTH } from '@advice/shared/limits.js';
+import { DAY, HOUR, JAPAN_OFFSET, MINUTE, SECOND, toMs } from '@advice/shared/time.js';
+import dayjs from 'dayjs';
+import 'dayjs/locale/ja.js';
+import utc from 'dayjs/plugin/utc.js';
+import { serverNow } from './serverTime';
+
+dayjs.extend(utc);
+
+const onDevice = (at) => dayjs(toMs(at));
+// dayjs's timezone plugin is wrong on Hermes, and Japan is always UTC+9.
+const inJapan = (at) => dayjs.utc(toMs(at) + JAPAN_OFFSET);
+
+const grouped = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
+const twoDigits = (number) => String(number).padStart(2, '0');
+
+const PATTERNS = [
+  'time',
+  'weekday',
+  'weekdayLong',
+  'date',
+  'day',
+  'fullDate',
+  'dateTime',
+  'dayTime',
+];
+
+/** One formatter for each of the locale's patterns, and the two ranges, in one zone. */
+function zoneFormats(t, language, wallClock) {
+  const by = (name) => (at) =>
+    wallClock(at)
+      .locale(language)
+      .format(t(`common.formats.${name}`));
+  const formats = Object.fromEntries(PATTERNS.map((name) => [name, by(name)]));
+  const until = (start) => `–${formats.time(toMs(start) + SLOT_LENGTH)}`;
+  return {
+    ...formats,
+    timeRange: (start) => formats.time(start) + until(start),
+    dayRange: (start) => formats.dayTime(start) + until(start),
+  };
+}
+
+/** Every figure and date that people read. Instants are anything that `new Date()` takes. */
+export function createFormat(t, language) {
+  const device = zoneFormats(t, language, onDevice);
+  const japan = zoneFormats(t, language, inJapan);
+  const differsFromJapan = (at) => onDevice(at).utcOffset() * MINUTE !== JAPAN_OFFSET;
+  const daysAgo = (at, now) =>
+    onDevice(now).startOf('day').diff(onDevice(at).startOf('day'), 'day');
+
+  function relativeDay(at, now = serverNow()) {
+    const name = { '-1': 'tomorrow', 0: 'today', 1: 'yesterday' }[daysAgo(at, now)];
+    if (name) return t(`common.${name}`);
+    return onDevice(at).isSame(onDevice(now), 'year') ? device.day(at) : device.fullDate(at);
+  }
+
+  /** "2 days", "47 hours" or "12 minutes", for a length in milliseconds. */
+  function span(ms) {
+    if (ms >= 2 * DAY) return t('common.days', { count: Math.floor(ms / DAY) });
+    if (ms >= HOUR) return t('common.hours', { count: Math.floor(ms / HOUR) });
+    return t('common.minutes', { count: Math.max(0, Math.ceil(ms / MINUTE)) });
+  }
+
+  return {
+    ...device,
+    japan,
+    differsFromJapan,
+    relativeDay,
+    number: grouped,
+    yen: (amount) => `¥${grouped(amount)}`,
+    grade: (grade) => t('common.grade', { grade }),
+    /** A month as the server names it: "2027-02". */
+    month: (month) => dayjs(`${month}-01`).locale(language).format(t('common.formats.month')),
+    /** 0 is Sunday. */
+    weekdayName: (index) => device.weekday(dayjs().day(index).valueOf()),
+
+    /** "22:00 Japan time", with the day if that differs too. Null on a device in Japan's zone. */
+    japanNote(at) {
+      if (!differsFromJapan(at)) return null;
+      const time = device.date(at) === japan.date(at) ? japan.time(at) : japan.dayTime(at);
+      return t('common.japanTime', { time });
+    },
+
+    /** For lists of activity: the time today, then "Yesterday", then the date. */
+    stamp: (at, now = serverNow()) =>
+      daysAgo(at, now) === 0 ? device.time(at) : relativeDay(at, now),
+
+    span,
+    timeLeft: (ms) => t('common.timeLeft', { span: span(ms) }),
+
+    /** "08:42" or "1:08:42", for a length in milliseconds. */
+    clock(ms) {
+      const seconds = Math.max(0, Math.floor(ms / SECOND));
+      const rest = `${twoDigits(Math.floor(seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
+      return seconds >= 3600 ? `${Math.floor(seconds / 3600)}:${rest}` : rest;
+    },
+  };
+}
