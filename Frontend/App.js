@@ -1,5 +1,5 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import GestureRoot from './components/GestureRoot';
 import { KeyboardProvider } from './components/keyboard';
 import AppRoot from './Navigation/AppRoot';
 import { SessionProvider } from './Src/Hooks/useSession';
@@ -7,7 +7,7 @@ import { PaletteProvider } from './Src/Theme';
 
 export default function App() {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <KeyboardProvider>
           <PaletteProvider>
@@ -17,6 +17,6 @@ export default function App() {
           </PaletteProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
