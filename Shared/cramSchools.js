@@ -4,7 +4,7 @@ import { foldText } from './foldText.js';
 const COMMON = [
   ['SAPIX', 'サピックス', 'サピ', 'sapi', 'sapikkusu'],
   ['日能研', 'にちのうけん', 'nichinoken', 'nichinouken'],
-  ['四谷大塚', '四ツ谷大塚', 'よつやおおつか', 'yotsuya otsuka', 'yotsuya ootsuka'],
+  ['四谷大塚', '四ツ谷大塚', '四ッ谷大塚', 'よつやおおつか', 'yotsuya otsuka', 'yotsuya ootsuka'],
   [
     '早稲田アカデミー',
     '早稲アカ',
@@ -45,6 +45,7 @@ const WHOLE_ONLY = {
   希: '希学園',
 };
 
+const NONE = /^(|(通?塾|特に)?(なし|無し?)|none|no|na)$/;
 const BRANCH = /\s\S+(校舎?|教室)\s*$|\([^()]*\)\s*$/;
 
 /** Display names for suggestion chips. */
@@ -65,11 +66,11 @@ let known;
 
 /**
  * A key that is equal for every spelling of one cram school, with or without a branch name.
- * Where several are named, the first counts. Null when nothing was entered.
+ * Where several are named, the first counts. Null for a blank or "none".
  */
 export function cramSchoolKey(text) {
   const whole = compact(text ?? '');
-  if (!whole) return null;
+  if (NONE.test(whole)) return null;
   if (Object.hasOwn(WHOLE_ONLY, whole)) return compact(WHOLE_ONLY[whole]);
 
   known ??= [...COMMON, ...OTHERS].map((spellings) => ({

@@ -1,7 +1,7 @@
 import { SCHOOLS } from './schools.js';
 import { buildNameIndex } from './schoolSearch/nameIndex.js';
 import { buildPlaces, placeAmongWords, placeAtEdge } from './schoolSearch/places.js';
-import { scoreSchools, SURE } from './schoolSearch/ranking.js';
+import { PLAUSIBLE, scoreSchools, SURE } from './schoolSearch/ranking.js';
 import { wordsOf } from './schoolSearch/spelling.js';
 
 /** Well above the longest name spelled out in romaji. Anything longer finds nothing. */
@@ -10,6 +10,7 @@ export const MAX_SCHOOL_QUERY = 120;
 const OFFICIAL_NAME_BONUS = 100;
 const RENOWN_BONUS = 15;
 const IN_PREFECTURE = 200;
+const SWAPPED_WORDS_COST = 120;
 // What it costs to read part of the query as a place, or to overrule the place that was given.
 const PLACE_COST = { word: 20, edge: 70, ignored: 450 };
 
@@ -29,6 +30,10 @@ function scoreQuery(words) {
     }
   };
 
+  if (best < SURE && words.length === 2) {
+    merge(scoreSchools(index, [words[1], words[0]]).scores, SWAPPED_WORDS_COST);
+  }
+
   const spaced = placeAmongWords(places, words);
   const place = spaced ?? (best < SURE ? placeAtEdge(places, words) : null);
   if (!place) return scores;
@@ -43,7 +48,7 @@ function scoreQuery(words) {
   }
   const local = scoreSchools(index, place.words, place.prefecture);
   merge(local.scores, spaced ? PLACE_COST.word : PLACE_COST.edge);
-  if (Math.max(best, local.best) < SURE) {
+  if (best < SURE && local.best < PLAUSIBLE) {
     merge(scoreSchools(index, place.words).scores, PLACE_COST.ignored);
   }
   return scores;

@@ -17,7 +17,7 @@ function buildSteps() {
   const attached = anyOf('付属 系属 ふぞく けいぞく');
   const university = anyOf('大学 だいがく');
   const institution = anyOf(`学園 学院 学苑 学校 がくえん がくいん がっこう school academy`);
-  const girls = anyOf('女子 女 じょし girls');
+  const girls = anyOf('女子 女 じょし');
   // 女子学院 and 女学院 are easily mistaken for each other.
   const tailOfGirls = '(?<=女)子|(?<=じょ)し|(?<=zyo)si';
   const ending = `(?:${senior}${attached}?)?${junior}${senior}?|${senior}`;

@@ -7,7 +7,7 @@ const POINTS = {
   equal: 900,
   prefix: 700,
   alikeSlip: 620,
-  abbreviation: 530,
+  abbreviation: 570,
   slip: 520,
   inside: 500,
   alikeSlipPrefix: 480,
@@ -17,6 +17,9 @@ const POINTS = {
 
 /** From this score up a match is sure enough that no guess is added to it. */
 export const SURE = 640;
+
+/** Below this score a match is only a guess. */
+export const PLAUSIBLE = 480;
 
 // What each level of looseForms costs. Ignoring a word that was typed is worse than supplying one.
 const NAME_LOOSENESS = [0, 0, 30, 90, 110];

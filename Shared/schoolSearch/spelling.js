@@ -5,11 +5,22 @@ import { foldText } from '../foldText.js';
 const VARIANTS = new Map(
   `應応 附付 鷗鴎 國国 學学 澤沢 雙双 獨独 麴麹 舘館 辯弁 辨弁 溪渓 瀧滝 龍竜 櫻桜 條条 穎頴
    廣広 惠恵 榮栄 眞真 實実 藝芸 德徳 髙高 﨑崎 濱浜 嶋島 嶌島 冨富 曉暁 凜凛 鶯鴬 萊莱 靑青
-   聯連 會会 兒児 淸清 齋斎 邊辺 邉辺 圓円 戶戸 關関 繩縄 壱一 弐二 1一 2二 3三 ぢじ づず ゖけ ゕけ`
+   聯連 會会 兒児 淸清 齋斎 邊辺 邉辺 圓円 戶戸 關関 繩縄 壱一 弐二 1一 2二 3三 舍舎 鄕郷 ぢじ づず ゖけ ゕけ`
     .split(/\s+/)
     .map((pair) => [...pair]),
 );
 const VARIANT = new RegExp(`[${[...VARIANTS.keys()].join('')}]`, 'g');
+
+const RESPELLINGS = {
+  university: 'daigaku',
+  girls: 'joshi',
+  ゔぁ: 'ば',
+  ゔぃ: 'び',
+  ゔぇ: 'べ',
+  ゔぉ: 'ぼ',
+  を: 'お',
+};
+const RESPELT = new RegExp(Object.keys(RESPELLINGS).join('|'), 'g');
 
 export const KANJI = /[々一-鿿]/;
 
@@ -17,7 +28,7 @@ export const KANJI = /[々一-鿿]/;
 export function wordsOf(text) {
   const plain = foldText(text)
     .replace(/[à-ž]/g, (letter) => letter.normalize('NFD')[0])
-    .replace(/university/g, 'daigaku')
+    .replace(RESPELT, (spelling) => RESPELLINGS[spelling])
     .replace(/[・'’.\-ー]/g, '')
     .replace(VARIANT, (character) => VARIANTS.get(character));
   return plain.match(/[\p{L}\p{N}]+/gu) ?? [];

@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { toKatakana, toRomaji } from 'wanakana';
+import { SCHOOLS } from '../schools.js';
+import { MAX_SCHOOL_QUERY, searchSchools } from '../schoolSearch.js';
+import QUERIES from './schoolQueries.json' with { type: 'json' };
+
+const idsFor = (query, limit) => searchSchools(query, limit).map(({ id }) => id);
+
+for (const [kind, cases] of Object.entries(QUERIES)) {
+  test(`the school meant comes first: ${kind}`, () => {
+    for (const [query, id] of Object.entries(cases))
+      assert.deepEqual(idsFor(query, 1), [id], query);
+  });
+}
+
+test('every school comes first for its name, given the prefecture where the name is shared', () => {
+  for (const { id, name, prefecture } of SCHOOLS) {
+    assert.equal(searchSchools(name, 1)[0].name, name);
+    assert.deepEqual(idsFor(`${prefecture} ${name}`, 1), [id]);
+  }
+});
+
+test('every school is in the top three for its short names', () => {
+  for (const { id, shortNames } of SCHOOLS) {
+    for (const name of shortNames) assert.ok(idsFor(name, 3).includes(id), name);
+  }
+});
+
+test('every school is in the top five for its reading, in any script', () => {
+  for (const { id, reading } of SCHOOLS) {
+    for (const query of [reading, toKatakana(reading), toRomaji(reading)]) {
+      assert.ok(idsFor(query, 5).includes(id), query);
+    }
+  }
+});
+
+test('schools that share a name are all offered', () => {
+  assert.deepEqual(idsFor('海星中学校', 2).sort(), ['mie-kaisei', 'nagasaki-kaisei']);
+});
+
+test('a prefecture alone lists its schools', () => {
+  const local = SCHOOLS.filter(({ prefecture }) => prefecture === '鳥取県');
+  assert.deepEqual(new Set(searchSchools('鳥取県', local.length)), new Set(local));
+});
+
+test('a wrong prefecture still finds the school', () => {
+  assert.ok(idsFor('東京 渋幕', 3).includes('chiba-shibuya-makuhari'));
+});
+
+test('blank, meaningless and overlong queries find nothing', () => {
+  const overlong = '開成'.padEnd(MAX_SCHOOL_QUERY + 1);
+  for (const query of ['', ' 　', '.*(', '🏫', 'qqxqxq', '冷蔵庫の修理', overlong, undefined]) {
+    assert.deepEqual(searchSchools(query), [], query);
+  }
+});
+
+test('any text gives distinct schools, and a smaller limit gives the first of them', () => {
+  const fragment = fc.constantFrom(
+    ...'中 学園 大学 東京 ヶ ー の 開成 せい ｶｲ o n 1 女子 私立'.split(' '),
+    ' ',
+  );
+  const text = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: fragment, maxLength: 6 }));
+  const property = fc.property(text, (query) => {
+    const ids = idsFor(query, 10);
+    assert.ok(ids.length <= 10);
+    assert.equal(new Set(ids).size, ids.length);
+    assert.deepEqual(idsFor(query, 3), ids.slice(0, 3));
+  });
+  fc.assert(property, { seed: 805, numRuns: 500 });
+});

@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { SCHOOLS, schoolById, shortSchoolName } from '../schools.js';
+
+test('every record is well formed', () => {
+  assert.ok(SCHOOLS.length >= 800);
+  for (const { id, name, prefecture, type, reading, shortNames, renown } of SCHOOLS) {
+    assert.match(id, /^[a-z]+(-[a-z]+)+$/);
+    assert.match(name, /^\S+$/, id);
+    assert.match(prefecture, /^(北海道|東京都|京都府|大阪府|.{2,3}県)$/, id);
+    assert.ok(['boys', 'girls', 'coed', null].includes(type), id);
+    assert.match(reading, /^[ぁ-ゖー]+$/, id);
+    assert.equal(new Set(shortNames).size, shortNames.length, id);
+    assert.ok([undefined, 1, 2, 3].includes(renown), id);
+  }
+});
+
+test('ids are unique, and so are names within a prefecture', () => {
+  assert.equal(new Set(SCHOOLS.map(({ id }) => id)).size, SCHOOLS.length);
+  assert.equal(new Set(SCHOOLS.map((s) => s.prefecture + s.name)).size, SCHOOLS.length);
+});
+
+test('finds a school by id, and nothing for an unknown one', () => {
+  assert.equal(schoolById('tokyo-oin').name, '桜蔭中学校');
+  assert.equal(schoolById('constructor'), undefined);
+});
+
+test('a chip drops the ending and the legal prefix', () => {
+  const chips = {
+    'tokyo-kaisei': '開成',
+    'tokyo-waseda-jitsugyo': '早稲田実業学校',
+    'kyoto-rakunan': '洛南',
+    'ibaraki-meikei-gakuen': '茗溪学園',
+    'tokyo-chuo-dai': '中央大学附属',
+    'hiroshima-aicj': 'AICJ',
+  };
+  for (const [id, chip] of Object.entries(chips))
+    assert.equal(shortSchoolName(schoolById(id)), chip);
+});
