@@ -18,6 +18,7 @@ function addressOf(host, port) {
 export async function startServer({
   config,
   clock = systemClock,
+  log = console,
   onProgress = () => {},
   beforeOpen = () => {},
 }) {
@@ -61,6 +62,7 @@ export async function startServer({
         relayPort: relay?.port ?? null,
       },
       clock,
+      log,
     });
     started.push(async () => close());
 

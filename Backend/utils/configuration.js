@@ -49,6 +49,7 @@ const settingsSchema = z
     OPERATOR_CONTACT: z.string().max(200, 'must be at most 200 characters').optional(),
     TRUST_PROXY: wholeNumber(10).default(0),
     CORS_ORIGINS: listOf(origin),
+    RATE_LIMIT_SCALE: wholeNumber(100_000).refine(Boolean, 'must be at least 1').default(1),
   })
   .refine((given) => given.TURN_URLS.length === 0 || given.TURN_SECRET, {
     path: ['TURN_SECRET'],
@@ -95,6 +96,7 @@ export function checkSettings(settings) {
     operatorContact: data.OPERATOR_CONTACT ?? null,
     trustProxy: data.TRUST_PROXY,
     corsOrigins: data.CORS_ORIGINS,
+    rateLimitScale: data.RATE_LIMIT_SCALE,
   };
 }
 

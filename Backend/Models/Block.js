@@ -1,0 +1,7 @@
+import { defineModel, required } from './defineModel.js';
+
+export default defineModel(
+  'Block',
+  { blockerId: required(String), blockedId: required(String), createdAt: required(Date) },
+  [[{ blockerId: 1, blockedId: 1 }, { unique: true }], [{ blockedId: 1 }]],
+);

@@ -1,0 +1,17 @@
+import { defineModel, required } from './defineModel.js';
+
+export default defineModel(
+  'Payout',
+  {
+    bookingId: required(String),
+    sharerId: required(String),
+    askerId: required(String),
+    amount: required(Number),
+    status: { type: String, enum: ['unpaid', 'paid'], default: 'unpaid' },
+    callAt: required(Date),
+    // The call's month in Japan time, such as "2027-02".
+    month: required(String),
+    paidAt: { type: Date, default: null },
+  },
+  [[{ bookingId: 1 }, { unique: true }]],
+);

@@ -1,0 +1,40 @@
+import { defineModel, required } from './defineModel.js';
+
+/** A request is also its chat thread: messages name it by `requestId`. */
+export default defineModel(
+  'Request',
+  {
+    askerId: required(String),
+    sharerId: required(String),
+    participants: [String],
+    childId: required(String),
+    schoolId: required(String),
+    clientId: required(String),
+    message: String,
+    topics: [String],
+    proposedSlots: [Date],
+    price: required(Number),
+    status: {
+      type: String,
+      enum: ['open', 'accepted', 'declined', 'expired', 'withdrawn'],
+      default: 'open',
+    },
+    declineReason: { type: String, default: null },
+    createdAt: required(Date),
+    expiresAt: required(Date),
+
+    // When an accepted thread becomes read-only; null while a call is still to come.
+    closesAt: { type: Date, default: null },
+    bookingId: { type: String, default: null },
+    // These three give each proposal its state: see Shared/proposalLifecycle.js.
+    confirmedSeq: { type: Number, default: 0 },
+    settledSeq: { type: Number, default: 0 },
+    withdrawnSeqs: [Number],
+    readSeq: { asker: { type: Number, default: 0 }, sharer: { type: Number, default: 0 } },
+  },
+  [
+    [{ askerId: 1, clientId: 1 }, { unique: true }],
+    [{ participants: 1, status: 1, createdAt: 1, _id: 1 }],
+    [{ expiresAt: 1 }, { partialFilterExpression: { status: 'open' } }],
+  ],
+);

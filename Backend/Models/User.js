@@ -1,0 +1,22 @@
+import { defineModel, required } from './defineModel.js';
+
+export default defineModel(
+  'User',
+  {
+    email: String,
+    passwordHash: String,
+    authSubject: String,
+    // A token works only while its session is listed here.
+    sessionIds: [String],
+    nickname: { type: String, default: null },
+    roles: [{ type: String, enum: ['asker', 'sharer', 'operator'] }],
+    notifications: { type: Object, default: {} },
+    pushToken: String,
+    suspended: { type: Boolean, default: false },
+    deleted: { type: Boolean, default: false },
+    // Written by `lockPeople`; its value means nothing.
+    lock: Number,
+    createdAt: required(Date),
+  },
+  [[{ email: 1 }, { unique: true, sparse: true }]],
+);

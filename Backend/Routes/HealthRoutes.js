@@ -1,0 +1,3 @@
+import { checkHealth } from '../Services/health.js';
+
+export default [{ method: 'get', path: '/health', access: 'public', handle: checkHealth }];

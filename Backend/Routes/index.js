@@ -1,0 +1,18 @@
+import AuthRoutes from './AuthRoutes.js';
+import BookingRoutes from './BookingRoutes.js';
+import ChatEvents from './ChatEvents.js';
+import ChatRoutes from './ChatRoutes.js';
+import HealthRoutes from './HealthRoutes.js';
+import RequestRoutes from './RequestRoutes.js';
+
+/** Every REST route. Middleware/mountRoute.js describes an entry. */
+export const ROUTES = [
+  ...HealthRoutes,
+  ...AuthRoutes,
+  ...RequestRoutes,
+  ...ChatRoutes,
+  ...BookingRoutes,
+];
+
+/** Every event that the socket takes. socket.js describes an entry. */
+export const SOCKET_EVENTS = [...ChatEvents];

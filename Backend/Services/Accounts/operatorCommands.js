@@ -1,0 +1,21 @@
+import { randomBytes } from 'node:crypto';
+import { foldEmail } from '#shared/text.js';
+import User from '../../Models/User.js';
+import { StartupError } from '../../utils/StartupError.js';
+import { hashPassword } from './passwords.js';
+import { changeAccount, NO_SESSIONS } from './sessions.js';
+
+async function changeByEmail(email, update) {
+  const user = await User.findOne({ email: foldEmail(email) });
+  if (!user) throw new StartupError(`No account has the address ${email}. Sign in with it first.`);
+  await changeAccount(user.id, update);
+}
+
+export const grantOperator = (email) => changeByEmail(email, { $addToSet: { roles: 'operator' } });
+
+/** Gives the account a new random password, and signs it out everywhere. */
+export async function resetPassword(email) {
+  const password = randomBytes(8).toString('hex');
+  await changeByEmail(email, { passwordHash: await hashPassword(password), ...NO_SESSIONS });
+  return password;
+}

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
+import { Refusal } from '#shared/errors.js';
+import { DAY, MINUTE, SECOND } from '#shared/time.js';
+import User from '../../Models/User.js';
+import { announce, onSignal } from '../../utils/signals.js';
+import { atomically } from '../../utils/transactions.js';
+
+const TOKEN_LIFETIME = 180 * DAY;
+const MAX_SESSIONS = 20;
+const CACHED = 20_000;
+
+/** Spares each call a signature check and a read. 'account' signals keep it true. */
+export function createAccountCache() {
+  const claims = new LRUCache({ max: CACHED });
+  // Promises, so that a read which was under way when its account changed is dropped with it.
+  const accounts = new LRUCache({ max: CACHED, ttl: 5 * MINUTE });
+  onSignal('account', ({ userId }) => accounts.delete(userId));
+  onSignal('reset', () => accounts.clear());
+
+  function read(userId) {
+    const reading = User.findById(userId, 'nickname roles notifications sessionIds').exec();
+    accounts.set(userId, reading);
+    reading.catch(() => accounts.delete(userId));
+    return reading;
+  }
+  return { claims, read, get: (userId) => accounts.get(userId) ?? read(userId) };
+}
+
+/** Changes a user record, and has every cache and open socket take notice. */
+export const changeAccount = (userId, update) =>
+  atomically(async () => {
+    const user = await User.change({ _id: userId }, update);
+    await announce('account', { userId });
+    return user;
+  });
+
+/** The update that signs an account out everywhere. Suspension and deletion must include it. */
+export const NO_SESSIONS = { sessionIds: [] };
+
+/** A new token for the user, or null if the password or standing changed since it was read. */
+export async function openSession({ config, clock }, user) {
+  const sid = randomUUID();
+  const opened = await atomically(async () => {
+    const { matchedCount } = await User.updateOne(
+      { _id: user.id, passwordHash: user.passwordHash, suspended: false, deleted: false },
+      { $push: { sessionIds: { $each: [sid], $slice: -MAX_SESSIONS } } },
+    );
+    if (user.sessionIds.length >= MAX_SESSIONS) await announce('account', { userId: user.id });
+    return matchedCount > 0;
+  });
+  const claims = { sub: user.id, sid, iat: Math.floor(clock.now() / SECOND) };
+  return opened
+    ? jwt.sign(claims, config.tokenSecret, { expiresIn: TOKEN_LIFETIME / SECOND })
+    : null;
+}
+
+export async function closeSession(actor) {
+  await changeAccount(actor.id, { $pull: { sessionIds: actor.sessionId } });
+}
+
+function readClaims({ config, accounts }, token) {
+  let claims = accounts.claims.get(token);
+  if (claims) return claims;
+  try {
+    claims = jwt.verify(token, config.tokenSecret, {
+      algorithms: ['HS256'],
+      ignoreExpiration: true,
+    });
+  } catch {
+    throw new Refusal('unauthenticated');
+  }
+  accounts.claims.set(token, claims);
+  return claims;
+}
+
+/** Who a token belongs to: the `actor` that services are given. */
+export async function authenticate(context, token) {
+  const { sub, sid, exp } = readClaims(context, token);
+  // Checked here, because claims are cached and the clock is injected.
+  if (context.clock.now() >= exp * SECOND) throw new Refusal('unauthenticated');
+
+  const knows = (account) => account?.sessionIds.includes(sid);
+  let account = await context.accounts.get(sub);
+  if (!knows(account)) account = await context.accounts.read(sub);
+  if (!knows(account)) throw new Refusal('unauthenticated');
+  return { id: sub, sessionId: sid, nickname: account.nickname, roles: account.roles };
+}

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '#shared/errors.js';
+import User from '../../Models/User.js';
+import { isDuplicate } from '../../utils/database.js';
+import { accountView } from './account.js';
+import { hashPassword, passwordMatches } from './passwords.js';
+import { openSession } from './sessions.js';
+
+/** The new account, or null if a second tap on the button made it first. */
+async function createAccount(context, { email, password }, address) {
+  await context.limits.spend('newAccountsByAddress', address);
+  const passwordHash = await hashPassword(password);
+  const account = {
+    email,
+    passwordHash,
+    authSubject: randomUUID(),
+    createdAt: context.clock.now(),
+  };
+  return User.add(account).catch((error) => {
+    if (isDuplicate(error)) return null;
+    throw error;
+  });
+}
+
+/** Signs in, creating the account if the address is new. */
+export async function signIn(context, credentials, address) {
+  await context.limits.spend('signInsByAddress', address);
+  const known = await User.findOne({ email: credentials.email });
+  if (known && !(await passwordMatches(context, known, credentials.password))) {
+    throw new Refusal('wrong_password');
+  }
+  if (known?.suspended) throw new Refusal('account_suspended');
+
+  const user = known ?? (await createAccount(context, credentials, address));
+  const token = user && (await openSession(context, user));
+  return token ? { token, user: accountView(user) } : signIn(context, credentials, address);
+}

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { bookingDeadline, holdsTime } from '#shared/bookingLifecycle.js';
+import { Refusal, refuseIf } from '#shared/errors.js';
+import { arrangingProblem, proposalState } from '#shared/proposalLifecycle.js';
+import Booking from '../../Models/Booking.js';
+import ChatMessage from '../../Models/ChatMessage.js';
+import Request from '../../Models/Request.js';
+import { atomically } from '../../utils/transactions.js';
+import { appendCard, appendMessage } from '../Chat/appendMessage.js';
+import { lockOwnThread } from '../Requests/ownRequest.js';
+import { requireFreeSlot } from './freeTimes.js';
+import { publishBooking, tellOfBooking } from './publishBooking.js';
+
+function bookOrMove(thread, startAt, now) {
+  const time = { startAt, deadlineAt: bookingDeadline({ startAt }) };
+  if (holdsTime(thread.booking)) return Booking.change({ _id: thread.booking.id }, time);
+  const { askerId, sharerId, participants, childId, schoolId, topics, price } = thread;
+  return Booking.add({
+    ...time,
+    requestId: thread.id,
+    askerId,
+    sharerId,
+    participants,
+    childId,
+    schoolId,
+    topics,
+    price,
+    callRoomName: randomUUID(),
+    createdAt: now,
+  });
+}
+
+/** Books a proposal's time, or moves the thread's booking to it. Both people must be locked. */
+export async function bookProposal(context, actor, thread, proposal) {
+  const now = context.clock.now();
+  if (proposal.senderId === actor.id) throw new Refusal('forbidden');
+  const state = proposalState(proposal, thread, now);
+  if (state === 'confirmed' && holdsTime(thread.booking)) return thread.booking;
+  refuseIf(arrangingProblem(thread, now));
+  // A lapsed one goes on, to be refused with the nearest free times.
+  if (state !== 'open' && state !== 'lapsed') throw new Refusal('proposal_closed');
+  await requireFreeSlot(thread, proposal.slotAt, now);
+
+  const booking = await bookOrMove(thread, proposal.slotAt, now);
+  const type = holdsTime(thread.booking) ? 'booking_moved' : 'booking_confirmed';
+  const card = await appendMessage(context, thread, {
+    senderId: actor.id,
+    kind: 'confirm',
+    slotAt: booking.startAt,
+    card: { type, bookingId: booking.id, startAt: booking.startAt },
+  });
+  await Request.updateOne(
+    { _id: thread.id },
+    { bookingId: booking.id, closesAt: null, confirmedSeq: proposal.seq, settledSeq: card.seq },
+  );
+  await publishBooking(context, booking);
+  await tellOfBooking(context, booking, type, actor.id);
+  return booking;
+}
+
+const withProposal = (actor, requestId, proposalId, work) =>
+  atomically(async () => {
+    const thread = await lockOwnThread(actor, requestId);
+    const proposal = await ChatMessage.findOne({ _id: proposalId, requestId, kind: 'proposal' });
+    if (!proposal) throw new Refusal('not_found');
+    return work(thread, proposal);
+  });
+
+export const confirmProposal = (context, actor, requestId, proposalId) =>
+  withProposal(actor, requestId, proposalId, (thread, proposal) =>
+    bookProposal(context, actor, thread, proposal),
+  );
+
+export const withdrawProposal = (context, actor, requestId, proposalId) =>
+  withProposal(actor, requestId, proposalId, async (thread, proposal) => {
+    const now = context.clock.now();
+    if (proposal.senderId !== actor.id) throw new Refusal('forbidden');
+    refuseIf(arrangingProblem(thread, now));
+    if (proposalState(proposal, thread, now) !== 'open') throw new Refusal('proposal_closed');
+    const card = { type: 'proposal_withdrawn', startAt: proposal.slotAt };
+    await appendCard(context, thread, actor.id, card);
+    return Request.change({ _id: requestId }, { $push: { withdrawnSeqs: proposal.seq } });
+  });

@@ -1,0 +1,29 @@
+import { EVENTS } from '#shared/events.js';
+import { counterpartIn } from '#shared/requestLifecycle.js';
+import { afterCommit } from '../../utils/transactions.js';
+import { notify } from '../Notices/notify.js';
+import { sharerChanged } from '../Search/sharerChanged.js';
+import { bookingView } from './bookingViews.js';
+
+/** Has both people's apps, and search, take in a booking that changed in the open transaction. */
+export async function publishBooking(context, booking) {
+  // Either person may be a sharer whose free times have just changed.
+  for (const userId of booking.participants) await sharerChanged(context, userId);
+  await afterCommit(async () => {
+    for (const userId of booking.participants) {
+      const view = await bookingView(userId, booking);
+      context.realtime.toPeople([userId], EVENTS.bookingUpdated, view);
+    }
+  });
+}
+
+/** Gives a notice about the booking to each of its people but the one who acted. */
+export async function tellOfBooking(context, booking, kind, byId) {
+  for (const userId of booking.participants.filter((id) => id !== byId)) {
+    await notify(context, userId, {
+      kind,
+      data: { bookingId: booking.id, startAt: booking.startAt },
+      aboutId: counterpartIn(booking, userId),
+    });
+  }
+}

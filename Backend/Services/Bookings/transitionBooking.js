@@ -1,0 +1,70 @@
+import {
+  BOOKING_TRANSITIONS,
+  bookingActionProblem,
+  bookingDeadline,
+  closingAction,
+  holdsTime,
+} from '#shared/bookingLifecycle.js';
+import { refuseIf } from '#shared/errors.js';
+import { CHAT_GRACE } from '#shared/limits.js';
+import { japanMonth } from '#shared/time.js';
+import Booking from '../../Models/Booking.js';
+import Payout from '../../Models/Payout.js';
+import Request from '../../Models/Request.js';
+import SharerProfile from '../../Models/SharerProfile.js';
+import { appendCard } from '../Chat/appendMessage.js';
+import { publishBooking, tellOfBooking } from './publishBooking.js';
+
+async function grantHonorarium({ id, sharerId, askerId, price, startAt }) {
+  await Payout.add({
+    bookingId: id,
+    sharerId,
+    askerId,
+    amount: price,
+    callAt: startAt,
+    month: japanMonth(startAt),
+  });
+  await SharerProfile.updateOne({ _id: sharerId }, { $inc: { callCount: 1 } });
+}
+
+async function end(context, booking, status, byId) {
+  const now = context.clock.now();
+  // A booking that ran out while the server was down ended then, not now.
+  const endedAt = holdsTime(booking) ? Math.min(now, bookingDeadline(booking)) : now;
+  const cancelledBy = status === 'cancelled' ? byId : null;
+  const ended = await Booking.change(
+    { _id: booking.id },
+    { status, endedAt, cancelledBy, deadlineAt: null },
+  );
+  if (holdsTime(booking)) {
+    await Request.updateOne({ _id: booking.requestId }, { closesAt: endedAt + CHAT_GRACE });
+  }
+  const thread = { id: booking.requestId, participants: booking.participants };
+  const card = { type: `booking_${status}`, bookingId: booking.id, startAt: booking.startAt };
+  await appendCard(context, thread, cancelledBy, card);
+  if (status === 'completed') await grantHonorarium(ended);
+  if (status === 'cancelled') await tellOfBooking(context, ended, 'booking_cancelled', byId);
+  return ended;
+}
+
+/**
+ * Takes a booking, read in the open transaction, through a transition of the lifecycle table, with
+ * all that follows: the thread's card and closing date, the payout, and word to both people.
+ * `byId` is the parent who acted, or null for the server or an operator.
+ */
+export async function transitionBooking(context, booking, action, { byId = null } = {}) {
+  refuseIf(bookingActionProblem(booking, action, context.clock.now()));
+  const status = BOOKING_TRANSITIONS[action].to;
+  const changed = holdsTime({ status })
+    ? await Booking.change({ _id: booking.id }, { status })
+    : await end(context, booking, status, byId);
+  await publishBooking(context, changed);
+  return changed;
+}
+
+/** The deadline job for bookings whose window has closed, or whose 30 minutes are up. */
+export const bookingClosure = {
+  model: Booking,
+  due: (now) => ({ deadlineAt: { $lt: now } }),
+  act: (context, booking) => transitionBooking(context, booking, closingAction(booking)),
+};

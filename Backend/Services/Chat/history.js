@@ -1,0 +1,31 @@
+import { roleIn } from '#shared/requestLifecycle.js';
+import ChatMessage from '../../Models/ChatMessage.js';
+import Request from '../../Models/Request.js';
+import { ownRequest } from '../Requests/ownRequest.js';
+import { latestMessages, messageView } from './appendMessage.js';
+
+/**
+ * Messages in order of number: those just `after` one, those just `before` one, or the latest.
+ * `more` says whether there are others in that direction.
+ */
+export async function readHistory(actor, requestId, { after, before, limit }) {
+  await ownRequest(actor, requestId);
+  if (after === undefined) {
+    const earlier = before === undefined ? {} : { seq: { $lt: before } };
+    const messages = await latestMessages(requestId, limit, earlier);
+    return { items: messages.map(messageView), more: messages[0]?.seq > 1 };
+  }
+  const messages = await ChatMessage.find({ requestId, seq: { $gt: after } })
+    .sort({ seq: 1 })
+    .limit(limit + 1);
+  return { items: messages.slice(0, limit).map(messageView), more: messages.length > limit };
+}
+
+export async function markRead(actor, requestId, { seq }) {
+  const request = await ownRequest(actor, requestId);
+  const [last] = await latestMessages(requestId, 1);
+  await Request.updateOne(
+    { _id: requestId },
+    { $max: { [`readSeq.${roleIn(request, actor.id)}`]: Math.min(seq, last.seq) } },
+  );
+}

@@ -1,0 +1,108 @@
+import { LRUCache } from 'lru-cache';
+import { Refusal } from '#shared/errors.js';
+import { EVENTS } from '#shared/events.js';
+import { parseInput } from '#shared/fields.js';
+import { checkOutgoing, RECENT_MESSAGES } from '#shared/outgoingMessage.js';
+import { counterpartIn } from '#shared/requestLifecycle.js';
+import { sendIdentitySchema } from '#shared/schemas/arranging.js';
+import ChatMessage from '../../Models/ChatMessage.js';
+import { newId } from '../../Models/defineModel.js';
+import { isDuplicate } from '../../utils/database.js';
+import { requireFreeSlot } from '../Bookings/freeTimes.js';
+import { createMessageAlerts } from '../Notices/messageAlerts.js';
+import { ownThread } from '../Requests/ownRequest.js';
+import { latestMessages, messageView } from './appendMessage.js';
+import { createGroupedInserts } from './groupedInserts.js';
+
+// A text is checked against a cached thread and inserted with the next number, with no read. That
+// is safe because whatever closes a thread also takes a number, in any process: the insert then
+// collides, and the thread is read again. A refusal is never given from the cache alone.
+
+export const createChatState = (context) => ({
+  threads: new LRUCache({ max: 5000 }),
+  turns: new Map(),
+  insert: createGroupedInserts(ChatMessage),
+  alert: createMessageAlerts(context),
+});
+
+/** Runs one thread's sends one after another, in the order in which they arrived. */
+function inTurn(turns, requestId, work) {
+  const turn = turns.get(requestId)?.then(work, work) ?? work();
+  const release = () => turns.get(requestId) === turn && turns.delete(requestId);
+  turns.set(requestId, turn);
+  turn.then(release, release);
+  return turn;
+}
+
+async function readThread(actor, requestId) {
+  // Messages first: if the thread changes between the two reads, the number is the stale part.
+  const recent = await latestMessages(requestId, RECENT_MESSAGES);
+  return { thread: await ownThread(actor, requestId), recent };
+}
+
+function deliver(context, actor, thread, message) {
+  const view = messageView(message);
+  context.realtime.toPeople(thread.participants, EVENTS.messageNew, view);
+  context.chat.alert(view, actor, counterpartIn(thread, actor.id));
+  return view;
+}
+
+async function store(context, actor, { thread, recent }, input) {
+  const now = context.clock.now();
+  const { kind, body, slotAt } = checkOutgoing(input, { thread, senderId: actor.id, recent, now });
+  if (slotAt) await requireFreeSlot(thread, slotAt, now);
+  const message = {
+    _id: newId(),
+    requestId: thread.id,
+    seq: recent.at(-1).seq + 1,
+    senderId: actor.id,
+    clientId: input.clientId,
+    kind,
+    body,
+    ...(slotAt && { slotAt: new Date(slotAt) }),
+    sentAt: new Date(now),
+  };
+  await context.chat.insert(message);
+  context.chat.threads.set(thread.id, {
+    thread,
+    recent: [...recent.slice(1 - RECENT_MESSAGES), message],
+  });
+  return deliver(context, actor, thread, message);
+}
+
+/** The message that an earlier try stored, if there was one. */
+async function findRepeat(context, actor, thread, { clientId }) {
+  const repeat = await ChatMessage.findOne({ senderId: actor.id, clientId });
+  if (!repeat) return null;
+  if (repeat.requestId !== thread.id) {
+    throw new Refusal('invalid_input', { fields: { clientId: 'invalid' } });
+  }
+  // The earlier try may have been stored and never announced. Readers drop what they already have.
+  const announced = context.chat.threads.get(thread.id)?.recent.at(-1).seq >= repeat.seq;
+  return announced ? messageView(repeat) : deliver(context, actor, thread, repeat);
+}
+
+async function post(context, actor, input) {
+  const known = context.chat.threads.get(input.requestId);
+  // A proposal depends on the booking, which can change without a card.
+  let cached = input.kind === 'text' && known?.thread.participants.includes(actor.id) && known;
+  for (;;) {
+    const state = cached || (await readThread(actor, input.requestId));
+    try {
+      return await store(context, actor, state, input);
+    } catch (error) {
+      const refused = error instanceof Refusal;
+      if (!refused && !isDuplicate(error)) throw error;
+      const repeat = await findRepeat(context, actor, state.thread, input);
+      if (repeat) return repeat;
+      if (refused && !cached) throw error;
+      cached = null;
+    }
+  }
+}
+
+/** Stores a text or a proposal exactly once, and sends it to both people. */
+export function postMessage(context, actor, input) {
+  const { requestId } = parseInput(sendIdentitySchema, input);
+  return inTurn(context.chat.turns, requestId, () => post(context, actor, input));
+}

@@ -1,0 +1,73 @@
+import { Refusal, refuseIf } from '#shared/errors.js';
+import {
+  counterpartIn,
+  REQUEST_TRANSITIONS,
+  requestActionProblem,
+  roleIn,
+} from '#shared/requestLifecycle.js';
+import ChatMessage from '../../Models/ChatMessage.js';
+import Request from '../../Models/Request.js';
+import SharerProfile from '../../Models/SharerProfile.js';
+import { atomically } from '../../utils/transactions.js';
+import { bookProposal } from '../Bookings/proposals.js';
+import { appendCard } from '../Chat/appendMessage.js';
+import { notify } from '../Notices/notify.js';
+import { sharerChanged } from '../Search/sharerChanged.js';
+import { lockOwnThread } from './ownRequest.js';
+
+/** Takes an open request through a transition, leaving a card. `byId` is null for the server. */
+export async function transitionRequest(context, request, action, { byId = null, changes } = {}) {
+  const status = REQUEST_TRANSITIONS[action].to;
+  const changed = await Request.change({ _id: request.id }, { ...changes, status });
+  await appendCard(context, changed, byId, { type: `request_${status}` });
+  for (const userId of request.participants.filter((id) => id !== byId)) {
+    await notify(context, userId, {
+      kind: `request_${status}`,
+      data: { requestId: request.id },
+      aboutId: counterpartIn(request, userId),
+    });
+  }
+  return changed;
+}
+
+/** Search favours sharers who answer. */
+async function tally(context, sharerId, counter) {
+  await SharerProfile.updateOne({ _id: sharerId }, { $inc: { [counter]: 1 } });
+  await sharerChanged(context, sharerId);
+}
+
+const act = (context, actor, requestId, action, changes) =>
+  atomically(async () => {
+    const request = await lockOwnThread(actor, requestId);
+    const role = roleIn(request, actor.id);
+    refuseIf(requestActionProblem(request, action, role, context.clock.now()));
+    if (role === 'sharer') await tally(context, actor.id, 'answeredCount');
+    return transitionRequest(context, request, action, { byId: actor.id, changes });
+  });
+
+/** With `slotAt`, one of the proposed slots, it also books it; if that fails, nothing changes. */
+export const acceptRequest = (context, actor, requestId, { slotAt }) =>
+  atomically(async () => {
+    const request = await act(context, actor, requestId, 'accept');
+    if (!slotAt) return request;
+    const proposal = await ChatMessage.findOne({ requestId, kind: 'proposal', slotAt });
+    if (!proposal) throw new Refusal('invalid_input', { fields: { slotAt: 'invalid_time' } });
+    await bookProposal(context, actor, request, proposal);
+    return Request.findById(requestId);
+  });
+
+export const declineRequest = (context, actor, requestId, { reason }) =>
+  act(context, actor, requestId, 'decline', { declineReason: reason || null });
+
+export const withdrawRequest = (context, actor, requestId) =>
+  act(context, actor, requestId, 'withdraw');
+
+/** The deadline job for requests that nobody answered in time. */
+export const requestExpiry = {
+  model: Request,
+  due: (now) => ({ status: 'open', expiresAt: { $lte: now } }),
+  async act(context, request) {
+    await transitionRequest(context, request, 'expire');
+    await tally(context, request.sharerId, 'expiredCount');
+  },
+};

@@ -1,0 +1,85 @@
+import { Refusal, refuseIf } from '#shared/errors.js';
+import { REQUEST_LIFETIME } from '#shared/limits.js';
+import { newRequestProblem } from '#shared/requestLifecycle.js';
+import Booking from '../../Models/Booking.js';
+import Child from '../../Models/Child.js';
+import { newId } from '../../Models/defineModel.js';
+import Request from '../../Models/Request.js';
+import SharerProfile from '../../Models/SharerProfile.js';
+import User from '../../Models/User.js';
+import { atomically } from '../../utils/transactions.js';
+import { isBlockedEitherWay, lockPeople } from '../Accounts/people.js';
+import { requireFreeSlot } from '../Bookings/freeTimes.js';
+import { appendMessage } from '../Chat/appendMessage.js';
+import { notify } from '../Notices/notify.js';
+import { isListed } from '../Search/eligibility.js';
+
+/** The asker's open requests, and their accepted ones to this sharer, each with its `booking`. */
+export async function threadsThatCount(askerId, sharerId) {
+  const requests = await Request.find({
+    participants: askerId,
+    askerId,
+    status: { $in: ['open', 'accepted'] },
+    $or: [{ status: 'open' }, { sharerId }],
+  });
+  const bookings = await Booking.mapByIds(requests.map(({ bookingId }) => bookingId));
+  return requests.map((request) => ({ ...request, booking: bookings.get(request.bookingId) }));
+}
+
+/** The price that the sharer asks, if the asker may send a request about this child. */
+async function priceOnOffer(askerId, child) {
+  const people = await User.mapByIds([askerId, child.sharerId], 'deleted suspended');
+  const { deleted, suspended } = people.get(askerId);
+  if (deleted || suspended) throw new Refusal('unauthenticated');
+  const profile = await SharerProfile.findById(child.sharerId);
+  const listed = isListed({ user: people.get(child.sharerId), profile, child });
+  // One answer for every cause, so that a blocked person is not told why.
+  if (!listed || (await isBlockedEitherWay(askerId, child.sharerId))) {
+    throw new Refusal('sharer_unavailable');
+  }
+  return profile.pricePer30;
+}
+
+/** Sends a request. Its first message and slots open the thread. A repeat gives the first one. */
+export const createRequest = (context, actor, input) =>
+  atomically(async () => {
+    const { childId, clientId = newId(), message, topics, proposedSlots } = input;
+    const repeat = await Request.findOne({ askerId: actor.id, clientId });
+    if (repeat) return repeat;
+
+    const child = await Child.findById(childId);
+    if (!child) throw new Refusal('sharer_unavailable');
+    const { sharerId, schoolId } = child;
+    if (sharerId === actor.id) throw new Refusal('request_to_self');
+    const pair = { askerId: actor.id, sharerId, participants: [actor.id, sharerId] };
+    await lockPeople(pair.participants);
+
+    const now = context.clock.now();
+    const price = await priceOnOffer(actor.id, child);
+    refuseIf(...newRequestProblem(await threadsThatCount(actor.id, sharerId), sharerId, now));
+    const slots = proposedSlots.toSorted();
+    for (const slotAt of slots) await requireFreeSlot(pair, slotAt, now);
+
+    const request = await Request.add({
+      ...pair,
+      childId,
+      schoolId,
+      clientId,
+      message,
+      topics,
+      proposedSlots: slots,
+      price,
+      createdAt: now,
+      expiresAt: now + REQUEST_LIFETIME,
+    });
+    await appendMessage(context, request, { senderId: actor.id, kind: 'text', body: message });
+    for (const slotAt of slots) {
+      await appendMessage(context, request, { senderId: actor.id, kind: 'proposal', slotAt });
+    }
+    await notify(context, sharerId, {
+      kind: 'request_received',
+      data: { requestId: request.id },
+      aboutId: actor.id,
+    });
+    return request;
+  });

@@ -1,0 +1,42 @@
+import { SECOND } from '#shared/time.js';
+import { asRefusal } from '../utils/asRefusal.js';
+import { atomically } from '../utils/transactions.js';
+import { bookingClosure } from './Bookings/transitionBooking.js';
+import { requestExpiry } from './Requests/answerRequest.js';
+
+/**
+ * Deadlines are stored, never held in timers, so a restart misses none. Each job is
+ * `{ model, due(now) → filter, act(context, record) }`, and acting makes the record no longer due.
+ */
+const JOBS = [requestExpiry, bookingClosure];
+
+async function runJob(context, { model, due, act }) {
+  for await (const { _id } of model.find(due(context.clock.now()), '_id').cursor()) {
+    // Read again in the transaction, so that with several servers only one acts.
+    await atomically(async () => {
+      const record = await model.findOne({ _id, ...due(context.clock.now()) });
+      if (record) await act(context, record);
+    }).catch((error) => {
+      // One record's fault is logged and must not hold up the rest; an outage stops the sweep.
+      if (asRefusal(error, context.log).code === 'unavailable') throw error;
+    });
+  }
+}
+
+export async function sweepDeadlines(context) {
+  for (const job of JOBS) await runJob(context, job);
+}
+
+/** Sweeps every second, until the function that it gives is called. */
+export function keepSweeping(context) {
+  let sweeping = null;
+  const timer = setInterval(() => {
+    sweeping ??= sweepDeadlines(context)
+      .catch((error) => asRefusal(error, context.log))
+      .finally(() => (sweeping = null));
+  }, SECOND);
+  return () => {
+    clearInterval(timer);
+    return sweeping;
+  };
+}

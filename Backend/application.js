@@ -1,0 +1,72 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import express from 'express';
+import morgan from 'morgan';
+import { answerErrors, refuseUnknown } from './Middleware/errors.js';
+import { standardHeaders } from './Middleware/headers.js';
+import { mountRoute } from './Middleware/mountRoute.js';
+import { webApp } from './Middleware/webApp.js';
+import { ROUTES } from './Routes/index.js';
+import { createAccountCache } from './Services/Accounts/sessions.js';
+import { createChatState } from './Services/Chat/postMessage.js';
+import { keepSweeping } from './Services/deadlines.js';
+import { createSocketServer, realtimeOn, serveSockets } from './socket.js';
+import { connectDatabase, disconnectDatabase } from './utils/database.js';
+import { LocalPushSender } from './utils/PushSender.js';
+import { createRateLimits } from './utils/rateLimits.js';
+import { shareThroughRedis } from './utils/redisAdapter.js';
+import { followSignals } from './utils/signals.js';
+
+/** The `context` that every service is given: settings, the clock, and this process's state. */
+async function createContext({ config, clock, log, io }) {
+  const context = { config, clock, log, realtime: realtimeOn(io) };
+  context.limits = createRateLimits(config.rateLimitScale);
+  context.push = new LocalPushSender(context);
+  context.accounts = createAccountCache();
+  context.chat = createChatState(context);
+  return context;
+}
+
+function createRestApp(context) {
+  const { config, log } = context;
+  const app = express().set('trust proxy', config.trustProxy).set('etag', false);
+  // Failures only, and without the query, which may hold what someone typed.
+  morgan.token('path', (request) => request.originalUrl.split('?')[0].slice(0, 200));
+  app.use(
+    morgan(':method :path :status :response-time ms', {
+      skip: (_request, response) => response.statusCode < 400,
+      stream: { write: (line) => log.info(line.trimEnd()) },
+    }),
+  );
+  app.use(standardHeaders(context));
+  for (const route of ROUTES) mountRoute(app, context, route);
+  return app.use(webApp(config.webDir), refuseUnknown, answerErrors(log));
+}
+
+/** Serves the API, the socket and the web app on one port, from the database in `config`. */
+export async function openApplication({ config, clock, log = console }) {
+  const closers = [];
+  async function close() {
+    while (closers.length > 0) await closers.pop()();
+  }
+
+  try {
+    closers.push(disconnectDatabase);
+    await connectDatabase(config.mongoUri);
+    closers.push(await followSignals(log));
+
+    const io = createSocketServer();
+    if (config.redisUrl) closers.push(await shareThroughRedis(io, config.redisUrl, log));
+    const context = await createContext({ config, clock, log, io });
+    const server = createServer(createRestApp(context));
+    io.attach(server);
+    closers.push(serveSockets(io, context), keepSweeping(context));
+
+    await once(server.listen(config.port, config.host), 'listening');
+    closers.push(() => Promise.all([io.close(), server.closeAllConnections()]));
+    return { port: server.address().port, context, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

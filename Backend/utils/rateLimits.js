@@ -1,0 +1,38 @@
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { Refusal } from '#shared/errors.js';
+
+/**
+ * [how many, in how many seconds], counted in each process. Mobile carriers put many parents behind
+ * one address, so the limits by address are wide, and the close ones are by account.
+ */
+export const RATE_LIMITS = {
+  wrongPasswordsByAccount: [20, 900],
+  signInsByAddress: [1200, 600],
+  newAccountsByAddress: [600, 3600],
+  refusedTokensByAddress: [3000, 60],
+  callsByAccount: [3000, 60],
+  eventsByAccount: [3000, 60],
+  socketsByAccount: [240, 60],
+  messagesByAccount: [1200, 60],
+  requestsByAccount: [120, 3600],
+  uploadsByAccount: [60, 3600],
+  reportsByAccount: [30, 3600],
+};
+
+/** @param scale Multiplies every limit: the RATE_LIMIT_SCALE setting. */
+export function createRateLimits(scale = 1) {
+  const limiters = Object.fromEntries(
+    Object.entries(RATE_LIMITS).map(([name, [points, duration]]) => [
+      name,
+      new RateLimiterMemory({ points: Math.ceil(points * scale), duration }),
+    ]),
+  );
+  return {
+    /** Counts one use, and refuses the one that goes over. */
+    spend: (name, key) =>
+      limiters[name].consume(key).catch(({ msBeforeNext }) => {
+        throw new Refusal('rate_limited', { retryAfterSeconds: Math.ceil(msBeforeNext / 1000) });
+      }),
+    forgive: (name, key) => limiters[name].delete(key),
+  };
+}

@@ -1,0 +1,39 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import mongoose from 'mongoose';
+
+// The driver would otherwise keep retrying for two minutes, long after the app has given up.
+const PATIENCE_MS = 12_000;
+
+const pendingEffects = new AsyncLocalStorage();
+
+/**
+ * Runs `work` in one transaction, or inside the one already open. On a conflict it runs again
+ * from the top, so it reads all that it decides on, one query at a time, and leaves whatever the
+ * outside world would notice to `afterCommit`.
+ */
+export async function atomically(work) {
+  if (pendingEffects.getStore()) return work();
+  let effects;
+  const result = await mongoose.connection.transaction(
+    () => pendingEffects.run((effects = []), work),
+    { timeoutMS: PATIENCE_MS, readConcern: { level: 'snapshot' } },
+  );
+  for (const effect of effects) await runEffect(effect);
+  return result;
+}
+
+// The change is stored, so a failure here must not be reported as its failure.
+async function runEffect(effect) {
+  try {
+    await effect();
+  } catch (error) {
+    console.error('After a commit:', error.stack);
+  }
+}
+
+/** Runs `effect` once the open transaction has committed, or now if there is none. */
+export async function afterCommit(effect) {
+  const effects = pendingEffects.getStore();
+  if (effects) effects.push(effect);
+  else await runEffect(effect);
+}
