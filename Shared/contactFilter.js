@@ -1,36 +1,60 @@
+import { hasDigits } from './contactFilter/digits.js';
+import { findEmails } from './contactFilter/email.js';
+import { findHandles } from './contactFilter/handle.js';
+import { findLinks } from './contactFilter/link.js';
+import { normalise } from './contactFilter/normalise.js';
+import { findPhones } from './contactFilter/phone.js';
+
 /** How many of a sender's preceding messages are read for a split phone number. */
 export const SPLIT_LOOKBACK = 4;
 
-const PATTERNS = {
-  phone: '(?<![0-9０-９])[0０][5789５７８９][0０](?:[-－ ]?[0-9０-９]){8}(?![0-9０-９])',
-  email: '[\\w.+-]{1,64}@[\\w-]{1,63}(?:\\.[a-z]{2,24}){1,4}',
-  link: 'https?://[!-~]+',
-  handle: '(?<!\\w)@[a-z][\\w.]{2,30}',
-};
-const ANY = new RegExp(
-  Object.entries(PATTERNS)
-    .map(([kind, pattern]) => `(?<${kind}>${pattern})`)
-    .join('|'),
-  'gi',
-);
+/** Where two kinds claim exactly the same text, the earlier one here names it. */
+const DETECTORS = [
+  ['phone', findPhones],
+  ['email', findEmails],
+  ['link', findLinks],
+  ['handle', findHandles],
+];
 
-/** Contact details in `text`, as sorted `{ kind, start, end }` that do not overlap. */
+/**
+ * The contact details in `text`, as `{ kind, start, end }` with UTF-16 positions in `text`,
+ * sorted and not overlapping. `kind` is `phone`, `email`, `link` or `handle`.
+ */
 export function findContactDetails(text) {
-  return [...text.matchAll(ANY)].map((match) => ({
-    kind: Object.keys(PATTERNS).find((kind) => match.groups[kind]),
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+  return findSplitContactDetails([], text);
 }
 
-/** The same, plus a phone number that `text` completes after the sender's `earlierTexts`. */
+/**
+ * All that `findContactDetails(text)` finds, plus the part in `text` of a phone number begun in
+ * `earlierTexts`: the same sender's preceding consecutive messages, oldest first.
+ */
 export function findSplitContactDetails(earlierTexts, text) {
-  const before = earlierTexts.slice(-SPLIT_LOOKBACK).join('');
-  const completed = findContactDetails(before + text).find(
-    ({ kind, start, end }) => kind === 'phone' && start < before.length && end > before.length,
-  );
-  const found = findContactDetails(text);
-  if (!completed) return found;
-  const end = completed.end - before.length;
-  return [{ kind: 'phone', start: 0, end }, ...found.filter(({ start }) => start >= end)];
+  const { plain, toOriginal } = normalise(text);
+  const found = DETECTORS.flatMap(([kind, find]) => find(plain).map((span) => ({ kind, ...span })));
+  const completed = findCompletedPhones(earlierTexts, plain);
+  return mergeOverlaps([...found, ...completed].map(toOriginal));
+}
+
+function findCompletedPhones(earlierTexts, plain) {
+  if (earlierTexts.length === 0 || !hasDigits(plain)) return [];
+  const before = normalise(`${earlierTexts.slice(-SPLIT_LOOKBACK).join(' ')} `).plain;
+  const offset = before.length;
+  return findPhones(before + plain)
+    .filter(({ start, end }) => start < offset && end > offset)
+    .map(({ end, parts }) => ({
+      kind: 'phone',
+      start: Math.max(parts.find((part) => part.end > offset).start - offset, 0),
+      end: end - offset,
+    }));
+}
+
+/** Overlapping findings become one, of the kind that starts first or else reaches furthest. */
+function mergeOverlaps(findings) {
+  const merged = [];
+  for (const { kind, start, end } of findings.sort((a, b) => a.start - b.start || b.end - a.end)) {
+    const last = merged[merged.length - 1];
+    if (last && start < last.end) last.end = Math.max(last.end, end);
+    else merged.push({ kind, start, end });
+  }
+  return merged;
 }

@@ -1,0 +1,39 @@
+import { anyOf, eitherKana } from './patterns.js';
+
+/* Pieces of pattern that e-mail addresses and links have in common. */
+
+export const LABEL = '[a-z\\d][a-z\\d-]{0,62}';
+export const OPEN = String.raw`[(\[{<【「〔]`;
+export const CLOSE = String.raw`[)\]}>】」〕]`;
+
+const DOT_WORD = eitherKana(anyOf`どっと ぴりおど てん 点`);
+
+/** "[.]", "(dot)", " dot " and ドット: a dot that was disguised on purpose. */
+export const SPELLED_DOT = String.raw`(?:
+  \s?${OPEN}\s?(?:\.|dot|${DOT_WORD})\s?${CLOSE}\s? | [\s_]dot[\s_] | [\s、・]?${DOT_WORD}[\s、・]?
+)`;
+
+/** Marks that may stand for a dot, and that ordinary writing is full of. */
+export const STRAY_DOT = String.raw`\s?[.。・,、★☆●◆■*]\s?`;
+
+/** Endings that are no word in either language, so that they mean a domain after any dot. */
+export const PLAIN_ENDING = `(?:
+  ${anyOf`com org jp c\so\sm j\sp`}(?![a-z\\d])
+  | ${eitherKana(anyOf`こむ じぇーぴー じぇいぴー しーおー おーあーるじー おるぐ`)}
+)`;
+
+export const COMMON_ENDING = `(?:
+  ${PLAIN_ENDING} | ${anyOf`net info biz edu gov io co ne me ly gl gle app`}(?![a-z\\d]) | ネット
+)`;
+
+export const MAIL_PROVIDER = `(?:
+  (?<![a-z])
+  ${anyOf`g-?mail yahoo icloud outlook hotmail docomo ezweb softbank ymobile protonmail nifty biglobe`}
+  (?![a-z])
+  | ${eitherKana(anyOf`[gG]めーる じーめーる やふー あいくらうど あうとるっく ほっとめーる`)}
+  | ドコモ | ソフトバンク
+)`;
+
+export const FILE_EXTENSION = anyOf`
+  pdf jpe?g png gif heic webp docx? xlsx? pptx? csv txt md zip rar mov mp[34] m4a wav ics html? py js
+`;

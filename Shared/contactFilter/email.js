@@ -1,0 +1,80 @@
+import { CLAUSE_ENDS, readAccountNames } from './accountNames.js';
+import {
+  CLOSE,
+  COMMON_ENDING,
+  FILE_EXTENSION,
+  LABEL,
+  MAIL_PROVIDER,
+  OPEN,
+  PLAIN_ENDING,
+  SPELLED_DOT,
+  STRAY_DOT,
+} from './domains.js';
+import { anyOf, eitherKana, matchesOf, pattern, scanner, textBefore } from './patterns.js';
+
+const AT_WORD = eitherKana('あっと(?:まーく)?');
+const AT_SIGN = String.raw`(?:
+  \s?@\s? | \s?${OPEN}\s?(?:@|at|a|at\s?mark|${AT_WORD})\s?${CLOSE}\s? | [\s、・]?${AT_WORD}[\s、・]?
+)`;
+/** These stand for @ only before a domain that is beyond doubt. */
+const AT_STAND_IN = String.raw`(?: [\s_-]at(?:\s?mark)?[\s_-] | \s?[★☆●○◎◆◇■□▲△♪♡♥※#*]\s? )`;
+
+const NAME = `(?:${LABEL}|${MAIL_PROVIDER}|[ァ-ー]{2,20})`;
+const SURE_DOMAIN = String.raw`
+  ${NAME} (?:(?:\.|${SPELLED_DOT})${LABEL}){0,3}
+  (?:(?:\.|${SPELLED_DOT})${COMMON_ENDING} | (?:${STRAY_DOT}|\s)${PLAIN_ENDING}){1,2}`;
+const ANY_DOMAIN = String.raw`
+  (?=[a-z]) (?:${LABEL}\.){1,4} (?!${FILE_EXTENSION}\b) ([a-z]{2,24}) (?![a-z])`;
+
+const FROM_AT_SIGN = scanner`
+  ${AT_SIGN} (?:${SURE_DOMAIN} | ${ANY_DOMAIN} | ${MAIL_PROVIDER}) | ${AT_STAND_IN} ${SURE_DOMAIN}
+  | \s?[★☆]\s?${MAIL_PROVIDER}`;
+const LATIN_MAILBOX = pattern`(?:[\w.+-]{1,40}${SPELLED_DOT}){0,2} [\w.+-]{0,47}[a-z\d_]$`;
+const KANA_MAILBOX = /(?:[ァ-ー]{2,20}|[ぁ-ゖ]{1,12}[^\sはがをのにでともらて、。ァ-鿿!-~])$/;
+
+/** In "the form is at example.com" the domain is a link, and "is" is no mailbox. */
+const WORD_BEFORE_AT = pattern`^${anyOf`
+  is are it was me us look looking online here there up available posted found them more notes
+  blog site page works? working worked
+`}$`;
+
+function findAddresses(text) {
+  return matchesOf(FROM_AT_SIGN, text).flatMap(({ match: [rest, ending], start, end }) => {
+    // "lunch@school.It was fun"
+    if (ending && /^[A-Z][a-z]/.test(ending)) return [];
+    const before = textBefore(text, start);
+    const mailbox = (LATIN_MAILBOX.exec(before) ?? KANA_MAILBOX.exec(before))?.[0];
+    if (!mailbox || (/^ at /i.test(rest) && WORD_BEFORE_AT.test(mailbox))) return [];
+    // "バイト@ドコモ" says where, and "meet @school.see you" has only lost a space.
+    if (!/[a-z]/i.test(mailbox + rest) && !/ドット|どっと/.test(rest)) return [];
+    if (ending && /^ @\w/.test(rest)) return [];
+    return [{ start: start - mailbox.length, end }];
+  });
+}
+
+const MAIL_WORD = `(?:${MAIL_PROVIDER} | メアド | アドレス | (?:${AT_WORD}|@)(?:の|より)前 | e-?mail | メール)`;
+const MENTIONS_MAIL = pattern`${MAIL_WORD}`;
+const NAMES_PROVIDER = pattern`${MAIL_PROVIDER} | メアド | (?:${AT_WORD}|@)(?:の|より)[前後] | before\sthe\s(?:at|@)`;
+const INTRODUCES_MAILBOX = pattern`
+  (?:${MAIL_WORD}(?:の?(?:アドレス|id|アカウント))?\s?[はが:→]
+    | (?:my\s(?:${MAIL_PROVIDER}|e-?mail)(?:\s(?:address|name|id))? | (?:at|@)\ssign)\sis
+  ) [\s、「"]{0,2}$`;
+const PROVIDER_FOLLOWS = pattern`^\s(?:at|on)\s${MAIL_PROVIDER}`;
+
+/** The mailbox alone, with the provider told in words: "ジーメールで、アットの前は hanako0000". */
+function isMailbox({ name, hasLetters, coined, before, after }) {
+  if (!hasLetters) return false;
+  const dotted = /^[a-z]{1,20}\.[a-z]{1,20}$/.test(name);
+  if (PROVIDER_FOLLOWS.test(after)) return coined || dotted;
+  if (coined && (NAMES_PROVIDER.test(before) || NAMES_PROVIDER.test(after))) return true;
+  return /^[a-z]/.test(name) && INTRODUCES_MAILBOX.test(before) && CLAUSE_ENDS.test(after);
+}
+
+export function findEmails(text) {
+  if (!/[a-z]|ドット|どっと/i.test(text)) return [];
+  const mentionsMail = MENTIONS_MAIL.test(text) || NAMES_PROVIDER.test(text);
+  return [
+    ...findAddresses(text),
+    ...(mentionsMail ? readAccountNames(text).filter(isMailbox) : []),
+  ];
+}

@@ -1,0 +1,55 @@
+import { anyOf, pattern, scanner } from './patterns.js';
+
+const MONTH = '(?:0?[1-9]|1[0-2])';
+const DAY = String.raw`(?:0?[1-9]|[12]\d|3[01])`;
+const SMALL_UNIT = anyOf`[月日時分歳才回組桁期限校階つ個] けた ケタ \s?[ap]m\b \s?digits (?:st|nd|rd|th)\b`;
+const LARGE_UNIT = anyOf`[円万点年人名位字問倍%] ページ \s?(?:yen|points|students)\b`;
+
+const MARKED_NUMBER = scanner`
+  (?<![\d:]) [0-2]?\d:[0-5]\d (?!\d)
+  | (?<!\d) 20\d\d[-/.]${MONTH}[-/.]${DAY} (?!\d)
+  | (?<![\d/]) ${MONTH}/${DAY} (?!/?\d)
+  | (?<![\d,]) [1-9]\d{0,2}(?:,\d{3}){1,4} (?!,?\d)
+  | (?<!\d) (?:\d{1,2}${SMALL_UNIT} | \d{1,7}${LARGE_UNIT})
+  | [¥$〒]\s?\d{1,7} (?!\d)`;
+
+/** Overwrites, in place, numbers whose punctuation or unit shows a time, date or amount. */
+export const hideMarkedNumbers = (text) =>
+  text.replace(MARKED_NUMBER, (number) => 'x'.repeat(number.length));
+
+/** People propose 0930 or 930, and hardly ever 0937. */
+export const isTime = (digits) => /^(?:[01]\d|2[0-4]|[1-9])[0-5][05]$/.test(digits);
+const isDate = (digits) => /^(?:0[1-9]|1[0-2])(?:0[1-9]|[12]\d|3[01])$/.test(digits);
+const isYear = (digits) => /^(?:19[5-9]|20[0-4])\d$/.test(digits);
+const isDayOrHour = (digits) => digits.length <= 2 && Number(digits) <= 31;
+
+/** Each block could be a time, a date or a year written without punctuation. */
+export const isSchedule = (blocks) =>
+  blocks.every((block) => isTime(block) || isDate(block) || isYear(block) || isDayOrHour(block));
+
+/** Times, dates or years of one sort, in rising order. */
+export const isSeries = (blocks) =>
+  blocks.length > 1 &&
+  [isTime, isDate, isYear].some((isSort) => blocks.every(isSort)) &&
+  blocks.every((block, index) => index === 0 || Number(block) > Number(blocks[index - 1]));
+
+const NUMBERED_THING = anyOf`
+  受験 受検 受付 会員 注文 予約 整理 追跡 伝票 口座 学籍 生徒 塾生 出願 申込み? 申し込み 管理 確認 照会
+  問い?合わ?せ お客様 顧客 郵便 登録 取引 決済 認証 請求書? 領収書? 証明書? 学生証 合格者? 製造 図書
+  order booking reference ref tracking account member(?:ship)? student exam(?:inee)? candidate
+  application applicant invoice receipt ticket serial confirmation registration customer
+`;
+const OTHER_LABEL = anyOf`
+  ${NUMBERED_THING}の?\s?(?:番号|id|no\b|number|#) isbn(?:-?1[03])? コード code 型番 品番 口座
+  偏差値 順位 点数 得点 平均点 \bscores?\b \branks?\b
+`;
+const PHONE_LABEL = anyOf`
+  電話 でんわ 携帯 けいたい ケータイ スマホ 連絡先 自宅 直通 局番 ショートメール 📞 ☎ 📱
+  \b(?:tel|sms|fax|phone|mobile|cell|landline|whatsapp)\b \b(?:call|text|ring|reach)\s(?:me|us)\b
+  \bmy\s(?:\w{2,8}\s)?number\b
+`;
+
+/** These read the text just before a number, or (the last) just after it. */
+export const ENDS_WITH_PHONE_LABEL = pattern`${PHONE_LABEL} \D{0,12}$`;
+export const ENDS_WITH_OTHER_LABEL = pattern`${OTHER_LABEL} (?:(?!${PHONE_LABEL})[^\d。!?]){0,14}$`;
+export const STARTS_WITH_OTHER_LABEL = pattern`^[^\d。、!?.]{0,8} ${OTHER_LABEL}`;

@@ -1,0 +1,75 @@
+import { Gap, isApart, readAllDigits, readNumerals } from './digits.js';
+import { hideMarkedNumbers } from './everydayNumbers.js';
+import { textAfter, textBefore } from './patterns.js';
+import { isPhoneNumber } from './phoneRules.js';
+
+const FEWEST_DIGITS = 8;
+const MOST_DIGITS = 15;
+
+const countDigits = (groups) => groups.reduce((sum, { digits }) => sum + digits.length, 0);
+
+/** Phone numbers as `{ start, end, parts }`, where `parts` are the groups of digits. */
+export function findPhones(text) {
+  if (countDigits(readAllDigits(text)) < FEWEST_DIGITS) return [];
+  const rest = hideMarkedNumbers(text);
+  // Numerals are also read alone, since the 一 in "090一1234" is a dash and に is often a particle.
+  const readings = [readNumerals(rest)];
+  const withWords = readAllDigits(rest);
+  if (withWords.some(({ spelled }) => spelled)) readings.push(withWords);
+  return readings.flatMap((groups) => findAmong(groups, text));
+}
+
+function findAmong(groups, text) {
+  const found = [];
+  let first = 0;
+  while (first < groups.length) {
+    const phone = candidatesFrom(groups, first, text).find(isPhoneNumber);
+    if (phone) found.push({ start: phone.start, end: phone.end, parts: phone.parts });
+    first += phone ? phone.parts.length : 1;
+  }
+  return found;
+}
+
+/** Each stretch of groups from `first` that has about as many digits as a number, longest first. */
+function candidatesFrom(groups, first, text) {
+  const candidates = [];
+  let length = 0;
+  for (let last = first; last < groups.length; last += 1) {
+    length += groups[last].digits.length;
+    if (length > MOST_DIGITS || (last > first && groups[last].gap === Gap.FAR)) break;
+    if (length < FEWEST_DIGITS) continue;
+    candidates.unshift(describe(groups.slice(first, last + 1), groups[last + 1], text));
+  }
+  return candidates;
+}
+
+/** What the rules need to know about a stretch of groups, given the group that follows it. */
+function describe(parts, next, text) {
+  const blocks = [];
+  for (const { digits, gap } of parts) {
+    if (gap === Gap.NONE && blocks.length > 0) blocks[blocks.length - 1] += digits;
+    else blocks.push(digits);
+  }
+  const [head, ...tail] = parts;
+  const { end } = parts[parts.length - 1];
+  const continues = (group) => group?.gap === Gap.TIGHT || group?.gap === Gap.NONE;
+  const spelled = parts.some((part) => part.spelled);
+  const plus = text[head.start - 1] === '+';
+  return {
+    parts,
+    start: plus ? head.start - 1 : head.start,
+    end,
+    /** The digits as the writer grouped them, and those groups' lengths, such as "3-4-4". */
+    blocks,
+    shape: blocks.map((block) => block.length).join('-'),
+    digits: blocks.join(''),
+    spelled,
+    hyphenated: tail.every(continues),
+    inProse: tail.some(isApart),
+    /** Cut out of a longer code, such as an ISBN. */
+    partOfCode: !spelled && (head.gap === Gap.TIGHT || next?.gap === Gap.TIGHT),
+    before: textBefore(text, head.start),
+    beforeEachPart: () => parts.map((part) => textBefore(text, part.start)),
+    after: textAfter(text, end),
+  };
+}

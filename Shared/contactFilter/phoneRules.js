@@ -1,0 +1,129 @@
+import {
+  ENDS_WITH_OTHER_LABEL,
+  ENDS_WITH_PHONE_LABEL,
+  isSchedule,
+  isSeries,
+  isTime,
+  STARTS_WITH_OTHER_LABEL,
+} from './everydayNumbers.js';
+import { eitherKana, pattern } from './patterns.js';
+
+const MOBILE = /^0[5-9]0\d{8}$/;
+const LANDLINE = /^0[1-9]\d{8}$/;
+const MOBILE_SHAPES = ['11', '3-4-4', '3-8', '7-4'];
+const LANDLINE_SHAPES = ['2-4-4', '3-3-4', '3-4-3', '4-2-4', '4-3-3', '5-1-4'];
+const TWO_BLOCK_LANDLINE_SHAPES = ['2-8', '3-7', '4-6', '6-4'];
+/** How Britain, Korea and others write a number at home, with its leading 0. */
+const FOREIGN_SHAPES = ['11', '3-4-4', '4-3-4', '5-6', '5-3-3'];
+
+const PLUS = pattern`(?<![\d円点]\s?) (?:\+|${eitherKana('ぷらす')}|plus|国番号[はが]?) \s?\(?$`;
+const CODE_PREFIX = pattern`(?<!tel|phone|fax|sms|cell) (?<=[a-z])[-_]?$ | #$`;
+
+const isDictated = ({ blocks, spelled }) => spelled || blocks.every((block) => block.length === 1);
+
+/** "0201 19 2000" is a plan, but "03-1000-2000" is a number. */
+const readsAsSchedule = ({ blocks, hyphenated, spelled }) =>
+  !spelled && !(hyphenated && blocks.length === 3) && isSchedule(blocks);
+
+/** The words around it, or the code that it is part of, say that it numbers something else. */
+const isOtherNumber = ({ before, after, partOfCode }) =>
+  partOfCode ||
+  CODE_PREFIX.test(before) ||
+  ENDS_WITH_OTHER_LABEL.test(before) ||
+  (STARTS_WITH_OTHER_LABEL.test(after) && !ENDS_WITH_PHONE_LABEL.test(before));
+
+/** 090-1234-5678, which no label excuses. */
+const isMobile = ({ digits, shape }) => MOBILE.test(digits) && MOBILE_SHAPES.includes(shape);
+
+/** 0 9 0 1 2 3 4 5 6 7 8, 090-12-34-56-78, 0901-234-5678 */
+function isRegroupedMobile(number) {
+  const { digits, blocks, shape } = number;
+  if (!MOBILE.test(digits)) return false;
+  if (isDictated(number) || blocks[0].length === 3 || blocks[0].length > 4) return true;
+  if (shape === '2-2-2-2-2-1' || shape.startsWith('1-1-1-')) return true;
+  if (shape === '4-3-4') return !readsAsSchedule(number);
+  return (
+    blocks[0].length === 4 &&
+    blocks.length <= 3 &&
+    !isTime(blocks[0]) &&
+    !isSeries(blocks.slice(0, 2))
+  );
+}
+
+/** 03-1234-5678, 0120-123-456, 0312345678 */
+function isLandline(number) {
+  const { digits, shape, hyphenated } = number;
+  if (!LANDLINE.test(digits)) return false;
+  if (isDictated(number)) return digits !== '0123456789';
+  if (shape === '10' || (hyphenated && TWO_BLOCK_LANDLINE_SHAPES.includes(shape))) return true;
+  return LANDLINE_SHAPES.includes(shape) && !readsAsSchedule(number);
+}
+
+/** 81-90-1234-5678 with no plus sign, and 90-1234-5678 with no 0. */
+function isJapaneseWithoutPrefix({ digits, shape, hyphenated, spelled }) {
+  if (/^[789]0\d{8}$/.test(digits)) return shape === '2-4-4' && hyphenated;
+  if (/^(?:00|010)?810?[5789]0\d{8}$/.test(digits)) return spelled || /(?:4-4|8|1\d)$/.test(shape);
+  return /^81[1-9]\d{8}$/.test(digits) && ['2-1-4-4', '2-2-3-4'].includes(shape);
+}
+
+/** +44 20 7946 0958, but not "30000 + 25000" or gains such as "+5 58 62 65 60 61". */
+function isInternational(number) {
+  const { digits, blocks, shape, before } = number;
+  if (digits.length < 10 || digits[0] === '0' || !PLUS.test(before)) return false;
+  if (blocks.length === 1 || isDictated(number) || shape === '2-1-2-2-2-2') return true;
+  return blocks[0].length <= 4 && blocks.slice(1).some((block) => block.length >= 3);
+}
+
+/** (415) 555-0123, 1-800-555-0123, 020 7946 0958 */
+function isForeign(number) {
+  const { digits, blocks, shape, hyphenated } = number;
+  if (/^0[1-9]/.test(digits)) {
+    return FOREIGN_SHAPES.includes(shape) && !isSchedule(blocks) && !isSeries(blocks.slice(1));
+  }
+  return hyphenated && /^1?[2-9]\d{9}$/.test(digits) && ['3-3-4', '1-3-3-4'].includes(shape);
+}
+
+/** Any long number straight after 電話 or "call me", unless it says when or how much. */
+function isAnnounced({ before, blocks }) {
+  return (
+    ENDS_WITH_PHONE_LABEL.test(before) &&
+    blocks.length <= 4 &&
+    blocks[blocks.length - 1].length >= 4 &&
+    !isSchedule(blocks) &&
+    !blocks.every((block) => block.endsWith('00')) &&
+    !/^(?:20\d{6}|(?:[0-2]\d[0-5][05]){2})$/.test(blocks[0])
+  );
+}
+
+/** 最初が080、真ん中が1111、最後が3333: only the usual blocks, as words may stand between any numbers. */
+function isToldInPieces(number) {
+  const { digits, blocks, shape, beforeEachPart } = number;
+  const isLandlineInPieces =
+    LANDLINE.test(digits) &&
+    ['2-4-4', '2-8', '3-3-4', '4-2-4', '4-3-3', '6-4'].includes(shape) &&
+    !isSchedule(blocks) &&
+    (blocks[0].length !== 4 ||
+      !isSchedule([blocks[0]]) ||
+      ENDS_WITH_PHONE_LABEL.test(number.before));
+  return (
+    (isMobile(number) || isLandlineInPieces) &&
+    !number.partOfCode &&
+    !isSeries(blocks.slice(1)) &&
+    !beforeEachPart().some((before) => ENDS_WITH_OTHER_LABEL.test(before))
+  );
+}
+
+const LIKELY_PHONE = [
+  isRegroupedMobile,
+  isLandline,
+  isJapaneseWithoutPrefix,
+  isForeign,
+  isAnnounced,
+];
+
+/** Judges one stretch of digits, as `describe` in phone.js sets it out. */
+export function isPhoneNumber(number) {
+  if (number.inProse) return isToldInPieces(number);
+  if (isMobile(number) || isInternational(number)) return true;
+  return LIKELY_PHONE.some((rule) => rule(number)) && !isOtherNumber(number);
+}
