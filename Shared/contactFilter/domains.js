@@ -6,6 +6,9 @@ export const LABEL = '[a-z\\d][a-z\\d-]{0,62}';
 export const OPEN = String.raw`[(\[{<【「〔]`;
 export const CLOSE = String.raw`[)\]}>】」〕]`;
 
+/** The rest of an address, without the punctuation that closes the sentence around it. */
+export const REST = String.raw`(?:[!-~]{0,500}[\w/=#-])?`;
+
 const DOT_WORD = eitherKana(anyOf`どっと ぴりおど てん 点`);
 
 /** "[.]", "(dot)", " dot " and ドット: a dot that was disguised on purpose. */
@@ -23,8 +26,11 @@ export const PLAIN_ENDING = `(?:
 )`;
 
 export const COMMON_ENDING = `(?:
-  ${PLAIN_ENDING} | ${anyOf`net info biz edu gov io co ne me ly gl gle app`}(?![a-z\\d]) | ネット
+  ${PLAIN_ENDING} | ${anyOf`net info biz edu gov io co ne me ly gl gle app`}(?![a-z\\d-]) | ネット
 )`;
+
+/** In "hard.To be honest" a capital shows where a space was left out. */
+export const beginsSentence = (ending) => /^(?!Com$|Jp$|Org$)[A-Z][a-z]/.test(ending);
 
 export const MAIL_PROVIDER = `(?:
   (?<![a-z])

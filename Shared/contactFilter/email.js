@@ -1,5 +1,6 @@
-import { CLAUSE_ENDS, readAccountNames } from './accountNames.js';
+import { readAccountNames, standsAlone } from './accountNames.js';
 import {
+  beginsSentence,
   CLOSE,
   COMMON_ENDING,
   FILE_EXTENSION,
@@ -12,25 +13,26 @@ import {
 } from './domains.js';
 import { anyOf, eitherKana, matchesOf, pattern, scanner, textBefore } from './patterns.js';
 
-const AT_WORD = eitherKana('あっと(?:まーく)?');
+const AT_WORD = eitherKana('あっと(?!いう|言う|ほーむ)(?:まーく)?');
 const AT_SIGN = String.raw`(?:
   \s?@\s? | \s?${OPEN}\s?(?:@|at|a|at\s?mark|${AT_WORD})\s?${CLOSE}\s? | [\s、・]?${AT_WORD}[\s、・]?
 )`;
 /** These stand for @ only before a domain that is beyond doubt. */
 const AT_STAND_IN = String.raw`(?: [\s_-]at(?:\s?mark)?[\s_-] | \s?[★☆●○◎◆◇■□▲△♪♡♥※#*]\s? )`;
 
-const NAME = `(?:${LABEL}|${MAIL_PROVIDER}|[ァ-ー]{2,20})`;
+const NAME = `(?:${LABEL}|${MAIL_PROVIDER}|[ぁ-ー]{2,20})`;
 const SURE_DOMAIN = String.raw`
   ${NAME} (?:(?:\.|${SPELLED_DOT})${LABEL}){0,3}
   (?:(?:\.|${SPELLED_DOT})${COMMON_ENDING} | (?:${STRAY_DOT}|\s)${PLAIN_ENDING}){1,2}`;
 const ANY_DOMAIN = String.raw`
-  (?=[a-z]) (?:${LABEL}\.){1,4} (?!${FILE_EXTENSION}\b) ([a-z]{2,24}) (?![a-z])`;
+  (?=[a-z]) (?:${LABEL}\.){1,4} (?!${FILE_EXTENSION}\b) [a-z]{2,24} (?![a-z])`;
 
 const FROM_AT_SIGN = scanner`
   ${AT_SIGN} (?:${SURE_DOMAIN} | ${ANY_DOMAIN} | ${MAIL_PROVIDER}) | ${AT_STAND_IN} ${SURE_DOMAIN}
   | \s?[★☆]\s?${MAIL_PROVIDER}`;
+const ENDS_AS_DOMAIN = pattern`\.${COMMON_ENDING}$`;
 const LATIN_MAILBOX = pattern`(?:[\w.+-]{1,40}${SPELLED_DOT}){0,2} [\w.+-]{0,47}[a-z\d_]$`;
-const KANA_MAILBOX = /(?:[ァ-ー]{2,20}|[ぁ-ゖ]{1,12}[^\sはがをのにでともらて、。ァ-鿿!-~])$/;
+const KANA_MAILBOX = /(?:[ァ-ー]{2,20}|[ぁ-ゖ]{2,12})$/;
 
 /** In "the form is at example.com" the domain is a link, and "is" is no mailbox. */
 const WORD_BEFORE_AT = pattern`^${anyOf`
@@ -38,17 +40,22 @@ const WORD_BEFORE_AT = pattern`^${anyOf`
   blog site page works? working worked
 `}$`;
 
+/** `rest` runs from the at sign, however it is written, to the end of the domain. */
+function isAddress(mailbox, rest) {
+  // "lunch@school.It was fun" and "meet @school.see you" have only lost a space.
+  if (beginsSentence(/\. ?([a-z]{2,24})$/i.exec(rest)?.[1] ?? '')) return false;
+  if (/^ @\w{1,63}\.[a-z]{2,24}$/i.test(rest) && !ENDS_AS_DOMAIN.test(rest)) return false;
+  if (/[a-z\d_]$/i.test(mailbox)) return !(/^ at /i.test(rest) && WORD_BEFORE_AT.test(mailbox));
+  // After kana, "バイト@ドコモ" says where and "それは@gmail.com" names no one.
+  if (rest.includes('@')) return /[a-z]/i.test(rest) && !/[はがをのにでともらて]$/.test(mailbox);
+  return /[a-z]|ドット|どっと|メール|めーる/i.test(rest);
+}
+
 function findAddresses(text) {
-  return matchesOf(FROM_AT_SIGN, text).flatMap(({ match: [rest, ending], start, end }) => {
-    // "lunch@school.It was fun"
-    if (ending && /^[A-Z][a-z]/.test(ending)) return [];
+  return matchesOf(FROM_AT_SIGN, text).flatMap(({ match: [rest], start, end }) => {
     const before = textBefore(text, start);
     const mailbox = (LATIN_MAILBOX.exec(before) ?? KANA_MAILBOX.exec(before))?.[0];
-    if (!mailbox || (/^ at /i.test(rest) && WORD_BEFORE_AT.test(mailbox))) return [];
-    // "バイト@ドコモ" says where, and "meet @school.see you" has only lost a space.
-    if (!/[a-z]/i.test(mailbox + rest) && !/ドット|どっと/.test(rest)) return [];
-    if (ending && /^ @\w/.test(rest)) return [];
-    return [{ start: start - mailbox.length, end }];
+    return mailbox && isAddress(mailbox, rest) ? [{ start: start - mailbox.length, end }] : [];
   });
 }
 
@@ -59,15 +66,15 @@ const INTRODUCES_MAILBOX = pattern`
   (?:${MAIL_WORD}(?:の?(?:アドレス|id|アカウント))?\s?[はが:→]
     | (?:my\s(?:${MAIL_PROVIDER}|e-?mail)(?:\s(?:address|name|id))? | (?:at|@)\ssign)\sis
   ) [\s、「"]{0,2}$`;
-const PROVIDER_FOLLOWS = pattern`^\s(?:at|on)\s${MAIL_PROVIDER}`;
 
 /** The mailbox alone, with the provider told in words: "ジーメールで、アットの前は hanako0000". */
 function isMailbox({ name, hasLetters, coined, before, after }) {
   if (!hasLetters) return false;
-  const dotted = /^[a-z]{1,20}\.[a-z]{1,20}$/.test(name);
-  if (PROVIDER_FOLLOWS.test(after)) return coined || dotted;
-  if (coined && (NAMES_PROVIDER.test(before) || NAMES_PROVIDER.test(after))) return true;
-  return /^[a-z]/.test(name) && INTRODUCES_MAILBOX.test(before) && CLAUSE_ENDS.test(after);
+  const dotted =
+    /^[a-z]{3,20}\.(?!com|net|jp)[a-z]{1,20}$/.test(name) && !/^ (?!at |on )[a-z]/i.test(after);
+  const nearProvider = [before, after].some((near) => NAMES_PROVIDER.test(near));
+  if (nearProvider && (coined || dotted)) return true;
+  return /^[a-z]/.test(name) && INTRODUCES_MAILBOX.test(before) && standsAlone(after);
 }
 
 export function findEmails(text) {

@@ -11,6 +11,7 @@ const MARKED_NUMBER = scanner`
   | (?<![\d/]) ${MONTH}/${DAY} (?!/?\d)
   | (?<![\d,]) [1-9]\d{0,2}(?:,\d{3}){1,4} (?!,?\d)
   | (?<!\d) (?:\d{1,2}${SMALL_UNIT} | \d{1,7}${LARGE_UNIT})
+  | (?<![\d.]) \d{1,3}\.\d{1,2} (?!\.?\d)
   | [¥$〒]\s?\d{1,7} (?!\d)`;
 
 /** Overwrites, in place, numbers whose punctuation or unit shows a time, date or amount. */
@@ -18,7 +19,7 @@ export const hideMarkedNumbers = (text) =>
   text.replace(MARKED_NUMBER, (number) => 'x'.repeat(number.length));
 
 /** People propose 0930 or 930, and hardly ever 0937. */
-export const isTime = (digits) => /^(?:[01]\d|2[0-4]|[1-9])[0-5][05]$/.test(digits);
+export const isTime = (digits) => /^(?!0000)(?:[01]\d|2[0-4]|[1-9])[0-5][05]$/.test(digits);
 const isDate = (digits) => /^(?:0[1-9]|1[0-2])(?:0[1-9]|[12]\d|3[01])$/.test(digits);
 const isYear = (digits) => /^(?:19[5-9]|20[0-4])\d$/.test(digits);
 const isDayOrHour = (digits) => digits.length <= 2 && Number(digits) <= 31;
@@ -36,11 +37,13 @@ export const isSeries = (blocks) =>
 const NUMBERED_THING = anyOf`
   受験 受検 受付 会員 注文 予約 整理 追跡 伝票 口座 学籍 生徒 塾生 出願 申込み? 申し込み 管理 確認 照会
   問い?合わ?せ お客様 顧客 郵便 登録 取引 決済 認証 請求書? 領収書? 証明書? 学生証 合格者? 製造 図書
+  学生 願書 座席 個人 識別 処理 商品 荷物 送り状 振込 受講 受験票 保険証 シリアル チケット
   order booking reference ref tracking account member(?:ship)? student exam(?:inee)? candidate
   application applicant invoice receipt ticket serial confirmation registration customer
 `;
 const OTHER_LABEL = anyOf`
-  ${NUMBERED_THING}の?\s?(?:番号|id|no\b|number|#) isbn(?:-?1[03])? コード code 型番 品番 口座
+  ${NUMBERED_THING}の?\s?(?:番号|id|no\b|number|#) isbn(?:-?1[03])? コード (?<!area\s|country\s)code 型番 品番 口座
+  \bid\b \breference\b パスワード password
   偏差値 順位 点数 得点 平均点 \bscores?\b \branks?\b
 `;
 const PHONE_LABEL = anyOf`
@@ -50,6 +53,8 @@ const PHONE_LABEL = anyOf`
 `;
 
 /** These read the text just before a number, or (the last) just after it. */
-export const ENDS_WITH_PHONE_LABEL = pattern`${PHONE_LABEL} \D{0,12}$`;
-export const ENDS_WITH_OTHER_LABEL = pattern`${OTHER_LABEL} (?:(?!${PHONE_LABEL})[^\d。!?]){0,14}$`;
-export const STARTS_WITH_OTHER_LABEL = pattern`^[^\d。、!?.]{0,8} ${OTHER_LABEL}`;
+export const ENDS_WITH_PHONE_LABEL = pattern`${PHONE_LABEL} [^\d代料費]{0,12}$`;
+export const ENDS_WITH_OTHER_LABEL = pattern`
+  ${OTHER_LABEL} (?:(?!${PHONE_LABEL}) [^\d一-鿿。,!?] | 普通 | 順に | 推移){0,14}$`;
+export const STARTS_WITH_OTHER_LABEL = pattern`
+  ^\s?(?:[がは(]|という|is\s(?:the|my|our)\s) [^\d。、!?.]{0,5} ${OTHER_LABEL}`;

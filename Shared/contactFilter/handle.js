@@ -1,9 +1,9 @@
-import { CLAUSE_ENDS, readAccountNames } from './accountNames.js';
+import { readAccountNames, standsAlone } from './accountNames.js';
 import { MAIL_PROVIDER } from './domains.js';
 import { anyOf, eitherKana, matchesOf, pattern, scanner } from './patterns.js';
 
 const LATIN_SERVICE = anyOf`
-  (?<!(?:the|pass|passing|bottom|cut-?off|on|in)-|(?:the|pass|passing|bottom|cut-?off)\s)line l\si\sn\se l1ne
+  (?<!-|\b(?:the|in|pass|passing|bottom|cut-?off)\s)line l\si\sn\se l1ne
   insta(?:gram)? ig twitter facebook fb messenger tiktok threads bluesky snap(?:chat)? kakao(?:\s?talk)?
   wechat weixin whatsapp telegram signal skype discord viber mixi facetime linkedin sns
   (?<!\d\s?)x(?=\s?(?:[はのでも:(]|id|handle|account|is|@)) (?<=on\s)x note(?=\s?[はので]) meet(?=\s?[はの]|\scode)
@@ -27,6 +27,7 @@ const INVITES = pattern`${anyOf`
   \b(?:add|follow|find|message|ping|contact)\sme\b \bmy\s(?:handle|user\s?name)
 `}`;
 const SEARCH_FOR_IT = pattern`^[\s」』"]{0,2}[でを](?:id)?(?:検索|探し|追加|フォロー|友)`;
+const ASKS_TO_SEARCH = pattern`^[\s」』"]{0,2}[でをと](?:id)?(?:検索|探|追加|フォロー)(?:して|を?お願い|すれば)`;
 const GOES_BY_IT = pattern`^[\s」』"]{0,2}(?:です|という名前|で(?:やって|登録|出て))`;
 
 /** "LINEのIDは…", "Instagram handle: …", "my Kakao name is …" */
@@ -41,42 +42,67 @@ const INTRODUCED_BY_SERVICE = pattern`
 const INTRODUCED_BY_BARE_ID = pattern`
   (?:^|[^a-z\sァ-ー一-鿿の]\s?|[^a-z]\s|私の|\bmy\s) (?:id|アイディー?|ユーザー?名|アカウント名?) \s?(?:は|[:=→]|is\b|\s) ${LEAD_IN}$`;
 
-function isAtName({ name, coined, before, after }) {
-  if (NAMES_SERVICE.test(before) || INVITES.test(before) || INVITES.test(after)) return true;
-  // With no other sign, "@Shibuya", "@Room101" and "@school" say where.
-  return name.includes('_') || (/^[a-z\d]/.test(name) && (coined || /^[a-z.]{10,40}$/.test(name)));
-}
-
+/** "…がLINEのIDです", "… ←LINE", "… is my Skype name" */
+const CLAIMED_AFTERWARDS = pattern`
+  ^[\s」』"]{0,2} (?:←\s?${SERVICE} | が(?:私の)?${SERVICE}(?:の?\s?${ID_WORD}|です) | is\smy\s${SERVICE})`;
+/** "I'm … on Instagram", "search for … on LINE" */
+const SELF_BEFORE = pattern`\b(?:i'm|i\sam|it's|search(?:\sfor)?|look\s(?:up|for)|add|follow)\s"?$`;
+const SERVICE_AFTER = pattern`^"?\son\s${SERVICE}`;
+/** "LINE hanakomama", with nothing more said. */
+const SERVICE_JUST_BEFORE = pattern`(?:^|[^a-z\s]\s?)${SERVICE}\s$`;
 const IS_PROVIDER = pattern`^${MAIL_PROVIDER}`;
 
-function isHandle(word) {
+const isNear = (regex, { before, after }) => regex.test(before) || regex.test(after);
+
+/** With no other sign, "@Shibuya", "@Room101" and "@school" say where. */
+function isAtName(word) {
   const { name, coined, before, after } = word;
-  if (!word.hasLetters) return /^[1-9]\d{5,11}$/.test(name) && INTRODUCED_AS_ID.test(before);
-  if (IS_PROVIDER.test(name)) return false;
-  if (word.hasAtSign && isAtName(word)) return true;
-  if (coined) {
-    return (
-      [before, after].some((near) => NAMES_SERVICE.test(near)) ||
-      INVITES.test(before) ||
-      SEARCH_FOR_IT.test(after) ||
-      INTRODUCED_BY_BARE_ID.test(before)
-    );
-  }
-  if (!CLAUSE_ENDS.test(after)) return false;
-  if (INTRODUCED_AS_ID.test(before)) return true;
-  // Capitals alone are a brand or an acronym: "インスタはSAPIXの話ばかり".
-  if (!/^[a-z]|[a-z][A-Z.-]|\d{2}/.test(name)) return false;
+  if (name.includes('_') || isNear(NAMES_SERVICE, word) || isNear(INVITES, word)) return true;
+  if (!/^[a-z\d]/.test(name)) return false;
+  const ownWord = /(?:^|[\sは、。:→])$/.test(before) && /^\s?(?:です|まで|$)/.test(after);
+  return coined || (ownWord && (name.length >= 10 || name.includes('.')));
+}
+
+/** A name such as "hanako_0412" needs only a hint nearby. */
+const isCoinedHandle = (word) =>
+  isNear(NAMES_SERVICE, word) ||
+  INVITES.test(word.before) ||
+  SEARCH_FOR_IT.test(word.after) ||
+  INTRODUCED_BY_BARE_ID.test(word.before);
+
+/** A name such as "hanakomama" could be any word, so the sentence has to present it as an account. */
+function isPlainHandle({ name, before, after }) {
+  const lowerCase = /^[a-z]/.test(name);
+  if (CLAIMED_AFTERWARDS.test(after)) return lowerCase || /^\s?[が←]/.test(after);
+  if (lowerCase && SERVICE_AFTER.test(after) && SELF_BEFORE.test(before)) return true;
+  if (!standsAlone(after)) return false;
+  if (INTRODUCED_AS_ID.test(before))
+    return !/\bis\s$/.test(before) || /\bmy\b|\bid\b/i.test(before);
+  // Capitals alone are a brand or an acronym: "インスタはSAPIXばかり".
+  if (!/[a-z]|\d{2}/.test(name)) return false;
+  if (NAMES_SERVICE.test(before) && ASKS_TO_SEARCH.test(after)) return true;
+  if (!lowerCase && !/[a-z][A-Z.-]|\d{2}/.test(name)) return false;
   return (
     INTRODUCED_BY_SERVICE.test(before) ||
-    (/^[a-z]/.test(name) && INTRODUCED_BY_BARE_ID.test(before)) ||
-    (NAMES_SERVICE.test(before) && (SEARCH_FOR_IT.test(after) || GOES_BY_IT.test(after)))
+    (lowerCase && INTRODUCED_BY_BARE_ID.test(before)) ||
+    (name.length >= 8 && after === '' && SERVICE_JUST_BEFORE.test(before)) ||
+    (NAMES_SERVICE.test(before) && GOES_BY_IT.test(after))
   );
 }
 
+function isHandle(word) {
+  if (!word.hasLetters) return /^\d{6,12}$/.test(word.name) && INTRODUCED_AS_ID.test(word.before);
+  if (IS_PROVIDER.test(word.name)) return false;
+  if (word.hasAtSign && isAtName(word)) return true;
+  return word.coined ? isCoinedHandle(word) : isPlainHandle(word);
+}
+
 /** A display name in Japanese: LINEの名前は「はなこママ」, Facebookは「山田花子」という名前で. */
-const QUOTED_NAME = scanner`
-  ${SERVICE} [^。「]{0,8}
-  (?:${ID_WORD}[はが:]\s?(「[^」]{1,20}」) | (「[^」]{1,20}」)(?=という名前で|で(?:やって|登録して)|で検索して(?:くださ|もらえ|ね)))`;
+const JAPANESE_NAME = scanner`
+  ${SERVICE} (?:(?!グループ)[^。「]){0,8}
+  (?:${ID_WORD}[はが:]\s?(「[^」]{1,20}」 | [ぁ-ー]{2,12}\d{3,8})
+    | (「(?:(?!受験|学校|中学)[^」]){1,20}」)
+      (?=という名前で | で(?:やって|登録して) | で検索して(?:くださ|もらえ|ね)))`;
 
 /** "ZoomのIDは 123 4567 8901" opens a call outside the app as surely as a link does. */
 const MEETING_ID = scanner`
@@ -93,7 +119,7 @@ const findCaptured = (regex, text) =>
 export function findHandles(text) {
   return [
     ...readAccountNames(text).filter(isHandle),
-    ...(text.includes('「') ? findCaptured(QUOTED_NAME, text) : []),
+    ...findCaptured(JAPANESE_NAME, text),
     ...findCaptured(MEETING_ID, text),
   ];
 }

@@ -3,7 +3,6 @@ const SPACE = /[\s\p{Cc}\u2800]/u;
 const DASH = /[\p{Pd}−─━➖]/u;
 const VOICING_MARK = /[\u3099\u309a\uff9e\uff9f]/;
 const ENCLOSED_DIGIT = /[①-⑨⓪⓵-⓽⓿❶-❾➀-➈➊-➒]/;
-const DIGIT = /[0-9０-９]/;
 
 /** Digits that NFKC leaves alone, each row from 0 to 9. */
 const DIGIT_ROWS = ['⓿❶❷❸❹❺❻❼❽❾', '⓪➀➁➂➃➄➅➆➇➈', '⓿➊➋➌➍➎➏➐➑➒', '⓪⓵⓶⓷⓸⓹⓺⓻⓼⓽', '٠١٢٣٤٥٦٧٨٩'];
@@ -23,13 +22,15 @@ const isPlain = (code) =>
   code === 0x3001 ||
   code === 0x3002;
 
-function fold(char, next) {
+function fold(char) {
   if (INVISIBLE.test(char)) return '';
   if (SPACE.test(char)) return ' ';
-  const folded = SPECIAL.get(char) ?? (DASH.test(char) ? '-' : char.normalize('NFKC'));
-  // In "①090-…" the circled digit numbers a list, and is no part of what follows.
-  return ENCLOSED_DIGIT.test(char) && DIGIT.test(next) ? `${folded} ` : folded;
+  return SPECIAL.get(char) ?? (DASH.test(char) ? '-' : char.normalize('NFKC'));
 }
+
+/** In "①090-…" the circled digit numbers a list, and is no part of what follows. */
+const numbersList = (previous, char, next) =>
+  (next === '0' || next === '０') && ENCLOSED_DIGIT.test(char) && !/\d/.test(previous);
 
 /**
  * Reduces the many ways to type a character to one: NFKC, one dash, single spaces, and nothing
@@ -56,13 +57,14 @@ export function normalise(text) {
     }
     const last = units.length - 1;
     const voices = VOICING_MARK.test(char);
-    const folded = voices ? '' : fold(char, text.charAt(end));
+    const folded = voices ? '' : fold(char);
     if (folded === '' && last >= 0) {
       if (voices) units[last] = (units[last] + char).normalize('NFKC')[0];
       ends[last] = end;
     }
     if (folded === ' ' && units[last] === ' ') continue;
     for (const unit of folded.split('')) append(unit, start, end);
+    if (numbersList(units[last], char, text[end])) append(' ', start, end);
   }
 
   return {

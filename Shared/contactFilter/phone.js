@@ -19,12 +19,18 @@ export function findPhones(text) {
   return readings.flatMap((groups) => findAmong(groups, text));
 }
 
+/** Takes in a plus sign, and a bracket that closes inside the number. */
+function startOf({ start, before, parts }, text) {
+  const opener = text[parts[0].end] === ')' ? /\(?\+?$/ : /\+?$/;
+  return start - opener.exec(before)[0].length;
+}
+
 function findAmong(groups, text) {
   const found = [];
   let first = 0;
   while (first < groups.length) {
     const phone = candidatesFrom(groups, first, text).find(isPhoneNumber);
-    if (phone) found.push({ start: phone.start, end: phone.end, parts: phone.parts });
+    if (phone) found.push({ start: startOf(phone, text), end: phone.end, parts: phone.parts });
     first += phone ? phone.parts.length : 1;
   }
   return found;
@@ -38,13 +44,13 @@ function candidatesFrom(groups, first, text) {
     length += groups[last].digits.length;
     if (length > MOST_DIGITS || (last > first && groups[last].gap === Gap.FAR)) break;
     if (length < FEWEST_DIGITS) continue;
-    candidates.unshift(describe(groups.slice(first, last + 1), groups[last + 1], text));
+    candidates.unshift(describe(groups.slice(first, last + 1), text));
   }
   return candidates;
 }
 
-/** What the rules need to know about a stretch of groups, given the group that follows it. */
-function describe(parts, next, text) {
+/** What the rules need to know about a stretch of groups. */
+function describe(parts, text) {
   const blocks = [];
   for (const { digits, gap } of parts) {
     if (gap === Gap.NONE && blocks.length > 0) blocks[blocks.length - 1] += digits;
@@ -52,22 +58,18 @@ function describe(parts, next, text) {
   }
   const [head, ...tail] = parts;
   const { end } = parts[parts.length - 1];
-  const continues = (group) => group?.gap === Gap.TIGHT || group?.gap === Gap.NONE;
-  const spelled = parts.some((part) => part.spelled);
-  const plus = text[head.start - 1] === '+';
+  const spelledDigits = countDigits(parts.filter((part) => part.spelled));
   return {
     parts,
-    start: plus ? head.start - 1 : head.start,
+    start: head.start,
     end,
     /** The digits as the writer grouped them, and those groups' lengths, such as "3-4-4". */
     blocks,
     shape: blocks.map((block) => block.length).join('-'),
     digits: blocks.join(''),
-    spelled,
-    hyphenated: tail.every(continues),
+    spelled: spelledDigits * 2 > countDigits(parts),
+    hyphenated: tail.every(({ gap }) => gap === Gap.TIGHT || gap === Gap.NONE),
     inProse: tail.some(isApart),
-    /** Cut out of a longer code, such as an ISBN. */
-    partOfCode: !spelled && (head.gap === Gap.TIGHT || next?.gap === Gap.TIGHT),
     before: textBefore(text, head.start),
     beforeEachPart: () => parts.map((part) => textBefore(text, part.start)),
     after: textAfter(text, end),

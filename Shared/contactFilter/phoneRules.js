@@ -16,8 +16,8 @@ const TWO_BLOCK_LANDLINE_SHAPES = ['2-8', '3-7', '4-6', '6-4'];
 /** How Britain, Korea and others write a number at home, with its leading 0. */
 const FOREIGN_SHAPES = ['11', '3-4-4', '4-3-4', '5-6', '5-3-3'];
 
-const PLUS = pattern`(?<![\d円点]\s?) (?:\+|${eitherKana('ぷらす')}|plus|国番号[はが]?) \s?\(?$`;
-const CODE_PREFIX = pattern`(?<!tel|phone|fax|sms|cell) (?<=[a-z])[-_]?$ | #$`;
+const PLUS = pattern`(?<!(?:[\d円点]|gmt|utc)\s?) (?:\+|${eitherKana('ぷらす')}|plus|国番号[はが]?) \s?\(?$`;
+const CODE_PREFIX = pattern`(?<!tel|phone|fax|sms|cell) (?<=[a-z])[-_]?$ | (?<!(?:tel|phone|cell)\s?)#$`;
 
 const isDictated = ({ blocks, spelled }) => spelled || blocks.every((block) => block.length === 1);
 
@@ -25,12 +25,16 @@ const isDictated = ({ blocks, spelled }) => spelled || blocks.every((block) => b
 const readsAsSchedule = ({ blocks, hyphenated, spelled }) =>
   !spelled && !(hyphenated && blocks.length === 3) && isSchedule(blocks);
 
-/** The words around it, or the code that it is part of, say that it numbers something else. */
-const isOtherNumber = ({ before, after, partOfCode }) =>
-  partOfCode ||
-  CODE_PREFIX.test(before) ||
+/** Cut out of something longer, such as an ISBN or a file name. */
+const isPartOfCode = ({ before, after }) =>
+  CODE_PREFIX.test(before) || /\d-$/.test(before) || /^-\d/.test(after);
+
+/** The words around it say that it numbers something else. */
+const isLabelledOtherwise = ({ before, after }) =>
   ENDS_WITH_OTHER_LABEL.test(before) ||
   (STARTS_WITH_OTHER_LABEL.test(after) && !ENDS_WITH_PHONE_LABEL.test(before));
+
+const areRoundAmounts = (blocks) => blocks.every((block) => /^[1-9]\d{0,12}00$/.test(block));
 
 /** 090-1234-5678, which no label excuses. */
 const isMobile = ({ digits, shape }) => MOBILE.test(digits) && MOBILE_SHAPES.includes(shape);
@@ -69,7 +73,8 @@ function isJapaneseWithoutPrefix({ digits, shape, hyphenated, spelled }) {
 /** +44 20 7946 0958, but not "30000 + 25000" or gains such as "+5 58 62 65 60 61". */
 function isInternational(number) {
   const { digits, blocks, shape, before } = number;
-  if (digits.length < 10 || digits[0] === '0' || !PLUS.test(before)) return false;
+  if (digits.length < 10 || digits[0] === '0' || areRoundAmounts(blocks)) return false;
+  if (!PLUS.test(before)) return false;
   if (blocks.length === 1 || isDictated(number) || shape === '2-1-2-2-2-2') return true;
   return blocks[0].length <= 4 && blocks.slice(1).some((block) => block.length >= 3);
 }
@@ -84,14 +89,14 @@ function isForeign(number) {
 }
 
 /** Any long number straight after 電話 or "call me", unless it says when or how much. */
-function isAnnounced({ before, blocks }) {
+function isAnnounced({ before, blocks, digits, hyphenated }) {
   return (
-    ENDS_WITH_PHONE_LABEL.test(before) &&
+    (hyphenated || digits.length >= 10) &&
     blocks.length <= 4 &&
     blocks[blocks.length - 1].length >= 4 &&
-    !isSchedule(blocks) &&
-    !blocks.every((block) => block.endsWith('00')) &&
-    !/^(?:20\d{6}|(?:[0-2]\d[0-5][05]){2})$/.test(blocks[0])
+    ENDS_WITH_PHONE_LABEL.test(before) &&
+    !areRoundAmounts(blocks) &&
+    !isSchedule(blocks.flatMap((block) => block.match(/\d{1,4}/g)))
   );
 }
 
@@ -107,7 +112,7 @@ function isToldInPieces(number) {
       ENDS_WITH_PHONE_LABEL.test(number.before));
   return (
     (isMobile(number) || isLandlineInPieces) &&
-    !number.partOfCode &&
+    !isPartOfCode(number) &&
     !isSeries(blocks.slice(1)) &&
     !beforeEachPart().some((before) => ENDS_WITH_OTHER_LABEL.test(before))
   );
@@ -125,5 +130,9 @@ const LIKELY_PHONE = [
 export function isPhoneNumber(number) {
   if (number.inProse) return isToldInPieces(number);
   if (isMobile(number) || isInternational(number)) return true;
-  return LIKELY_PHONE.some((rule) => rule(number)) && !isOtherNumber(number);
+  return (
+    LIKELY_PHONE.some((rule) => rule(number)) &&
+    !isPartOfCode(number) &&
+    !isLabelledOtherwise(number)
+  );
 }
