@@ -1,5 +1,5 @@
 import { SCHOOLS } from './schools.js';
-import { buildNameIndex } from './schoolSearch/nameIndex.js';
+import { addToIndex } from './schoolSearch/nameIndex.js';
 import { buildPlaces, placeAmongWords, placeAtEdge } from './schoolSearch/places.js';
 import { PLAUSIBLE, scoreSchools, SURE } from './schoolSearch/ranking.js';
 import { wordsOf } from './schoolSearch/spelling.js';
@@ -13,16 +13,31 @@ const IN_PREFECTURE = 200;
 const SWAPPED_WORDS_COST = 120;
 // What it costs to read part of the query as a place, or to overrule the place that was given.
 const PLACE_COST = { word: 20, edge: 70, ignored: 450 };
+const SCHOOLS_PER_SLICE = 20;
 
-let prepared;
+const index = new Map();
+const entries = [];
+let places;
 
-/** Builds the index. Call it when the app is idle; otherwise the first search does. */
-export function prepareSchoolSearch() {
-  prepared ??= { ...buildNameIndex(SCHOOLS), places: buildPlaces() };
+function indexMore(count) {
+  places ??= buildPlaces();
+  for (const school of SCHOOLS.slice(entries.length, entries.length + count)) {
+    entries.push(addToIndex(index, school, entries.length));
+  }
+}
+
+/**
+ * Builds the index in short slices, so that taps are answered meanwhile. Call it when the app is
+ * idle. There is no need to wait for it: a search finishes whatever is left.
+ */
+export async function prepareSchoolSearch() {
+  while (entries.length < SCHOOLS.length) {
+    indexMore(SCHOOLS_PER_SLICE);
+    await new Promise((resolve) => setTimeout(resolve));
+  }
 }
 
 function scoreQuery(words) {
-  const { index, entries, places } = prepared;
   const { scores, best } = scoreSchools(index, words);
   const merge = (others, cost) => {
     for (const [entry, score] of others) {
@@ -59,7 +74,7 @@ export function searchSchools(query, limit = 10) {
   if (typeof query !== 'string' || query.length > MAX_SCHOOL_QUERY) return [];
   const words = wordsOf(query);
   if (words.length === 0) return [];
-  prepareSchoolSearch();
+  indexMore(SCHOOLS.length);
 
   const exact = query.trim();
   return [...scoreQuery(words)]

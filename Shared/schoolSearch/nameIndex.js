@@ -22,22 +22,18 @@ function formsOf(school) {
   return levels;
 }
 
-/** One entry per school, and an index from each character to the forms that contain it. */
-export function buildNameIndex(schools) {
-  const index = new Map();
-  const entries = schools.map((school, order) => {
-    const forms = formsOf(school);
-    const entry = { school, order, allForms: [...forms.keys()].join(' ') };
-    for (const [text, level] of forms) {
-      const form = { text, level, entry };
-      for (const character of new Set(text)) {
-        if (!index.has(character)) index.set(character, []);
-        index.get(character).push(form);
-      }
+/** Files each form of a school under every character that it contains. Returns its entry. */
+export function addToIndex(index, school, order) {
+  const forms = formsOf(school);
+  const entry = { school, order, allForms: [...forms.keys()].join(' ') };
+  for (const [text, level] of forms) {
+    const form = { text, level, entry };
+    for (const character of new Set(text)) {
+      if (!index.has(character)) index.set(character, []);
+      index.get(character).push(form);
     }
-    return entry;
-  });
-  return { index, entries };
+  }
+  return entry;
 }
 
 /**

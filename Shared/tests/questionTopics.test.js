@@ -12,6 +12,7 @@ const QUESTIONS = {
   ],
   backup_schools: [
     '併願校を教えてください',
+    '受験当日のスケジュールは？',
     'すべりどめはどこ？',
     '他にどこを受けましたか',
     'What other schools did you apply to?',
@@ -77,6 +78,9 @@ test('is not misled by a cue inside another word', () => {
   const unrelated = [
     '',
     'よろしくお願いします',
+    '友達に勧められました',
+    '通学はどれくらいかかりますか',
+    '歩いていくのに近いくらいです',
     '慶應義塾を考えています',
     '自習スペースはありますか',
     '全部活用しました',

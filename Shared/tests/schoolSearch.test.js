@@ -3,10 +3,19 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { toKatakana, toRomaji } from 'wanakana';
 import { SCHOOLS } from '../schools.js';
-import { MAX_SCHOOL_QUERY, searchSchools } from '../schoolSearch.js';
+import { MAX_SCHOOL_QUERY, prepareSchoolSearch, searchSchools } from '../schoolSearch.js';
 import QUERIES from './schoolQueries.json' with { type: 'json' };
 
 const idsFor = (query, limit) => searchSchools(query, limit).map(({ id }) => id);
+
+// First, while the index is still unbuilt.
+test('a search during preparation sees every school, once', async () => {
+  const preparing = prepareSchoolSearch();
+  const during = idsFor('沖縄県', 50);
+  await preparing;
+  assert.ok(during.includes('okinawa-konan'));
+  assert.deepEqual(idsFor('沖縄県', 50), during);
+});
 
 for (const [kind, cases] of Object.entries(QUERIES)) {
   test(`the school meant comes first: ${kind}`, () => {
