@@ -1,3 +1,4 @@
+/* global setTimeout -- Node, browsers and React Native all have it. */
 import { SCHOOLS } from './schools.js';
 import { addToIndex } from './schoolSearch/nameIndex.js';
 import { buildPlaces, placeAmongWords, placeAtEdge } from './schoolSearch/places.js';
