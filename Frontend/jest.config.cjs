@@ -1,0 +1,23 @@
+// Libraries that ship ES modules or Flow, which Jest cannot load as they are.
+const compiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  'linkify-it',
+  'uc.micro',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/tests/**/*.test.js'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache)/'],
+  // Reanimated crashes on import without it.
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!(${compiled.join('|')}))`],
+  testTimeout: 30_000,
+};

@@ -1,0 +1,46 @@
+import { ERRORS } from '@advice/shared/errors.js';
+import { FIELD_PROBLEMS } from '@advice/shared/fields.js';
+import { TOPICS } from '@advice/shared/topics.js';
+import { sentences } from '../Src/Locales';
+
+const PLURAL = /_(one|other)$/;
+
+const flatten = (tree, prefix = '') =>
+  Object.entries(tree).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  );
+
+/** Each key with its placeholders, the forms of a plural taken together. */
+function outline(language) {
+  const names = {};
+  for (const [key, sentence] of flatten(sentences[language])) {
+    const base = key.replace(PLURAL, '');
+    names[base] = [...new Set([...(names[base] ?? []), ...(sentence.match(/{{.+?}}/g) ?? [])])];
+  }
+  return Object.entries(names)
+    .map(([key, placeholders]) => [key, ...placeholders.sort()].join(' '))
+    .sort();
+}
+
+const keysOf = (language) => flatten(sentences[language]).map(([key]) => key);
+
+test('Japanese and English have the same keys and placeholders', () => {
+  expect(outline('ja')).toEqual(outline('en'));
+});
+
+test('an English plural has both forms, and Japanese has the bare key', () => {
+  const english = keysOf('en');
+  const twin = (key) => key.replace(PLURAL, (end) => (end === '_one' ? '_other' : '_one'));
+  expect(english.filter((key) => !english.includes(twin(key)))).toEqual([]);
+  expect(keysOf('ja').filter((key) => PLURAL.test(key))).toEqual([]);
+});
+
+test('every refusal, field problem and topic has its words', () => {
+  const needed = [
+    ...Object.keys(ERRORS).map((code) => `errors.codes.${code}`),
+    ...FIELD_PROBLEMS.map((problem) => `errors.fields.${problem}`),
+    ...TOPICS.map((topic) => `common.topics.${topic}`),
+  ];
+  const english = keysOf('en');
+  expect(needed.filter((key) => !english.includes(key))).toEqual([]);
+});

@@ -1,0 +1,64 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, render } from '@testing-library/react-native';
+import { DialogHost } from '../../components/Dialog';
+import { ToastHost } from '../../components/Toast';
+import { SessionProvider, useSession } from '../../Src/Hooks/useSession';
+import { i18n } from '../../Src/Locales';
+import { restoreSession, session } from '../../Src/Services/session';
+import { PaletteProvider } from '../../Src/Theme';
+import { openAccountStorage } from '../../utils/storage';
+import { vault } from '../../utils/vault';
+
+const Stack = createNativeStackNavigator();
+
+export const sampleUser = (changes) => ({
+  id: 'a'.repeat(24),
+  authSubject: 'sample',
+  email: 'parent@example.com',
+  nickname: 'Sample parent',
+  roles: ['asker'],
+  notifications: {},
+  createdAt: '2027-01-01T00:00:00.000Z',
+  ...changes,
+});
+
+/** Launches as a device on which `user` is signed in, and returns the account. */
+export async function signInAs(user, token = `token-${user.id}`) {
+  await (await openAccountStorage(user.id)).write('user', user);
+  await vault.write({ token, userId: user.id });
+  await restoreSession();
+  return session.getSnapshot().account;
+}
+
+function WhileSignedIn({ children }) {
+  const { account } = useSession();
+  if (!account) return null;
+  return <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>;
+}
+
+/** Draws one screen, signed in. `opened` lists the `{ name, params }` that it navigates to. */
+export async function renderScreen(Component, options = {}) {
+  const { params, user = sampleUser(), token, language = 'en' } = options;
+  await i18n.changeLanguage(language);
+  const account = await signInAs(user, token);
+  const opened = [];
+  render(
+    <PaletteProvider>
+      <SessionProvider>
+        <WhileSignedIn>
+          <NavigationContainer onUnhandledAction={({ payload }) => opened.push(payload)}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Subject" component={Component} initialParams={params} />
+            </Stack.Navigator>
+          </NavigationContainer>
+          <DialogHost />
+        </WhileSignedIn>
+        <ToastHost />
+      </SessionProvider>
+    </PaletteProvider>,
+  );
+  await act(async () => {});
+  return { account, opened };
+}
