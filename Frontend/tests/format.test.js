@@ -36,6 +36,10 @@ test('lengths of time and money', () => {
     '1 minute left',
   ]);
   expect(ja.timeLeft(HOUR)).toBe('残り1時間');
-  expect([-5, 8.7 * MINUTE, 61 * MINUTE].map(en.clock)).toEqual(['00:00', '08:42', '1:01:00']);
+  expect([-5, 8 * MINUTE + 42_900, 61 * MINUTE].map(en.clock)).toEqual([
+    '00:00',
+    '08:42',
+    '1:01:00',
+  ]);
   expect([0, 500, 1234500].map(en.yen)).toEqual(['¥0', '¥500', '¥1,234,500']);
 });
