@@ -4,6 +4,7 @@ import { lockDataFolder } from './Embedded/dataFolder.js';
 import { startPrivateDatabase } from './Embedded/privateDatabase.js';
 import { startRelay } from './Embedded/Relay/relay.js';
 import { systemClock } from './utils/clock.js';
+import { requireUsableDatabase } from './utils/externalDatabase.js';
 import { explainListenError, requireFreePort } from './utils/ports.js';
 
 function addressOf(host, port) {
@@ -49,7 +50,9 @@ export async function startServer({
     }
 
     let database = null;
-    if (!config.mongoUri) {
+    if (config.mongoUri) {
+      await requireUsableDatabase(config.mongoUri);
+    } else {
       database = await startPrivateDatabase({ dataDir: config.dataDir, onProgress });
       started.push(database.stop);
     }

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -52,7 +53,12 @@ async function compressAssets(folder) {
 
 /** Builds Frontend/dist unless it was built from these very sources. Resolves to whether it did. */
 export async function buildWebIfStale({ onProgress = console.log, signal } = {}) {
-  if (!isCheckout) return false;
+  if (!isCheckout) {
+    if (existsSync(webDir)) return false;
+    throw new StartupError(
+      "The web app is missing. Install again, and let npm run this package's scripts.",
+    );
+  }
   const hash = await sourceHash();
   const isFresh = async () =>
     hash === (await readFile(path.join(webDir, STAMP), 'utf8').catch(() => null));

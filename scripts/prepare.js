@@ -1,8 +1,9 @@
 // Puts the built web app into the package. It is `prepare`, not `prepack`, because that is the only
 // script that npm runs when it installs from a git address.
-import { runToEnd } from './lib/entryPoint.js';
-import { installMissingLibraries } from './lib/install.js';
 import { projectRoot } from '../Backend/utils/paths.js';
+import { runToEnd } from './lib/entryPoint.js';
+import { mendGlobalGitInstall } from './lib/globalGitInstall.js';
+import { installMissingLibraries } from './lib/install.js';
 
 // npm also runs it after installing this folder's own libraries, when no build is wanted yet.
 const { npm_command: command, npm_config_local_prefix: installingInto } = process.env;
@@ -15,5 +16,6 @@ if (!isOwnInstall) {
     await installMissingLibraries({ onProgress });
     const { buildWebIfStale } = await import('./buildWeb.js');
     await buildWebIfStale({ onProgress });
+    await mendGlobalGitInstall({ onProgress });
   });
 }

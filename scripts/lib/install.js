@@ -22,13 +22,18 @@ export function librariesAreMissing() {
   );
 }
 
-export async function installMissingLibraries({ onProgress = console.log, signal } = {}) {
-  if (!librariesAreMissing()) return;
+export async function installLibraries(flags, { onProgress = console.log, signal } = {}) {
   onProgress('Installing libraries (a minute or two the first time)');
-  // On Windows npm is a batch file, which only a shell can run.
-  const { ok, output } = await runCommand(['npm', 'ci', '--include=dev', '--loglevel=error'], {
+  const { ok, output } = await runCommand(['npm', 'ci', '--loglevel=error', ...flags], {
+    // These would be inherited from an `npm install -g` or `npm pack --dry-run` that led here.
+    env: { npm_config_global: 'false', npm_config_location: 'user', npm_config_dry_run: 'false' },
+    // On Windows npm is a batch file, which only a shell can run.
     shell: process.platform === 'win32',
     signal,
   });
   if (!ok) throw new StartupError(`${output}\nThe libraries did not install.`);
+}
+
+export async function installMissingLibraries(options) {
+  if (librariesAreMissing()) await installLibraries(['--include=dev'], options);
 }

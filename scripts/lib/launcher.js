@@ -16,12 +16,12 @@ const STOP_PATIENCE_MS = 20_000;
 function createProgress() {
   let began = Date.now();
   const reminder = setInterval(() => {
-    const waited = Date.now() - began;
-    if (waited >= REMINDER_MS) console.log(`  still working (${Math.round(waited / 1000)} s)`);
+    console.log(`  still working (${Math.round((Date.now() - began) / 1000)} s)`);
   }, REMINDER_MS).unref();
   return {
     onProgress(step) {
       began = Date.now();
+      reminder.refresh();
       console.log(`${step}...`);
     },
     finish: () => clearInterval(reminder),

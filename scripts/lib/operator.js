@@ -10,12 +10,16 @@ import {
 import { grantOperator, resetPassword } from '../../Backend/Services/Accounts/operatorCommands.js';
 import { checkSettings, environmentSettings } from '../../Backend/utils/configuration.js';
 import { connectDatabase, disconnectDatabase } from '../../Backend/utils/database.js';
+import { requireUsableDatabase } from '../../Backend/utils/externalDatabase.js';
 import { StartupError } from '../../Backend/utils/StartupError.js';
 import { OPERATOR_COMMAND, STOP_SIGNALS } from './launcher.js';
 
 /** Lends `work` the database's address: the running server's, or one started for the moment. */
 async function withDatabase({ mongoUri, dataDir }, work) {
-  if (mongoUri) return work(mongoUri);
+  if (mongoUri) {
+    await requireUsableDatabase(mongoUri);
+    return work(mongoUri);
+  }
   if (!existsSync(databaseFolder(dataDir))) {
     throw new StartupError(
       `There is no database in ${dataDir}. Start the server, or set DATA_DIR.`,

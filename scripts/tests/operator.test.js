@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { test } from 'node:test';
+import { runningDatabaseUri } from '../../Backend/Embedded/privateDatabase.js';
+import { temporaryFolder } from '../../Backend/tests/support/processes.js';
+import { freshSettings, mongodIsRunning, runBin, startInstance } from './instances.js';
+
+const EMAIL = 'parent@example.com';
+
+const operator = (settings, ...args) => runBin(settings, 'operator', ...args).ended;
+
+async function assertSucceeds(command) {
+  const { code, output } = await command;
+  assert.equal(code, 0, output);
+  return output;
+}
+
+test('grant and reset-password work on a running server, also through MONGO_URI', async (t) => {
+  const settings = await freshSettings();
+  const server = await startInstance(t, settings);
+  await server.signIn(EMAIL);
+
+  await assertSucceeds(operator(settings, 'grant', ' Parent@Example.com'));
+  const { user } = await server.signIn(EMAIL);
+  assert.ok(user.roles.includes('operator'));
+
+  const unknown = await operator(settings, 'grant', 'nobody@example.com');
+  assert.equal(unknown.code, 1);
+  assert.match(unknown.output, /^.*nobody@example\.com.*\n$/);
+
+  const external = { MONGO_URI: await runningDatabaseUri(settings.DATA_DIR) };
+  const wrongPassword = { MONGO_URI: external.MONGO_URI.replace('@', 'x@') };
+  assert.deepEqual(await operator(wrongPassword, 'grant', EMAIL), {
+    code: 1,
+    output: 'Cannot use the database that MONGO_URI names: Authentication failed.\n',
+  });
+  const output = await assertSucceeds(operator(external, 'reset-password', EMAIL));
+  const password = output.trim().split(' ').at(-1);
+  assert.equal((await server.signIn(EMAIL)).token, undefined);
+  assert.equal((await server.signIn(EMAIL, password)).user.id, user.id);
+});
+
+test('a backup of a running server restores to that moment', async (t) => {
+  const settings = await freshSettings();
+  const server = await startInstance(t, settings);
+  const before = await server.signIn(EMAIL);
+  const restored = { ...settings, DATA_DIR: path.join(temporaryFolder(), 'backup') };
+  await assertSucceeds(operator(settings, 'backup', restored.DATA_DIR));
+  const after = await server.signIn('later@example.com');
+  assert.match((await operator(settings, 'backup', restored.DATA_DIR)).output, /is not empty/);
+  await server.stop();
+
+  // With no server running, a command starts the database itself and stops it again.
+  await assertSucceeds(operator(restored, 'grant', EMAIL));
+  assert.ok(!mongodIsRunning(restored));
+
+  const again = await startInstance(t, restored);
+  assert.equal((await again.call('/me', { token: before.token })).status, 200);
+  assert.equal((await again.call('/me', { token: after.token })).status, 401);
+  assert.ok((await again.signIn(EMAIL)).user.roles.includes('operator'));
+});
+
+test('a folder with no database is named, and none is made in it', async () => {
+  const settings = await freshSettings();
+  const { code, output } = await operator(settings, 'grant', EMAIL);
+  assert.equal(code, 1);
+  assert.ok(output.startsWith(`There is no database in ${settings.DATA_DIR}.`), output);
+});
