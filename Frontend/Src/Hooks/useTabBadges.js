@@ -1,2 +1,12 @@
+import { itemsOf } from './usePagedQuery';
+import { useOpenRequests } from './useRequests';
+import { useSession } from './useSession';
+import { useThreads } from './useThreads';
+
 /** The count to show on each tab, by the tab's name. */
-export const useTabBadges = () => ({});
+export function useTabBadges() {
+  const { role } = useSession();
+  const threads = useThreads({ enabled: role !== 'operator' });
+  const requests = useOpenRequests('sharer', { enabled: role === 'sharer' });
+  return { Chats: threads.data?.pages[0].unread ?? 0, Requests: itemsOf(requests).length };
+}

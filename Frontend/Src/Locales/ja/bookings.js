@@ -1,1 +1,59 @@
-export default {};
+export default {
+  upcoming: 'これから',
+  past: '過去の予約',
+  empty: {
+    upcoming: {
+      title: '予定されている通話はありません',
+      text: 'チャットで日時を確定すると、ここに表示されます。',
+    },
+    past: {
+      title: '過去の予約はありません',
+      text: '終了した通話やキャンセルした予約がここに残ります。',
+    },
+  },
+  openChats: 'チャットを見る',
+  inSpan: 'あと{{span}}',
+  canStart: 'トークを始められます',
+  rate: 'この通話を評価する',
+
+  detailTitle: '予約の詳細',
+  startsIn: '開始まで',
+  closesIn: '参加の締め切りまで',
+  endsIn: '通話の終了まで',
+  days: '日',
+  hours: '時間',
+  outcome: {
+    completed: '通話時間は {{length}} でした。',
+    nobodyCame: '時間内にどちらも参加しませんでした。',
+    theyMissed: '{{name}}さんが時間内に参加しませんでした。',
+    youMissed: '時間内にご参加がありませんでした。',
+    tooShort: 'つながった時間が5分未満でした。',
+    cancelled: 'この予約はキャンセルされました。',
+    youCancelled: 'この予約をキャンセルしました。',
+    theyCancelled: '{{name}}さんがキャンセルしました。',
+  },
+  honorarium: '謝礼 {{amount}}（運営が負担します）',
+  privacy: '通話は録音されません。電話番号も伝わりません。',
+  openChat: 'チャットを開く',
+  chatWith: '{{name}}さんとのチャット',
+  addToCalendar: 'カレンダーに追加',
+  changeTime: '日時を変更',
+  cancel: '予約をキャンセル',
+  cancelUntil: '{{time}} まで可能です',
+  cancelDialog: {
+    title: '予約をキャンセルしますか？',
+    message: '{{time}} の通話を取りやめ、{{name}}さんにお知らせします。',
+    action: 'キャンセルする',
+    cancel: '予約を残す',
+  },
+  cancelled: '予約をキャンセルしました',
+  pastCutoff: 'キャンセルは開始1時間前までです。',
+  wentWrong: 'お困りのことがありましたか？',
+  report: '運営に報告',
+
+  reminder: {
+    channel: '通話のリマインダー',
+    title: '通話の10分前です',
+    body: '{{name}}さんとのトークを始められます。',
+  },
+};

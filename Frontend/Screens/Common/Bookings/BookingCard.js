@@ -1,0 +1,77 @@
+import { bookingActions, canReview } from '@advice/shared/bookingLifecycle.js';
+import { SECOND, toMs } from '@advice/shared/time.js';
+import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Column, Icon, Panel, Row, StatusTag } from '../../../components';
+import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useServerNow } from '../../../Src/Hooks/useServerNow';
+import { radius, useStyles } from '../../../Src/Theme';
+
+function nextStep(booking, now, t, format) {
+  if (bookingActions(booking, 'parent', now).includes('start')) return t('bookings.canStart');
+  if (canReview(booking, booking.role, now)) return t('bookings.rate');
+  const wait = toMs(booking.startAt) - now;
+  if (booking.status !== 'scheduled' || wait <= 0) return null;
+  return t('bookings.inSpan', { span: format.span(wait) });
+}
+
+export default function BookingCard({ booking }) {
+  const { t } = useTranslation();
+  const styles = useStyles(build);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const now = useServerNow(10 * SECOND);
+  const { name, school } = useCounterpart(booking);
+  const { startAt } = booking;
+  const step = nextStep(booking, now, t, format);
+  const details = [t('common.minutes', { count: booking.durationMin }), format.japanNote(startAt)];
+  return (
+    <Panel onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}>
+      <Row gap={12}>
+        <View aria-hidden style={styles.leaf}>
+          <AppText variant="tag" color="link">
+            {format.weekday(startAt)}
+          </AppText>
+          <AppText variant="figure" style={styles.day}>
+            {dayjs(startAt).date()}
+          </AppText>
+        </View>
+        <Column grow gap={2}>
+          <AppText variant="heading">{format.dayRange(startAt)}</AppText>
+          <AppText variant="caption" color="secondary">
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+          <AppText numberOfLines={1}>
+            {name}
+            <AppText variant="caption" color="secondary">{`  ${school}`}</AppText>
+          </AppText>
+          <Row wrap style={styles.standing}>
+            <StatusTag kind="booking" status={booking.status} />
+            {step && (
+              <AppText variant="label" color="link">
+                {step}
+              </AppText>
+            )}
+          </Row>
+        </Column>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </Row>
+    </Panel>
+  );
+}
+
+const build = (palette) => ({
+  leaf: {
+    minWidth: 52,
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    paddingVertical: 6,
+    borderRadius: radius.control,
+    backgroundColor: palette.selected,
+  },
+  day: { fontSize: 24, lineHeight: 28 },
+  standing: { marginTop: 4 },
+});

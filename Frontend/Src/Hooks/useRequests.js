@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { queryKeys } from '../Services/queryKeys';
+import {
+  answerProposal,
+  answerRequest,
+  fetchFreeTimes,
+  fetchRequests,
+  sendRequest,
+} from '../Services/requests';
+import { useArrangingAction } from './useArrangingAction';
+import { usePagedQuery } from './usePagedQuery';
+
+/** The requests awaiting a reply in which the reader has `role`, oldest first. */
+export const useOpenRequests = (role, options) =>
+  usePagedQuery({
+    queryKey: queryKeys.requests(role),
+    fetchPage: (cursor, signal) => fetchRequests({ role, status: 'open' }, cursor, signal),
+    meta: { persist: true },
+    ...options,
+  });
+
+/** Every attempt from one form carries the same id, so a retry cannot make a second request. */
+export function useSendRequest(childId) {
+  const [clientId] = useState(() => randomUUID());
+  return useArrangingAction((values) => sendRequest({ ...values, childId, clientId }));
+}
+
+/** `mutate({ action, slotAt?, reason? })` */
+export const useAnswerRequest = (id) =>
+  useArrangingAction(({ action, ...body }) => answerRequest(id, action, body));
+
+/** `mutate({ proposal, action })` */
+export const useAnswerProposal = () =>
+  useArrangingAction(({ proposal, action }) => answerProposal(proposal, action));
+
+/** Stored, so that times can be proposed offline. The server checks each one again. */
+export const useFreeTimes = ({ requestId, sharerId }, options) =>
+  useQuery({
+    queryKey: queryKeys.freeTimes(requestId ?? sharerId),
+    queryFn: ({ signal }) => fetchFreeTimes({ requestId, sharerId }, signal),
+    staleTime: 0,
+    meta: { persist: true },
+    ...options,
+  });
