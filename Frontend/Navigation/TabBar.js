@@ -98,8 +98,17 @@ function Tab({ name, count, selected, wide, onPress }) {
 
 const build = (palette) => ({
   bottom: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.bar },
-  bottomTabs: { flexDirection: 'row' },
-  bottomTab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  bottomTabs: { flexDirection: 'row', paddingHorizontal: 4 },
+  // A long Japanese label takes the room that the short ones leave.
+  bottomTab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 60,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
   side: {
     width: 240,
     gap: 24,

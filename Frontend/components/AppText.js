@@ -5,5 +5,13 @@ import { typeScale, usePalette } from '../Src/Theme';
 export default function AppText({ variant = 'body', color = 'text', center, style, ...rest }) {
   const palette = usePalette();
   const look = { color: palette[color], flexShrink: 1, textAlign: center ? 'center' : undefined };
-  return <Text maxFontSizeMultiplier={2} style={[typeScale[variant], look, style]} {...rest} />;
+  const level = rest.role === 'heading' ? (['title', 'bar'].includes(variant) ? 1 : 2) : undefined;
+  return (
+    <Text
+      aria-level={level}
+      maxFontSizeMultiplier={2}
+      style={[typeScale[variant], look, style]}
+      {...rest}
+    />
+  );
 }

@@ -25,6 +25,8 @@ export function confirm(options) {
   return new Promise((resolve) => dialogs.set({ question: { ...options, resolve } }));
 }
 
+export const useIsAsking = () => useStore(dialogs).question !== null;
+
 /** iOS shows a modal only from the topmost one, so each sheet has a host and the newest draws. */
 export function DialogHost() {
   const { t } = useTranslation();

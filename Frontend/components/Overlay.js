@@ -1,10 +1,10 @@
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from '../Src/Hooks/useReducedMotion';
 import { useStyles } from '../Src/Theme';
 import { KeyboardAvoidingView } from './keyboard';
 
 /** The dimmed layer under a sheet or dialog. Escape, Android's Back and a tap outside close it. */
-export default function Overlay({ label, onClose, centered, children }) {
+export default function Overlay({ label, onClose, centered, covered, children }) {
   const styles = useStyles(build);
   const still = useReducedMotion();
   return (
@@ -13,6 +13,7 @@ export default function Overlay({ label, onClose, centered, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered && Platform.OS === 'web'}
       animationType={still ? 'none' : 'fade'}
       onRequestClose={onClose}
     >

@@ -1,9 +1,9 @@
-import { createContext, useContext } from 'react';
-import { ScrollView, View } from 'react-native';
+import { createContext, useContext, useState } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, useStyles } from '../Src/Theme';
 import AppText from './AppText';
-import { KeyboardAvoidingView } from './keyboard';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Row } from './layout';
 import TopBar from './TopBar';
 
@@ -30,6 +30,15 @@ export default function Screen({
   const { isTab, hasTabBar, strip } = useContext(ScreenPlace);
   const bottom = hasTabBar ? 0 : insets.bottom;
   const column = [styles.column, { maxWidth: wide ? size.wideColumn : size.column }];
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerView = footer ? (
+    <View
+      style={[column, styles.footer]}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  ) : null;
   return (
     <View style={[styles.page, { paddingBottom: bottom }]}>
       {isTab ? (
@@ -48,21 +57,25 @@ export default function Screen({
           {strip}
         </View>
       )}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {scroll ? (
-          <ScrollView
+      {scroll ? (
+        <>
+          <KeyboardAwareScrollView
             tabIndex={0}
+            bottomOffset={footerHeight + size.aboveKeyboard}
             keyboardShouldPersistTaps="handled"
             style={styles.scroller}
             contentContainerStyle={[column, styles.content, isTab && styles.underTitle, { gap }]}
           >
             {children}
-          </ScrollView>
-        ) : (
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView offset={{ opened: bottom }}>{footerView}</KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={[column, styles.fill]}>{children}</View>
-        )}
-        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+          {footerView}
+        </KeyboardAvoidingView>
+      )}
     </View>
   );
 }
@@ -75,5 +88,11 @@ const build = (palette) => ({
   largeTitle: { minHeight: 48, paddingLeft: size.gutter, paddingRight: 8 },
   content: { flexGrow: 1, padding: size.gutter, paddingBottom: 24 },
   underTitle: { paddingTop: 4 },
-  footer: { gap: 8, paddingHorizontal: size.gutter, paddingTop: 10, paddingBottom: 12 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: size.gutter,
+    paddingTop: 10,
+    paddingBottom: 12,
+    backgroundColor: palette.page,
+  },
 });

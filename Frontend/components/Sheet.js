@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../Src/Hooks/useIsWide';
 import { radius, size, useStyles } from '../Src/Theme';
 import AppText from './AppText';
-import { DialogHost } from './Dialog';
+import { DialogHost, useIsAsking } from './Dialog';
 import IconButton from './IconButton';
 import { Column, Row } from './layout';
 import Overlay from './Overlay';
@@ -15,9 +15,10 @@ export default function Sheet({ visible, onClose, title, subtitle, footer, tall,
   const styles = useStyles(build);
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
+  const asking = useIsAsking();
   if (!visible) return null;
   return (
-    <Overlay label={title} onClose={onClose} centered={wide}>
+    <Overlay label={title} onClose={onClose} centered={wide} covered={asking}>
       <View
         style={[
           styles.sheet,

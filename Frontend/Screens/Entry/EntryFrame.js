@@ -1,6 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardAvoidingView } from '../../components/keyboard';
+import { KeyboardAwareScrollView } from '../../components/keyboard';
 import { size, useStyles } from '../../Src/Theme';
 
 /** The centred page of the two screens that come before the navigator. */
@@ -9,18 +9,19 @@ export default function EntryFrame({ children }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View role="main" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      </KeyboardAvoidingView>
+      <KeyboardAwareScrollView
+        bottomOffset={size.aboveKeyboard + size.control}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
     </View>
   );
 }
 
 const build = (palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  fill: { flex: 1 },
   content: {
     flexGrow: 1,
     width: '100%',

@@ -1,0 +1,59 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppText, confirm, PagedList, Screen } from '../components';
+import { api } from '../Src/apiClient';
+import { usePagedQuery } from '../Src/Hooks/usePagedQuery';
+import { answerWith, TIMED_OUT } from './support/network';
+import { renderScreen } from './support/render';
+
+const PAGES = {
+  first: { items: [{ id: 'one' }], nextCursor: 'second' },
+  second: { items: [{ id: 'two' }], nextCursor: null },
+};
+const servePages = () => answerWith(({ query }) => ({ body: PAGES[query.cursor ?? 'first'] }));
+
+function List() {
+  const query = usePagedQuery({
+    queryKey: ['list'],
+    fetchPage: (cursor) => api.get('/list', { params: { cursor } }),
+  });
+  return (
+    <Screen title="List" scroll={false}>
+      <PagedList query={query} renderItem={({ item }) => <AppText>{item.id}</AppText>} />
+    </Screen>
+  );
+}
+
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+test('a list that timed out offers Retry, and then pages to its end', async () => {
+  answerWith(() => TIMED_OUT);
+  await renderScreen(List);
+  await screen.findByText(/took too long/);
+  const requests = servePages();
+  press('Retry');
+  await screen.findByText('two');
+  expect(screen.getByText('one')).toBeOnTheScreen();
+  expect(requests.map(({ query }) => query.cursor)).toEqual([undefined, 'second']);
+});
+
+test('a list opened offline says so, and loads by itself on reconnecting', async () => {
+  servePages();
+  onlineManager.setOnline(false);
+  await renderScreen(List);
+  await screen.findByText('You are offline');
+  await act(async () => onlineManager.setOnline(true));
+  await screen.findByText('two');
+});
+
+test.each([
+  ['Block', true],
+  ['Cancel', false],
+])('confirm: %s resolves to %s', async (button, agreed) => {
+  await renderScreen(() => <Screen title="Page" footer={<AppText>Footer</AppText>} />);
+  let answer;
+  act(() => void (answer = confirm({ title: 'Block them?', action: 'Block' })));
+  press(button);
+  await expect(answer).resolves.toBe(agreed);
+  expect(screen.queryByText('Block them?')).toBeNull();
+});
