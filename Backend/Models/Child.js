@@ -16,7 +16,19 @@ export default defineModel(
     rejectReason: { type: String, default: null },
     reviewedAt: { type: Date, default: null },
     archived: { type: Boolean, default: false },
+    // Why the operator asked for new proof, until it arrives.
+    proofRequest: { type: String, default: null },
+    // When the child entered the review queue; null while it is not there.
+    submittedAt: { type: Date, default: null },
+    // Rises with each change of details or proof, so that a decision names what it is about.
+    revision: { type: Number, default: 0 },
+    clientId: String,
     createdAt: required(Date),
   },
-  [[{ sharerId: 1 }]],
+  [
+    [{ sharerId: 1, createdAt: 1, _id: 1 }],
+    [{ archived: 1, gradeYear: 1 }],
+    [{ verification: 1, archived: 1, submittedAt: 1, _id: 1 }],
+    [{ verification: 1, archived: 1, reviewedAt: 1, _id: 1 }],
+  ],
 );

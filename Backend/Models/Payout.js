@@ -13,5 +13,10 @@ export default defineModel(
     month: required(String),
     paidAt: { type: Date, default: null },
   },
-  [[{ bookingId: 1 }, { unique: true }]],
+  [
+    [{ bookingId: 1 }, { unique: true }],
+    [{ sharerId: 1, callAt: 1, _id: 1 }],
+    [{ sharerId: 1, askerId: 1 }],
+    [{ status: 1, month: 1, sharerId: 1 }],
+  ],
 );

@@ -2,13 +2,19 @@ import AuthRoutes from './AuthRoutes.js';
 import BookingRoutes from './BookingRoutes.js';
 import ChatEvents from './ChatEvents.js';
 import ChatRoutes from './ChatRoutes.js';
+import ChildRoutes from './ChildRoutes.js';
 import HealthRoutes from './HealthRoutes.js';
+import PayoutRoutes from './PayoutRoutes.js';
 import RequestRoutes from './RequestRoutes.js';
+import SharerProfileRoutes from './SharerProfileRoutes.js';
 
 /** Every REST route. Middleware/mountRoute.js describes an entry. */
 export const ROUTES = [
   ...HealthRoutes,
   ...AuthRoutes,
+  ...SharerProfileRoutes,
+  ...ChildRoutes,
+  ...PayoutRoutes,
   ...RequestRoutes,
   ...ChatRoutes,
   ...BookingRoutes,

@@ -2,16 +2,19 @@ import { SECOND } from '#shared/time.js';
 import { asRefusal } from '../utils/asRefusal.js';
 import { atomically } from '../utils/transactions.js';
 import { bookingClosure } from './Bookings/transitionBooking.js';
+import { gradeRollover } from './Children/gradeRollover.js';
 import { requestExpiry } from './Requests/answerRequest.js';
 
 /**
  * Deadlines are stored, never held in timers, so a restart misses none. Each job is
  * `{ model, due(now) → filter, act(context, record) }`, and acting makes the record no longer due.
+ * `perSweep` keeps a job with many records due at once from holding up the others.
  */
-const JOBS = [requestExpiry, bookingClosure];
+const JOBS = [requestExpiry, bookingClosure, gradeRollover];
 
-async function runJob(context, { model, due, act }) {
-  for await (const { _id } of model.find(due(context.clock.now()), '_id').cursor()) {
+async function runJob(context, { model, due, act, perSweep = 0 }) {
+  const records = model.find(due(context.clock.now()), '_id').limit(perSweep);
+  for await (const { _id } of records.cursor()) {
     // Read again in the transaction, so that with several servers only one acts.
     await atomically(async () => {
       const record = await model.findOne({ _id, ...due(context.clock.now()) });

@@ -1,0 +1,25 @@
+import multer from 'multer';
+import { Refusal } from '#shared/errors.js';
+import { PROOF_MAX_BYTES } from '#shared/limits.js';
+
+const ROOM_FOR_HEADERS = 64 * 1024;
+
+const readForm = multer({
+  storage: multer.memoryStorage(),
+  limits: { fileSize: PROOF_MAX_BYTES, files: 1, fields: 8, fieldSize: 1024 },
+}).any();
+
+const badFile = (problem) => new Refusal('invalid_input', { fields: { proof: problem } });
+
+/** Reads a form's one file into `request.file`. Its field, name and stated type are ignored. */
+export function readProofUpload(request, response, next) {
+  if (Number(request.headers['content-length']) > PROOF_MAX_BYTES + ROOM_FOR_HEADERS) {
+    throw new Refusal('too_large');
+  }
+  readForm(request, response, (error) => {
+    if (error?.code === 'LIMIT_FILE_SIZE') return next(new Refusal('too_large'));
+    if (error) return next(badFile('invalid'));
+    request.file = request.files?.[0];
+    next(request.file ? undefined : badFile('required'));
+  });
+}

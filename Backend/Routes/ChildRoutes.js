@@ -1,0 +1,85 @@
+import { pageQuery } from '#shared/fields.js';
+import { approvalSchema, refusalSchema, reviewListQuery } from '#shared/schemas/operator.js';
+import { childChangeSchema, newChildSchema } from '#shared/schemas/sharers.js';
+import { readProofUpload } from '../Middleware/upload.js';
+import { childView } from '../Services/Children/childViews.js';
+import {
+  listChildren,
+  registerChild,
+  removeChild,
+  updateChild,
+} from '../Services/Children/ownChildren.js';
+import { readProof, submitProof } from '../Services/Children/proofs.js';
+import { decideOnChild, listForReview, readForReview } from '../Services/Children/review.js';
+
+/** A parent's route that answers with the child that `act` gives. */
+const giving = (act) => ({ access: 'member', handle: async (call) => childView(await act(call)) });
+
+const deciding = (decision, body) => ({
+  method: 'post',
+  path: `/operator/children/:id/${decision.replace('_', '-')}`,
+  access: 'operator',
+  body,
+  handle: (call) => decideOnChild(call.context, call.actor, call.params.id, decision, call.body),
+});
+
+export default [
+  {
+    method: 'get',
+    path: '/children',
+    access: 'member',
+    query: pageQuery,
+    handle: ({ actor, query }) => listChildren(actor, query),
+  },
+  {
+    method: 'post',
+    path: '/children',
+    body: newChildSchema,
+    status: 201,
+    ...giving(({ context, actor, body }) => registerChild(context, actor, body)),
+  },
+  {
+    method: 'patch',
+    path: '/children/:id',
+    body: childChangeSchema,
+    ...giving(({ context, actor, params, body }) => updateChild(context, actor, params.id, body)),
+  },
+  {
+    method: 'delete',
+    path: '/children/:id',
+    access: 'member',
+    handle: ({ context, actor, params }) => removeChild(context, actor, params.id),
+  },
+  {
+    method: 'post',
+    path: '/children/:id/proof',
+    limit: 'uploadsByAccount',
+    upload: readProofUpload,
+    ...giving(({ context, actor, params, file }) =>
+      submitProof(context, actor, params.id, file.buffer),
+    ),
+  },
+  {
+    method: 'get',
+    path: '/children/:id/proof',
+    access: 'operator',
+    handle: ({ actor, params }) => readProof(actor, params.id),
+    send: (response, jpeg) => response.type('jpeg').send(jpeg),
+  },
+  {
+    method: 'get',
+    path: '/operator/children',
+    access: 'operator',
+    query: reviewListQuery,
+    handle: ({ query }) => listForReview(query),
+  },
+  {
+    method: 'get',
+    path: '/operator/children/:id',
+    access: 'operator',
+    handle: ({ params }) => readForReview(params.id),
+  },
+  deciding('approve', approvalSchema),
+  deciding('reject', refusalSchema),
+  deciding('request_proof', refusalSchema),
+];

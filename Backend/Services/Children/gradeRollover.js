@@ -1,0 +1,21 @@
+import { rolledOver } from '#shared/childLifecycle.js';
+import { schoolYear } from '#shared/time.js';
+import Child from '../../Models/Child.js';
+import { sharerChanged } from '../Search/sharerChanged.js';
+import { discardProof, reviseChild } from './ownChildren.js';
+
+/** The deadline job for April 1. An archived child's document is of no more use, and is erased. */
+export const gradeRollover = {
+  model: Child,
+  perSweep: 200,
+  due: (now) => ({ archived: false, gradeYear: { $lt: schoolYear(now) } }),
+  async act(context, child) {
+    const changes = rolledOver(child, context.clock.now());
+    if (changes.archived) {
+      await discardProof(child);
+      Object.assign(changes, { proofImageRef: null, submittedAt: null });
+    }
+    await reviseChild(child, changes);
+    await sharerChanged(context, child.sharerId);
+  },
+};

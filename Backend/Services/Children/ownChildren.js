@@ -1,0 +1,82 @@
+import { entryYears } from '#shared/childLifecycle.js';
+import { Refusal } from '#shared/errors.js';
+import { MAX_CHILDREN } from '#shared/limits.js';
+import { schoolYear } from '#shared/time.js';
+import Child from '../../Models/Child.js';
+import Proof from '../../Models/Proof.js';
+import { findPage } from '../../utils/paging.js';
+import { asSharer } from '../Sharers/asSharer.js';
+import { childView } from './childViews.js';
+
+async function ownChild(actor, childId) {
+  const child = await Child.findOne({ _id: childId, sharerId: actor.id });
+  if (!child) throw new Refusal('not_found');
+  return child;
+}
+
+export async function changeableChild(actor, childId) {
+  const child = await ownChild(actor, childId);
+  if (child.archived) throw new Refusal('child_archived');
+  return child;
+}
+
+/** Every change to what an operator would review goes through here. */
+export const reviseChild = (child, changes) =>
+  Child.change({ _id: child.id }, { $set: changes, $inc: { revision: 1 } });
+
+/** The changes that put a child in the review queue. One that is waiting keeps its place. */
+export const intoQueue = (child, now) => ({
+  verification: 'pending',
+  rejectReason: null,
+  proofRequest: null,
+  reviewedAt: null,
+  submittedAt: child.submittedAt ?? now,
+});
+
+export const discardProof = (child) => Proof.deleteOne({ _id: child.proofImageRef });
+
+function requireEntryYear(entryYear, now) {
+  if (entryYears(now).includes(entryYear)) return;
+  throw new Refusal('invalid_input', { fields: { entryYear: 'invalid' } });
+}
+
+export async function listChildren(actor, query) {
+  const page = await findPage(Child, { sharerId: actor.id }, { ...query, order: 1 });
+  return { ...page, items: page.items.map(childView) };
+}
+
+/** Adds a child, which waits for its proof. A repeat with the same `clientId` gives the first. */
+export const registerChild = (context, actor, input) =>
+  asSharer(context, actor, async () => {
+    const siblings = await Child.find({ sharerId: actor.id });
+    const repeat = input.clientId && siblings.find(({ clientId }) => clientId === input.clientId);
+    if (repeat) return repeat;
+    if (siblings.length >= MAX_CHILDREN) throw new Refusal('too_many_records');
+    const now = context.clock.now();
+    requireEntryYear(input.entryYear, now);
+    return Child.add({ ...input, sharerId: actor.id, gradeYear: schoolYear(now), createdAt: now });
+  });
+
+/** Another school or grade is no longer what the operator decided on, so it is reviewed again. */
+export const updateChild = (context, actor, childId, input) =>
+  asSharer(context, actor, async () => {
+    const child = await changeableChild(actor, childId);
+    const changed = Object.entries(input).filter(([name, value]) => value !== child[name]);
+    if (changed.length === 0) return child;
+
+    const now = context.clock.now();
+    const changes = Object.fromEntries(changed);
+    if ('entryYear' in changes) requireEntryYear(changes.entryYear, now);
+    if (changes.grade) changes.gradeYear = schoolYear(now);
+    if (changes.grade || changes.schoolId) {
+      const unproven = { verification: 'pending', reviewedAt: null };
+      Object.assign(changes, child.proofImageRef ? intoQueue(child, now) : unproven);
+    }
+    return reviseChild(child, changes);
+  });
+
+export const removeChild = (context, actor, childId) =>
+  asSharer(context, actor, async () => {
+    await discardProof(await ownChild(actor, childId));
+    await Child.deleteOne({ _id: childId });
+  });

@@ -1,0 +1,28 @@
+import Payout from '../../Models/Payout.js';
+import { findPage } from '../../utils/paging.js';
+import { peopleByIds } from '../Accounts/people.js';
+
+export async function payoutViews(payouts) {
+  const askers = await peopleByIds(payouts.map(({ askerId }) => askerId));
+  return payouts.map(({ askerId, _id, ...payout }) => ({ ...payout, asker: askers.get(askerId) }));
+}
+
+const monthlyTotals = (sharerId) =>
+  Payout.aggregate()
+    .match({ sharerId })
+    .group({
+      _id: '$month',
+      calls: { $sum: 1 },
+      total: { $sum: '$amount' },
+      unpaid: { $sum: { $cond: [{ $eq: ['$status', 'unpaid'] }, '$amount', 0] } },
+    })
+    .sort({ _id: -1 })
+    .project({ _id: 0, month: '$_id', calls: 1, total: 1, unpaid: 1 });
+
+/** A page of the sharer's payouts, latest call first. The totals cover every page. */
+export async function listEarnings(actor, query) {
+  const page = await findPage(Payout, { sharerId: actor.id }, { ...query, key: 'callAt' });
+  const months = await monthlyTotals(actor.id);
+  const unpaidTotal = months.reduce((sum, { unpaid }) => sum + unpaid, 0);
+  return { ...page, items: await payoutViews(page.items), months, unpaidTotal };
+}

@@ -1,0 +1,27 @@
+import { Refusal } from '#shared/errors.js';
+import SharerProfile from '../../Models/SharerProfile.js';
+import { updateAccount } from '../Accounts/account.js';
+import { asSharer } from './asSharer.js';
+
+function profileView(profile, { nickname }) {
+  if (!profile) throw new Refusal('not_found');
+  const { id, intro, tags, pricePer30, availability, active } = profile;
+  const { ratingAvg, ratingCount, callCount } = profile;
+  const record = { ratingAvg, ratingCount, callCount };
+  return { userId: id, nickname, intro, tags, pricePer30, availability, active, ...record };
+}
+
+export const readProfile = async (actor) =>
+  profileView(await SharerProfile.findById(actor.id), actor);
+
+/** Sets the given fields. With `create`, it makes the profile if there is none. */
+export const saveProfile = (context, actor, { nickname, ...fields }, { create = false } = {}) =>
+  asSharer(context, actor, async () => {
+    const account = await updateAccount(context, actor, { nickname, role: 'sharer' });
+    const profile = await SharerProfile.findOneAndUpdate(
+      { _id: actor.id },
+      { $set: fields },
+      { upsert: create, returnDocument: 'after' },
+    );
+    return profileView(profile, account);
+  });

@@ -1,0 +1,41 @@
+import { sharerStanding } from '@advice/shared/childLifecycle.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Column, ErrorNote, Note } from '../../../components';
+import { useChildren } from '../../../Src/Hooks/useChildren';
+import { usePauseProfile } from '../../../Src/Hooks/usePauseProfile';
+import { useSharerProfile } from '../../../Src/Hooks/useSharerProfile';
+
+/** Each standing's look, and the screen of its next step. */
+const STANDINGS = {
+  no_profile: { tone: 'info', screen: 'SharerSetup' },
+  no_child: { tone: 'info', screen: 'ChildRegistration' },
+  proof_missing: { tone: 'warn', screen: 'Children' },
+  proof_requested: { tone: 'warn', screen: 'Children' },
+  pending: { tone: 'warn', icon: 'time', screen: 'Children' },
+  rejected: { tone: 'error', screen: 'Children' },
+  paused: { tone: 'warn', icon: 'pause-circle' },
+};
+
+/** The next step while askers cannot find the sharer, and nothing once they can. */
+export default function SharerStanding({ style }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useSharerProfile().data;
+  const children = useChildren().data;
+  const pause = usePauseProfile();
+  const standing = profile !== undefined && children && sharerStanding(profile, children);
+  if (!standing) return null;
+
+  const { screen, ...look } = STANDINGS[standing];
+  return (
+    <Column style={style}>
+      <Note
+        {...look}
+        {...t(`sharer.standing.${standing}`, { returnObjects: true })}
+        onAction={() => (screen ? navigation.navigate(screen) : pause.mutate(false))}
+      />
+      <ErrorNote error={pause.error} />
+    </Column>
+  );
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { PROOF_CHECKS } from '../childLifecycle.js';
+import { pageQuery, recordId, setOf, text } from '../fields.js';
+import { LENGTH } from '../limits.js';
+
+// More than the slots in a month, so that one sharer's month is always marked at once.
+const MAX_PAYOUTS_AT_ONCE = 1500;
+
+export const reviewListQuery = pageQuery.extend({
+  verification: z.enum(['pending', 'approved']).default('pending'),
+});
+
+/** The `revision` that the operator was shown. */
+const revision = z.int().min(0);
+
+const ticks = Object.fromEntries(PROOF_CHECKS.map((name) => [name, z.literal(true, 'required')]));
+
+export const approvalSchema = z.object({ revision, checks: z.object(ticks) });
+export const reasonSchema = z.object({ reason: text(LENGTH.rejectReason) });
+export const refusalSchema = reasonSchema.extend({ revision });
+
+const payoutFilter = {
+  month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/),
+  status: z.enum(['unpaid', 'paid']).optional(),
+};
+
+export const payoutListQuery = pageQuery.extend({ ...payoutFilter, cursor: recordId.optional() });
+export const payoutFileQuery = z.object({
+  ...payoutFilter,
+  language: z.enum(['ja', 'en']).default('ja'),
+});
+export const markPaidSchema = z.object({
+  ids: setOf(recordId, MAX_PAYOUTS_AT_ONCE).refine((ids) => ids.length > 0, 'required'),
+});

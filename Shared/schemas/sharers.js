@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { clientId, publicLine, publicText, topicList, wholeNumber } from '../fields.js';
+import { GRADES, LENGTH, PRICE } from '../limits.js';
+import { schoolById } from '../schools.js';
+import { nickname } from './accounts.js';
+
+// Every other half hour of every day: no week has more separate slots.
+const MAX_WINDOWS = 7 * 24;
+
+/** Each field may be left out, and is then left alone, even one that would default to empty. */
+const changesTo = (fields) =>
+  z.object(
+    Object.fromEntries(
+      Object.entries(fields).map(([name, field]) => [name, z.unknown().pipe(field).optional()]),
+    ),
+  );
+
+/** "9:00" and "０９：００" both come out as "09:00". */
+const clockTime = z
+  .string()
+  .max(20, { error: 'invalid_time', abort: true })
+  .overwrite((typed) => typed.normalize('NFKC').trim().padStart(5, '0'))
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'invalid_time');
+
+const weeklyWindow = z
+  .object({ weekday: wholeNumber(z.int().min(0).max(6)), start: clockTime, end: clockTime })
+  .refine(({ start, end }) => start < end, { error: 'invalid_time', path: ['end'] });
+
+const isPrice = (yen) => yen >= PRICE.min && yen <= PRICE.max && yen % PRICE.step === 0;
+
+const profileFields = {
+  nickname,
+  intro: publicText(LENGTH.intro),
+  tags: topicList.refine((tags) => tags.length > 0, 'choose_topic'),
+  pricePer30: wholeNumber(z.number().refine(isPrice, 'invalid_price')),
+  availability: z
+    .custom((list) => !Array.isArray(list) || list.length <= MAX_WINDOWS, 'too_many')
+    .pipe(z.array(weeklyWindow)),
+  active: z.boolean(),
+};
+
+export const profileSchema = z.object(profileFields).partial({ nickname: true, active: true });
+export const profileChangeSchema = changesTo(profileFields);
+
+const childFields = {
+  schoolId: z.string().refine(schoolById, 'unknown_school'),
+  grade: wholeNumber(z.literal(GRADES)),
+  entryYear: wholeNumber(),
+  cramSchool: publicLine(LENGTH.cramSchool),
+  examClass: publicLine(LENGTH.examClass),
+};
+
+export const childSchema = z.object(childFields);
+export const newChildSchema = childSchema.extend({ clientId: clientId.optional() });
+export const childChangeSchema = changesTo(childFields);
