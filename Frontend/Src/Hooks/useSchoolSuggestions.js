@@ -1,0 +1,33 @@
+import { prepareSchoolSearch, searchSchools } from '@advice/shared/schoolSearch.js';
+import debounce from 'lodash.debounce';
+import { useEffect, useState } from 'react';
+
+const SUGGESTIONS = 8;
+const TYPING_PAUSE_MS = 80;
+// The index is built once the screen has had time to draw.
+const INDEX_DELAY_MS = 600;
+
+/** `{ text, type, clear, schools }`. `schools` is null while the box is blank. */
+export function useSchoolSuggestions() {
+  const [text, setText] = useState('');
+  const [schools, setSchools] = useState(null);
+  const [suggest] = useState(() =>
+    debounce((query) => setSchools(searchSchools(query, SUGGESTIONS)), TYPING_PAUSE_MS),
+  );
+
+  useEffect(() => {
+    const timer = setTimeout(prepareSchoolSearch, INDEX_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      suggest.cancel();
+    };
+  }, [suggest]);
+
+  function type(query) {
+    setText(query);
+    if (query.trim()) return suggest(query);
+    suggest.cancel();
+    setSchools(null);
+  }
+  return { text, type, clear: () => type(''), schools };
+}

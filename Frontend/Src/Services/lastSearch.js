@@ -1,0 +1,26 @@
+import { createStore } from '../../utils/createStore';
+
+const STORAGE_KEY = 'lastSearch';
+const BLANK = { schoolIds: [], topics: [], cramSchool: '', order: 'recommended', question: '' };
+
+const stores = new WeakMap();
+
+function openLastSearch(storage) {
+  const store = createStore({ ...BLANK, restored: false });
+  // Search works without its memory, so a storage failure is not worth a message.
+  const nothing = () => null;
+  storage
+    .read(STORAGE_KEY)
+    .catch(nothing)
+    .then((stored) => {
+      store.set({ ...stored, restored: true });
+      store.subscribe((search) => storage.write(STORAGE_KEY, search).catch(nothing));
+    });
+  return store;
+}
+
+/** The store of what an account last searched for. It is kept on the device. */
+export function lastSearchOf({ storage }) {
+  if (!stores.has(storage)) stores.set(storage, openLastSearch(storage));
+  return stores.get(storage);
+}

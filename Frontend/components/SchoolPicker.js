@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { useSchoolSuggestions } from '../Src/Hooks/useSchoolSuggestions';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import { Column } from './layout';
+import Panel from './Panel';
+import { ListRow } from './rows';
+import TextBox from './TextBox';
+
+/** "東京都 · Boys": what tells two schools of one name apart. */
+export const schoolDetail = (t, { prefecture, type }) =>
+  type ? `${prefecture} · ${t(`search.schoolTypes.${type}`)}` : prefecture;
+
+/** The box of a `useSchoolSuggestions`. Other props go to the TextBox. */
+export function SchoolBox({ suggestions, ...rest }) {
+  const { t } = useTranslation();
+  const { text, type, clear } = suggestions;
+  const clearButton = (
+    <IconButton icon="close-circle" color="muted" label={t('search.clearText')} onPress={clear} />
+  );
+  return (
+    <TextBox
+      icon="search"
+      placeholder={t('search.schoolPlaceholder')}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+      value={text}
+      onChangeText={type}
+      end={text ? clearButton : null}
+      {...rest}
+    />
+  );
+}
+
+/** The schools of a `useSchoolSuggestions`, or why there are none. */
+export function SchoolSuggestions({ suggestions, onPick }) {
+  const { t } = useTranslation();
+  const { schools, clear } = suggestions;
+  if (!schools) return null;
+  if (schools.length === 0) {
+    return (
+      <AppText role="status" variant="small" color="secondary">
+        {t('search.noSuchSchool')}
+      </AppText>
+    );
+  }
+  const pick = (school) => {
+    clear();
+    onPick(school);
+  };
+  return (
+    <Panel flush role="group" aria-label={t('search.suggestions')}>
+      {schools.map((school) => (
+        <ListRow
+          key={school.id}
+          icon="school-outline"
+          title={school.name}
+          detail={schoolDetail(t, school)}
+          end={null}
+          onPress={() => pick(school)}
+        />
+      ))}
+    </Panel>
+  );
+}
+
+/** A search box with suggestions from the bundled list. It empties itself after `onPick(school)`. */
+export default function SchoolPicker({ onPick, ...rest }) {
+  const suggestions = useSchoolSuggestions();
+  return (
+    <Column>
+      <SchoolBox suggestions={suggestions} {...rest} />
+      <SchoolSuggestions suggestions={suggestions} onPick={onPick} />
+    </Column>
+  );
+}
