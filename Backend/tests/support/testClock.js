@@ -8,6 +8,7 @@ export function createTestClock({ start = TEST_START, running = false } = {}) {
   const elapsed = () => (running ? Math.round(performance.now()) : 0);
   let base = toMs(start) - elapsed();
   return {
+    running,
     now: () => base + elapsed(),
     set(instant) {
       base = toMs(instant) - elapsed();
