@@ -50,6 +50,13 @@ function stopOnSignal(currentServer) {
     process.exit(0);
   }
   for (const signal of STOP_SIGNALS) process.on(signal, stop);
+
+  // npm signals only its own child. The `exec` in the start script makes that us rather than a shell
+  // (Windows has no `exec`, and runs what follows `||`). This covers npx, and npm being killed.
+  if (['start', 'demo', 'npx'].includes(process.env.npm_lifecycle_event)) {
+    const parent = process.ppid;
+    setInterval(() => process.ppid !== parent && stop(), 500).unref();
+  }
   return stopping.signal;
 }
 
