@@ -1,3 +1,5 @@
+import ConnectionStrip from '../components/ConnectionStrip';
+
 // What every signed-in screen shares. Both are drawn inside the navigation container.
 
 /** Floats above all screens: the place of the notice banner. */
@@ -5,7 +7,7 @@ export function AboveScreens() {
   return null;
 }
 
-/** Sits under each screen's title: the place of the connection strip. */
+/** Sits under each screen's title: the connection strip. */
 export function UnderTitle() {
-  return null;
+  return <ConnectionStrip />;
 }

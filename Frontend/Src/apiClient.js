@@ -2,14 +2,9 @@ import axios from 'axios';
 import { isOnline, recheckConnection } from '../utils/connectivity';
 import { noteServerTime } from '../utils/serverTime';
 import { SERVER_URL } from '../utils/serverUrl';
+import { ApiError } from './ApiError';
 
-/** `code` is the server's, or `offline`, `timeout`, `cancelled` or `unexpected` from this client. */
-export class ApiError extends Error {
-  constructor(code, { status = 0, details } = {}) {
-    super(code);
-    Object.assign(this, { name: 'ApiError', code, status, details });
-  }
-}
+export { ApiError };
 
 let caller = null;
 

@@ -1,10 +1,12 @@
 import { watchConnectivity } from '../../utils/connectivity';
 import { loadPreferences } from '../../utils/preferences';
 import { loadServerTime } from '../../utils/serverTime';
+import { startConnection } from './Connection';
+import { startChat } from './Conversation';
 import { restoreSession, whileSignedIn } from './session';
 
 /** What runs for the signed-in account: each is `(account) => stop`. */
-const ACCOUNT_SERVICES = [];
+const ACCOUNT_SERVICES = [startConnection, startChat];
 
 /** Everything that happens once, before the first screen. None of it waits for the network. */
 export async function launch() {

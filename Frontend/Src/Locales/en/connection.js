@@ -1,1 +1,5 @@
-export default {};
+export default {
+  offline: 'Offline. Messages send when you reconnect.',
+  reconnecting: 'Reconnecting…',
+  connected: 'Connected',
+};

@@ -3,6 +3,8 @@ export default {
     offline: 'This needs a connection. Check yours and try again.',
     timeout: 'The server took too long to answer. Please try again.',
     cancelled: 'That was interrupted. Please try again.',
+    storage_failed: 'This device could not save it. Free some space and try again.',
+    outbox_full: 'Up to 200 messages can wait to be sent. Reconnect, or discard some.',
     unexpected: 'Something went wrong. Please try again.',
     invalid_input: 'Please check what you entered.',
     slot_too_soon: 'Choose a time at least 2 hours from now.',

@@ -1,0 +1,29 @@
+import { useCallback, useEffect, useMemo } from 'react';
+import { chatOf } from '../Services/Conversation';
+import { recheckConnection } from './useOnline';
+import { useSession } from './useSession';
+import { useStore } from './useStore';
+
+/**
+ * A thread's `messages` and, under them, its `pending` ones. `thread` is its record, which `send`
+ * checks against. docs/offline.md lists the rest.
+ */
+export function useConversation(requestId, thread) {
+  const chat = chatOf(useSession().account);
+  const conversation = chat.conversationOf(requestId);
+  const snapshot = useStore(conversation);
+
+  useEffect(() => void (thread && chat.noteThread(thread)), [chat, thread]);
+
+  const send = useCallback((input) => conversation.send(input, thread), [conversation, thread]);
+  const retry = useCallback(() => {
+    recheckConnection();
+    conversation.retry();
+  }, [conversation]);
+
+  return useMemo(() => {
+    const { discard, resend } = chat.outbox;
+    const { loadEarlier } = conversation.history;
+    return { ...snapshot, send, retry, loadEarlier, discard, resend };
+  }, [chat, conversation, snapshot, send, retry]);
+}

@@ -1,0 +1,31 @@
+import { perAccount } from '../../../utils/perAccount';
+import { serverNow } from '../../../utils/serverTime';
+import { onStoredElsewhere } from '../../../utils/socketHost';
+import { api } from '../../apiClient';
+import { linkOf } from '../Connection';
+import { createDrafts } from '../Outbox/drafts';
+import { OUTBOX_PREFIX } from '../Outbox/storedQueue';
+import { createChat } from './createChat';
+
+const fetchMessages = (requestId, params) => api.get(`/requests/${requestId}/messages`, { params });
+
+export const chatOf = perAccount((account) => {
+  const { userId, storage } = account;
+  const chat = createChat({
+    userId,
+    storage,
+    link: linkOf(account),
+    fetchMessages,
+    now: serverNow,
+  });
+  return { ...chat, draftOf: createDrafts(storage) };
+});
+
+export function startChat(account) {
+  const chat = chatOf(account);
+  const stops = [
+    chat.start(),
+    onStoredElsewhere((key) => key.includes(OUTBOX_PREFIX) && chat.outbox.flush()),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

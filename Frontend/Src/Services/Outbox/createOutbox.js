@@ -1,0 +1,95 @@
+import { EVENTS } from '@advice/shared/events.js';
+import { coalesced } from '../../../utils/turns.js';
+import { retryDelay, TIMING } from '../Connection/timing.js';
+import { createStoredQueue } from './storedQueue.js';
+
+/** These say nothing of the message, which may even have been stored. It keeps its place. */
+const PASSING = [
+  'offline',
+  'timeout',
+  'cancelled',
+  'unauthenticated',
+  'rate_limited',
+  'unavailable',
+];
+/** A message that breaks the server this often fails, so that it cannot hold up the rest for ever. */
+const MAX_SERVER_FAULTS = 5;
+
+/**
+ * Sends what is queued: threads side by side, and within a thread one message at a time, each only
+ * once the one before it is stored or refused. A retry keeps its `clientId`.
+ * `onSent(message)` is awaited before the item leaves the queue.
+ */
+export function createOutbox({ storage, link, onSent, timing = TIMING }) {
+  const queue = createStoredQueue(storage);
+  const lanes = new Map();
+  let running = false;
+
+  /** Resolves to whether the thread's next item can follow at once. */
+  async function deliver(lane, { requestId, clientId, kind, body, slotAt }) {
+    try {
+      const payload = { requestId, clientId, kind, body, ...(slotAt && { slotAt }) };
+      const { message } = await link.ask(EVENTS.messageSend, payload);
+      await onSent(message);
+      await queue.settle(clientId);
+    } catch (error) {
+      const mayPass = error.code === 'internal' && ++lane.faults < MAX_SERVER_FAULTS;
+      if (mayPass || PASSING.includes(error.code)) {
+        queue.mark(clientId, 'queued');
+        const asked = (error.details?.retryAfterSeconds ?? 0) * 1000;
+        const delay = asked + retryDelay(lane.failures++, timing);
+        if (running && link.isConnected()) lane.timer = setTimeout(lane.flush, delay);
+        return false;
+      }
+      await queue.fail(clientId, error);
+    }
+    Object.assign(lane, { failures: 0, faults: 0 });
+    return true;
+  }
+
+  function openLane(requestId) {
+    const lane = { failures: 0, faults: 0 };
+    lane.flush = coalesced(async () => {
+      clearTimeout(lane.timer);
+      while (running && link.isConnected()) {
+        const item = await queue.takeNext(requestId);
+        if (!item || !(await deliver(lane, item))) return;
+      }
+    });
+    lanes.set(requestId, lane);
+    return lane;
+  }
+
+  const flushThread = (requestId) => void (lanes.get(requestId) ?? openLane(requestId)).flush();
+
+  async function flush() {
+    await queue.refresh(true);
+    const waiting = queue.store.getSnapshot().items.filter((item) => !item.error);
+    new Set(waiting.map((item) => item.requestId)).forEach(flushThread);
+  }
+
+  return {
+    /** A store of `{ items }`: every thread's, in the order of sending. */
+    store: queue.store,
+    /** Reads the storage again, and sends what is waiting there. */
+    flush,
+    settle: queue.settle,
+    discard: queue.discard,
+    async add(requestId, compose) {
+      const item = await queue.add(requestId, compose);
+      flushThread(requestId);
+      return item;
+    },
+    resend: (clientId) => queue.requeue(clientId).then(flush),
+    start() {
+      running = true;
+      const stopListening = link.onConnected(flush);
+      flush();
+      return () => {
+        running = false;
+        stopListening();
+        for (const lane of lanes.values()) clearTimeout(lane.timer);
+      };
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { createStore } from '../../../utils/createStore.js';
+import { coalesced } from '../../../utils/turns.js';
+
+function openDraft(storage, key) {
+  const store = createStore({ text: '' });
+  let touched = false;
+
+  // A draft that cannot be stored is still in the composer, and Send reports the full device.
+  const save = coalesced(() => {
+    const { text } = store.getSnapshot();
+    return (text ? storage.write(key, text) : storage.removeItem(key)).catch(() => {});
+  });
+  storage.read(key).then(
+    (text) => text && !touched && store.set({ text }),
+    () => {},
+  );
+
+  function setText(next) {
+    touched = true;
+    store.set({ text: typeof next === 'function' ? next(store.getSnapshot().text) : next });
+    save();
+  }
+  return { store, setText };
+}
+
+/** Gives `draftOf(requestId)`: what has been typed in a thread and not sent. */
+export function createDrafts(storage) {
+  const drafts = new Map();
+  return (requestId) => {
+    if (!drafts.has(requestId)) drafts.set(requestId, openDraft(storage, `draft:${requestId}`));
+    return drafts.get(requestId);
+  };
+}

@@ -1,0 +1,7 @@
+import { io } from 'socket.io-client';
+import { socketCredentials } from './socketHost';
+import { SERVER_URL } from './serverUrl';
+import { SOCKET_OPTIONS } from './socketOptions';
+
+export const openSocket = (token) =>
+  io(SERVER_URL, { ...SOCKET_OPTIONS, ...socketCredentials(token) });

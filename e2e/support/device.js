@@ -1,0 +1,131 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { io } from 'socket.io-client';
+import { restClient } from '../../Backend/tests/support/clients.js';
+import { ApiError } from '../../Frontend/Src/ApiError.js';
+import { createLink } from '../../Frontend/Src/Services/Connection/createLink.js';
+import { createChat } from '../../Frontend/Src/Services/Conversation/createChat.js';
+import { SOCKET_OPTIONS } from '../../Frontend/utils/socketOptions.js';
+import { startFlakyNetwork } from './flakyNetwork.js';
+
+/** The app's waits, shortened. A wait that runs out too early on a busy machine only costs a retry. */
+const QUICK = {
+  firstRetry: 10,
+  longestRetry: 100,
+  answer: 3000,
+  slowAnswer: 60,
+  heartbeat: 300,
+  silence: 200,
+  newToken: 30,
+  gap: 10,
+};
+
+const never = new Promise(() => {});
+
+/** One account's part of AsyncStorage. A process that is killed finishes nothing that it began. */
+function openStorage(device, prefix, isAlive) {
+  const later =
+    (work) =>
+    async (...args) => {
+      await nextTurn();
+      return isAlive() ? work(...args) : never;
+    };
+  return {
+    read: later((key) => JSON.parse(device.disk.get(prefix + key) ?? null)),
+    write: later((key, value) => {
+      if (device.full) throw new Error('The disk is full.');
+      device.disk.set(prefix + key, JSON.stringify(value));
+    }),
+    removeItem: later((key) => void device.disk.delete(prefix + key)),
+    keys: later((start) =>
+      [...device.disk.keys()]
+        .filter((key) => key.startsWith(prefix + start))
+        .map((key) => key.slice(prefix.length)),
+    ),
+  };
+}
+
+/** The app's own link, outbox and conversations, wired as the app wires them. */
+function launch(device, server, person, { timing: changes, afterFetch } = {}) {
+  const timing = { ...QUICK, ...changes };
+  const app = { token: person.token, expired: false, sockets: 0 };
+  let alive = true;
+
+  async function fetchMessages(requestId, query) {
+    const route = `/requests/${requestId}/messages?${new URLSearchParams(query)}`;
+    const asked = device.online && restClient(server.url, app.token).get(route);
+    const answer = await Promise.resolve(asked).catch(() => false);
+    if (!answer) throw new ApiError('offline');
+    await afterFetch?.(answer.body);
+    if (answer.code) throw new ApiError(answer.code, { status: answer.status });
+    return answer.body;
+  }
+
+  const link = createLink({
+    openSocket(token) {
+      app.sockets += 1;
+      return io(device.network.url, { ...SOCKET_OPTIONS, auth: { token } });
+    },
+    getToken: () => app.token,
+    expire() {
+      app.expired = true;
+      app.signOut();
+    },
+    isOnline: () => device.online,
+    timing,
+  });
+  const storage = openStorage(device, `account:${person.id}:`, () => alive);
+  const { now } = server.clock;
+  const chat = createChat({ userId: person.id, storage, link, fetchMessages, now, timing });
+  const stopChat = chat.start();
+  link.start();
+
+  return Object.assign(app, {
+    link,
+    chat,
+    unsent: () => chat.outbox.store.getSnapshot().items,
+    /** Opens the thread as its screen does. `onChange` hears each snapshot. */
+    open(requestId, onChange = () => {}) {
+      const conversation = chat.conversationOf(requestId);
+      const view = conversation.getSnapshot;
+      return {
+        ...conversation,
+        view,
+        close: conversation.subscribe(() => onChange(view())),
+        say: (body) => conversation.send({ kind: 'text', body }),
+        texts: () => view().messages.map(({ body }) => body),
+      };
+    },
+    signOut() {
+      link.stop();
+      stopChat();
+    },
+    kill() {
+      alive = false;
+      app.signOut();
+    },
+  });
+}
+
+/** A phone or a browser: a disk that outlives its apps, and a network. Two apps on it are two tabs. */
+export async function createDevice(server) {
+  const apps = [];
+  const device = {
+    disk: new Map(),
+    full: false,
+    online: true,
+    network: await startFlakyNetwork(server.port),
+    launch(person, options) {
+      apps.push(launch(device, server, person, options));
+      return apps.at(-1);
+    },
+    setOnline(online) {
+      device.online = online;
+      for (const app of apps) app.link.wake();
+    },
+    stop() {
+      for (const app of apps) app.kill();
+      device.network.close();
+    },
+  };
+  return device;
+}

@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import net from 'node:net';
+
+/**
+ * A TCP proxy to a loopback port that fails as a mobile network does. Each fault strikes the
+ * connections that are open at that moment, and new ones are sound.
+ */
+export async function startFlakyNetwork(port) {
+  const lines = new Set();
+  const proxy = net.createServer({ noDelay: true }, (phone) => {
+    const server = net.connect({ port, host: '127.0.0.1', noDelay: true });
+    const line = { phone, server, held: null, deaf: false };
+    lines.add(line);
+    phone.on('data', (bytes) => (line.held ? line.held.push(bytes) : server.write(bytes)));
+    server.on('data', (bytes) => line.deaf || phone.write(bytes));
+    // What a stalled line holds outlives the phone's hanging up.
+    phone.on('error', () => {}).on('close', () => line.held || server.destroy());
+    server.on('error', () => {});
+    server.on('close', () => {
+      lines.delete(line);
+      phone.destroy();
+    });
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+
+  const cut = () => lines.forEach(({ server }) => server.destroy());
+  return {
+    url: `http://127.0.0.1:${proxy.address().port}`,
+    cut,
+    /** The server still hears the phone, and the phone hears nothing. */
+    loseReplies: () => lines.forEach((line) => (line.deaf = true)),
+    /** Nothing passes, and nothing closes. What it gives delivers the phone's bytes after all. */
+    stall() {
+      const stalled = [...lines].filter((line) => !line.held);
+      for (const line of stalled) Object.assign(line, { held: [], deaf: true });
+      return () =>
+        stalled.forEach(({ server, held }) => server.write(Buffer.concat(held.splice(0))));
+    },
+    close() {
+      cut();
+      proxy.close();
+    },
+  };
+}
