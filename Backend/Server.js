@@ -38,6 +38,7 @@ export async function startServer({
     await requireFreePort(config);
     started.push(await lockDataFolder(config.dataDir));
 
+    let application = null;
     let relay = null;
     if (!config.turnUrls?.length) {
       relay = await startRelay({
@@ -45,6 +46,7 @@ export async function startServer({
         port: config.relayPort ?? config.port,
         secret: config.turnSecret,
         clock,
+        isLive: (room) => application?.context.liveRooms.has(room),
       });
       started.push(relay.stop);
     }
@@ -58,7 +60,7 @@ export async function startServer({
     }
 
     await beforeOpen();
-    const { port, context, close } = await openApplication({
+    application = await openApplication({
       config: {
         ...config,
         mongoUri: database?.uri ?? config.mongoUri,
@@ -67,6 +69,7 @@ export async function startServer({
       clock,
       log,
     });
+    const { port, context, close } = application;
     started.push(async () => close());
 
     return { url: addressOf(config.host, port), port, context, database, stop };

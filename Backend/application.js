@@ -8,6 +8,7 @@ import { mountRoute } from './Middleware/mountRoute.js';
 import { webApp } from './Middleware/webApp.js';
 import { ROUTES } from './Routes/index.js';
 import { createAccountCache } from './Services/Accounts/sessions.js';
+import { keepPinging } from './Services/Calls/pings.js';
 import { createChatState } from './Services/Chat/postMessage.js';
 import { keepSweeping } from './Services/deadlines.js';
 import { createSocketServer, realtimeOn, serveSockets } from './socket.js';
@@ -24,6 +25,7 @@ async function createContext({ config, clock, log, io }) {
   context.push = new LocalPushSender(context);
   context.accounts = createAccountCache();
   context.chat = createChatState(context);
+  context.liveRooms = new Set();
   return context;
 }
 
@@ -60,7 +62,7 @@ export async function openApplication({ config, clock, log = console }) {
     const context = await createContext({ config, clock, log, io });
     const server = createServer(createRestApp(context));
     io.attach(server);
-    closers.push(serveSockets(io, context), keepSweeping(context));
+    closers.push(serveSockets(io, context), keepSweeping(context), keepPinging(context));
 
     await once(server.listen(config.port, config.host), 'listening');
     closers.push(() => Promise.all([io.close(), server.closeAllConnections()]));

@@ -35,6 +35,8 @@ export const createSocketServer = () =>
 /** All that services know of the socket. */
 export const realtimeOn = (io) => ({
   toPeople: (userIds, event, payload) => io.to(userIds.map(roomOf)).emit(event, payload),
+  /** To their sockets on this process only, for what every process sends. */
+  toPeopleHere: (userIds, event, payload) => io.local.to(userIds.map(roomOf)).emit(event, payload),
 });
 
 /** Checks the socket's token, as on each HTTP call. A socket whose token has stopped working ends. */

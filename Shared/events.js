@@ -3,11 +3,13 @@ export const EVENTS = {
   // From the app
   messageSend: 'message.send',
   heartbeat: 'heartbeat',
+  callReport: 'call.report',
 
   // From the server
   messageNew: 'message.new',
   messageBlocked: 'message.blocked',
   bookingUpdated: 'booking.updated',
+  callPing: 'call.ping',
   noticeNew: 'notice.new',
   sessionEnded: 'session.ended',
   refused: 'event.refused',

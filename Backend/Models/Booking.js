@@ -21,6 +21,8 @@ export default defineModel(
     callRoomName: required(String),
     actualSeconds: { type: Number, default: null },
     joined: [String],
+    // The two seats and the running count; see Services/Calls/tally.js.
+    call: { type: Object, default: null },
     // The first connected second, from which the 30 minutes count.
     connectedAt: { type: Date, default: null },
     endedAt: { type: Date, default: null },

@@ -1,5 +1,7 @@
 import AuthRoutes from './AuthRoutes.js';
 import BookingRoutes from './BookingRoutes.js';
+import CallEvents from './CallEvents.js';
+import CallRoutes from './CallRoutes.js';
 import ChatEvents from './ChatEvents.js';
 import ChatRoutes from './ChatRoutes.js';
 import ChildRoutes from './ChildRoutes.js';
@@ -18,7 +20,8 @@ export const ROUTES = [
   ...RequestRoutes,
   ...ChatRoutes,
   ...BookingRoutes,
+  ...CallRoutes,
 ];
 
 /** Every event that the socket takes. socket.js describes an entry. */
-export const SOCKET_EVENTS = [...ChatEvents];
+export const SOCKET_EVENTS = [...ChatEvents, ...CallEvents];

@@ -1,5 +1,6 @@
 import { SECOND } from '#shared/time.js';
 import { asRefusal } from '../utils/asRefusal.js';
+import { repeat } from '../utils/repeat.js';
 import { atomically } from '../utils/transactions.js';
 import { bookingClosure } from './Bookings/transitionBooking.js';
 import { gradeRollover } from './Children/gradeRollover.js';
@@ -31,15 +32,4 @@ export async function sweepDeadlines(context) {
 }
 
 /** Sweeps every second, until the function that it gives is called. */
-export function keepSweeping(context) {
-  let sweeping = null;
-  const timer = setInterval(() => {
-    sweeping ??= sweepDeadlines(context)
-      .catch((error) => asRefusal(error, context.log))
-      .finally(() => (sweeping = null));
-  }, SECOND);
-  return () => {
-    clearInterval(timer);
-    return sweeping;
-  };
-}
+export const keepSweeping = (context) => repeat(context, sweepDeadlines, SECOND);

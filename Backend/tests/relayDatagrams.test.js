@@ -96,7 +96,13 @@ async function assertRelays(t, { port, secret }) {
 
 test('the built-in relay carries a packet over UDP', { timeout: 30_000 }, async (t) => {
   const secret = 'the-secret-of-this-test';
-  const relay = await startRelay({ host: '127.0.0.1', port: 0, secret, clock: Date });
+  const relay = await startRelay({
+    host: '127.0.0.1',
+    port: 0,
+    secret,
+    clock: Date,
+    isLive: () => true,
+  });
   t.after(relay.stop);
   await assertRelays(t, { port: relay.port, secret });
   await assert.rejects(

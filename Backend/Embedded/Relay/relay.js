@@ -22,11 +22,11 @@ async function bindSocket({ host, port }) {
 }
 
 /** Starts the built-in voice relay on one UDP port (0 for any). Resolves to `{ port, stop() }`. */
-export async function startRelay({ host, port, secret, clock }) {
+export async function startRelay({ host, port, secret, clock, isLive }) {
   const socket = await bindSocket({ host, port });
   // A packet that cannot be sent is a packet lost, which calls take in their stride.
   const send = (bytes, client) => socket.send(bytes, client.port, client.address, () => {});
-  const switchboard = createSwitchboard({ secret, clock, send });
+  const switchboard = createSwitchboard({ secret, clock, isLive, send });
 
   socket.on('error', (error) => console.error(`Voice relay: ${error.message}`));
   socket.on('message', (bytes, client) => {

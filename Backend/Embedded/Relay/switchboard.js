@@ -12,12 +12,19 @@ export const MAX_BYTES_PER_SECOND = 128_000;
 
 /**
  * A TURN server without its socket. It opens none for allocations either: a packet goes from one
- * client to another in memory, and only if they are the two parties of one room.
+ * client to another in memory, and only if they are the two parties of one room, and
+ * `isLive(room)` says that its call is on.
  *
  * `clock` decides whether credentials have lapsed. Lifetimes run on `elapsed`, because clients
  * renew them by their own timers, whatever happens to the time of day.
  */
-export function createSwitchboard({ secret, clock, send, elapsed = () => performance.now() }) {
+export function createSwitchboard({
+  secret,
+  clock,
+  isLive,
+  send,
+  elapsed = () => performance.now(),
+}) {
   const allocations = createAllocations(elapsed);
   const authentication = createAuthentication({ secret, elapsed });
   const answer = createRequests({ allocations, clock, elapsed });
@@ -42,6 +49,7 @@ export function createSwitchboard({ secret, clock, send, elapsed = () => perform
   function pass(from, peerPort, data) {
     const to = allocations.atPort(peerPort);
     if (!from || !to || !data || from.room !== to.room || from.userId === to.userId) return;
+    if (!isLive(from.room)) return;
     const now = elapsed();
     if (from.permittedUntil <= now || to.permittedUntil <= now) return;
     from.heardAt = now;

@@ -14,6 +14,7 @@ export function createRig() {
   const switchboard = createSwitchboard({
     secret: SECRET,
     clock: { now: () => time.now },
+    isLive: () => true,
     elapsed: () => time.elapsed,
     send: (bytes, { port }) => inboxAt(port).push(bytes),
   });

@@ -1,0 +1,74 @@
+import { countsAsCall } from '#shared/bookingLifecycle.js';
+import { SLOT_LENGTH, TALK_CLOSES_AFTER } from '#shared/limits.js';
+import { roleIn } from '#shared/requestLifecycle.js';
+import { toMs } from '#shared/time.js';
+import Booking from '../../Models/Booking.js';
+import { relayCredentials } from '../../utils/relayCredentials.js';
+import { atomically } from '../../utils/transactions.js';
+import { bookingView } from '../Bookings/bookingViews.js';
+import { ownBooking } from '../Bookings/ownBookings.js';
+import { tellOfBooking } from '../Bookings/publishBooking.js';
+import { transitionBooking } from '../Bookings/transitionBooking.js';
+import { pingPeople } from './pings.js';
+import { NEW_CALL, newSeat } from './tally.js';
+
+/** Whether the call is on, and this device is the one that its person is taking it on. */
+export const holdsSeat = (booking, userId, seatId) =>
+  booking.status === 'live' && booking.call?.[roleIn(booking, userId)]?.id === seatId;
+
+function withSeat(booking, userId, seat) {
+  const call = booking.call ?? NEW_CALL;
+  return { ...call, [roleIn(booking, userId)]: seat, version: call.version + 1 };
+}
+
+function iceServers({ turnUrls, turnSecret, relayPort }, booking, userId, hostname) {
+  const credentials = relayCredentials({
+    secret: turnSecret,
+    room: booking.callRoomName,
+    userId,
+    // The latest that this call can end, so that redialling never needs new ones.
+    expiresAt: toMs(booking.startAt) + TALK_CLOSES_AFTER + SLOT_LENGTH,
+  });
+  return [{ urls: turnUrls ?? [`turn:${hostname}:${relayPort}?transport=udp`], ...credentials }];
+}
+
+/** Start talk. The seat goes to the device that pressed last, and the one before hangs up. */
+export async function joinCall(context, actor, { bookingId, seatId, hostname }) {
+  const booking = await atomically(async () => {
+    const before = await ownBooking(actor, bookingId);
+    const call = withSeat(before, actor.id, newSeat(seatId));
+    const seated = await Booking.change(
+      { _id: bookingId },
+      { call, actualSeconds: before.actualSeconds ?? 0, $addToSet: { joined: actor.id } },
+    );
+    const live = await transitionBooking(context, seated, 'start', { byId: actor.id });
+    // Also when the other side came first and has since gone. Rejoining does not ring again.
+    const seatsTaken = [call.asker, call.sharer].filter(Boolean).length;
+    if (seatsTaken === 1 && !before.joined.includes(actor.id)) {
+      await tellOfBooking(context, live, 'call_started', actor.id);
+    }
+    return live;
+  });
+  context.liveRooms.add(booking.callRoomName);
+  pingPeople(context, booking, [actor.id]);
+  return {
+    booking: await bookingView(actor.id, booking),
+    rtcConfiguration: {
+      iceServers: iceServers(context.config, booking, actor.id, hostname),
+      // Through the relay alone, so that neither parent learns the other's address.
+      iceTransportPolicy: 'relay',
+    },
+  };
+}
+
+/** End. A call that is long enough completes; a shorter one stays live, with this seat free. */
+export async function leaveCall(context, actor, { bookingId, seatId }) {
+  const booking = await atomically(async () => {
+    const before = await ownBooking(actor, bookingId);
+    if (!holdsSeat(before, actor.id, seatId)) return before;
+    if (countsAsCall(before.actualSeconds)) return transitionBooking(context, before, 'complete');
+    return Booking.change({ _id: bookingId }, { call: withSeat(before, actor.id, null) });
+  });
+  pingPeople(context, booking, booking.participants);
+  return bookingView(actor.id, booking);
+}

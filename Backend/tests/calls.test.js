@@ -1,0 +1,167 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import { EVENTS } from '#shared/events.js';
+import { MINUTE, SECOND, toMs } from '#shared/time.js';
+import Notice from '../Models/Notice.js';
+import Payout from '../Models/Payout.js';
+import { pingCallers } from '../Services/Calls/pings.js';
+import { dueCall, reportFor, takeSeat } from './support/calls.js';
+import {
+  bookedCall,
+  connect,
+  createPerson,
+  refused,
+  serverForTests,
+  succeeds,
+} from './support/suite.js';
+
+const server = await serverForTests();
+const OFFER = { type: 'offer', sdp: 'v=0' };
+
+async function seatedPair() {
+  const made = await dueCall(server);
+  const { asker, sharer, booking } = made;
+  const seats = await Promise.all([asker, sharer].map((one) => takeSeat(server, one, booking)));
+  const read = () => succeeds(asker.get(`/bookings/${booking.id}`));
+  const payouts = () => Payout.find({ bookingId: booking.id });
+  return { ...made, seats, read, payouts };
+}
+
+test('joining is open from 10 minutes before the start until 15 after, to its two people', async () => {
+  const { asker, sharer, booking } = await bookedCall(server);
+  const join = (person) => person.post(`/bookings/${booking.id}/join`, { seatId: 'one' });
+  const start = toMs(booking.startAt);
+
+  server.clock.set(start - 10 * MINUTE - 1);
+  await refused(join(asker), 409, 'outside_call_window');
+  assert.deepEqual((await succeeds(asker.get(`/bookings/${booking.id}`))).joined, []);
+
+  server.clock.set(start - 10 * MINUTE);
+  await refused(join(await createPerson(server)), 404, 'not_found');
+  const { booking: live, rtcConfiguration } = await succeeds(join(asker));
+  assert.deepEqual([live.status, live.joined], ['live', [asker.id]]);
+  assert.equal(rtcConfiguration.iceTransportPolicy, 'relay');
+  assert.deepEqual(rtcConfiguration.iceServers[0].urls, [
+    `turn:127.0.0.1:${server.context.config.relayPort}?transport=udp`,
+  ]);
+
+  server.clock.set(start + 15 * MINUTE);
+  await succeeds(join(sharer));
+  await server.travel({ by: 1 });
+  await refused(join(asker), 409, 'booking_ended');
+  const missed = await succeeds(asker.get(`/bookings/${booking.id}`));
+  assert.deepEqual([missed.status, missed.joined], ['no_show', [asker.id, sharer.id]]);
+});
+
+test('the other side is alerted once, however often the first rejoins', async () => {
+  const { asker, sharer, booking } = await dueCall(server);
+  await (await takeSeat(server, asker, booking)).leave();
+  await takeSeat(server, asker, booking);
+  await takeSeat(server, sharer, booking);
+  const alerts = await Notice.find({ kind: 'call_started', 'data.bookingId': booking.id });
+  assert.deepEqual(
+    alerts.map(({ userId }) => userId),
+    [sharer.id],
+  );
+});
+
+test('signals pass between the two seats, and from nobody else', async () => {
+  const { booking, seats } = await seatedPair();
+  const [asker, sharer] = seats;
+  const stranger = await connect(server, await createPerson(server));
+  const theirs = { bookingId: booking.id, seatId: asker.seatId };
+  const signal = { ...theirs, lineId: 'x', signal: OFFER };
+  assert.equal((await stranger.ask(EVENTS.callSignal, signal)).error.code, 'not_found');
+  assert.equal((await sharer.socket.ask(EVENTS.callSignal, signal)).error.code, 'not_in_call');
+  const report = await stranger.ask(EVENTS.callReport, { ...theirs, hearing: true });
+  assert.equal(report.error.code, 'not_found');
+  assert.equal((await asker.signal({ type: 'text', sdp: 'hi' })).error.code, 'invalid_input');
+
+  await asker.signal(OFFER);
+  await sharer.socket.hears(EVENTS.callSignal);
+  assert.deepEqual(sharer.socket.heard(EVENTS.callSignal), [
+    { bookingId: booking.id, seatId: sharer.seatId, lineId: 'a', signal: OFFER },
+  ]);
+  assert.deepEqual(asker.socket.heard(EVENTS.callSignal), []);
+
+  await pingCallers(server.context);
+  await sharer.socket.hears(EVENTS.callPing);
+  assert.deepEqual(stranger.heard(EVENTS.callPing), []);
+});
+
+test('299 seconds leave the call live; a rejoin adds the last one, and it pays once', async () => {
+  const { asker, booking, seats, read, payouts } = await seatedPair();
+  await reportFor(server, seats, 299);
+  const left = await seats[0].leave();
+  assert.deepEqual([left.status, left.actualSeconds], ['live', 299]);
+  assert.equal((await seats[1].report(false)).other, null);
+
+  // Past the window for starting, and inside the 30 minutes.
+  await server.travel({ by: 15 * MINUTE });
+  const again = [await takeSeat(server, asker, booking), seats[1]];
+  await reportFor(server, again, 1);
+  await Promise.all([...again, ...again].map((seat) => seat.leave()));
+
+  const ended = await read();
+  assert.deepEqual([ended.status, ended.actualSeconds], ['completed', 300]);
+  assert.equal(ended.connectedAt, booking.startAt);
+  assert.deepEqual(
+    (await payouts()).map(({ status, amount }) => [status, amount]),
+    [['unpaid', 3000]],
+  );
+  assert.equal((await again[1].signal(OFFER)).error.code, 'not_in_call');
+});
+
+test('one side alone counts nothing, even from two devices', async () => {
+  const { sharer, booking, seats, read, payouts } = await seatedPair();
+  const secondDevice = await takeSeat(server, sharer, booking);
+  await seats[0].report();
+  await reportFor(server, [seats[1], secondDevice], 310);
+  assert.equal((await secondDevice.leave()).status, 'live');
+  await server.travel(toMs(booking.startAt) + 15 * MINUTE + 1);
+  const { status, actualSeconds, connectedAt } = await read();
+  assert.deepEqual([status, actualSeconds, connectedAt], ['no_show', 0, null]);
+  assert.deepEqual(await payouts(), []);
+});
+
+test('a second device takes the seat over, and the first can neither count nor end', async () => {
+  const { asker, booking, seats, read } = await seatedPair();
+  await reportFor(server, seats, 300);
+  const tablet = await takeSeat(server, asker, booking);
+  await reportFor(server, [...seats, tablet], 20);
+  assert.equal((await seats[0].report(false)).seated, false);
+  assert.equal((await seats[0].leave()).status, 'live');
+  assert.equal((await seats[1].report()).other.seatId, tablet.seatId);
+  assert.equal((await read()).actualSeconds, 320);
+});
+
+test('the 30 minutes run from first connecting, and then the seconds decide', async () => {
+  for (const [seconds, outcome] of [
+    [300, 'completed'],
+    [40, 'no_show'],
+  ]) {
+    const { booking, seats, read } = await seatedPair();
+    await server.travel({ by: 14 * MINUTE });
+    await reportFor(server, seats, seconds);
+    await server.travel(toMs(booking.startAt) + 44 * MINUTE);
+    assert.equal((await read()).status, 'live');
+    await server.travel({ by: 1 });
+    await seats[1].socket.hears(EVENTS.bookingUpdated, ({ status }) => status === outcome);
+    assert.equal((await seats[0].report()).booking.actualSeconds, seconds);
+  }
+});
+
+test('a restart keeps the seats and every counted second', async () => {
+  const { asker, sharer, booking, seats, read } = await seatedPair();
+  await reportFor(server, seats, 45);
+  await server.restart(() => server.clock.advance(60 * SECOND));
+  const back = await Promise.all(
+    [asker, sharer].map(async (person, side) => {
+      const socket = await connect(server, person);
+      const report = { bookingId: booking.id, seatId: seats[side].seatId, hearing: true };
+      return { report: () => socket.ask(EVENTS.callReport, report) };
+    }),
+  );
+  await reportFor(server, back, 15);
+  assert.equal((await read()).actualSeconds, 60);
+});

@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { EVENTS } from '#shared/events.js';
+import { SECOND } from '#shared/time.js';
+import { REPORT_GAP } from '../../Services/Calls/tally.js';
+import { bookedCall } from './arranging.js';
+import { connect, succeeds } from './clients.js';
+
+/** A booked call, with the server's clock moved to its start. */
+export async function dueCall(server, options) {
+  const made = await bookedCall(server, options);
+  await server.travel(made.booking.startAt);
+  return made;
+}
+
+/** One device that has pressed Start talk, and makes no sound. */
+export async function takeSeat(server, person, { id: bookingId }, url) {
+  const seatId = randomUUID();
+  const socket = await connect(server, person, url);
+  const joined = await succeeds(person.post(`/bookings/${bookingId}/join`, { seatId }));
+  return {
+    ...joined,
+    seatId,
+    socket,
+    report: (hearing = true) => socket.ask(EVENTS.callReport, { bookingId, seatId, hearing }),
+    signal: (signal) => socket.ask(EVENTS.callSignal, { bookingId, seatId, lineId: 'a', signal }),
+    leave: () => succeeds(person.post(`/bookings/${bookingId}/leave`, { seatId })),
+  };
+}
+
+/** Passes `seconds` on the server's clock, while each of `seats` reports that it hears. */
+export async function reportFor(server, seats, seconds) {
+  const reportAll = () => Promise.all(seats.map((seat) => seat.report()));
+  await reportAll();
+  for (let left = seconds * SECOND; left > 0; left -= REPORT_GAP) {
+    server.clock.advance(Math.min(left, REPORT_GAP));
+    await reportAll();
+  }
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { clientId, recordId } from '../fields.js';
+
+/** The app makes a new `seatId` at each press of Start talk. */
+export const seatSchema = z.object({ seatId: clientId });
+
+const inSeat = seatSchema.extend({ bookingId: recordId });
+
+export const callReportSchema = inSeat.extend({ hearing: z.boolean() });
+
+const description = z.object({ type: z.enum(['offer', 'answer']), sdp: z.string().max(16_000) });
+
+const candidate = z.object({
+  type: z.literal('candidate'),
+  candidate: z.string().max(1000),
+  sdpMid: z.string().max(32).nullish(),
+  sdpMLineIndex: z.int().min(0).max(16).nullish(),
+});
+
+export const callSignalSchema = inSeat.extend({
+  lineId: clientId,
+  signal: z.discriminatedUnion('type', [description, candidate]),
+});
