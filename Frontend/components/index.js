@@ -9,6 +9,7 @@ export { default as Note } from './Note';
 export { default as PagedList } from './PagedList';
 export { default as Panel } from './Panel';
 export { default as Pill } from './Pill';
+export { default as SafetyMenu } from './SafetyMenu';
 export { default as SchoolPicker } from './SchoolPicker';
 export { default as Screen } from './Screen';
 export { default as Segments } from './Segments';

@@ -1,0 +1,10 @@
+import { api } from '../apiClient';
+
+export const fetchBlocks = (cursor, signal) => api.get('/blocks', { params: { cursor }, signal });
+
+export const fetchBlock = (personId, signal) => api.get(`/blocks/${personId}`, { signal });
+
+export const setBlocked = (personId, blocked) =>
+  blocked ? api.put(`/blocks/${personId}`) : api.delete(`/blocks/${personId}`);
+
+export const sendReport = (report) => api.post('/reports', report);

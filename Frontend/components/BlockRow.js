@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { useHasBlocked, useSetBlocked } from '../Src/Hooks/useBlocks';
+import { confirm } from './Dialog';
+import { ErrorNote } from './Form';
+import { ListRow } from './rows';
+import { toast } from './Toast';
+
+/** `change(true)` blocks and `change(false)` unblocks, once the effects have been confirmed. */
+export function useBlockQuestion({ id, nickname: name }, onChanged) {
+  const { t } = useTranslation();
+  const mutation = useSetBlocked(id);
+  async function change(blocked) {
+    const words = blocked ? 'safety.block' : 'safety.unblock';
+    const question = t(`${words}.dialog`, { returnObjects: true, name });
+    if (!(await confirm({ ...question, danger: blocked }))) return;
+    await mutation.mutateAsync(blocked).then(
+      () => {
+        toast(t(`${words}.done`, { name }));
+        onChanged?.(blocked);
+      },
+      () => {},
+    );
+  }
+  return { change, busy: mutation.isPending, error: mutation.error };
+}
+
+/** Block, or Unblock for someone who already is. */
+export default function BlockRow({ person, onChanged }) {
+  const { t } = useTranslation();
+  const blocked = useHasBlocked(person.id);
+  const { change, busy, error } = useBlockQuestion(person, onChanged);
+  const words = blocked ? 'safety.unblock' : 'safety.block';
+  return (
+    <>
+      <ListRow
+        danger={!blocked}
+        icon={blocked ? 'lock-open-outline' : 'ban-outline'}
+        title={t(`${words}.title`)}
+        detail={t(`${words}.detail`)}
+        end={null}
+        disabled={busy}
+        onPress={() => change(!blocked)}
+      />
+      <ErrorNote error={error} />
+    </>
+  );
+}
