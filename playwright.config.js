@@ -4,6 +4,7 @@ import { browserLaunchOptions } from './scripts/lib/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.js',
   globalSetup: './scripts/lib/playwrightSetup.js',
   // Each worker runs a server, a database and a browser, and spends much of its time waiting.
   workers: Math.min(4, Math.max(2, Math.floor(availableParallelism() * 0.75))),

@@ -50,7 +50,7 @@ function launch(device, server, person, { timing: changes, afterFetch } = {}) {
   const app = { token: person.token, expired: false, sockets: 0 };
   let alive = true;
 
-  async function fetchMessages(requestId, query) {
+  async function readPage(requestId, query) {
     const route = `/requests/${requestId}/messages?${new URLSearchParams(query)}`;
     const asked = device.online && restClient(server.url, app.token).get(route);
     const answer = await Promise.resolve(asked).catch(() => false);
@@ -75,7 +75,7 @@ function launch(device, server, person, { timing: changes, afterFetch } = {}) {
   });
   const storage = openStorage(device, `account:${person.id}:`, () => alive);
   const { now } = server.clock;
-  const chat = createChat({ userId: person.id, storage, link, fetchMessages, now, timing });
+  const chat = createChat({ userId: person.id, storage, link, readPage, now, timing });
   const stopChat = chat.start();
   link.start();
 

@@ -5,8 +5,8 @@ import { createConversation } from './createConversation.js';
 import { createHistory } from './createHistory.js';
 import { createThreadCache } from './threadCache.js';
 
-/** An account's outbox and conversations. `fetchMessages(requestId, query)` reads a page. */
-export function createChat({ userId, storage, link, fetchMessages, now, timing = TIMING }) {
+/** An account's outbox and conversations. `readPage(requestId, query)` asks the server for messages. */
+export function createChat({ userId, storage, link, readPage, now, timing = TIMING }) {
   const conversations = new Map();
   const cache = createThreadCache(storage);
   const receive = (message) => conversationOf(message.requestId).history.receive(message);
@@ -21,7 +21,7 @@ export function createChat({ userId, storage, link, fetchMessages, now, timing =
   function conversationOf(requestId) {
     if (!conversations.has(requestId)) {
       const isLive = link.isConnected;
-      const history = createHistory({ requestId, cache, fetchMessages, onHeld, isLive, timing });
+      const history = createHistory({ requestId, cache, readPage, onHeld, isLive, timing });
       conversations.set(requestId, createConversation({ requestId, userId, history, outbox, now }));
     }
     return conversations.get(requestId);

@@ -12,7 +12,7 @@ const mayPass = ({ code, status }) =>
  * One thread's stored messages, from the cache, the socket and REST. `onHeld(messages)` is called
  * once they are on the device. `isLive()` says whether a failed fetch is worth another try.
  */
-export function createHistory({ requestId, cache, fetchMessages, onHeld, isLive, timing }) {
+export function createHistory({ requestId, cache, readPage, onHeld, isLive, timing }) {
   const store = createStore({ timeline: line.EMPTY, error: null, loadingEarlier: false });
   const current = () => store.getSnapshot().timeline;
   const save = coalesced(() => cache.save(requestId, current()));
@@ -40,10 +40,10 @@ export function createHistory({ requestId, cache, fetchMessages, onHeld, isLive,
     if (last) {
       // From one before the last, to see that the server still has what the device has.
       const query = { after: last.seq - 1, limit: MAX_PAGE_SIZE };
-      const { items, more } = await fetchMessages(requestId, query);
+      const { items, more } = await readPage(requestId, query);
       if (items[0]?.id === last.id && !more) return change(line.withNewer(current(), items), items);
     }
-    const { items } = await fetchMessages(requestId, {});
+    const { items } = await readPage(requestId, {});
     return change(line.fromLatest(current(), items), items);
   }
 
@@ -83,7 +83,7 @@ export function createHistory({ requestId, cache, fetchMessages, onHeld, isLive,
     if (!(before > 1) || store.getSnapshot().loadingEarlier) return;
     store.set({ loadingEarlier: true });
     try {
-      const { items } = await fetchMessages(requestId, { before });
+      const { items } = await readPage(requestId, { before });
       const timeline = line.withEarlier(current(), items);
       store.set({ timeline, error: null, loadingEarlier: false });
     } catch (error) {

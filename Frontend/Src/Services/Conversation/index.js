@@ -7,7 +7,7 @@ import { createDrafts } from '../Outbox/drafts';
 import { OUTBOX_PREFIX } from '../Outbox/storedQueue';
 import { createChat } from './createChat';
 
-const fetchMessages = (requestId, params) => api.get(`/requests/${requestId}/messages`, { params });
+const readPage = (requestId, params) => api.get(`/requests/${requestId}/messages`, { params });
 
 export const chatOf = perAccount((account) => {
   const { userId, storage } = account;
@@ -15,7 +15,7 @@ export const chatOf = perAccount((account) => {
     userId,
     storage,
     link: linkOf(account),
-    fetchMessages,
+    readPage,
     now: serverNow,
   });
   return { ...chat, draftOf: createDrafts(storage) };
