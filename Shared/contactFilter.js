@@ -30,9 +30,12 @@ export function findContactDetails(text) {
  */
 export function findSplitContactDetails(earlierTexts, text) {
   const { plain, toOriginal } = normalise(text);
-  const found = DETECTORS.flatMap(([kind, find]) => find(plain).map((span) => ({ kind, ...span })));
-  const completed = findCompletedPhones(earlierTexts, plain);
-  return mergeOverlaps([...found, ...completed].map(toOriginal));
+  const found = [];
+  for (const [kind, find] of DETECTORS) {
+    for (const { start, end } of find(plain)) found.push({ kind, start, end });
+  }
+  found.push(...findCompletedPhones(earlierTexts, plain));
+  return mergeOverlaps(found.map(toOriginal));
 }
 
 function findCompletedPhones(earlierTexts, plain) {

@@ -14,7 +14,7 @@ const EVERYDAY_WORD = pattern`^${anyOf`
   private secret public personal fine okay free busy full down slow same different wrong correct
   empty blank off not the also just only still here there mine better easier best good great
   new old quiet active inactive broken hidden unknown invalid unavailable enough
-  well official popular
+  well official popular never always often seldom sometimes already back now
   [a-z]{2,12}(?:ed|(?<!i|el)ly|ful|less|[ai]ble|ous|ive|[a-z]ing)
   [\w.-]{1,40}\.${FILE_EXTENSION}
 `}$`;
@@ -44,7 +44,7 @@ export function readAccountNames(text) {
     }));
 }
 
-const CLAUSE_ENDS = pattern`^(?:$ | \s?[^\sa-z\d'がのやも] | \s(?:if|so|and|on|please|btw)\b)`;
+const CLAUSE_ENDS = pattern`^(?:$ | \s?(?!ばかり|だけ|しか|など|とか|中心)[^\sa-z\d'がのやも] | \s(?:if|so|and|on|please|btw)\b)`;
 
 /** A name ends its clause, where a word in a sentence runs on: "LINE is great for…", "storiesが". */
 export const standsAlone = (after) => CLAUSE_ENDS.test(after);

@@ -77,3 +77,10 @@ export function readAllDigits(text) {
 }
 
 export const hasDigits = (text) => readAllDigits(text).length > 0;
+
+/** Even when it is all in words, a number has a zero or a plus sign. */
+const NUMERAL_OR_ZERO = pattern`[\d〇零○◯+] | ${eitherKana('ぜろ|れ(?:い|ー)|まる|おー|ぷらす')} | zero | plus | \boh?\b`;
+
+/** A quick estimate, on the high side, of the digits that could make up a phone number. */
+export const estimateDigits = (text) =>
+  NUMERAL_OR_ZERO.test(text) ? (text.match(ANY_DIGITS)?.join('').length ?? 0) : 0;

@@ -9,11 +9,11 @@ export const CLOSE = String.raw`[)\]}>】」〕]`;
 /** The rest of an address, without the punctuation that closes the sentence around it. */
 export const REST = String.raw`(?:[!-~]{0,500}[\w/=#-])?`;
 
-const DOT_WORD = eitherKana(anyOf`どっと ぴりおど てん 点`);
+const DOT_WORD = eitherKana(anyOf`どっと ぴりおど てん 点 まる`);
 
 /** "[.]", "(dot)", " dot " and ドット: a dot that was disguised on purpose. */
 export const SPELLED_DOT = String.raw`(?:
-  \s?${OPEN}\s?(?:\.|dot|${DOT_WORD})\s?${CLOSE}\s? | [\s_]dot[\s_] | [\s、・]?${DOT_WORD}[\s、・]?
+  \s?${OPEN}\s?(?:\.|dot|period|${DOT_WORD})\s?${CLOSE}\s? | [\s_-]dot[\s_-] | [\s、・]?${DOT_WORD}[\s、・]?
 )`;
 
 /** Marks that may stand for a dot, and that ordinary writing is full of. */

@@ -15,7 +15,7 @@ import { anyOf, eitherKana, matchesOf, pattern, scanner, textBefore } from './pa
 
 const AT_WORD = eitherKana('あっと(?!いう|言う|ほーむ)(?:まーく)?');
 const AT_SIGN = String.raw`(?:
-  \s?@\s? | \s?${OPEN}\s?(?:@|at|a|at\s?mark|${AT_WORD})\s?${CLOSE}\s? | [\s、・]?${AT_WORD}[\s、・]?
+  \s?@\s? | \s?${OPEN}\s?(?:@|at|a|at\s?(?:mark|sign)|${AT_WORD})\s?${CLOSE}\s? | [\s、・]?${AT_WORD}[\s、・]?
 )`;
 /** These stand for @ only before a domain that is beyond doubt. */
 const AT_STAND_IN = String.raw`(?: [\s_-]at(?:\s?mark)?[\s_-] | \s?[★☆●○◎◆◇■□▲△♪♡♥※#*]\s? )`;
@@ -47,7 +47,8 @@ function isAddress(mailbox, rest) {
   if (/^ @\w{1,63}\.[a-z]{2,24}$/i.test(rest) && !ENDS_AS_DOMAIN.test(rest)) return false;
   if (/[a-z\d_]$/i.test(mailbox)) return !(/^ at /i.test(rest) && WORD_BEFORE_AT.test(mailbox));
   // After kana, "バイト@ドコモ" says where and "それは@gmail.com" names no one.
-  if (rest.includes('@')) return /[a-z]/i.test(rest) && !/[はがをのにでともらて]$/.test(mailbox);
+  if (rest.includes('@'))
+    return /[a-z]|メール/i.test(rest) && !/[はがをのにでともらて]$/.test(mailbox);
   return /[a-z]|ドット|どっと|メール|めーる/i.test(rest);
 }
 
@@ -66,6 +67,7 @@ const INTRODUCES_MAILBOX = pattern`
   (?:${MAIL_WORD}(?:の?(?:アドレス|id|アカウント))?\s?[はが:→]
     | (?:my\s(?:${MAIL_PROVIDER}|e-?mail)(?:\s(?:address|name|id))? | (?:at|@)\ssign)\sis
   ) [\s、「"]{0,2}$`;
+const INTRODUCES_USER = pattern`(?:ユーザー?名|アカウント名|前半)[はが:]\s?$ | user\s?name\sis\s$`;
 
 /** The mailbox alone, with the provider told in words: "ジーメールで、アットの前は hanako0000". */
 function isMailbox({ name, hasLetters, coined, before, after }) {
@@ -74,11 +76,12 @@ function isMailbox({ name, hasLetters, coined, before, after }) {
     /^[a-z]{3,20}\.(?!com|net|jp)[a-z]{1,20}$/.test(name) && !/^ (?!at |on )[a-z]/i.test(after);
   const nearProvider = [before, after].some((near) => NAMES_PROVIDER.test(near));
   if (nearProvider && (coined || dotted)) return true;
+  if (nearProvider && INTRODUCES_USER.test(before)) return true;
   return /^[a-z]/.test(name) && INTRODUCES_MAILBOX.test(before) && standsAlone(after);
 }
 
 export function findEmails(text) {
-  if (!/[a-z]|ドット|どっと/i.test(text)) return [];
+  if (!/[a-z@]|ドット|どっと|アット|あっと/i.test(text)) return [];
   const mentionsMail = MENTIONS_MAIL.test(text) || NAMES_PROVIDER.test(text);
   return [
     ...findAddresses(text),

@@ -1,20 +1,8 @@
 import { readAccountNames, standsAlone } from './accountNames.js';
 import { MAIL_PROVIDER } from './domains.js';
-import { anyOf, eitherKana, matchesOf, pattern, scanner } from './patterns.js';
+import { anyOf, matchesOf, pattern, scanner } from './patterns.js';
+import { SERVICE } from './services.js';
 
-const LATIN_SERVICE = anyOf`
-  (?<!-|\b(?:the|in|pass|passing|bottom|cut-?off)\s)line l\si\sn\se l1ne
-  insta(?:gram)? ig twitter facebook fb messenger tiktok threads bluesky snap(?:chat)? kakao(?:\s?talk)?
-  wechat weixin whatsapp telegram signal skype discord viber mixi facetime linkedin sns
-  (?<!\d\s?)x(?=\s?(?:[はのでも:(]|id|handle|account|is|@)) (?<=on\s)x note(?=\s?[はので]) meet(?=\s?[はの]|\scode)
-`;
-/** ライン is an app only as a word of its own: not in 合格ライン, オンライン or ラインナップ. */
-const JAPANESE_SERVICE = `(?:
-  (?<![ァ-ー格準低望定%\\d])ライン(?![ナアダ]) | ラインアカウント | らいん | 微信 | 緑のアプリ | エックス | アメブロ
-  | ${eitherKana(anyOf`いんすた(?!んと)(?:ぐらむ)? ついったー ふぇいすぶっく かかお(?:とーく)? すかいぷ でぃすこーど`)}
-  | ${anyOf`メッセンジャー ティックトック スレッズ ウィーチャット ワッツアップ テレグラム シグナル ディスコ ミクシィ`}
-)`;
-const SERVICE = `(?:(?<![a-z])${LATIN_SERVICE}(?:id)?(?![a-z]) | ${JAPANESE_SERVICE})`;
 const ID_WORD = anyOf`
   (?<![a-z])id(?![a-z]) アイディー? あいでぃー? アカウント名? アカ 垢 ユーザー?(?:名|ネーム) 名前 コード
   user\s?name handle account name code
@@ -22,20 +10,23 @@ const ID_WORD = anyOf`
 const LEAD_IN = String.raw`[\s、「『"'(【→:]{0,3}`;
 
 const NAMES_SERVICE = pattern`${SERVICE}`;
-const INVITES = pattern`${anyOf`
+const INVITATION = anyOf`
   フォロー 友(?:だち|達)(?:追加|申請|登録) 追加して 検索して 探して (?<![a-z])dm(?![a-z]) アカウント 垢
-  \b(?:add|follow|find|message|ping|contact)\sme\b \bmy\s(?:handle|user\s?name)
-`}`;
-const SEARCH_FOR_IT = pattern`^[\s」』"]{0,2}[でを](?:id)?(?:検索|探し|追加|フォロー|友)`;
+  \bfollow\s(?:$|\w{1,30}_) \b(?:add|follow|find|message|ping|contact)\sme\b \bmy\s(?:handle|user\s?name)
+`;
+const INVITES = pattern`${INVITATION}`;
+const SEARCH_WORD = anyOf`検索 探し 追加 フォロー 友 見つか`;
+const SEARCH_FOR_IT = pattern`^[\s」』"]{0,2}[でを](?:id)?${SEARCH_WORD}`;
 const ASKS_TO_SEARCH = pattern`^[\s」』"]{0,2}[でをと](?:id)?(?:検索|探|追加|フォロー)(?:して|を?お願い|すれば)`;
 const GOES_BY_IT = pattern`^[\s」』"]{0,2}(?:です|という名前|で(?:やって|登録|出て))`;
 
 /** "LINEのIDは…", "Instagram handle: …", "my Kakao name is …" */
 const INTRODUCED_AS_ID = pattern`
-  ${SERVICE} (?:[^。.!?]{0,12}|[^.!?]{0,12}。) ${ID_WORD} \s?(?:は|が|[:=→]|is\b|ですが|\s) ${LEAD_IN}$`;
+  ${SERVICE} (?:[^。.!?]{0,12}|[^.!?]{0,12}。) ${ID_WORD} \s?(?:は|が|[:=→]|is\b|'s|ですが|[\s、「"]) ${LEAD_IN}$`;
 /** "インスタは…", "LINE: …", "my insta is …", "find me on Skype as …" */
 const INTRODUCED_BY_SERVICE = pattern`
   (?:${SERVICE}\s?(?:は|なら|[:=→⇒👉]{1,2}) | my\s${SERVICE}(?:\sis|'s) | me\son\s${SERVICE}(?:\s(?:as|at|under)|,)
+    | ${SERVICE}\sme(?:\sat|:)
     | on\s${SERVICE},?\s(?:as|i'm|i\sam|it's)
   ) ${LEAD_IN}$`;
 /** "IDは…" on its own, where "ログインIDは…" or "student ID: …" is some other system's. */
@@ -46,7 +37,7 @@ const INTRODUCED_BY_BARE_ID = pattern`
 const CLAIMED_AFTERWARDS = pattern`
   ^[\s」』"]{0,2} (?:←\s?${SERVICE} | が(?:私の)?${SERVICE}(?:の?\s?${ID_WORD}|です) | is\smy\s${SERVICE})`;
 /** "I'm … on Instagram", "search for … on LINE" */
-const SELF_BEFORE = pattern`\b(?:i'm|i\sam|it's|search(?:\sfor)?|look\s(?:up|for)|add|follow)\s"?$`;
+const SELF_BEFORE = pattern`\b(?:i'm|i\sam|it's|search(?:\sfor)?|look\s(?:up|for)|add)\s"?$`;
 const SERVICE_AFTER = pattern`^"?\son\s${SERVICE}`;
 /** "LINE hanakomama", with nothing more said. */
 const SERVICE_JUST_BEFORE = pattern`(?:^|[^a-z\s]\s?)${SERVICE}\s$`;
@@ -74,7 +65,9 @@ const isCoinedHandle = (word) =>
 function isPlainHandle({ name, before, after }) {
   const lowerCase = /^[a-z]/.test(name);
   if (CLAIMED_AFTERWARDS.test(after)) return lowerCase || /^\s?[が←]/.test(after);
-  if (lowerCase && SERVICE_AFTER.test(after) && SELF_BEFORE.test(before)) return true;
+  const saysWhere =
+    SERVICE_AFTER.test(after) || (/^ there\b/.test(after) && NAMES_SERVICE.test(before));
+  if (lowerCase && saysWhere && SELF_BEFORE.test(before)) return true;
   if (!standsAlone(after)) return false;
   if (INTRODUCED_AS_ID.test(before))
     return !/\bis\s$/.test(before) || /\bmy\b|\bid\b/i.test(before);
@@ -104,9 +97,10 @@ const JAPANESE_NAME = scanner`
     | (「(?:(?!受験|学校|中学)[^」]){1,20}」)
       (?=という名前で | で(?:やって|登録して) | で検索して(?:くださ|もらえ|ね)))`;
 
+const MEETING_APP = anyOf`zoom ズーム teams webex (?:ミーティング|meeting)\s?id`;
 /** "ZoomのIDは 123 4567 8901" opens a call outside the app as surely as a link does. */
 const MEETING_ID = scanner`
-  (?:zoom|ズーム|teams|webex|(?:ミーティング|meeting)\s?id) [^\d。]{0,16}
+  ${MEETING_APP} [^\d。]{0,16}
   (\d{3}[\s-]\d{3,4}[\s-]\d{3,4} | \d{9,11}) (?!\d)`;
 
 /** The last captured group of each match, which is where these patterns end. */
@@ -116,7 +110,11 @@ const findCaptured = (regex, text) =>
     end,
   }));
 
+/** Every rule above needs one of these, and most messages have none. */
+const HINT = pattern`@ | ${SERVICE} | ${ID_WORD} | ${INVITATION} | ${SEARCH_WORD} | ${MEETING_APP}`;
+
 export function findHandles(text) {
+  if (!/[a-z\d「]/i.test(text) || !HINT.test(text)) return [];
   return [
     ...readAccountNames(text).filter(isHandle),
     ...findCaptured(JAPANESE_NAME, text),

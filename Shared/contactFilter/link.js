@@ -17,7 +17,7 @@ const WORD_ENDING = anyOf`
 const WITH_SCHEME = scanner`
   (?:(?<![a-z])[a-z]{0,10}:\s?/\s?/ | (?<![a-z])h?[t*x]{2}ps?\s?[:;]?\s?/{1,2}) \s?
   (?:[a-z\d]${REST} | [^\s!-~、。]{1,20}\.[a-z]{2}${REST})
-  | (?<![a-z\d])(?:www\.[a-z\d-]{2,63}\.[a-z]${REST} | zoom\.us\b${REST})
+  | (?<![a-z\d])(?:www\.[a-z\d-]{2,63}\.[a-z]${REST} | zoom\.us\b${REST} | www\s${LABEL}\s(?:com|net|org|jp)\b)
   | (?<![\d.])(?:\d{1,3}\.){3}\d{1,3}(?::\d{4,5}|/[a-z])${REST}`;
 
 const BARE = scanner`
@@ -36,16 +36,20 @@ const LAST_WORD_OF_SENTENCE = pattern`^${anyOf`
   thanks you ok okay yes no sure sorry good great fine well right it that too see now then done
   please vs etc [ap]\.m
 `}\.$`;
+/** "no rush.tokyo schools start later" */
+const NOUN_RUNS_ON = /^(?:tokyo|osaka|club|tech|shop) [a-z]/;
 /** With no path, a word counts only after a name that no sentence ends in: "juken-mama.me". */
 const COINED_SITE =
   /[a-z]{4}(?:-[a-z]{4}|\d)[\w-]{0,60}\.(?:me|us|work|link|page|life|online|school)$/;
 
 function isBareLink({ match: [whole, name, siteEnding, wordEnding, path], end }, text) {
   if (NOT_A_SITE.test(whole) || PROVIDER_ONLY.test(whole)) return false;
-  if (FILE_NAME_GOES_ON.test(textAfter(text, end))) return false;
+  const after = textAfter(text, end);
+  if (FILE_NAME_GOES_ON.test(after)) return false;
   if (/^(?:com|jp|org)$/i.test(siteEnding)) return true;
   if (LAST_WORD_OF_SENTENCE.test(name)) return false;
-  if (siteEnding) return Boolean(path) || !beginsSentence(siteEnding);
+  if (siteEnding)
+    return Boolean(path) || !(beginsSentence(siteEnding) || NOUN_RUNS_ON.test(siteEnding + after));
   if (beginsSentence(wordEnding) || IS_FILE_EXTENSION.test(wordEnding)) return false;
   return Boolean(path) || COINED_SITE.test(whole);
 }

@@ -1,7 +1,9 @@
-const INVISIBLE = /[\p{M}\p{Cf}\u115f\u1160\u3164\uffa0]/u;
-const SPACE = /[\s\p{Cc}\u2800]/u;
+/** Printable ASCII, kana and common kanji are nearly all text, and already plain. */
+const UNUSUAL =
+  /[ぁ-ヺｦ-ﾝ](?:\u3099|\u309a|ﾞ|ﾟ)|(?!\ufeff)\s[\s\p{Cf}]{1,2000}|[^ -~、。ぁ-ゖァ-ー一-鿿]/gu;
+const INVISIBLE = /^(?:[\p{M}\p{Cf}]|\u115f|\u1160|\u3164|\uffa0)/u;
+const SPACE = /^[\s\p{Cc}\u2800]/u;
 const DASH = /[\p{Pd}−─━➖]/u;
-const VOICING_MARK = /[\u3099\u309a\uff9e\uff9f]/;
 const ENCLOSED_DIGIT = /[①-⑨⓪⓵-⓽⓿❶-❾➀-➈➊-➒]/;
 
 /** Digits that NFKC leaves alone, each row from 0 to 9. */
@@ -13,24 +15,35 @@ const SPECIAL = new Map([
   ['➕', '+'],
 ]);
 
-/** Printable ASCII, kana and common kanji: nearly all text, and already in its plain form. */
-const isPlain = (code) =>
-  (code > 0x20 && code < 0x7f) ||
-  (code >= 0x3041 && code <= 0x3096) ||
-  (code >= 0x30a1 && code <= 0x30fc) ||
-  (code >= 0x4e00 && code <= 0x9fff) ||
-  code === 0x3001 ||
-  code === 0x3002;
-
-function fold(char) {
-  if (INVISIBLE.test(char)) return '';
-  if (SPACE.test(char)) return ' ';
-  return SPECIAL.get(char) ?? (DASH.test(char) ? '-' : char.normalize('NFKC'));
+function fold(typed) {
+  if (INVISIBLE.test(typed)) return '';
+  if (SPACE.test(typed)) return ' ';
+  return SPECIAL.get(typed) ?? (DASH.test(typed) ? '-' : typed.normalize('NFKC'));
 }
 
 /** In "①090-…" the circled digit numbers a list, and is no part of what follows. */
-const numbersList = (previous, char, next) =>
-  (next === '0' || next === '０') && ENCLOSED_DIGIT.test(char) && !/\d/.test(previous);
+const numbersList = (text, at) =>
+  ENCLOSED_DIGIT.test(text[at]) &&
+  /[0０]/.test(text.charAt(at + 1)) &&
+  !/\p{N}/u.test(text.charAt(at - 1));
+
+/** For each code unit of the plain text, the `{ start, end }` in `text` that it came from. */
+function traceSources(text, edits) {
+  const sources = [];
+  let copied = 0;
+  const copyUpTo = (index) => {
+    for (; copied < index; copied += 1) sources.push({ start: copied, end: copied + 1 });
+  };
+  for (const { start, end, length } of edits) {
+    copyUpTo(start);
+    // What vanished, such as the keycap around a digit, belongs to the character before it.
+    if (length === 0 && sources.length > 0) sources[sources.length - 1].end = end;
+    for (let unit = 0; unit < length; unit += 1) sources.push({ start, end });
+    copied = end;
+  }
+  copyUpTo(text.length);
+  return sources;
+}
 
 /**
  * Reduces the many ways to type a character to one: NFKC, one dash, single spaces, and nothing
@@ -38,37 +51,17 @@ const numbersList = (previous, char, next) =>
  * `toOriginal` moves a finding in `plain` back to its place in `text`.
  */
 export function normalise(text) {
-  const units = [];
-  const starts = [];
-  const ends = [];
-  const append = (unit, start, end) => {
-    units.push(unit);
-    starts.push(start);
-    ends.push(end);
-  };
+  const edits = [];
+  const plain = text.replace(UNUSUAL, (typed, start) => {
+    const folded = numbersList(text, start) ? `${fold(typed)} ` : fold(typed);
+    edits.push({ start, end: start + typed.length, length: folded.length });
+    return folded;
+  });
 
-  let end = 0;
-  for (const char of text) {
-    const start = end;
-    end += char.length;
-    if (isPlain(char.charCodeAt(0))) {
-      append(char, start, end);
-      continue;
-    }
-    const last = units.length - 1;
-    const voices = VOICING_MARK.test(char);
-    const folded = voices ? '' : fold(char);
-    if (folded === '' && last >= 0) {
-      if (voices) units[last] = (units[last] + char).normalize('NFKC')[0];
-      ends[last] = end;
-    }
-    if (folded === ' ' && units[last] === ' ') continue;
-    for (const unit of folded.split('')) append(unit, start, end);
-    if (numbersList(units[last], char, text[end])) append(' ', start, end);
+  let sources;
+  function toOriginal({ kind, start, end }) {
+    sources ??= traceSources(text, edits);
+    return { kind, start: sources[start].start, end: sources[end - 1].end };
   }
-
-  return {
-    plain: units.join(''),
-    toOriginal: (found) => ({ ...found, start: starts[found.start], end: ends[found.end - 1] }),
-  };
+  return { plain, toOriginal };
 }

@@ -23,7 +23,7 @@ const isDictated = ({ blocks, spelled }) => spelled || blocks.every((block) => b
 
 /** "0201 19 2000" is a plan, but "03-1000-2000" is a number. */
 const readsAsSchedule = ({ blocks, hyphenated, spelled }) =>
-  !spelled && !(hyphenated && blocks.length === 3) && isSchedule(blocks);
+  !spelled && (hyphenated && blocks.length === 3 ? blocks.every(isTime) : isSchedule(blocks));
 
 /** Cut out of something longer, such as an ISBN or a file name. */
 const isPartOfCode = ({ before, after }) =>
@@ -47,9 +47,10 @@ function isRegroupedMobile(number) {
   if (shape === '2-2-2-2-2-1' || shape.startsWith('1-1-1-')) return true;
   if (shape === '4-3-4') return !readsAsSchedule(number);
   return (
-    blocks[0].length === 4 &&
+    blocks[0].length > 1 &&
     blocks.length <= 3 &&
     !isTime(blocks[0]) &&
+    !isSchedule(blocks) &&
     !isSeries(blocks.slice(0, 2))
   );
 }
@@ -67,7 +68,7 @@ function isLandline(number) {
 function isJapaneseWithoutPrefix({ digits, shape, hyphenated, spelled }) {
   if (/^[789]0\d{8}$/.test(digits)) return shape === '2-4-4' && hyphenated;
   if (/^(?:00|010)?810?[5789]0\d{8}$/.test(digits)) return spelled || /(?:4-4|8|1\d)$/.test(shape);
-  return /^81[1-9]\d{8}$/.test(digits) && ['2-1-4-4', '2-2-3-4'].includes(shape);
+  return hyphenated && /^81[1-9]\d{8}$/.test(digits) && ['2-1-4-4', '2-2-3-4'].includes(shape);
 }
 
 /** +44 20 7946 0958, but not "30000 + 25000" or gains such as "+5 58 62 65 60 61". */
@@ -85,8 +86,17 @@ function isForeign(number) {
   if (/^0[1-9]/.test(digits)) {
     return FOREIGN_SHAPES.includes(shape) && !isSchedule(blocks) && !isSeries(blocks.slice(1));
   }
+  if (blocks.every(isTime)) return false;
   return hyphenated && /^1?[2-9]\d{9}$/.test(digits) && ['3-3-4', '1-3-3-4'].includes(shape);
 }
+
+/** 0044 7700 900123, with 00 for the plus sign. */
+const isDialledAbroad = ({ digits, blocks }) =>
+  /^00[1-9]\d{10,12}$/.test(digits) &&
+  blocks.length >= 3 &&
+  blocks[0].length >= 2 &&
+  blocks[blocks.length - 1].length >= 4 &&
+  !isSchedule(blocks.slice(1));
 
 /** Any long number straight after 電話 or "call me", unless it says when or how much. */
 function isAnnounced({ before, blocks, digits, hyphenated }) {
@@ -105,6 +115,7 @@ function isToldInPieces(number) {
   const { digits, blocks, shape, beforeEachPart } = number;
   const isLandlineInPieces =
     LANDLINE.test(digits) &&
+    !/^0\d0$/.test(blocks[0]) &&
     ['2-4-4', '2-8', '3-3-4', '4-2-4', '4-3-3', '6-4'].includes(shape) &&
     !isSchedule(blocks) &&
     (blocks[0].length !== 4 ||
@@ -123,6 +134,7 @@ const LIKELY_PHONE = [
   isLandline,
   isJapaneseWithoutPrefix,
   isForeign,
+  isDialledAbroad,
   isAnnounced,
 ];
 

@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs';
+
+/**
+ * The messages in one of this folder's lists: model-written and model-labelled, with invented
+ * numbers and accounts. One message a line, with JSON's escapes, under "# " headings.
+ */
+export function readCases(name) {
+  return readFileSync(new URL(`${name}.txt`, import.meta.url), 'utf8')
+    .split(/\r?\n/)
+    .filter((line) => line && !line.startsWith('# '))
+    .map((line) => JSON.parse(`"${line.replaceAll('"', '\\"')}"`));
+}
+
+export const KINDS = ['phone', 'email', 'link', 'handle'];
+export const CLEAN_LISTS = ['cleanNumbers', 'cleanWords'];
+
+/** Each, repeated, keeps some pattern or loop on the edge of a match for as long as it can. */
+export const ADVERSARIAL_UNITS = [
+  ...['0', '0 ', '0-', '090 ', '0900-', '090の', '1,', '1.', '+1 ', '①0', '電話1', '080、あと'],
+  ...['〇', 'ぜろ', 'に', 'oh ', 'double ', 'twenty ', '千', '0️⃣', 'ｾﾞ', 'ﷺ', '\u0301', ' '],
+  ...['a', 'a.', 'a-', 'a@', '@', 'a_1 ', 'a at ', 'a dot ', '(at)', 'あっと', 'アドット', '★a'],
+  ...[
+    'www.',
+    'http://',
+    '://',
+    'a.com ',
+    '.com',
+    'a.to/',
+    'LINE ',
+    'LINE IDは',
+    'ライン「',
+    '\ud83d',
+  ],
+  `@${'a'.repeat(60)}.`,
+  `${'a'.repeat(60)}.`,
+  'gmail abcd ',
+];
+
+export const repeatTo = (unit, length) => unit.repeat(Math.ceil(length / unit.length));
