@@ -1,5 +1,6 @@
 import { FILE_EXTENSION } from './domains.js';
 import { anyOf, matchesOf, pattern, scanner, textAfter, textBefore } from './patterns.js';
+import { SERVICE } from './services.js';
 
 const WORD = scanner`(?<!\w) (@\s?)? (\w(?:[\w.-]{1,38}\w|\w)(?:\#\d{4})?)`;
 
@@ -9,7 +10,7 @@ const EVERYDAY_WORD = pattern`^${anyOf`
   (?:grade|year|class|level|room|step|part|unit|day|week|page|gate|exit|line|zone|form)[.-]?\d{1,4}[a-z]?
   (?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[.-]?\d{1,4}(?:st|nd|rd|th)?
   [\d.-]{1,12}(?:[ap]\.?m|st|nd|rd|th|yen|jpy|min|mins|hrs?|[kcm]m|[gm]b|ish|jst|years?|days?|pts?)
-  line instagram twitter facebook youtube tiktok zoom teams google classroom classi slack gmail yahoo
+  ${SERVICE} youtube zoom teams google classroom classi slack gmail yahoo
   outlook icloud docomo softbank chrome chromebook safari e-?mail wi-?fi k-?pop online offline
   private secret public personal fine okay free busy full down slow same different wrong correct
   empty blank off not the also just only still here there mine better easier best good great

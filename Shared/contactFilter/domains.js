@@ -13,7 +13,7 @@ const DOT_WORD = eitherKana(anyOf`どっと ぴりおど てん 点 まる`);
 
 /** "[.]", "(dot)", " dot " and ドット: a dot that was disguised on purpose. */
 export const SPELLED_DOT = String.raw`(?:
-  \s?${OPEN}\s?(?:\.|dot|period|${DOT_WORD})\s?${CLOSE}\s? | [\s_-]dot[\s_-] | [\s、・]?${DOT_WORD}[\s、・]?
+  \s?${OPEN}\s?(?:\.|dot|period|${DOT_WORD})\s?${CLOSE}\s? | [\s_-]dot[\s_-] | \spoint\s(?=com\b|jp\b) | [\s、・]?${DOT_WORD}[\s、・]?
 )`;
 
 /** Marks that may stand for a dot, and that ordinary writing is full of. */
@@ -26,7 +26,7 @@ export const PLAIN_ENDING = `(?:
 )`;
 
 export const COMMON_ENDING = `(?:
-  ${PLAIN_ENDING} | ${anyOf`net info biz edu gov io co ne me ly gl gle app`}(?![a-z\\d-]) | ネット
+  ${PLAIN_ENDING} | ${anyOf`net info biz edu gov io co ne me ly gl gle app`}(?![a-z\\d-]) | ネット | ねっと
 )`;
 
 /** In "hard.To be honest" a capital shows where a space was left out. */
@@ -37,7 +37,7 @@ export const MAIL_PROVIDER = `(?:
   ${anyOf`g-?mail yahoo icloud outlook hotmail docomo ezweb softbank ymobile protonmail nifty biglobe`}
   (?![a-z])
   | ${eitherKana(anyOf`[gG]めーる じーめーる やふー あいくらうど あうとるっく ほっとめーる`)}
-  | ドコモ | ソフトバンク
+  | ヤフメ | ドコモ | ソフトバンク
 )`;
 
 export const FILE_EXTENSION = anyOf`

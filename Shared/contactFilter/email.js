@@ -18,7 +18,7 @@ const AT_SIGN = String.raw`(?:
   \s?@\s? | \s?${OPEN}\s?(?:@|at|a|at\s?(?:mark|sign)|${AT_WORD})\s?${CLOSE}\s? | [\s、・]?${AT_WORD}[\s、・]?
 )`;
 /** These stand for @ only before a domain that is beyond doubt. */
-const AT_STAND_IN = String.raw`(?: [\s_-]at(?:\s?mark)?[\s_-] | \s?[★☆●○◎◆◇■□▲△♪♡♥※#*]\s? )`;
+const AT_STAND_IN = String.raw`(?: [\s_-]at(?:\s?mark)?[\s_-] | \s?[★☆●○〇◯◎◆◇■□▲△♪♡♥※#*]\s? )`;
 
 const NAME = `(?:${LABEL}|${MAIL_PROVIDER}|[ぁ-ー]{2,20})`;
 const SURE_DOMAIN = String.raw`
@@ -67,7 +67,7 @@ const INTRODUCES_MAILBOX = pattern`
   (?:${MAIL_WORD}(?:の?(?:アドレス|id|アカウント))?\s?[はが:→]
     | (?:my\s(?:${MAIL_PROVIDER}|e-?mail)(?:\s(?:address|name|id))? | (?:at|@)\ssign)\sis
   ) [\s、「"]{0,2}$`;
-const INTRODUCES_USER = pattern`(?:ユーザー?名|アカウント名|前半)[はが:]\s?$ | user\s?name\sis\s$`;
+const INTRODUCES_USER = pattern`(?:ユーザー?名|アカウント名|前半)[はが:]\s?$ | (?:user\s?name|address)\sis\s$`;
 
 /** The mailbox alone, with the provider told in words: "ジーメールで、アットの前は hanako0000". */
 function isMailbox({ name, hasLetters, coined, before, after }) {
@@ -76,7 +76,7 @@ function isMailbox({ name, hasLetters, coined, before, after }) {
     /^[a-z]{3,20}\.(?!com|net|jp)[a-z]{1,20}$/.test(name) && !/^ (?!at |on )[a-z]/i.test(after);
   const nearProvider = [before, after].some((near) => NAMES_PROVIDER.test(near));
   if (nearProvider && (coined || dotted)) return true;
-  if (nearProvider && INTRODUCES_USER.test(before)) return true;
+  if (nearProvider && INTRODUCES_USER.test(before) && standsAlone(after)) return true;
   return /^[a-z]/.test(name) && INTRODUCES_MAILBOX.test(before) && standsAlone(after);
 }
 

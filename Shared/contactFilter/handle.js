@@ -1,46 +1,26 @@
 import { readAccountNames, standsAlone } from './accountNames.js';
 import { MAIL_PROVIDER } from './domains.js';
+import {
+  ASKS_TO_SEARCH,
+  CLAIMED_AFTERWARDS,
+  GOES_BY_IT,
+  ID_WORD,
+  INTRODUCED_AS_ID,
+  INTRODUCED_BY_BARE_ID,
+  INTRODUCED_BY_SERVICE,
+  INVITATION,
+  INVITES,
+  NAMES_SERVICE,
+  POINTED_AT,
+  SEARCH_FOR_IT,
+  SEARCH_WORD,
+  SELF_BEFORE,
+  SERVICE_AFTER,
+  SERVICE_JUST_BEFORE,
+} from './handlePhrases.js';
 import { anyOf, matchesOf, pattern, scanner } from './patterns.js';
 import { SERVICE } from './services.js';
 
-const ID_WORD = anyOf`
-  (?<![a-z])id(?![a-z]) アイディー? あいでぃー? アカウント名? アカ 垢 ユーザー?(?:名|ネーム) 名前 コード
-  user\s?name handle account name code
-`;
-const LEAD_IN = String.raw`[\s、「『"'(【→:]{0,3}`;
-
-const NAMES_SERVICE = pattern`${SERVICE}`;
-const INVITATION = anyOf`
-  フォロー 友(?:だち|達)(?:追加|申請|登録) 追加して 検索して 探して (?<![a-z])dm(?![a-z]) アカウント 垢
-  \bfollow\s(?:$|\w{1,30}_) \b(?:add|follow|find|message|ping|contact)\sme\b \bmy\s(?:handle|user\s?name)
-`;
-const INVITES = pattern`${INVITATION}`;
-const SEARCH_WORD = anyOf`検索 探し 追加 フォロー 友 見つか`;
-const SEARCH_FOR_IT = pattern`^[\s」』"]{0,2}[でを](?:id)?${SEARCH_WORD}`;
-const ASKS_TO_SEARCH = pattern`^[\s」』"]{0,2}[でをと](?:id)?(?:検索|探|追加|フォロー)(?:して|を?お願い|すれば)`;
-const GOES_BY_IT = pattern`^[\s」』"]{0,2}(?:です|という名前|で(?:やって|登録|出て))`;
-
-/** "LINEのIDは…", "Instagram handle: …", "my Kakao name is …" */
-const INTRODUCED_AS_ID = pattern`
-  ${SERVICE} (?:[^。.!?]{0,12}|[^.!?]{0,12}。) ${ID_WORD} \s?(?:は|が|[:=→]|is\b|'s|ですが|[\s、「"]) ${LEAD_IN}$`;
-/** "インスタは…", "LINE: …", "my insta is …", "find me on Skype as …" */
-const INTRODUCED_BY_SERVICE = pattern`
-  (?:${SERVICE}\s?(?:は|なら|[:=→⇒👉]{1,2}) | my\s${SERVICE}(?:\sis|'s) | me\son\s${SERVICE}(?:\s(?:as|at|under)|,)
-    | ${SERVICE}\sme(?:\sat|:)
-    | on\s${SERVICE},?\s(?:as|i'm|i\sam|it's)
-  ) ${LEAD_IN}$`;
-/** "IDは…" on its own, where "ログインIDは…" or "student ID: …" is some other system's. */
-const INTRODUCED_BY_BARE_ID = pattern`
-  (?:^|[^a-z\sァ-ー一-鿿の]\s?|[^a-z]\s|私の|\bmy\s) (?:id|アイディー?|ユーザー?名|アカウント名?) \s?(?:は|[:=→]|is\b|\s) ${LEAD_IN}$`;
-
-/** "…がLINEのIDです", "… ←LINE", "… is my Skype name" */
-const CLAIMED_AFTERWARDS = pattern`
-  ^[\s」』"]{0,2} (?:←\s?${SERVICE} | が(?:私の)?${SERVICE}(?:の?\s?${ID_WORD}|です) | is\smy\s${SERVICE})`;
-/** "I'm … on Instagram", "search for … on LINE" */
-const SELF_BEFORE = pattern`\b(?:i'm|i\sam|it's|search(?:\sfor)?|look\s(?:up|for)|add)\s"?$`;
-const SERVICE_AFTER = pattern`^"?\son\s${SERVICE}`;
-/** "LINE hanakomama", with nothing more said. */
-const SERVICE_JUST_BEFORE = pattern`(?:^|[^a-z\s]\s?)${SERVICE}\s$`;
 const IS_PROVIDER = pattern`^${MAIL_PROVIDER}`;
 
 const isNear = (regex, { before, after }) => regex.test(before) || regex.test(after);
@@ -61,16 +41,26 @@ const isCoinedHandle = (word) =>
   SEARCH_FOR_IT.test(word.after) ||
   INTRODUCED_BY_BARE_ID.test(word.before);
 
+/** In Japanese, a long lower-case word that ends a clause about an app is seldom anything else. */
+const isSetInJapanese = ({ name, before, after }) =>
+  /^[a-z][a-z.-]{5,30}$/.test(name) &&
+  /[ぁ-ー一-鿿][^a-z]{0,4}$/i.test(before) &&
+  /^[\s」』]{0,2}(?:$|です|で[すお検探や登出見ど]|と[入検い打]|になり|[。!♪←(~])/.test(after) &&
+  NAMES_SERVICE.test(before);
+
 /** A name such as "hanakomama" could be any word, so the sentence has to present it as an account. */
-function isPlainHandle({ name, before, after }) {
+function isPlainHandle(word) {
+  const { name, before, after } = word;
   const lowerCase = /^[a-z]/.test(name);
   if (CLAIMED_AFTERWARDS.test(after)) return lowerCase || /^\s?[が←]/.test(after);
   const saysWhere =
     SERVICE_AFTER.test(after) || (/^ there\b/.test(after) && NAMES_SERVICE.test(before));
   if (lowerCase && saysWhere && SELF_BEFORE.test(before)) return true;
+  if (isSetInJapanese(word)) return true;
   if (!standsAlone(after)) return false;
-  if (INTRODUCED_AS_ID.test(before))
-    return !/\bis\s$/.test(before) || /\bmy\b|\bid\b/i.test(before);
+  // "The school's account is official" describes an account, and names none.
+  const describes = /\bis\s$/.test(before) && !/\b(?:my|id)\b/i.test(before);
+  if (INTRODUCED_AS_ID.test(before)) return !describes;
   // Capitals alone are a brand or an acronym: "インスタはSAPIXばかり".
   if (!/[a-z]|\d{2}/.test(name)) return false;
   if (NAMES_SERVICE.test(before) && ASKS_TO_SEARCH.test(after)) return true;
@@ -78,6 +68,7 @@ function isPlainHandle({ name, before, after }) {
   return (
     INTRODUCED_BY_SERVICE.test(before) ||
     (lowerCase && INTRODUCED_BY_BARE_ID.test(before)) ||
+    (lowerCase && name.length >= 6 && POINTED_AT.test(before) && /^[.!]?$/.test(after)) ||
     (name.length >= 8 && after === '' && SERVICE_JUST_BEFORE.test(before)) ||
     (NAMES_SERVICE.test(before) && GOES_BY_IT.test(after))
   );
@@ -96,6 +87,9 @@ const JAPANESE_NAME = scanner`
   (?:${ID_WORD}[はが:]\s?(「[^」]{1,20}」 | [ぁ-ー]{2,12}\d{3,8})
     | (「(?:(?!受験|学校|中学)[^」]){1,20}」)
       (?=という名前で | で(?:やって|登録して) | で検索して(?:くださ|もらえ|ね)))`;
+
+/** "LINE IDは h a n a k o" */
+const SPACED_NAME = scanner`${SERVICE} [^。.!?]{0,8}? (?<!\w) ((?:[a-z]\s){4}(?:\w\s){0,26}\w) (?!\w)`;
 
 const MEETING_APP = anyOf`zoom ズーム teams webex (?:ミーティング|meeting)\s?id`;
 /** "ZoomのIDは 123 4567 8901" opens a call outside the app as surely as a link does. */
@@ -118,6 +112,7 @@ export function findHandles(text) {
   return [
     ...readAccountNames(text).filter(isHandle),
     ...findCaptured(JAPANESE_NAME, text),
+    ...findCaptured(SPACED_NAME, text),
     ...findCaptured(MEETING_ID, text),
   ];
 }

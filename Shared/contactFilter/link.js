@@ -11,7 +11,7 @@ const SITE_ENDING = anyOf`
 const WORD_ENDING = anyOf`
   (?!he|we|or|on|if|of|an|up|ok)[a-z]{2} link page school work life live space store email world
   today news cloud academy online education social chat video bio pro one top fun run ink art
-  family group studio wiki new
+  family group studio wiki new blue red pink moe land zone click direct
 `;
 
 const WITH_SCHEME = scanner`

@@ -13,6 +13,7 @@ const LANDLINE = /^0[1-9]\d{8}$/;
 const MOBILE_SHAPES = ['11', '3-4-4', '3-8', '7-4'];
 const LANDLINE_SHAPES = ['2-4-4', '3-3-4', '3-4-3', '4-2-4', '4-3-3', '5-1-4'];
 const TWO_BLOCK_LANDLINE_SHAPES = ['2-8', '3-7', '4-6', '6-4'];
+const LANDLINE_SHAPES_IN_PIECES = ['2-4-4', '2-8', '3-3-4', '4-2-4', '4-3-3', '6-4'];
 /** How Britain, Korea and others write a number at home, with its leading 0. */
 const FOREIGN_SHAPES = ['11', '3-4-4', '4-3-4', '5-6', '5-3-3'];
 
@@ -113,14 +114,14 @@ function isAnnounced({ before, blocks, digits, hyphenated }) {
 /** 最初が080、真ん中が1111、最後が3333: only the usual blocks, as words may stand between any numbers. */
 function isToldInPieces(number) {
   const { digits, blocks, shape, beforeEachPart } = number;
+  // "0120は市川、…" begins with a date, and no area code is 090.
+  const beginsWithDate = blocks[0].length === 4 && isSchedule([blocks[0]]);
   const isLandlineInPieces =
     LANDLINE.test(digits) &&
+    LANDLINE_SHAPES_IN_PIECES.includes(shape) &&
     !/^0\d0$/.test(blocks[0]) &&
-    ['2-4-4', '2-8', '3-3-4', '4-2-4', '4-3-3', '6-4'].includes(shape) &&
     !isSchedule(blocks) &&
-    (blocks[0].length !== 4 ||
-      !isSchedule([blocks[0]]) ||
-      ENDS_WITH_PHONE_LABEL.test(number.before));
+    (!beginsWithDate || ENDS_WITH_PHONE_LABEL.test(number.before));
   return (
     (isMobile(number) || isLandlineInPieces) &&
     !isPartOfCode(number) &&

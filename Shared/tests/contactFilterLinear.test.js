@@ -5,10 +5,19 @@
 import assert from 'node:assert/strict';
 import { Session } from 'node:inspector/promises';
 import { after, test } from 'node:test';
+import { setFlagsFromString } from 'node:v8';
 import fc from 'fast-check';
-import { ADVERSARIAL_UNITS, KINDS, readCases, repeatTo } from './contactCases/index.js';
+import {
+  ADVERSARIAL_UNITS,
+  CLEAN_LISTS,
+  KINDS,
+  readCases,
+  repeatTo,
+} from './contactCases/index.js';
 
-// V8 counts blocks only in code that it compiles after counting has begun.
+// V8 counts only in code that it compiles after counting has begun, and has not optimised.
+setFlagsFromString('--max-optimized-bytecode-size=0');
+setFlagsFromString('--no-maglev');
 const session = new Session();
 session.connect();
 await session.post('Profiler.enable');
@@ -74,7 +83,7 @@ async function assertLinear(unit) {
 
 test('every pattern that runs has only bounded quantifiers', () => {
   const sources = new Set();
-  const texts = [...KINDS, 'cleanNumbers', 'cleanWords'].flatMap(readCases);
+  const texts = [...KINDS, ...CLEAN_LISTS].flatMap(readCases);
   watchPatterns(
     () => texts.forEach((text) => findSplitContactDetails(['090'], text)),
     (regex) => sources.add(regex.source),
