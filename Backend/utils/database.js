@@ -51,16 +51,20 @@ export const pingDatabase = () => mongoose.connection.db.command({ ping: 1 });
 export const isDuplicate = (error) => error.code === 11000;
 
 const { mongo } = mongoose;
-const OUTAGES = [
+const OUTAGE_ERRORS = [
   mongo.MongoNetworkError,
   mongo.MongoServerSelectionError,
   mongo.MongoOperationTimeoutError,
 ];
+const OUTAGE_CODES = [
+  // MongoDB ran out of time, is shutting down, or is not yet the primary again.
+  ...[50, 91, 189, 10107, 11600, 11602, 13435, 13436],
+  // The driver lets these through when a connection closes under a write.
+  ...['EPIPE', 'ECONNRESET', 'ERR_STREAM_DESTROYED'],
+];
 
 /** Whether the error means that the database is away, rather than that the code is wrong. */
 export const isDatabaseAway = (error) =>
+  OUTAGE_CODES.includes(error.code) ||
   // A bulk write wraps the driver's error as its `errorResponse`.
-  OUTAGES.some((outage) => error instanceof outage || error.errorResponse instanceof outage) ||
-  (error instanceof mongo.MongoError &&
-    // The server is shutting down, or is not yet the primary again.
-    [91, 189, 10107, 11600, 11602, 13435, 13436].includes(error.code));
+  OUTAGE_ERRORS.some((outage) => error instanceof outage || error.errorResponse instanceof outage);
