@@ -11,6 +11,8 @@ import { createAccountCache } from './Services/Accounts/sessions.js';
 import { keepPinging } from './Services/Calls/pings.js';
 import { createChatState } from './Services/Chat/postMessage.js';
 import { keepSweeping } from './Services/deadlines.js';
+import { openCatalogue } from './Services/Search/catalogue.js';
+import { createHiddenPeople } from './Services/Search/hiddenPeople.js';
 import { createSocketServer, realtimeOn, serveSockets } from './socket.js';
 import { connectDatabase, disconnectDatabase } from './utils/database.js';
 import { LocalPushSender } from './utils/PushSender.js';
@@ -26,6 +28,8 @@ async function createContext({ config, clock, log, io }) {
   context.accounts = createAccountCache();
   context.chat = createChatState(context);
   context.liveRooms = new Set();
+  context.catalogue = openCatalogue(context);
+  context.hiddenFrom = createHiddenPeople();
   return context;
 }
 

@@ -31,6 +31,7 @@ export const ERRORS = {
   booking_ended: [409, 'This booking has ended.'],
   outside_call_window: [409, 'The call cannot be started now.'],
   not_in_call: [409, 'This device is not in the call.'],
+  search_expired: [409, 'This cursor is too old. Start from the first page.'],
   review_closed: [409, 'This call cannot be rated.'],
   already_decided: [409, 'This has already been decided.'],
   changed_since_shown: [409, 'The details or the proof changed after they were shown.'],

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { findContactDetails } from './contactFilter.js';
 import { Refusal } from './errors.js';
 import { MAX_PAGE_SIZE, PAGE_SIZE } from './limits.js';
+import { schoolById } from './schools.js';
 import { countCharacters, tidyLine, tidyText } from './text.js';
 import { MINUTE, toIso, toMs } from './time.js';
 import { TOPICS } from './topics.js';
@@ -91,6 +92,8 @@ export const setOf = (item, max) =>
     .custom((list) => !Array.isArray(list) || list.length <= max, 'too_many')
     .pipe(z.array(item))
     .transform((list) => [...new Set(list)]);
+
+export const schoolId = z.string().refine(schoolById, 'unknown_school');
 
 export const topicList = setOf(z.enum(TOPICS), TOPICS.length);
 

@@ -24,6 +24,9 @@ export const PROOF_MAX_BYTES = 10 * 1024 * 1024;
 export const PROOF_MAX_PIXELS = 52_000_000;
 export const PROOF_MAX_SIDE = 30_000;
 
+export const MAX_SAVED_SCHOOLS = 50;
+export const MAX_SEARCH_SCHOOLS = MAX_SAVED_SCHOOLS;
+
 export const MAX_OPEN_REQUESTS = 5;
 export const MAX_REQUEST_SLOTS = 3;
 export const REQUEST_LIFETIME = 72 * HOUR;

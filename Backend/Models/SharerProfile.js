@@ -10,8 +10,15 @@ export default defineModel('SharerProfile', {
   active: { type: Boolean, default: true },
   ratingAvg: { type: Number, default: 0 },
   ratingCount: { type: Number, default: 0 },
+  // How many reviews gave each number of stars: `{ 5: 12, 4: 3 }`.
+  starCounts: { type: Object, default: {} },
+  // The reviews of calls about each topic, with their stars added up: `{ costs: { count, stars } }`.
+  topicRatings: { type: Object, default: {} },
   callCount: { type: Number, default: 0 },
   // Requests that the sharer accepted or declined, and those left to expire.
   answeredCount: { type: Number, default: 0 },
   expiredCount: { type: Number, default: 0 },
+  // The schools at which `sharerChanged` last found the sharer searchable, and its lock.
+  listedSchoolIds: [String],
+  lock: Number,
 });

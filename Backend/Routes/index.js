@@ -8,6 +8,7 @@ import ChildRoutes from './ChildRoutes.js';
 import HealthRoutes from './HealthRoutes.js';
 import PayoutRoutes from './PayoutRoutes.js';
 import RequestRoutes from './RequestRoutes.js';
+import SearchRoutes from './SearchRoutes.js';
 import SharerProfileRoutes from './SharerProfileRoutes.js';
 
 /** Every REST route. Middleware/mountRoute.js describes an entry. */
@@ -17,6 +18,7 @@ export const ROUTES = [
   ...SharerProfileRoutes,
   ...ChildRoutes,
   ...PayoutRoutes,
+  ...SearchRoutes,
   ...RequestRoutes,
   ...ChatRoutes,
   ...BookingRoutes,

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { clientId, publicLine, publicText, topicList, wholeNumber } from '../fields.js';
+import { clientId, publicLine, publicText, schoolId, topicList, wholeNumber } from '../fields.js';
 import { GRADES, LENGTH, PRICE } from '../limits.js';
-import { schoolById } from '../schools.js';
 import { nickname } from './accounts.js';
 
 // Every other half hour of every day: no week has more separate slots.
@@ -43,7 +42,7 @@ export const profileSchema = z.object(profileFields).partial({ nickname: true, a
 export const profileChangeSchema = changesTo(profileFields);
 
 const childFields = {
-  schoolId: z.string().refine(schoolById, 'unknown_school'),
+  schoolId,
   grade: wholeNumber(z.literal(GRADES)),
   entryYear: wholeNumber(),
   cramSchool: publicLine(LENGTH.cramSchool),

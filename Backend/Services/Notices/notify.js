@@ -12,13 +12,22 @@ export const noticeView = ({ id, kind, data, seen, createdAt }, about) => ({
 });
 
 /**
- * Stores a notice, so that someone who is away finds it on return, and pushes it, unless their
- * settings silence its kind. `aboutId` is the person whose nickname it shows.
+ * Stores a notice for each person, so that someone who is away finds it on return, and pushes it,
+ * unless their settings silence its kind. `aboutId` is the person whose nickname it shows.
  */
-export async function notify(context, userId, { kind, data, aboutId }) {
-  const people = await User.mapByIds([userId, aboutId], 'nickname notifications deleted');
-  const reader = people.get(userId);
-  if (reader.deleted || !wantsNotice(reader.notifications, kind)) return;
-  const notice = await Notice.add({ userId, kind, data, aboutId, createdAt: context.clock.now() });
-  await afterCommit(() => context.push.send(userId, noticeView(notice, people.get(aboutId))));
+export async function notifyAll(context, userIds, { kind, data, aboutId }) {
+  const people = await User.mapByIds([...userIds, aboutId], 'nickname notifications deleted');
+  const createdAt = context.clock.now();
+  const notices = await Notice.insertMany(
+    userIds
+      .map((userId) => people.get(userId))
+      .filter((reader) => !reader.deleted && wantsNotice(reader.notifications, kind))
+      .map((reader) => ({ userId: reader.id, kind, data, aboutId, createdAt })),
+  );
+  for (const notice of notices) {
+    const view = noticeView(notice, people.get(aboutId));
+    await afterCommit(() => context.push.send(notice.userId, view));
+  }
 }
+
+export const notify = (context, userId, notice) => notifyAll(context, [userId], notice);

@@ -31,6 +31,7 @@ export default {
     outside_call_window:
       'The call can start from 10 minutes before its time until 15 minutes after.',
     not_in_call: 'This device is no longer in the call.',
+    search_expired: 'These results are out of date. Please search again.',
     review_closed: 'A completed call can be rated once, within 14 days.',
     already_decided: 'This has already been decided.',
     changed_since_shown: 'This changed after you opened it. Please check it again.',

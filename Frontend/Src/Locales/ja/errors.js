@@ -32,6 +32,7 @@ export default {
     booking_ended: 'この予約は終了しています。',
     outside_call_window: 'トークを始められるのは、開始10分前から開始15分後までです。',
     not_in_call: 'この端末は通話に参加していません。',
+    search_expired: '検索結果が古くなりました。もう一度検索してください。',
     review_closed: '評価できるのは、通話の完了から14日以内に1回のみです。',
     already_decided: 'すでに処理されています。',
     changed_since_shown: '表示した後に内容が変更されました。もう一度ご確認ください。',

@@ -1,0 +1,28 @@
+import { japanMonth } from '#shared/time.js';
+import Review from '../../Models/Review.js';
+import { peopleByIds } from '../Accounts/people.js';
+import { visibleSharer } from '../Search/sharerDetail.js';
+
+/** Dated by month only. `nickname` is null once the author has deleted their account. */
+export const reviewView = ({ number, stars, comment, topics, createdAt }, author) => ({
+  number,
+  stars,
+  comment,
+  topics,
+  month: japanMonth(createdAt),
+  nickname: author?.nickname ?? null,
+});
+
+/** A sharer's reviews, newest first. */
+export async function listReviews(actor, sharerId, { cursor, limit }) {
+  await visibleSharer(actor, sharerId);
+  const found = await Review.find({ sharerId, number: { $lt: cursor ?? Infinity } })
+    .sort({ number: -1 })
+    .limit(limit + 1);
+  const reviews = found.slice(0, limit);
+  const authors = await peopleByIds(reviews.map(({ askerId }) => askerId));
+  return {
+    items: reviews.map((review) => reviewView(review, authors.get(review.askerId))),
+    nextCursor: found.length > limit ? String(reviews.at(-1).number) : null,
+  };
+}

@@ -1,0 +1,50 @@
+import { canReview } from '#shared/bookingLifecycle.js';
+import { Refusal } from '#shared/errors.js';
+import { roleIn } from '#shared/requestLifecycle.js';
+import Booking from '../../Models/Booking.js';
+import Review from '../../Models/Review.js';
+import SharerProfile from '../../Models/SharerProfile.js';
+import { atomically } from '../../utils/transactions.js';
+import { lockPeople } from '../Accounts/people.js';
+import { ownBooking } from '../Bookings/ownBookings.js';
+import { publishBooking } from '../Bookings/publishBooking.js';
+
+function tally({ ratingAvg, ratingCount }, { stars, topics }) {
+  // The sum is a whole number, so rounding it keeps the average exact however many are added.
+  const sum = Math.round(ratingAvg * ratingCount) + stars;
+  const $inc = { ratingCount: 1, [`starCounts.${stars}`]: 1 };
+  for (const topic of topics) {
+    $inc[`topicRatings.${topic}.count`] = 1;
+    $inc[`topicRatings.${topic}.stars`] = stars;
+  }
+  return { ratingAvg: sum / (ratingCount + 1), $inc };
+}
+
+/** Rates a completed call. A repeat of the same review gives the first one, and counts once. */
+export const writeReview = (context, actor, bookingId, { stars, comment }) =>
+  atomically(async () => {
+    const booking = await ownBooking(actor, bookingId);
+    const repeat = await Review.findOne({ bookingId, askerId: actor.id, stars, comment });
+    if (repeat) return repeat;
+
+    const now = context.clock.now();
+    const { sharerId, askerId, topics } = booking;
+    await lockPeople(booking.participants);
+    const profile = await SharerProfile.findById(sharerId);
+    if (!profile || !canReview(booking, roleIn(booking, actor.id), now)) {
+      throw new Refusal('review_closed');
+    }
+    const review = await Review.add({
+      bookingId,
+      sharerId,
+      askerId,
+      number: profile.ratingCount + 1,
+      stars,
+      comment,
+      topics,
+      createdAt: now,
+    });
+    await SharerProfile.updateOne({ _id: sharerId }, tally(profile, review));
+    await publishBooking(context, await Booking.change({ _id: bookingId }, { reviewed: true }));
+    return review;
+  });
