@@ -12,7 +12,7 @@ export function slotProblem(slotAt, now) {
 export const slotsOverlap = (one, other) => Math.abs(toMs(one) - toMs(other)) < SLOT_LENGTH;
 
 /** One weekday's windows as sorted [start, end] minutes, with those that touch joined. */
-function windowsOn(availability, weekday) {
+export function windowsOn(availability, weekday) {
   const windows = [];
   const ranges = availability
     .filter((range) => range.weekday === weekday)

@@ -51,4 +51,7 @@ const childFields = {
 
 export const childSchema = z.object(childFields);
 export const newChildSchema = childSchema.extend({ clientId: clientId.optional() });
+/** The app's form, which also holds the chosen image. */
+export const childFormSchema = (proofRequired) =>
+  childSchema.extend({ proof: z.custom((proof) => proof || !proofRequired) });
 export const childChangeSchema = changesTo(childFields);

@@ -1,10 +1,7 @@
 import sharp from 'sharp';
 import { Refusal } from '#shared/errors.js';
 import { PROOF_MAX_PIXELS, PROOF_MAX_SIDE } from '#shared/limits.js';
-import { proofWidth } from '#shared/proofSize.js';
-
-// Checked first, so that none of sharp's other decoders (SVG, TIFF, HEIF) ever sees an upload.
-const JPEG_OR_PNG = /^(ffd8ff|89504e470d0a1a0a)/;
+import { imageKind, proofWidth } from '#shared/proofImage.js';
 
 // Its cache would keep people's documents in memory, and no image is read twice.
 sharp.cache(false);
@@ -15,7 +12,8 @@ function refuseAsDamaged() {
 
 /** An upload as an upright sRGB JPEG on white, with none of its metadata. */
 export async function cleanImage(bytes) {
-  if (!JPEG_OR_PNG.test(bytes.toString('hex', 0, 8))) throw new Refusal('unsupported_image');
+  // Checked first, so that none of sharp's other decoders (SVG, TIFF, HEIF) ever sees an upload.
+  if (!imageKind(bytes)) throw new Refusal('unsupported_image');
 
   // Some phones write JPEGs that draw warnings, so only missing data is a failure.
   const image = sharp(bytes, { failOn: 'truncated', limitInputPixels: false });

@@ -40,7 +40,7 @@ const withChild = (child) => (list) =>
  */
 export function useSaveChild(child) {
   const edit = useEditChildren();
-  const [clientId] = useState(randomUUID);
+  const [clientId] = useState(() => randomUUID());
   const stored = useRef(child);
   const keep = (saved) => {
     stored.current = saved;
@@ -52,6 +52,7 @@ export function useSaveChild(child) {
     const changes = Object.entries(details).filter(([key, value]) => value !== stored.current[key]);
     if (changes.length > 0) keep(await changeChild(stored.current.id, Object.fromEntries(changes)));
     if (proof) keep(await uploadProof(stored.current.id, proof.part));
+    return stored.current;
   };
 }
 

@@ -1,7 +1,85 @@
+import { schoolById } from '@advice/shared/schools.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import {
+  AppText,
+  Column,
+  EmptyView,
+  Icon,
+  PagedList,
+  Panel,
+  Row,
+  Screen,
+  Segments,
+  Tag,
+} from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useRefetchOnFocus } from '../../../Src/Hooks/useRefetchOnFocus';
+import { useReviewList } from '../../../Src/Hooks/useReview';
+import { useMe } from '../../../Src/Hooks/useSession';
+import { size } from '../../../Src/Theme';
 
-export default function ReviewQueue() {
+const LISTS = ['pending', 'approved'];
+
+export default function ReviewQueue({ navigation }) {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.ReviewQueue')} />;
+  const [list, setList] = useState('pending');
+  const query = useReviewList(list);
+  useRefetchOnFocus(query);
+  const lists = (
+    <Segments
+      label={t('operator.review.lists')}
+      options={LISTS.map((value) => ({ value, title: t(`operator.review.${value}.name`) }))}
+      value={list}
+      onChange={setList}
+      style={{ marginHorizontal: size.gutter, marginVertical: 4 }}
+    />
+  );
+  return (
+    <Screen title={t('operator.review.title')} pinned={lists} scroll={false}>
+      <PagedList
+        key={list}
+        query={query}
+        renderItem={({ item }) => (
+          <QueueCard
+            child={item}
+            onPress={() => navigation.navigate('ChildReview', { childId: item.id })}
+          />
+        )}
+        empty={
+          <EmptyView
+            icon="shield-checkmark-outline"
+            title={t(`operator.review.${list}.emptyTitle`)}
+            text={t(`operator.review.${list}.emptyText`)}
+            action={t('operator.refresh')}
+            onAction={query.refetch}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function QueueCard({ child, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isOwn = child.sharerId === useMe().id;
+  const since = child.submittedAt
+    ? t('operator.review.submittedOn', { date: format.dateTime(child.submittedAt) })
+    : t('operator.review.approvedOn', { date: format.fullDate(child.reviewedAt) });
+  return (
+    <Panel onPress={onPress}>
+      <Row gap={12}>
+        <Column grow gap={2}>
+          <AppText variant="heading">{schoolById(child.schoolId)?.name}</AppText>
+          <AppText>{`${format.grade(child.grade)} · ${child.sharer.nickname}`}</AppText>
+          <AppText variant="caption" color="secondary">
+            {since}
+          </AppText>
+          {isOwn && <Tag tone="neutral" title={t('operator.own')} />}
+        </Column>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </Row>
+    </Panel>
+  );
 }

@@ -1,7 +1,46 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import { Button, EmptyView, QueryView, Screen, useGoBack } from '../../../components';
+import { useChildren } from '../../../Src/Hooks/useChildren';
+import { useErrorText } from '../../../Src/Hooks/useErrorText';
+import { useSettled } from '../../../Src/Hooks/useSettled';
+import ChildCard from './ChildCard';
+import ChildForm from './ChildForm';
 
-export default function ChildRegistration() {
+/** Registers a child, or with `childId` changes one, and then shows where the review stands. */
+export default function ChildRegistration({ route }) {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')} />;
+  const errorText = useErrorText();
+  const goBack = useGoBack();
+  const query = useChildren();
+  const settled = useSettled(query);
+  const [submitted, setSubmitted] = useState(null);
+  const childId = route.params?.childId;
+  const find = (wanted) => query.data?.find(({ id }) => id === wanted);
+  const title = t(childId ? 'sharer.child.editTitle' : 'sharer.child.newTitle');
+
+  if (submitted) {
+    return (
+      <Screen title={title} footer={<Button title={t('common.done')} onPress={goBack} />}>
+        <ChildCard child={find(submitted.id) ?? submitted} />
+      </Screen>
+    );
+  }
+  if (!childId || (settled && find(childId))) {
+    return <ChildForm title={title} child={find(childId)} onSubmitted={setSubmitted} />;
+  }
+  return (
+    <Screen title={title}>
+      <QueryView query={settled ? query : { ...query, data: undefined }}>
+        {() => (
+          <EmptyView
+            icon="school-outline"
+            title={errorText('not_found')}
+            action={t('common.back')}
+            onAction={goBack}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,7 +1,90 @@
+import { needsProof } from '@advice/shared/childLifecycle.js';
+import { MAX_CHILDREN } from '@advice/shared/limits.js';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import {
+  Button,
+  confirm,
+  EmptyView,
+  ErrorNote,
+  QueryView,
+  Row,
+  Screen,
+  toast,
+} from '../../../components';
+import { useChildren, useRemoveChild } from '../../../Src/Hooks/useChildren';
+import ChildCard from './ChildCard';
 
-export default function Children() {
+export default function Children({ navigation }) {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')} />;
+  const query = useChildren();
+  const open = (childId) => navigation.navigate('ChildRegistration', childId && { childId });
+  const count = query.data?.length;
+  const add = count > 0 && count < MAX_CHILDREN && (
+    <Button kind="outline" icon="add" title={t('sharer.children.add')} onPress={() => open()} />
+  );
+  return (
+    <Screen title={t('sharer.children.title')} footer={add}>
+      <QueryView query={query}>
+        {(children) =>
+          children.length === 0 ? (
+            <EmptyView
+              icon="school-outline"
+              title={t('sharer.children.emptyTitle')}
+              text={t('sharer.children.emptyText')}
+              action={t('sharer.children.add')}
+              onAction={open}
+            />
+          ) : (
+            children.map((child) => (
+              <ChildCard key={child.id} child={child}>
+                <ChildActions child={child} onOpen={() => open(child.id)} />
+              </ChildCard>
+            ))
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ChildActions({ child, onOpen }) {
+  const { t } = useTranslation();
+  const removal = useRemoveChild();
+  async function remove() {
+    const question = {
+      ...t('sharer.children.removeDialog', { returnObjects: true }),
+      danger: true,
+    };
+    if (!(await confirm(question))) return;
+    // A failure is shown from the mutation's own state.
+    removal.mutateAsync(child.id).then(
+      () => toast(t('sharer.children.removed')),
+      () => {},
+    );
+  }
+  const waiting = needsProof(child);
+  const proofAction = child.verification === 'rejected' ? 'resubmit' : 'addProof';
+  return (
+    <>
+      <ErrorNote error={removal.error} />
+      <Row gap={20}>
+        {!child.archived && (
+          <Button
+            compact
+            kind={waiting ? 'primary' : 'outline'}
+            title={t(waiting ? `sharer.children.${proofAction}` : 'common.edit')}
+            onPress={onOpen}
+            style={{ flex: 1 }}
+          />
+        )}
+        <Button
+          kind="text"
+          color="red"
+          title={t('sharer.children.remove')}
+          busy={removal.isPending}
+          onPress={remove}
+        />
+      </Row>
+    </>
+  );
 }

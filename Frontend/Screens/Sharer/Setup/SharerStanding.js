@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, ErrorNote, Note } from '../../../components';
 import { useChildren } from '../../../Src/Hooks/useChildren';
 import { usePauseProfile } from '../../../Src/Hooks/usePauseProfile';
+import { useRefetchOnFocus } from '../../../Src/Hooks/useRefetchOnFocus';
 import { useSharerProfile } from '../../../Src/Hooks/useSharerProfile';
 
 /** Each standing's look, and the screen of its next step. */
@@ -22,7 +23,9 @@ export default function SharerStanding({ style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useSharerProfile().data;
-  const children = useChildren().data;
+  const query = useChildren();
+  useRefetchOnFocus(query);
+  const children = query.data;
   const pause = usePauseProfile();
   const standing = profile !== undefined && children && sharerStanding(profile, children);
   if (!standing) return null;

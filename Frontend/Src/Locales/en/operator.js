@@ -1,1 +1,85 @@
-export default {};
+export default {
+  refresh: 'Check again',
+  own: 'Your own child',
+  review: {
+    title: 'Enrollment review',
+    childTitle: 'Proof of enrollment',
+    lists: 'List',
+    pending: {
+      name: 'Waiting',
+      emptyTitle: 'Nothing to review',
+      emptyText: 'A child appears here once the proof has arrived.',
+    },
+    approved: {
+      name: 'Approved',
+      emptyTitle: 'No approved children yet',
+      emptyText:
+        'Approved children are listed here, oldest first, so that you can ask for new proof.',
+    },
+    submittedOn: 'Submitted {{date}}',
+    approvedOn: 'Approved {{date}}',
+    noProof: 'There is no document on file for this child.',
+    rolledOver:
+      'The grade rolled over on April 1, after this was submitted. The document may show the earlier grade.',
+  },
+  facts: {
+    sharer: 'Sharer',
+    entryYear: 'Year of entry',
+    cramSchool: 'Cram school',
+    examClass: 'Class',
+    submittedAt: 'Submitted',
+    reviewedAt: 'Decided',
+    reason: 'Reason',
+  },
+  viewer: {
+    proof: 'The submitted document',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    turn: 'Turn right',
+  },
+  checks: { title: 'To approve, tick what the document shows', since: '{{date}} or later' },
+  decision: {
+    approve: { action: 'Approve', done: 'The child is approved' },
+    reject: {
+      action: 'Reject',
+      title: 'Reject this proof',
+      effect: 'The sharer reads your reason and can resubmit.',
+      example: 'The issue date is cut off. Please photograph the whole page.',
+      send: 'Reject and send reason',
+      done: 'The reason was sent',
+    },
+    'request-proof': {
+      action: 'Ask for new proof',
+      title: 'Ask for new proof',
+      effect:
+        'This document is erased, and the child leaves search until a new one is approved. Existing bookings go on.',
+      example: 'Please send a document from the new school year.',
+      send: 'Send request',
+      done: 'New proof was requested',
+    },
+  },
+  payouts: {
+    month: 'Month',
+    hasUnpaid: '{{month}}, with unpaid calls',
+    filter: 'Status',
+    filters: { all: 'All', unpaid: 'Unpaid', paid: 'Paid' },
+    csv: 'Save CSV',
+    pairCalls_one: 'This pair has talked once',
+    pairCalls_other: 'This pair has talked {{count}} times',
+    markOne: 'Mark only this',
+    markAll: 'Mark {{amount}} paid',
+    confirmTitle: 'Have you paid {{amount}} to {{name}}?',
+    confirmText: 'This records a payment made outside the app. It can’t be undone.',
+    confirmAction: 'Mark paid',
+    marked: 'Marked paid',
+    alreadyPaid: {
+      title: 'Already marked paid',
+      message:
+        'Some of these calls had been marked paid since the list was loaded. Check that the sharer was not paid twice.',
+    },
+    emptyTitle: 'No payouts yet',
+    emptyText: 'Each completed call adds one here.',
+    noneTitle: 'None in this month',
+    noneText: 'Choose another month or status.',
+  },
+};

@@ -112,7 +112,6 @@ export default {
     onFile: 'Your document is on file. Add an image only to replace it.',
     chosen: 'The chosen document',
     discard: 'Remove this image',
-    required: 'Add a photo of the document.',
     camera: 'Take a photo',
     library: 'Choose a photo',
     file: 'Choose a file',

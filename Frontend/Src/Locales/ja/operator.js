@@ -1,1 +1,77 @@
-export default {};
+export default {
+  refresh: '最新の状態にする',
+  own: 'ご自身のお子さま',
+  review: {
+    title: '在籍確認の審査',
+    childTitle: '在籍確認の書類',
+    lists: '一覧',
+    pending: {
+      name: '審査待ち',
+      emptyTitle: '審査待ちはありません',
+      emptyText: '書類が届くと、ここに表示されます。',
+    },
+    approved: {
+      name: '承認済み',
+      emptyTitle: '承認済みの登録はまだありません',
+      emptyText: '承認の古い順に並び、ここから新しい書類を依頼できます。',
+    },
+    submittedOn: '{{date}}に提出',
+    approvedOn: '{{date}}に承認',
+    noProof: 'この登録には、保管中の書類がありません。',
+    rolledOver: '提出後の4月1日に進級しています。書類には前の学年が書かれている場合があります。',
+  },
+  facts: {
+    sharer: '先輩保護者',
+    entryYear: '入学年度',
+    cramSchool: '通っていた塾',
+    examClass: 'クラス',
+    submittedAt: '提出日',
+    reviewedAt: '審査日',
+    reason: '理由',
+  },
+  viewer: { proof: '提出された書類', zoomIn: '拡大', zoomOut: '縮小', turn: '右に回転' },
+  checks: { title: '承認するには、書類の3点を確認してください', since: '{{date}}以降' },
+  decision: {
+    approve: { action: '承認する', done: '承認しました' },
+    reject: {
+      action: '差し戻す',
+      title: '書類を差し戻す',
+      effect: '理由は先輩保護者に表示され、再提出できます。',
+      example: '発行日が写っていません。ページ全体を撮影してください。',
+      send: '理由を送って差し戻す',
+      done: '差し戻しました',
+    },
+    'request-proof': {
+      action: '新しい書類を依頼',
+      title: '新しい書類を依頼する',
+      effect:
+        'この書類は消去され、新しい書類が承認されるまで検索に表示されません。予約済みの通話は続きます。',
+      example: '新年度の書類をお送りください。',
+      send: '依頼を送る',
+      done: '依頼を送りました',
+    },
+  },
+  payouts: {
+    month: '対象月',
+    hasUnpaid: '{{month}}（未払いあり）',
+    filter: '支払い状況',
+    filters: { all: 'すべて', unpaid: '未払い', paid: '支払い済み' },
+    csv: 'CSVを保存',
+    pairCalls: 'この2人の通話は計{{count}}回',
+    markOne: 'この1件だけ記録',
+    markAll: '{{amount}}を支払い済みにする',
+    confirmTitle: '{{name}}さんに{{amount}}を支払いましたか？',
+    confirmText: 'アプリの外で行った支払いを記録します。取り消しはできません。',
+    confirmAction: '支払い済みにする',
+    marked: '支払い済みにしました',
+    alreadyPaid: {
+      title: 'すでに支払い済みでした',
+      message:
+        '一覧を開いた後に支払い済みになった通話があります。二重に支払っていないかご確認ください。',
+    },
+    emptyTitle: '支払いはまだありません',
+    emptyText: '通話が完了するたびに、ここに追加されます。',
+    noneTitle: 'この月に該当はありません',
+    noneText: '対象月か支払い状況を変えてください。',
+  },
+};

@@ -105,7 +105,6 @@ export default {
     onFile: '書類は提出済みです。差し替える場合のみ画像を追加してください。',
     chosen: '選択した書類',
     discard: 'この画像を取り消す',
-    required: '書類の画像を追加してください。',
     camera: '撮影する',
     library: '写真から選ぶ',
     file: 'ファイルを選ぶ',

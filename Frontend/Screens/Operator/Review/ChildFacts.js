@@ -1,0 +1,51 @@
+import { schoolById } from '@advice/shared/schools.js';
+import { schoolYear } from '@advice/shared/time.js';
+import { useTranslation } from 'react-i18next';
+import { AppText, Column, Note, Panel, Row, Rule, StatusTag } from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { serverNow } from '../../../utils/serverTime';
+
+/** What the sharer entered, to be held against the document. */
+export default function ChildFacts({ child }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const school = schoolById(child.schoolId);
+  const { submittedAt, reviewedAt } = child;
+  const facts = {
+    sharer: child.sharer.nickname,
+    entryYear: child.entryYear,
+    cramSchool: child.cramSchool,
+    examClass: child.examClass,
+    submittedAt: submittedAt && format.fullDate(submittedAt),
+    reviewedAt: reviewedAt && format.fullDate(reviewedAt),
+    reason: child.rejectReason ?? child.proofRequest,
+  };
+  const rolledOver = submittedAt && schoolYear(submittedAt) < schoolYear(serverNow());
+  return (
+    <Panel gap={8}>
+      <Row top>
+        <Column grow gap={2}>
+          <AppText role="heading" aria-level={2} variant="bar">
+            {school?.name}
+          </AppText>
+          <AppText variant="heading">{`${format.grade(child.grade)} · ${school?.prefecture}`}</AppText>
+        </Column>
+        <StatusTag kind="child" status={child.archived ? 'archived' : child.verification} />
+      </Row>
+      {rolledOver && <Note text={t('operator.review.rolledOver')} />}
+      <Rule />
+      {Object.entries(facts)
+        .filter(([, value]) => value)
+        .map(([name, value]) => (
+          <Row top key={name}>
+            <AppText variant="small" color="secondary" style={{ flex: 2 }}>
+              {t(`operator.facts.${name}`)}
+            </AppText>
+            <AppText variant="label" style={{ flex: 3 }}>
+              {value}
+            </AppText>
+          </Row>
+        ))}
+    </Panel>
+  );
+}

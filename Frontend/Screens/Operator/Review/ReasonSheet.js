@@ -1,0 +1,38 @@
+import { LENGTH } from '@advice/shared/limits.js';
+import { reasonSchema } from '@advice/shared/schemas/operator.js';
+import { useTranslation } from 'react-i18next';
+import { Button, confirm, FormFailure, FormText, Sheet } from '../../../components';
+import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
+
+/** Takes the reason that the sharer will read. decision: reject or request-proof. */
+export default function ReasonSheet({ decision, decide, onClose }) {
+  const { t } = useTranslation();
+  const words = t(`operator.decision.${decision}`, { returnObjects: true });
+  const form = useSchemaForm(reasonSchema, {
+    defaultValues: { reason: '' },
+    onSubmit: ({ reason }) => decide({ decision, reason }),
+  });
+  async function close() {
+    const question = { ...t('common.discardDialog', { returnObjects: true }), danger: true };
+    if (!form.dirty || (await confirm(question))) onClose();
+  }
+  return (
+    <Sheet
+      visible
+      title={words.title}
+      subtitle={words.effect}
+      onClose={close}
+      footer={<Button title={words.send} busy={form.busy} onPress={form.submit} />}
+    >
+      <FormText
+        multiline
+        form={form}
+        name="reason"
+        length={LENGTH.rejectReason}
+        label={t('operator.facts.reason')}
+        placeholder={words.example}
+      />
+      <FormFailure form={form} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import { saveFile } from '../../utils/saveFile';
+import { api } from '../apiClient';
+
+const BYTE_ORDER_MARK = '\ufeff';
+
+export const fetchReviewList = (params, signal) =>
+  api.get('/operator/children', { params, signal });
+
+export const fetchChildForReview = (childId, signal) =>
+  api.get(`/operator/children/${childId}`, { signal });
+
+/** The proof as a data address. An image element could not send the token itself. */
+export async function fetchProof(childId, signal) {
+  const blob = await api.get(`/children/${childId}/proof`, { responseType: 'blob', signal });
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+/** decision: approve, reject or request-proof. */
+export const postDecision = (childId, decision, body) =>
+  api.post(`/operator/children/${childId}/${decision}`, body);
+
+export const fetchPayoutMonths = async (signal) =>
+  (await api.get('/operator/payouts/months', { signal })).items;
+
+export const fetchPayouts = (params, signal) => api.get('/operator/payouts', { params, signal });
+
+export const postPaid = (ids) => api.post('/operator/payouts/paid', { ids });
+
+export async function savePayoutFile(params) {
+  const csv = await api.get('/operator/payouts.csv', { params, responseType: 'text' });
+  // A browser drops the mark as it decodes the answer, and Japanese Excel needs it.
+  const text = csv.startsWith(BYTE_ORDER_MARK) ? csv : BYTE_ORDER_MARK + csv;
+  await saveFile({ name: `payouts-${params.month}.csv`, mimeType: 'text/csv', text });
+}
