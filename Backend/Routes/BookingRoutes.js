@@ -1,5 +1,6 @@
-import { bookingListQuery } from '#shared/schemas/arranging.js';
+import { bookingListQuery, calendarQuery } from '#shared/schemas/arranging.js';
 import { bookingView } from '../Services/Bookings/bookingViews.js';
+import { calendarFile } from '../Services/Bookings/calendarFile.js';
 import { freeTimesInThread, freeTimesWithSharer } from '../Services/Bookings/freeTimes.js';
 import { cancelBooking, listBookings, ownBooking } from '../Services/Bookings/ownBookings.js';
 import { confirmProposal } from '../Services/Bookings/proposals.js';
@@ -41,6 +42,14 @@ export default [
     method: 'get',
     path: '/bookings/:id',
     ...giving(({ actor, params }) => ownBooking(actor, params.id)),
+  },
+  {
+    method: 'get',
+    path: '/bookings/:id/calendar',
+    access: 'member',
+    query: calendarQuery,
+    handle: ({ context, actor, params, query }) => calendarFile(context, actor, params.id, query),
+    send: (response, text) => response.attachment('school-advice-call.ics').send(text),
   },
   {
     method: 'post',

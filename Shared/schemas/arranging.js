@@ -57,3 +57,5 @@ export const readMarkSchema = z.object({ seq });
 export const bookingListQuery = pageQuery.extend({
   when: z.enum(['upcoming', 'past']).optional(),
 });
+
+export const calendarQuery = z.object({ language: z.enum(['ja', 'en']).default('ja') });

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '../Services/queryKeys';
 
-const SHOWN = ['thread', 'threads', 'requests', 'booking', 'bookings', 'freeTimes'];
+const SHOWN = ['thread', 'threads', 'requests', 'booking', 'bookings', 'freeTimes', 'sharer'];
 
 /**
  * A change to a request or a booking. It stays pending until the screens have the result, so that

@@ -1,16 +1,18 @@
-import { cancelBooking, fetchBooking, fetchBookings } from '../Services/bookings';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { saveFile } from '../../utils/saveFile';
+import {
+  bookingsQuery,
+  cancelBooking,
+  fetchBooking,
+  fetchCalendarFile,
+} from '../Services/bookings';
 import { queryKeys } from '../Services/queryKeys';
 import { useArrangingAction } from './useArrangingAction';
 import { useListedRecord } from './useListedRecord';
-import { usePagedQuery } from './usePagedQuery';
 
 /** when: upcoming or past. */
-export const useBookings = (when) =>
-  usePagedQuery({
-    queryKey: queryKeys.bookings(when),
-    fetchPage: (cursor, signal) => fetchBookings(when, cursor, signal),
-    meta: { persist: true },
-  });
+export const useBookings = (when) => useInfiniteQuery(bookingsQuery(when));
 
 export const useBooking = (id) =>
   useListedRecord({
@@ -21,3 +23,13 @@ export const useBooking = (id) =>
   });
 
 export const useCancelBooking = (id) => useArrangingAction(() => cancelBooking(id));
+
+export function useAddToCalendar(id) {
+  const { i18n } = useTranslation();
+  return useMutation({
+    async mutationFn() {
+      const text = await fetchCalendarFile(id, i18n.language);
+      await saveFile({ name: 'school-advice-call.ics', mimeType: 'text/calendar', text });
+    },
+  });
+}

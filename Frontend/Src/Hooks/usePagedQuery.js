@@ -1,13 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { pagedQuery } from '../Services/pagedQuery';
 
-/** An infinite query over `{ items, nextCursor }` pages. `fetchPage(cursor, signal)` gets one. */
-export function usePagedQuery({ fetchPage, ...options }) {
-  return useInfiniteQuery({
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    ...options,
-  });
-}
+export { itemsOf } from '../Services/pagedQuery';
 
-export const itemsOf = (query) => query.data?.pages.flatMap((page) => page.items) ?? [];
+export const usePagedQuery = (options) => useInfiniteQuery(pagedQuery(options));

@@ -31,9 +31,13 @@ export function useSendRequest(childId) {
 export const useAnswerRequest = (id) =>
   useArrangingAction(({ action, ...body }) => answerRequest(id, action, body));
 
-/** `mutate({ proposal, action })` */
-export const useAnswerProposal = () =>
-  useArrangingAction(({ proposal, action }) => answerProposal(proposal, action));
+/** `mutate(action)`: confirm, withdraw, or accept the open request with this proposal's time. */
+export const useAnswerProposal = (proposal) =>
+  useArrangingAction((action) =>
+    action === 'accept'
+      ? answerRequest(proposal.requestId, action, { slotAt: proposal.slotAt })
+      : answerProposal(proposal, action),
+  );
 
 /** Stored, so that times can be proposed offline. The server checks each one again. */
 export const useFreeTimes = ({ requestId, sharerId }, options) =>

@@ -1,7 +1,14 @@
 import { api } from '../apiClient';
+import { pagedQuery } from './pagedQuery';
+import { queryKeys } from './queryKeys';
 
-export const fetchBookings = (when, cursor, signal) =>
-  api.get('/bookings', { params: { when, cursor }, signal });
+/** The options of a list of bookings, which the screens and the reminders both watch. */
+export const bookingsQuery = (when) =>
+  pagedQuery({
+    queryKey: queryKeys.bookings(when),
+    fetchPage: (cursor, signal) => api.get('/bookings', { params: { when, cursor }, signal }),
+    meta: { persist: true },
+  });
 
 export const fetchBooking = (id, signal) => api.get(`/bookings/${id}`, { signal });
 

@@ -3,10 +3,11 @@ import { loadPreferences } from '../../utils/preferences';
 import { loadServerTime } from '../../utils/serverTime';
 import { startConnection } from './Connection';
 import { startChat } from './Conversation';
+import { startReminders } from './reminders';
 import { restoreSession, whileSignedIn } from './session';
 
 /** What runs for the signed-in account: each is `(account) => stop`. */
-const ACCOUNT_SERVICES = [startConnection, startChat];
+const ACCOUNT_SERVICES = [startConnection, startChat, startReminders];
 
 /** Everything that happens once, before the first screen. None of it waits for the network. */
 export async function launch() {

@@ -1,16 +1,17 @@
-import { bookingActions, changeableUntil, holdsTime } from '@advice/shared/bookingLifecycle.js';
+import { bookingActions, changeableUntil } from '@advice/shared/bookingLifecycle.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { confirm, ErrorNote, ListRow, Panel, Rule, toast } from '../../../components';
-import { useCancelBooking } from '../../../Src/Hooks/useBookings';
+import { useAddToCalendar, useCancelBooking } from '../../../Src/Hooks/useBookings';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 
-/** What can be done with a booking that is still to come. */
+/** What can be done with a booking until its last hour. */
 export default function BookingChanges({ booking, name, now }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const cancel = useCancelBooking(booking.id);
+  const calendar = useAddToCalendar(booking.id);
   const offered = bookingActions(booking, 'parent', now);
 
   const changeTime = () =>
@@ -25,25 +26,32 @@ export default function BookingChanges({ booking, name, now }) {
     );
   };
 
-  if (!holdsTime(booking)) return null;
+  if (!offered.includes('cancel')) return null;
   return (
     <>
       <ErrorNote error={cancel.error} onRetry={askToCancel} />
-      {offered.includes('cancel') && (
-        <Panel flush>
-          <ListRow icon="swap-horizontal" title={t('bookings.changeTime')} onPress={changeTime} />
-          <Rule />
-          <ListRow
-            danger
-            icon="close-circle-outline"
-            title={t('bookings.cancel')}
-            detail={t('bookings.cancelUntil', { time: format.dayTime(changeableUntil(booking)) })}
-            end={null}
-            disabled={cancel.isPending}
-            onPress={askToCancel}
-          />
-        </Panel>
-      )}
+      <ErrorNote error={calendar.error} onRetry={calendar.mutate} />
+      <Panel flush>
+        <ListRow
+          icon="calendar-outline"
+          title={t('bookings.addToCalendar')}
+          end={null}
+          disabled={calendar.isPending}
+          onPress={() => calendar.mutate()}
+        />
+        <Rule />
+        <ListRow icon="swap-horizontal" title={t('bookings.changeTime')} onPress={changeTime} />
+        <Rule />
+        <ListRow
+          danger
+          icon="close-circle-outline"
+          title={t('bookings.cancel')}
+          detail={t('bookings.cancelUntil', { time: format.dayTime(changeableUntil(booking)) })}
+          end={null}
+          disabled={cancel.isPending}
+          onPress={askToCancel}
+        />
+      </Panel>
     </>
   );
 }

@@ -12,6 +12,7 @@ import {
   Screen,
   TopicPills,
 } from '../../../components';
+import SafetyMenu from '../../../components/SafetyMenu';
 import { useBooking } from '../../../Src/Hooks/useBookings';
 import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
 import { useFormat } from '../../../Src/Hooks/useFormat';
@@ -32,6 +33,7 @@ export default function BookingDetail({ route, navigation }) {
   return (
     <Screen
       title={t('bookings.detailTitle')}
+      actions={<SafetyMenu person={booking?.counterpart} bookingId={booking?.id} />}
       footer={booking && <BookingFooter {...{ booking, now }} onOpenChat={openChat} />}
     >
       <QueryView query={query}>

@@ -1,7 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { EmptyView, PagedList, Screen } from '../../../components';
+import { useOpenTab } from '../../../Src/Hooks/useOpenTab';
+import { useSession } from '../../../Src/Hooks/useSession';
+import { useThreads } from '../../../Src/Hooks/useThreads';
+import ThreadRow from './ThreadRow';
+
+const renderThread = ({ item }) => <ThreadRow thread={item} />;
 
 export default function Chats() {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Chats')} />;
+  const { role } = useSession();
+  const openTab = useOpenTab();
+  const side = role === 'sharer' ? 'sharer' : 'asker';
+  const empty = (
+    <EmptyView
+      icon="chatbubbles-outline"
+      title={t('chats.empty.title')}
+      text={t(`chats.empty.${side}.text`)}
+      action={t(`chats.empty.${side}.action`)}
+      onAction={() => openTab(side === 'sharer' ? 'Requests' : 'Search')}
+    />
+  );
+  return (
+    <Screen title={t('common.tabs.Chats')} scroll={false}>
+      <PagedList
+        query={useThreads()}
+        renderItem={renderThread}
+        empty={empty}
+        ItemSeparatorComponent={null}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ list: { paddingBottom: 24 } });

@@ -1,7 +1,52 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Column, EmptyView, ErrorNote, PagedList, Screen } from '../../../components';
+import { useOpenRequests } from '../../../Src/Hooks/useRequests';
+import DeclineSheet from '../../Common/Chats/DeclineSheet';
+import SharerStanding from '../Setup/SharerStanding';
+import RequestCard from './RequestCard';
 
-export default function Requests() {
+export default function Requests({ navigation }) {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Requests')} />;
+  const query = useOpenRequests('sharer');
+  // These outlive their card, which leaves the list as soon as the request is no longer open.
+  const [declining, setDeclining] = useState(null);
+  const [failure, setFailure] = useState(null);
+
+  const header = (
+    <>
+      <SharerStanding style={styles.above} />
+      {failure?.code === 'request_not_open' && (
+        <Column style={styles.above}>
+          <ErrorNote error={failure} />
+        </Column>
+      )}
+    </>
+  );
+  const empty = (
+    <EmptyView
+      icon="file-tray-outline"
+      title={t('chats.requests.emptyTitle')}
+      text={t('chats.requests.emptyText')}
+      action={t('chats.requests.emptyAction')}
+      onAction={() => navigation.navigate('SharerSetup')}
+    />
+  );
+  const renderRequest = ({ item }) => (
+    <RequestCard
+      key={item.id}
+      request={item}
+      onDecline={() => setDeclining(item)}
+      onFailure={setFailure}
+    />
+  );
+  return (
+    <Screen title={t('common.tabs.Requests')} scroll={false}>
+      <PagedList {...{ query, header, empty }} renderItem={renderRequest} />
+      {declining && <DeclineSheet request={declining} onClose={() => setDeclining(null)} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ above: { marginBottom: 10 } });

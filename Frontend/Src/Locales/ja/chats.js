@@ -1,1 +1,137 @@
-export default {};
+export default {
+  empty: {
+    title: 'チャットはまだありません',
+    asker: {
+      text: '先輩保護者にリクエストを送ると、ここで日程を相談できます。',
+      action: '先輩保護者をさがす',
+    },
+    sharer: { text: 'リクエストが届くと、ここで日程を相談できます。', action: 'リクエストを見る' },
+  },
+  unread: '未読{{number}}件',
+  yourTurn: 'あなたの番です',
+
+  messages: 'やりとり',
+  message: 'メッセージ',
+  placeholder: 'メッセージを入力',
+  you: 'あなた',
+  removed: 'このメッセージは削除されました',
+  safety: '安全のため、電話番号・メールアドレス・リンクは送れません。',
+  background: '受験時の塾・クラス：{{background}}',
+  noTimeYet: '日時は未定です。候補を選びましょう',
+  closesAt: 'チャットは {{time}} まで使えます',
+  newMessages: '新着メッセージ {{count}}件',
+  toLatest: '最新へ移動',
+
+  queued: '送信待ち',
+  sending: '送信中',
+  notSent: '未送信',
+  notSentBecause: '送信していません。',
+  discard: '削除',
+  found: {
+    phone: '電話番号は送れません：',
+    email: 'メールアドレスは送れません：',
+    link: 'リンクは送れません：',
+    handle: 'LINEなどのIDは送れません：',
+  },
+
+  proposed: '候補：{{time}}',
+  confirmed: '確定',
+  proposal: {
+    replaced: '別の日時に決まりました',
+    withdrawn: '取り下げ済み',
+    lapsed: 'この日時は受付を終了しました',
+    taken: 'この日時は空きがなくなりました',
+    moves: '確定すると、{{time}} の予約がこの日時に変わります。',
+  },
+  actions: {
+    accept: 'この日時で承諾する',
+    acceptOnly: '承諾する',
+    decline: '見送る',
+    confirm: '確定する',
+    counter: '別の日時',
+    withdraw: '取り下げる',
+    calendar: 'カレンダーに追加',
+    change: '日時を変更',
+  },
+
+  cards: {
+    booking_confirmed: { anyone: '{{time}} で予約が確定しました' },
+    booking_moved: { anyone: '{{time}} に変更しました' },
+    booking_cancelled: {
+      you: '{{time}} の予約をキャンセルしました',
+      them: '{{name}}さんが {{time}} の予約をキャンセルしました',
+      anyone: '{{time}} の予約はキャンセルされました',
+    },
+    booking_completed: { anyone: '{{time}} の通話が完了しました' },
+    booking_no_show: { anyone: '{{time}} の通話は成立しませんでした' },
+    request_accepted: {
+      you: 'リクエストを承諾しました',
+      anyone: '{{name}}さんがリクエストを承諾しました',
+    },
+    request_declined: {
+      you: 'リクエストを見送りました',
+      anyone: '{{name}}さんは今回のリクエストを見送りました',
+    },
+    request_withdrawn: {
+      you: 'リクエストを取り下げました',
+      anyone: '{{name}}さんがリクエストを取り下げました',
+    },
+    request_expired: { anyone: '72時間返答がなかったため、期限切れになりました' },
+    proposal_withdrawn: {
+      you: '{{time}} の候補を取り下げました',
+      anyone: '{{name}}さんが {{time}} の候補を取り下げました',
+    },
+    thread_closed: { anyone: 'このチャットは終了しました' },
+    other: 'リクエストが更新されました',
+  },
+
+  locked: {
+    asker: '{{name}}さんが承諾するとメッセージを送れます。返答の期限は {{time}} です。',
+    sharer: '承諾すると{{name}}さんとチャットできます。返答の期限は {{time}} です。',
+  },
+  findAnother: 'ほかの先輩保護者をさがす',
+  withdrawRequest: 'リクエストを取り下げる',
+  withdrawDialog: {
+    title: 'リクエストを取り下げますか？',
+    message: '{{name}}さんにお知らせします。あとで送り直すこともできます。',
+    action: '取り下げる',
+    cancel: 'そのままにする',
+  },
+  decline: {
+    title: 'リクエストを見送りますか？',
+    reason: '理由',
+    hint: '{{name}}さんに表示されます。',
+    placeholder: '申し訳ありません。今月は時間が取れそうにありません。',
+    action: 'リクエストを見送る',
+    done: 'リクエストを見送りました',
+  },
+
+  requests: {
+    emptyTitle: '返答待ちのリクエストはありません',
+    emptyText: '相談者からリクエストが届くと、ここに表示されます。',
+    emptyAction: 'プロフィールと受付時間を編集',
+    honorarium: '謝礼',
+    replyWithin: '返答期限まで{{span}}',
+    times: '候補日時',
+    noTimes: '候補日時はありません。チャットで相談できます。',
+    later: 'チャットで相談する',
+    acceptAndBook: '承諾して予約',
+  },
+
+  form: {
+    title: 'リクエストを送る',
+    perCall: '30分 {{price}} · 謝礼は運営が負担',
+    message: '最初のメッセージ',
+    placeholder: 'お子さまの学年や、聞いてみたいことをお書きください。',
+    topics: '聞きたいこと',
+    times: 'ご都合のよい日時',
+    timesHint: '3件まで。候補があると、承諾と同時に予約が決まります。',
+    chooseTimes: '日時を選ぶ',
+    changeTimes: '日時を選び直す',
+    lifetime: '72時間以内に返答がない場合、リクエストは期限切れになります。',
+    send: 'リクエストを送信',
+    openOnes: '返答待ちのリクエスト',
+    openExisting: 'チャットを開く',
+    swapNearest: '近い空き時間に差し替えられます',
+  },
+};

@@ -1,0 +1,52 @@
+import { createEvent } from 'ics';
+import { TALK_OPENS_BEFORE } from '#shared/limits.js';
+import { schoolById } from '#shared/schools.js';
+import { MINUTE, toMs } from '#shared/time.js';
+import ChatMessage from '../../Models/ChatMessage.js';
+import { bookingView } from './bookingViews.js';
+import { ownBooking } from './ownBookings.js';
+
+const APP_NAME = 'School Advice Call';
+
+const WORDS = {
+  en: {
+    title: (name) => `Call with ${name ?? 'a former member'}`,
+    how: `Open ${APP_NAME} and press Start talk.`,
+  },
+  ja: {
+    title: (name) => `${name ? `${name}さん` : '退会したユーザー'}と通話`,
+    how: `${APP_NAME} の「トークを始める」から通話できます。`,
+  },
+};
+
+/** Every move and every ending leaves a card, so their number only rises. */
+async function revisionOf({ id, requestId }) {
+  return (await ChatMessage.countDocuments({ requestId, 'card.bookingId': id })) - 1;
+}
+
+/** A booking as an iCalendar file. Its UID never changes, so a later file updates the same event. */
+export async function calendarFile(context, actor, bookingId, { language }) {
+  const booking = await bookingView(actor.id, await ownBooking(actor, bookingId));
+  const words = WORDS[language];
+  const title = words.title(booking.counterpart.deleted ? null : booking.counterpart.nickname);
+  const cancelled = booking.status === 'cancelled';
+  const alarm = {
+    action: 'display',
+    description: title,
+    trigger: { minutes: TALK_OPENS_BEFORE / MINUTE, before: true },
+  };
+  const { error, value } = createEvent({
+    productId: `-//${APP_NAME}//Bookings//EN`,
+    uid: `${booking.id}@school-advice-call`,
+    sequence: await revisionOf(booking),
+    timestamp: context.clock.now(),
+    start: toMs(booking.startAt),
+    duration: { minutes: booking.durationMin },
+    status: cancelled ? 'CANCELLED' : 'CONFIRMED',
+    title,
+    description: [schoolById(booking.child.schoolId)?.name, words.how].filter(Boolean).join('\n'),
+    alarms: cancelled ? [] : [alarm],
+  });
+  if (error) throw error;
+  return value;
+}

@@ -1,0 +1,98 @@
+import { slotStart } from '@advice/shared/fields.js';
+import { LENGTH } from '@advice/shared/limits.js';
+import { requestFormSchema } from '@advice/shared/schemas/arranging.js';
+import { TOPICS } from '@advice/shared/topics.js';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Button,
+  Column,
+  FormControl,
+  FormText,
+  InitialCircle,
+  Note,
+  Row,
+  Screen,
+  TopicChooser,
+  useLeaveGuard,
+} from '../../../components';
+import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useSendRequest } from '../../../Src/Hooks/useRequests';
+import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
+import { useSearchQuestion } from '../../../Src/Hooks/useSearchQuestion';
+import RequestRefusal from './RequestRefusal';
+import TimesField from './TimesField';
+
+export default function RequestFields({ sharer, topics = [], slotAt }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const question = useSearchQuestion();
+  const { name, school } = useCounterpart({ counterpart: sharer, child: sharer.child });
+  const request = useSendRequest(sharer.child.id);
+  const form = useSchemaForm(requestFormSchema, {
+    defaultValues: {
+      message: question,
+      topics: TOPICS.filter((topic) => topics.includes(topic)),
+      proposedSlots: [slotStart.safeParse(slotAt).data].filter(Boolean),
+    },
+    onSubmit: (values) => request.mutateAsync(values).then(({ id }) => openThread(id)),
+  });
+  const allowLeaving = useLeaveGuard(form.dirty);
+  function openThread(requestId) {
+    allowLeaving();
+    navigation.replace('Thread', { requestId });
+  }
+
+  const { getValues, resetField } = form;
+  useEffect(() => {
+    if (!getValues('message')) resetField('message', { defaultValue: question });
+  }, [question, getValues, resetField]);
+
+  const footer = (
+    <>
+      <RequestRefusal form={form} />
+      <Button icon="send" title={t('chats.form.send')} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Screen title={t('chats.form.title')} footer={footer} gap={20}>
+      <Row gap={12}>
+        <InitialCircle name={name} size={52} />
+        <Column grow gap={0}>
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="small" color="secondary">
+            {school}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {t('chats.form.perCall', { price: format.yen(sharer.pricePer30) })}
+          </AppText>
+        </Column>
+      </Row>
+      <FormText
+        multiline
+        form={form}
+        name="message"
+        label={t('chats.form.message')}
+        hint={t('errors.lengths.too_short', LENGTH.firstMessage)}
+        placeholder={t('chats.form.placeholder')}
+        length={LENGTH.firstMessage}
+      />
+      <FormControl form={form} name="topics" label={t('chats.form.topics')}>
+        {(field) => <TopicChooser {...field} />}
+      </FormControl>
+      <FormControl
+        form={form}
+        name="proposedSlots"
+        label={t('common.optional', { label: t('chats.form.times') })}
+        hint={t('chats.form.timesHint')}
+      >
+        {(field) => <TimesField sharerId={sharer.id} {...field} />}
+      </FormControl>
+      <Note tone="quiet" icon="hourglass-outline" text={t('chats.form.lifetime')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Icon } from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { radius, useStyles } from '../../../Src/Theme';
+
+export default function Bubble({ message, mine, chat }) {
+  const { t } = useTranslation();
+  const styles = useStyles(build);
+  const format = useFormat();
+  const { state, body, sentAt } = message;
+  const failed = state === 'failed';
+  return (
+    <View
+      role="group"
+      aria-label={mine ? t('chats.you') : chat.name}
+      style={[styles.line, mine && styles.ownLine]}
+    >
+      <View style={[styles.bubble, mine ? styles.own : styles.theirs, failed && styles.failed]}>
+        <AppText
+          selectable
+          color={mine && !failed ? 'onPrimary' : 'text'}
+          style={[styles.text, !body && styles.removed]}
+        >
+          {chat.words(message)}
+        </AppText>
+      </View>
+      {!state && (
+        <AppText variant="caption" color="secondary">
+          {format.time(sentAt)}
+        </AppText>
+      )}
+      {state === 'sending' && (
+        <View role="img" aria-label={t('chats.sending')}>
+          <Icon name="paper-plane-outline" size={14} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const build = (palette) => ({
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
+  ownLine: { flexDirection: 'row-reverse' },
+  bubble: {
+    maxWidth: '72%',
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: radius.bubble,
+    borderWidth: 1,
+    borderColor: palette.clear,
+  },
+  own: { borderBottomRightRadius: 4, backgroundColor: palette.primary },
+  theirs: { borderBottomLeftRadius: 4, backgroundColor: palette.incoming },
+  failed: { borderColor: palette.red, backgroundColor: palette.card },
+  text: { fontSize: 15, lineHeight: 22 },
+  removed: { fontStyle: 'italic' },
+});

@@ -1,0 +1,50 @@
+import { LENGTH } from '@advice/shared/limits.js';
+import { declineSchema } from '@advice/shared/schemas/arranging.js';
+import { useTranslation } from 'react-i18next';
+import { Button, confirm, FormFailure, FormText, Sheet, toast } from '../../../components';
+import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
+import { useAnswerRequest } from '../../../Src/Hooks/useRequests';
+import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
+
+/** Declines a request, with an optional reason. Drawn while it is mounted. */
+export default function DeclineSheet({ request, onClose }) {
+  const { t } = useTranslation();
+  const { name } = useCounterpart(request);
+  const answer = useAnswerRequest(request.id);
+  const form = useSchemaForm(declineSchema, {
+    defaultValues: { reason: '' },
+    async onSubmit({ reason }) {
+      await answer.mutateAsync({ action: 'decline', reason });
+      toast(t('chats.decline.done'));
+      onClose();
+    },
+  });
+  async function leave() {
+    const question = { ...t('common.discardDialog', { returnObjects: true }), danger: true };
+    if (!form.dirty || (await confirm(question))) onClose();
+  }
+  const footer = (
+    <>
+      <FormFailure form={form} />
+      <Button
+        kind="danger"
+        title={t('chats.decline.action')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </>
+  );
+  return (
+    <Sheet visible title={t('chats.decline.title')} footer={footer} onClose={leave}>
+      <FormText
+        multiline
+        form={form}
+        name="reason"
+        label={t('common.optional', { label: t('chats.decline.reason') })}
+        hint={t('chats.decline.hint', { name })}
+        placeholder={t('chats.decline.placeholder')}
+        length={LENGTH.declineReason}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { requestActions, requestStatus } from '@advice/shared/requestLifecycle.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, confirm, ErrorNote, Note, Row } from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useOpenTab } from '../../../Src/Hooks/useOpenTab';
+import { useAnswerRequest } from '../../../Src/Hooks/useRequests';
+import { size, useStyles } from '../../../Src/Theme';
+import DeclineSheet from './DeclineSheet';
+
+/** In the composer's place while nobody can write: why not, and what can be done. */
+export default function LockedFooter({ thread, name, now }) {
+  const { t } = useTranslation();
+  const styles = useStyles(build);
+  const format = useFormat();
+  const openTab = useOpenTab();
+  const answer = useAnswerRequest(thread.id);
+  const [declining, setDeclining] = useState(false);
+  const { role } = thread;
+  const status = requestStatus(thread, now);
+  const actions = requestActions(thread, role, now);
+
+  async function withdraw() {
+    const question = t('chats.withdrawDialog', { returnObjects: true, name });
+    if (await confirm({ ...question, danger: true })) answer.mutate({ action: 'withdraw' });
+  }
+  const button = (title, props) => (
+    <Button compact kind="outline" title={t(title)} style={styles.share} {...props} />
+  );
+  const text =
+    status === 'open'
+      ? t(`chats.locked.${role}`, { name, time: format.dayTime(thread.expiresAt) })
+      : t('errors.codes.thread_closed');
+  const offersSearch = role === 'asker' && status !== 'open' && status !== 'accepted';
+  return (
+    <View style={styles.frame}>
+      <Note tone="quiet" text={text} />
+      <ErrorNote error={answer.error} />
+      {(actions.length > 0 || offersSearch) && (
+        <Row wrap gap={10}>
+          {actions.includes('decline') &&
+            button('chats.actions.decline', { onPress: () => setDeclining(true) })}
+          {actions.includes('accept') &&
+            button('chats.actions.acceptOnly', {
+              kind: 'primary',
+              busy: answer.isPending,
+              onPress: () => answer.mutate({ action: 'accept' }),
+            })}
+          {actions.includes('withdraw') &&
+            button('chats.withdrawRequest', { busy: answer.isPending, onPress: withdraw })}
+          {offersSearch && button('chats.findAnother', { onPress: () => openTab('Search') })}
+        </Row>
+      )}
+      {declining && <DeclineSheet request={thread} onClose={() => setDeclining(false)} />}
+    </View>
+  );
+}
+
+const build = (palette) => ({
+  frame: {
+    gap: 10,
+    padding: size.gutter,
+    paddingTop: 14,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+    backgroundColor: palette.bar,
+  },
+  share: { flexGrow: 1, flexBasis: 120 },
+});

@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Platform, View } from 'react-native';
+import { Button, IconButton } from '../../../components';
+import { useOnline } from '../../../Src/Hooks/useOnline';
+import { useReadMark } from '../../../Src/Hooks/useReadMark';
+import { radius, size, usePalette, useStyles } from '../../../Src/Theme';
+import { useStickToEnd } from './useStickToEnd';
+
+const KEEP_PLACE = { startRenderingFromBottom: true };
+// On the web any scroll counts as a drag, the list's own included.
+const DISMISS_KEYBOARD = Platform.select({ ios: 'interactive', android: 'on-drag' });
+
+const keyOf = (row) => row.key;
+const typeOf = (row) => row.message.kind;
+
+/** A thread's rows, newest at the bottom. Its ref has `toEnd()`. */
+export default function MessageList({ ref, thread, conversation, rows, renderRow }) {
+  const { t } = useTranslation();
+  const styles = useStyles(build);
+  const palette = usePalette();
+  const list = useRef(null);
+  const { away, toEnd, follow, onScroll } = useStickToEnd(list);
+  useImperativeHandle(ref, () => ({ toEnd }));
+  const { messages, error, hasEarlier, loadingEarlier, loadEarlier } = conversation;
+
+  // The wish outlasts a failure or a tunnel, so the page comes without scrolling away and back.
+  const firstSeq = messages[0]?.seq;
+  const [wantedBefore, setWantedBefore] = useState(null);
+  const due = useOnline() && !error && hasEarlier && wantedBefore === firstSeq;
+  useEffect(() => {
+    if (due) loadEarlier();
+  }, [due, wantedBefore, loadEarlier]);
+
+  const lastSeq = messages.at(-1)?.seq ?? 0;
+  const [seenSeq, setSeenSeq] = useState(lastSeq);
+  if (!away && seenSeq !== lastSeq) setSeenSeq(lastSeq);
+  useReadMark(thread, seenSeq);
+  const unseen = rows.filter(({ message, mine }) => !mine && message.seq > seenSeq).length;
+  useEffect(follow);
+
+  // The same height whether or not it spins, so that nothing below it moves.
+  const header = (
+    <View style={styles.header}>
+      {loadingEarlier && (
+        <ActivityIndicator aria-label={t('common.loading')} color={palette.link} />
+      )}
+    </View>
+  );
+  return (
+    <View style={styles.frame} onLayout={follow}>
+      <FlashList
+        ref={list}
+        role="log"
+        aria-live="off"
+        aria-label={t('chats.messages')}
+        tabIndex={0}
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={KEEP_PLACE}
+        onStartReached={() => setWantedBefore(firstSeq)}
+        onStartReachedThreshold={1}
+        onScroll={onScroll}
+        onContentSizeChange={follow}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={DISMISS_KEYBOARD}
+      />
+      {away && (
+        <View style={[styles.float, unseen === 0 && styles.corner]}>
+          {unseen > 0 ? (
+            <Button
+              compact
+              icon="arrow-down"
+              title={t('chats.newMessages', { count: unseen })}
+              onPress={toEnd}
+              style={styles.pill}
+            />
+          ) : (
+            <IconButton
+              kind="tinted"
+              icon="arrow-down"
+              label={t('chats.toLatest')}
+              onPress={toEnd}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const build = () => ({
+  frame: { flex: 1 },
+  header: { height: 28, justifyContent: 'flex-end' },
+  float: { position: 'absolute', bottom: 10, alignSelf: 'center' },
+  corner: { right: size.gutter },
+  pill: { borderRadius: radius.sheet },
+});

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Column, Note, Row, Rule, TopicPills } from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { size } from '../../../Src/Theme';
+import Bubble from './Bubble';
+import PendingState from './PendingState';
+import ProposalCard from './ProposalCard';
+import SystemCard from './SystemCard';
+
+function DayLine({ at, now }) {
+  return (
+    <Row gap={10} style={styles.day}>
+      <Rule style={styles.fill} />
+      <AppText variant="caption" color="secondary">
+        {useFormat().relativeDay(at, now)}
+      </AppText>
+      <Rule style={styles.fill} />
+    </Row>
+  );
+}
+
+/** What the request was about, above its first message. */
+function Opening({ thread, at, now }) {
+  const { t } = useTranslation();
+  const { cramSchool, examClass } = thread.child;
+  const background = [cramSchool, examClass].filter(Boolean).join(' · ');
+  return (
+    <Column>
+      <Note tone="quiet" text={t('chats.safety')} />
+      {background ? (
+        <Note tone="quiet" icon="school" text={t('chats.background', { background })} />
+      ) : null}
+      <DayLine at={at} now={now} />
+      {thread.topics.length > 0 && (
+        <View style={[styles.topics, thread.role === 'asker' && styles.ownTopics]}>
+          <TopicPills topics={thread.topics} />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+const KINDS = { text: Bubble, proposal: ProposalCard };
+
+/** `chat` is what every row shares: the thread, the time, and the things that rows can do. */
+export default function MessageRow({ row, chat }) {
+  const { message, mine, dayAfter, joinsNext } = row;
+  const { thread, now } = chat;
+  const Content = KINDS[message.kind] ?? SystemCard;
+  return (
+    <View style={[styles.row, joinsNext && styles.joined]}>
+      {message.seq === 1 && <Opening thread={thread} at={message.sentAt} now={now} />}
+      {/* The list reuses rows, and a card's own state must not pass to another message. */}
+      <Content key={row.key} {...{ message, mine, chat }} />
+      {message.state && <PendingState item={message} chat={chat} />}
+      {dayAfter && <DayLine at={dayAfter} now={now} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: size.gutter, paddingBottom: 10 },
+  joined: { paddingBottom: 5 },
+  day: { marginTop: 14 },
+  fill: { flex: 1 },
+  topics: { maxWidth: '80%', alignSelf: 'flex-start', marginBottom: 6 },
+  ownTopics: { alignSelf: 'flex-end' },
+});

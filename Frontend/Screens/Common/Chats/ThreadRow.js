@@ -1,0 +1,125 @@
+import { holdsTime } from '@advice/shared/bookingLifecycle.js';
+import { whoseTurn } from '@advice/shared/proposalLifecycle.js';
+import { isThreadWritable, requestStatus } from '@advice/shared/requestLifecycle.js';
+import { MINUTE } from '@advice/shared/time.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Column, InitialCircle, Row, StatusTag, Tag, Tap } from '../../../components';
+import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useOutboxItems } from '../../../Src/Hooks/useOutboxItems';
+import { useServerNow } from '../../../Src/Hooks/useServerNow';
+import { useMe } from '../../../Src/Hooks/useSession';
+import { size, useStyles } from '../../../Src/Theme';
+import { useMessageWords } from './useMessageWords';
+
+/** Whose turn it is, and where the call stands. */
+function Standing({ thread, unsent, now }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const { booking } = thread;
+  const turn = whoseTurn(thread, now);
+  const status = requestStatus(thread, now);
+  const closed = status === 'accepted' && !isThreadWritable(thread, now);
+  const failed = unsent.some(({ state }) => state === 'failed');
+  const yourTurn = turn === me.id && unsent.length === 0;
+  return (
+    <Row wrap gap={6}>
+      {failed && <Tag tone="red" icon="alert-circle" title={t('chats.notSent')} />}
+      {!failed && unsent.some(({ state }) => state === 'queued') && (
+        <Tag tone="amber" icon="time-outline" title={t('chats.queued')} />
+      )}
+      {yourTurn && <Tag icon="arrow-undo" title={t('chats.yourTurn')} />}
+      {turn && turn !== me.id && <StatusTag kind="request" status="open" />}
+      {holdsTime(booking) && (
+        <Tag tone="teal" icon="calendar" title={format.dayTime(booking.startAt)} />
+      )}
+      {booking && !holdsTime(booking) && !closed && (
+        <StatusTag kind="booking" status={booking.status} />
+      )}
+      {(closed || !['open', 'accepted'].includes(status)) && (
+        <Tag
+          tone="neutral"
+          icon="lock-closed"
+          title={t(`common.status.request.${closed ? 'closed' : status}`)}
+          style={{ paddingLeft: 0 }}
+        />
+      )}
+    </Row>
+  );
+}
+
+export default function ThreadRow({ thread }) {
+  const { t } = useTranslation();
+  const styles = useStyles(build);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const now = useServerNow(MINUTE);
+  const words = useMessageWords(thread);
+  const { name, nickname, school } = useCounterpart(thread);
+  const unsent = useOutboxItems().filter(({ requestId }) => requestId === thread.id);
+  const { lastMessage, unread } = thread;
+  return (
+    <Tap onPress={() => navigation.navigate('Thread', { requestId: thread.id })} style={styles.row}>
+      <InitialCircle name={nickname} size={52} />
+      <Column grow gap={4} style={styles.body}>
+        <Row>
+          <AppText variant="heading" numberOfLines={1} style={styles.fill}>
+            {name}
+            <AppText variant="caption" color="secondary" style={styles.school}>
+              {`  ${school}`}
+            </AppText>
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {format.stamp(lastMessage.sentAt, now)}
+          </AppText>
+        </Row>
+        <Row>
+          <AppText numberOfLines={1} color={unread > 0 ? 'text' : 'secondary'} style={styles.fill}>
+            {words(unsent.at(-1) ?? lastMessage)}
+          </AppText>
+          {unread > 0 && (
+            <View
+              role="img"
+              aria-label={t('chats.unread', { number: unread })}
+              style={styles.count}
+            >
+              <AppText variant="tag" color="onPrimary">
+                {unread}
+              </AppText>
+            </View>
+          )}
+        </Row>
+        <Standing {...{ thread, unsent, now }} />
+      </Column>
+    </Tap>
+  );
+}
+
+const build = (palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: size.gutter,
+    outlineOffset: -2,
+  },
+  body: {
+    paddingVertical: 12,
+    paddingRight: size.gutter,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.border,
+  },
+  fill: { flex: 1 },
+  school: { fontWeight: '400' },
+  count: {
+    minWidth: 22,
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: 11,
+    backgroundColor: palette.primary,
+  },
+});

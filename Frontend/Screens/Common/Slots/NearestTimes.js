@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, Column } from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { Choice, ChoiceGrid } from './ChoiceGrid';
+import { useSlotWords } from './useSlotWords';
+
+/** The free times closest to one that cannot be had. One press takes a time. */
+export default function NearestTimes({ slots, title, disabled, onPick }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useSlotWords();
+  if (!slots?.length) return null;
+  return (
+    <Column gap={6}>
+      <AppText variant="label" color="secondary">
+        {title}
+      </AppText>
+      <ChoiceGrid role="group" aria-label={t('slots.nearest')} columns={3}>
+        {slots.map((slotAt) => (
+          <Choice
+            key={slotAt}
+            aria-label={words.full(slotAt)}
+            title={format.time(slotAt)}
+            detail={[format.day(slotAt), words.inJapan(slotAt)].filter(Boolean).join('\n')}
+            disabled={disabled}
+            onPress={() => onPick(slotAt)}
+          />
+        ))}
+      </ChoiceGrid>
+    </Column>
+  );
+}

@@ -1,0 +1,142 @@
+import { requestActions } from '@advice/shared/requestLifecycle.js';
+import { slotProblem } from '@advice/shared/slots.js';
+import { DAY, SECOND, toMs } from '@advice/shared/time.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Button,
+  CheckRow,
+  Column,
+  ErrorNote,
+  InitialCircle,
+  Panel,
+  Row,
+  Rule,
+  StatusTag,
+  Tag,
+  TopicPills,
+} from '../../../components';
+import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useAnswerRequest, useFreeTimes } from '../../../Src/Hooks/useRequests';
+import { useServerNow } from '../../../Src/Hooks/useServerNow';
+
+export default function RequestCard({ request, onDecline, onFailure }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const now = useServerNow(10 * SECOND);
+  const { name, nickname, school } = useCounterpart(request);
+  const { id: requestId, proposedSlots, topics } = request;
+  const answer = useAnswerRequest(requestId);
+  const { data: times } = useFreeTimes({ requestId }, { enabled: proposedSlots.length > 0 });
+  const [picked, setPicked] = useState(null);
+
+  const isOpen = requestActions(request, 'sharer', now).includes('accept');
+  const left = toMs(request.expiresAt) - now;
+  const obstacleTo = (slotAt) =>
+    slotProblem(slotAt, now) ? 'lapsed' : times?.taken.includes(slotAt) && 'taken';
+  const slotAt = picked && !obstacleTo(picked) ? picked : null;
+
+  function accept() {
+    onFailure(null);
+    const openThread = () => navigation.navigate('Thread', { requestId });
+    answer.mutateAsync({ action: 'accept', slotAt }).then(openThread, onFailure);
+  }
+
+  const timeRow = (at) => (
+    <CheckRow
+      key={at}
+      radio
+      title={format.dayRange(at)}
+      detail={obstacleTo(at) ? t(`chats.proposal.${obstacleTo(at)}`) : format.japanNote(at)}
+      disabled={Boolean(obstacleTo(at))}
+      value={at === slotAt}
+      onChange={() => setPicked(at)}
+      style={styles.time}
+    />
+  );
+  return (
+    <Panel role="group" aria-label={name}>
+      <Row top gap={12}>
+        <InitialCircle name={nickname} />
+        <Column grow gap={0}>
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="caption" color="secondary">
+            {school}
+          </AppText>
+        </Column>
+        <Column gap={0} style={styles.price}>
+          <AppText variant="figure">{format.yen(request.price)}</AppText>
+          <AppText variant="caption" color="secondary">
+            {t('chats.requests.honorarium')}
+          </AppText>
+        </Column>
+      </Row>
+      {topics.length > 0 && <TopicPills topics={topics} />}
+      <AppText selectable>{request.message}</AppText>
+      <Rule />
+      <Row wrap between>
+        <AppText variant="label">{t('chats.requests.times')}</AppText>
+        {isOpen ? (
+          <Tag
+            tone={left < DAY ? 'red' : 'amber'}
+            icon="hourglass-outline"
+            title={t('chats.requests.replyWithin', { span: format.span(left) })}
+          />
+        ) : (
+          <StatusTag kind="request" status="expired" />
+        )}
+      </Row>
+      {proposedSlots.length === 0 ? (
+        <AppText color="secondary">{t('chats.requests.noTimes')}</AppText>
+      ) : (
+        <Column
+          gap={0}
+          role="radiogroup"
+          aria-label={t('chats.requests.times')}
+          style={styles.times}
+        >
+          {proposedSlots.map(timeRow)}
+          <CheckRow
+            radio
+            title={t('chats.requests.later')}
+            value={!slotAt}
+            onChange={() => setPicked(null)}
+            style={styles.time}
+          />
+        </Column>
+      )}
+      <ErrorNote error={answer.error} />
+      {isOpen && (
+        <Row wrap gap={10}>
+          <Button
+            compact
+            kind="outline"
+            title={t('chats.actions.decline')}
+            onPress={onDecline}
+            style={styles.decline}
+          />
+          <Button
+            compact
+            title={t(slotAt ? 'chats.requests.acceptAndBook' : 'chats.actions.acceptOnly')}
+            busy={answer.isPending}
+            onPress={accept}
+            style={styles.accept}
+          />
+        </Row>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { alignItems: 'flex-end' },
+  times: { marginVertical: -6 },
+  time: { minHeight: 44, paddingVertical: 4 },
+  decline: { flexGrow: 1, flexBasis: 90 },
+  accept: { flexGrow: 2, flexBasis: 150 },
+});
