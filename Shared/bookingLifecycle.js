@@ -1,4 +1,5 @@
 import {
+  CALL_WARNING_AFTER,
   CANCEL_CUTOFF,
   COMPLETION_SECONDS,
   REVIEW_WINDOW,
@@ -20,6 +21,10 @@ export const bookingDeadline = (booking) =>
   booking.connectedAt
     ? toMs(booking.connectedAt) + SLOT_LENGTH
     : toMs(booking.startAt) + TALK_CLOSES_AFTER;
+
+/** Whether the call has reached its 25-minute warning. */
+export const isCallClosing = (booking, now) =>
+  Boolean(booking.connectedAt) && now >= toMs(booking.connectedAt) + CALL_WARNING_AFTER;
 
 const beforeCutoff = (booking, now) =>
   booking.status === 'scheduled' && now <= changeableUntil(booking) ? null : 'too_late_to_change';

@@ -27,6 +27,9 @@ export function confirm(options) {
 
 export const useIsAsking = () => useStore(dialogs).question !== null;
 
+/** Takes back a question that no longer applies. */
+export const dismissDialog = () => answer(false);
+
 /** iOS shows a modal only from the topmost one, so each sheet has a host and the newest draws. */
 export function DialogHost() {
   const { t } = useTranslation();

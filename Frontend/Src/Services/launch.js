@@ -1,13 +1,14 @@
 import { watchConnectivity } from '../../utils/connectivity';
 import { loadPreferences } from '../../utils/preferences';
 import { loadServerTime } from '../../utils/serverTime';
+import { hangUpAtSignOut } from './Call';
 import { startConnection } from './Connection';
 import { startChat } from './Conversation';
 import { startReminders } from './reminders';
 import { restoreSession, whileSignedIn } from './session';
 
 /** What runs for the signed-in account: each is `(account) => stop`. */
-const ACCOUNT_SERVICES = [startConnection, startChat, startReminders];
+const ACCOUNT_SERVICES = [startConnection, startChat, startReminders, hangUpAtSignOut];
 
 /** Everything that happens once, before the first screen. None of it waits for the network. */
 export async function launch() {

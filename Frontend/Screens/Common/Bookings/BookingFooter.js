@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Row } from '../../../components';
+import StartTalk from '../../../components/StartTalk';
 
 /** The booking's main action. Once it is too late to cancel, a report takes Cancel's place. */
 export default function BookingFooter({ booking, now, onOpenChat }) {
@@ -13,7 +14,7 @@ export default function BookingFooter({ booking, now, onOpenChat }) {
     holdsTime(booking) && !bookingActions(booking, 'parent', now).includes('cancel');
 
   function mainAction() {
-    if (holdsTime(booking)) return null;
+    if (holdsTime(booking)) return <StartTalk booking={booking} />;
     if (!canReview(booking, booking.role, now)) {
       return <Button kind="outline" title={t('bookings.openChat')} onPress={onOpenChat} />;
     }

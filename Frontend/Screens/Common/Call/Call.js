@@ -1,7 +1,37 @@
+import { holdsTime } from '@advice/shared/bookingLifecycle.js';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import { Note, QueryView, Screen } from '../../../components';
+import StartTalk from '../../../components/StartTalk';
+import { useBooking } from '../../../Src/Hooks/useBookings';
+import { useCall } from '../../../Src/Hooks/useCall';
+import CallControls from './CallControls';
+import CallStage from './CallStage';
+import { useHangUp } from './useHangUp';
 
-export default function Call() {
+export default function Call({ route }) {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')} />;
+  const { bookingId } = route.params;
+  const query = useBooking(bookingId);
+  const call = useCall(bookingId);
+  const booking = call.phase ? call.booking : query.data;
+  const hangUp = useHangUp(bookingId, booking, call);
+
+  // After a reload the microphone is not opened unasked: rejoining takes a press.
+  const footer = call.phase ? (
+    <CallControls call={call} onEnd={hangUp} />
+  ) : (
+    holdsTime(booking) && <StartTalk booking={booking} />
+  );
+  return (
+    <Screen title={t('call.title')} footer={footer}>
+      <QueryView query={{ ...query, data: booking }}>
+        {() => (
+          <>
+            <CallStage booking={booking} call={call} />
+            <Note tone="quiet" text={t('call.privacy')} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,122 @@
+import { randomUUID } from 'expo-crypto';
+import {
+  askForHeadsets,
+  canChooseSpeaker,
+  routeCallAudio,
+  routeToSpeaker,
+} from '../../../utils/audioRoute';
+import { createStore } from '../../../utils/createStore';
+import { keepCallAlive } from '../../../utils/keepCallAlive';
+import { closeMicrophone, openMicrophone } from '../../../utils/microphone';
+import { perAccount } from '../../../utils/perAccount';
+import { api } from '../../apiClient';
+import { linkOf } from '../Connection';
+import { queryKeys } from '../queryKeys';
+import { runSeat } from './runSeat';
+
+/**
+ * `phase` is waiting, connecting, connected, reconnecting or ending, and null out of a call. Then
+ * `over` says why: left, ended, timeUp, moved (to another device) or microphone (it went away).
+ */
+const NO_CALL = { booking: null, phase: null, over: null, stuck: false, muted: false };
+
+/** The account's one call. It lives outside React, so that it goes on under other screens. */
+export const callOf = perAccount((account) => {
+  const link = linkOf(account);
+  const state = createStore(NO_CALL);
+  let current = null;
+
+  function remember(booking) {
+    account.queryClient.setQueryData(queryKeys.booking(booking.id), booking);
+    account.queryClient.invalidateQueries({ queryKey: queryKeys.booking(booking.id) });
+  }
+
+  function silence() {
+    current?.stops.forEach((stop) => stop());
+    current = null;
+  }
+
+  function finish(over, booking = state.getSnapshot().booking) {
+    silence();
+    remember(booking);
+    state.set({ booking, over, phase: null });
+  }
+
+  /** The server hears of it as soon as it can, so the other side is not left waiting. */
+  function leave(bookingId, seatId) {
+    return api.post(`/bookings/${bookingId}/leave`, { seatId }).catch(({ code }) => {
+      if (code === 'cancelled') return;
+      const stop = link.onConnected(() => {
+        stop();
+        leave(bookingId, seatId);
+      });
+    });
+  }
+
+  /** The audio stops at once, whatever the server then says. */
+  async function end(bookingId) {
+    if (current?.bookingId !== bookingId) return;
+    const leaving = leave(bookingId, current.seatId);
+    silence();
+    state.set({ phase: 'ending' });
+    const booking = link.isConnected() ? await leaving : undefined;
+    if (!current) finish('left', booking);
+  }
+
+  async function join(bookingId, microphone, notification) {
+    await askForHeadsets();
+    await end(current?.bookingId ?? null);
+    const seatId = randomUUID();
+    const joined = await api.post(`/bookings/${bookingId}/join`, { seatId });
+    const [track] = microphone.getTracks();
+    const lost = () => finish('microphone');
+    silence();
+    remember(joined.booking);
+    state.set({
+      ...NO_CALL,
+      booking: joined.booking,
+      phase: 'waiting',
+      speaker: !canChooseSpeaker,
+    });
+    track.addEventListener('ended', lost);
+    const stops = [
+      runSeat({ link, seatId, joined, microphone, onChange: state.set, onOver: finish }),
+      () => track.removeEventListener('ended', lost),
+      () => closeMicrophone(microphone),
+      routeCallAudio(),
+      keepCallAlive(notification),
+    ];
+    current = { bookingId, seatId, track, stops };
+  }
+
+  return {
+    state,
+    end,
+    silence,
+
+    /** The microphone comes first: without it, the booking must not go live. */
+    async start(bookingId, notification) {
+      if (current?.bookingId === bookingId) return;
+      const microphone = await openMicrophone();
+      await join(bookingId, microphone, notification).catch((error) => {
+        closeMicrophone(microphone);
+        throw error;
+      });
+    },
+
+    setMuted(muted) {
+      if (!current) return;
+      current.track.enabled = !muted;
+      state.set({ muted });
+    },
+
+    setSpeaker(speaker) {
+      if (!current) return;
+      routeToSpeaker(speaker);
+      state.set({ speaker });
+    },
+  };
+});
+
+/** An account service: the microphone never stays open past the session. */
+export const hangUpAtSignOut = (account) => callOf(account).silence;

@@ -1,0 +1,137 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { MINUTE } from '#shared/time.js';
+import Booking from '../../Backend/Models/Booking.js';
+import { pingCallers } from '../../Backend/Services/Calls/pings.js';
+import { REPORT_GAP } from '../../Backend/Services/Calls/tally.js';
+import { temporaryFolder } from '../../Backend/tests/support/processes.js';
+import { launchBrowser } from '../../scripts/lib/browser.js';
+import { eventually, expect, test as base } from './fixtures.js';
+
+/** In hertz. Neither is a harmonic of the other. */
+export const TONES = { asker: 440, sharer: 1000 };
+const SAMPLE_RATE = 48_000;
+// Half of the longest gap that counts, which leaves room for the real time that a step takes.
+const STEP = REPORT_GAP / 2;
+
+/** One second of a tone as a WAV file. It pulses, or noise suppression would take it for a hum. */
+function toneFile(hertz) {
+  const samples = Int16Array.from({ length: SAMPLE_RATE }, (_, index) => {
+    const turn = (2 * Math.PI * index) / SAMPLE_RATE;
+    return 12_000 * Math.sin(turn * hertz) * Math.max(0, Math.sin(turn * 3));
+  });
+  const header = Buffer.alloc(44);
+  header.write('RIFF....WAVEfmt ....................data');
+  header.writeUInt32LE(36 + samples.byteLength, 4);
+  // The format's length; PCM in one channel; the rates; 2 bytes and 16 bits to a sample.
+  [16, 0x1_0001, SAMPLE_RATE, SAMPLE_RATE * 2, 0x10_0002].forEach((field, index) =>
+    header.writeUInt32LE(field, 16 + index * 4),
+  );
+  header.writeUInt32LE(samples.byteLength, 40);
+  return Buffer.concat([header, Buffer.from(samples.buffer)]);
+}
+
+async function launchWithTone(hertz) {
+  const file = path.join(temporaryFolder(), 'tone.wav');
+  await writeFile(file, toneFile(hertz));
+  return launchBrowser([
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-audio-capture=${file}`,
+    '--allow-loopback-in-peer-connection',
+  ]);
+}
+
+/** Runs in the page, and notes each player and microphone that the app opens. */
+function watchAudio() {
+  const seen = (window.seenAudio = { players: [], microphones: [] });
+  window.Audio = new Proxy(Audio, {
+    construct: (Player) => seen.players[seen.players.push(new Player()) - 1],
+  });
+  const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  navigator.mediaDevices.getUserMedia = async (constraints) => {
+    const stream = await getUserMedia(constraints);
+    seen.microphones.push(...stream.getTracks());
+    return stream;
+  };
+}
+
+/** Runs in the page: the loudest pitch that it is playing over half a second, or null. */
+async function loudestPitch() {
+  const playing = window.seenAudio.players.filter((one) => one.srcObject && !one.paused);
+  if (playing.length === 0) return null;
+  const audio = new AudioContext();
+  const analyser = new AnalyserNode(audio, { fftSize: 4096, smoothingTimeConstant: 0 });
+  for (const player of playing) audio.createMediaStreamSource(player.srcObject).connect(analyser);
+  const levels = new Float32Array(analyser.frequencyBinCount);
+  let loudest = { level: -70, hertz: null };
+  for (let look = 0; look < 10; look += 1) {
+    await new Promise((resolve) => setTimeout(resolve, 50));
+    analyser.getFloatFrequencyData(levels);
+    const level = Math.max(...levels);
+    const hertz = (levels.indexOf(level) * audio.sampleRate) / analyser.fftSize;
+    if (level > loudest.level) loudest = { level, hertz };
+  }
+  await audio.close();
+  return loudest.hertz;
+}
+
+/** Waits until the page plays the tone of `role`, or with null until it is silent. */
+export async function expectToHear(page, role) {
+  async function whoIsHeard() {
+    const hertz = await page.evaluate(loudestPitch);
+    return Object.keys(TONES).find((name) => Math.abs(TONES[name] - hertz) < 25) ?? hertz;
+  }
+  await expect.poll(whoIsHeard, { timeout: 40_000, intervals: [100] }).toBe(role);
+}
+
+export const expectToHearEachOther = (askerPage, sharerPage) =>
+  Promise.all([expectToHear(askerPage, 'sharer'), expectToHear(sharerPage, 'asker')]);
+
+export const openMicrophones = (page) =>
+  page.evaluate(
+    () => window.seenAudio.microphones.filter(({ readyState }) => readyState === 'live').length,
+  );
+
+/**
+ * Moves the server's clock through a connected call until it has counted `minutes` more. Each step
+ * waits for both apps' real reports, so without audio this fails.
+ */
+export async function talkFor(server, bookingId, minutes) {
+  const read = async () => (await Booking.findOne({ _id: bookingId })).call;
+  let call = await read();
+  const goal = call.connectedMs + minutes * MINUTE;
+  while (call.connectedMs < goal) {
+    await eventually(async () => {
+      const { asker, sharer } = await read();
+      return asker?.hearing && sharer?.hearing;
+    });
+    server.clock.advance(STEP);
+    const steppedAt = server.clock.now();
+    await pingCallers(server.context);
+    call = await eventually(async () => {
+      const latest = await read();
+      return [latest.asker, latest.sharer].every((seat) => seat.reportedAt >= steppedAt) && latest;
+    });
+  }
+}
+
+/** The usual `test`, with `openCaller(person, role, options)`: `openApp` with that role's tone. */
+export const test = base.extend({
+  toneBrowsers: [
+    async ({ browserName: _name }, use) => {
+      const [asker, sharer] = await Promise.all([TONES.asker, TONES.sharer].map(launchWithTone));
+      await use({ asker, sharer });
+      await Promise.all([asker.close(), sharer.close()]);
+    },
+    { scope: 'worker' },
+  ],
+
+  openCaller: ({ toneBrowsers, openApp }, use) =>
+    use(async (person, role, options) => {
+      const browser = toneBrowsers[role];
+      const page = await openApp(person, { browser, permissions: ['microphone'], ...options });
+      await page.context().addInitScript(watchAudio);
+      await page.evaluate(watchAudio);
+      return page;
+    }),
+});
