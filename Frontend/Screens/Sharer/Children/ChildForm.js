@@ -11,6 +11,7 @@ import { schoolById } from '@advice/shared/schools.js';
 import { MINUTE } from '@advice/shared/time.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import {
   Button,
   Column,
@@ -20,7 +21,6 @@ import {
   Note,
   Panel,
   Pill,
-  Row,
   Screen,
   Segments,
   toast,
@@ -167,10 +167,10 @@ function CramSuggestions({ form }) {
   if (typed) return null;
   const choose = (name) => form.setValue('cramSchool', name, { shouldDirty: true });
   return (
-    <Row wrap gap={0} style={{ columnGap: 6 }}>
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 6 }}>
       {CRAM_SCHOOLS.map((name) => (
         <Pill key={name} title={name} onPress={() => choose(name)} />
       ))}
-    </Row>
+    </ScrollView>
   );
 }

@@ -42,7 +42,7 @@ export default {
     nickname: 'Nickname',
     intro: 'Introduction',
     introExample:
-      'My son started cram school in grade 4 and sat four exams. Ask me how we planned the first week of February.',
+      'For example: our child sat four exams. Ask me how we planned the first week of February.',
     introHint: 'Leave out real names and contact details.',
     topics: 'What you can talk about',
     price: 'Honorarium for a 30-minute call',

@@ -38,6 +38,7 @@ export function refreshQueries(link, queryClient) {
     link.on(EVENTS.bookingUpdated, ({ id, requestId }) =>
       refresh(booking(id), bookings(), thread(requestId), threads(), freeTimes(), earnings()),
     ),
+    link.on(EVENTS.noticeNew, ({ data }) => data?.childId && refresh(queryKeys.children())),
     link.on(EVENTS.messageNew, (message) => {
       refresh(threads());
       if (isCard(message)) refresh(thread(message.requestId), requests());
