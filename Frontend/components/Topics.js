@@ -54,7 +54,12 @@ export function TopicChooser({ value, onChange, topics = TOPICS, scroll, label }
       ))}
     </View>
   );
-  if (!scroll) return pills;
+  return scroll ? <PillStrip>{pills}</PillStrip> : pills;
+}
+
+/** Pills on one line that scrolls, and runs to the screen's edges. */
+export function PillStrip({ children }) {
+  const styles = useStyles(build);
   return (
     <ScrollView
       horizontal
@@ -63,7 +68,7 @@ export function TopicChooser({ value, onChange, topics = TOPICS, scroll, label }
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
     >
-      {pills}
+      {children}
     </ScrollView>
   );
 }
@@ -74,5 +79,5 @@ const build = (palette) => ({
   choices: { flexDirection: 'row', columnGap: 6 },
   wrapped: { flexWrap: 'wrap' },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -size.gutter },
-  stripContent: { paddingHorizontal: size.gutter },
+  stripContent: { gap: 6, paddingHorizontal: size.gutter },
 });

@@ -25,5 +25,5 @@ export { CheckRow, ListRow, SwitchRow } from './rows';
 export { SchoolTag, StatusTag, Tag } from './Tag';
 export { toast } from './Toast';
 export { useGoBack } from './TopBar';
-export { TopicChooser, TopicPills } from './Topics';
+export { PillStrip, TopicChooser, TopicPills } from './Topics';
 export { useLeaveGuard } from './useLeaveGuard';

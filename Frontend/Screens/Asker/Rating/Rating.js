@@ -1,7 +1,124 @@
+import { canReview } from '@advice/shared/bookingLifecycle.js';
+import { LENGTH, REVIEW_WINDOW } from '@advice/shared/limits.js';
+import { reviewSchema } from '@advice/shared/schemas/search.js';
+import { MINUTE, toMs } from '@advice/shared/time.js';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Button,
+  Column,
+  EmptyView,
+  FormFailure,
+  FormText,
+  InitialCircle,
+  Note,
+  QueryView,
+  Screen,
+  Stars,
+  toast,
+  useGoBack,
+  useLeaveGuard,
+} from '../../../components';
+import { useBooking } from '../../../Src/Hooks/useBookings';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useWriteReview } from '../../../Src/Hooks/useReviews';
+import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
+import { useServerNow } from '../../../Src/Hooks/useServerNow';
 
-export default function Rating() {
+function RatingFields({ booking, form, stars }) {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')} />;
+  const format = useFormat();
+  const { nickname } = booking.counterpart;
+  const closesAt = format.dateTime(toMs(booking.endedAt) + REVIEW_WINDOW);
+  return (
+    <>
+      <Column style={styles.head}>
+        <InitialCircle name={nickname} size={64} />
+        <AppText center role="heading" aria-level={2} variant="bar">
+          {t('search.rating.question', { nickname })}
+        </AppText>
+        <Stars value={stars} onChange={(value) => form.setValue('stars', value)} />
+        <AppText aria-live="polite" variant="strong" color={stars ? 'amber' : 'secondary'}>
+          {t(stars ? `search.rating.words.${stars}` : 'search.rating.choose')}
+        </AppText>
+      </Column>
+      <FormText
+        form={form}
+        name="comment"
+        multiline
+        label={t('common.optional', { label: t('search.rating.comment') })}
+        placeholder={t('search.rating.placeholder')}
+        length={LENGTH.reviewComment}
+      />
+      <FormFailure form={form} />
+      <Note tone="quiet" icon="eye" text={t('search.rating.privacy')} />
+      <Note tone="quiet" icon="time" text={t('search.rating.until', { date: closesAt })} />
+    </>
+  );
 }
+
+function NothingToRate({ booking, onBack }) {
+  const { t } = useTranslation();
+  const done = booking.reviewed && booking.role === 'asker';
+  return (
+    <EmptyView
+      icon={done ? 'checkmark-circle-outline' : 'star-outline'}
+      title={t(done ? 'search.rating.doneTitle' : 'search.rating.closedTitle')}
+      text={t(done ? 'search.rating.thanks' : 'search.rating.closedText')}
+      action={t('common.done')}
+      onAction={onBack}
+    />
+  );
+}
+
+export default function Rating({ route }) {
+  const { t } = useTranslation();
+  const { bookingId } = route.params;
+  const goBack = useGoBack();
+  const now = useServerNow(MINUTE);
+  const query = useBooking(bookingId);
+  const write = useWriteReview(bookingId);
+  const form = useSchemaForm(reviewSchema, {
+    defaultValues: { stars: 0, comment: '' },
+    async onSubmit(review) {
+      await write.mutateAsync(review);
+      toast(t('search.rating.thanks'));
+      allowLeaving();
+      goBack();
+    },
+  });
+  const { stars, comment } = useWatch({ control: form.control });
+  const { data } = query;
+  const rateable = data && canReview(data, data.role, now) && !data.counterpart.deleted;
+  const open = Boolean(rateable) || form.busy;
+  const allowLeaving = useLeaveGuard(open && comment.trim() !== '');
+
+  const footer = open && (
+    <>
+      <Button
+        title={t('search.rating.send')}
+        disabled={!stars}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+      <Button kind="text" title={t('search.rating.later')} onPress={goBack} />
+    </>
+  );
+  return (
+    <Screen title={t('search.rating.title')} footer={footer}>
+      <QueryView query={query}>
+        {(booking) =>
+          open ? (
+            <RatingFields booking={booking} form={form} stars={stars} />
+          ) : (
+            <NothingToRate booking={booking} onBack={goBack} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ head: { alignItems: 'center', paddingVertical: 12 } });

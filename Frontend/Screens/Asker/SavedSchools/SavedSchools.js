@@ -1,7 +1,76 @@
+import { schoolById } from '@advice/shared/schools.js';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import {
+  Button,
+  EmptyView,
+  ErrorNote,
+  ListRow,
+  Panel,
+  QueryView,
+  Row,
+  SchoolPicker,
+  Screen,
+} from '../../../components';
+import { schoolDetail } from '../../../components/SchoolPicker';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
+import { useOpenTab } from '../../../Src/Hooks/useOpenTab';
+import { useSavedSchoolIds, useSavedSchools } from '../../../Src/Hooks/useSavedSchools';
+import { SaveToggle, useSchoolSaving } from './schoolSaving';
 
 export default function SavedSchools() {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')} />;
+  const format = useFormat();
+  const openTab = useOpenTab();
+  const [, change] = useLastSearch();
+  const query = useSavedSchools();
+  const savedIds = useSavedSchoolIds();
+  const saving = useSchoolSaving();
+
+  const search = (schoolIds) => {
+    change({ schoolIds });
+    openTab('Search');
+  };
+  function drawSchool({ schoolId, sharerCount: count }) {
+    const school = schoolById(schoolId);
+    const people =
+      count > 0
+        ? t('search.people', { count, number: format.number(count) })
+        : t('search.saved.nobody');
+    return (
+      <Row key={schoolId} gap={0} style={{ marginRight: -10 }}>
+        <ListRow
+          title={school.name}
+          detail={`${schoolDetail(t, school)} · ${people}`}
+          end={null}
+          onPress={() => search([schoolId])}
+          style={{ flex: 1 }}
+        />
+        <SaveToggle saving={saving} schoolId={schoolId} />
+      </Row>
+    );
+  }
+
+  const searchAll = savedIds.length > 1 && (
+    <Button title={t('search.saved.searchAll')} onPress={() => search(savedIds)} />
+  );
+  return (
+    <Screen title={t('search.saved.title')} footer={searchAll}>
+      <SchoolPicker label={t('search.saved.add')} onPick={({ id }) => saving.set(id, true)} />
+      <ErrorNote error={saving.error} onRetry={saving.retry} />
+      <QueryView query={query}>
+        {(saved) =>
+          saved.length > 0 ? (
+            <Panel flush>{saved.map(drawSchool)}</Panel>
+          ) : (
+            <EmptyView
+              icon="bookmark-outline"
+              title={t('search.saved.emptyTitle')}
+              text={t('search.saved.emptyText')}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }

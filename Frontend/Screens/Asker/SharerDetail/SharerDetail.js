@@ -1,7 +1,117 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import {
+  AppText,
+  Button,
+  Column,
+  EmptyView,
+  Note,
+  QueryView,
+  Row,
+  SafetyMenu,
+  Screen,
+} from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
+import { useOpenTab } from '../../../Src/Hooks/useOpenTab';
+import { useRefetchOnFocus } from '../../../Src/Hooks/useRefetchOnFocus';
+import { useMe } from '../../../Src/Hooks/useSession';
+import { useSharer } from '../../../Src/Hooks/useSharer';
+import SharerCard from '../Search/SharerCard';
+import SharerProfile from './SharerProfile';
 
-export default function SharerDetail() {
+const GONE = ['sharer_unavailable', 'not_found'];
+
+function RequestBar({ sharer, topics, navigation }) {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')} />;
+  const format = useFormat();
+  const { id: sharerId, child, requestId } = sharer;
+  const open = () =>
+    requestId
+      ? navigation.navigate('Thread', { requestId })
+      : navigation.navigate('RequestForm', { sharerId, childId: child.id, topics });
+  return (
+    <Row gap={16}>
+      <Column gap={0} style={{ maxWidth: '50%' }}>
+        <Row wrap gap={0} style={{ alignItems: 'baseline', columnGap: 4 }}>
+          <AppText variant="figure">{format.yen(sharer.pricePer30)}</AppText>
+          <AppText variant="caption" color="secondary">
+            {t('search.detail.perCall')}
+          </AppText>
+        </Row>
+        <AppText variant="caption" color="secondary">
+          {t('common.operatorPays')}
+        </AppText>
+      </Column>
+      <Button
+        title={t(requestId ? 'search.detail.openChat' : 'search.detail.request')}
+        onPress={open}
+        style={{ flex: 1 }}
+      />
+    </Row>
+  );
+}
+
+/** What a sharer sees above their own page: whether it is public, and their card. */
+function Preview({ sharer }) {
+  const { t } = useTranslation();
+  const label = (key) => (
+    <AppText variant="label" color="secondary">
+      {t(`search.detail.${key}`)}
+    </AppText>
+  );
+  return (
+    <>
+      <Note
+        tone={sharer.listed ? 'info' : 'warn'}
+        icon={sharer.listed ? 'eye' : 'eye-off'}
+        text={t(sharer.listed ? 'search.detail.previewListed' : 'search.detail.previewUnlisted')}
+      />
+      {label('previewCard')}
+      <SharerCard sharer={sharer} />
+      {label('previewProfile')}
+    </>
+  );
+}
+
+export default function SharerDetail({ route, navigation }) {
+  const { t } = useTranslation();
+  const { sharerId, childId } = route.params;
+  const openTab = useOpenTab();
+  const own = useMe().id === sharerId;
+  const [search] = useLastSearch();
+  const topics = own ? [] : search.topics;
+  const query = useSharer(sharerId, childId);
+  useRefetchOnFocus(query);
+  const title = t(own ? 'search.detail.previewTitle' : 'search.detail.title');
+
+  if (GONE.includes(query.error?.code)) {
+    return (
+      <Screen title={title}>
+        <EmptyView
+          icon="person-outline"
+          title={t('search.detail.goneTitle')}
+          text={t('search.detail.goneText')}
+          action={t('search.detail.backToSearch')}
+          onAction={own ? undefined : () => openTab('Search')}
+        />
+      </Screen>
+    );
+  }
+  const { data } = query;
+  return (
+    <Screen
+      title={title}
+      actions={<SafetyMenu person={data} />}
+      footer={data && !own && <RequestBar sharer={data} topics={topics} navigation={navigation} />}
+    >
+      <QueryView query={query}>
+        {(sharer) => (
+          <>
+            {own && <Preview sharer={sharer} />}
+            <SharerProfile sharer={sharer} topics={topics} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -6,6 +6,7 @@ export default {
   suggestions: 'Schools',
   noSuchSchool: 'No private junior high school matches. Try its reading or a shorter name.',
   schoolTypes: { boys: 'Boys', girls: 'Girls', coed: 'Co-ed' },
+  addSchool: 'Search {{name}} too',
   removeSchool: 'Remove {{name}}',
   tooManySchools: 'You can search up to {{max}} schools at once',
 
@@ -24,6 +25,7 @@ export default {
 
   question: {
     open: 'Type your question',
+    useTyped: 'Search with this question',
     title: 'What would you like to ask?',
     subtitle: 'We pick the topics for you, and it becomes the draft of your first message.',
     label: 'Your question',
@@ -68,7 +70,7 @@ export default {
 
   card: {
     new: 'NEW',
-    rating: '{{average}} ({{number}})',
+    rating: '{{average}} ({{number}}) · {{calls}}',
     calls_one: '{{count}} call',
     calls_other: '{{count}} calls',
   },
@@ -94,7 +96,6 @@ export default {
     previewUnlisted: 'Askers will see this once your profile is active and a child is approved.',
     previewCard: 'In search results',
     previewProfile: 'On your page',
-    about: 'About',
     topics: 'Can talk about',
     freeTimes: 'Next free times',
     noFreeTimes: 'No free times are listed. You can still propose one.',
@@ -104,7 +105,7 @@ export default {
     spreadRow: '{{stars}}: {{number}}',
     noReviews: 'No reviews yet.',
     moreReviews: 'More reviews',
-    perCall: 'for 30 minutes',
+    perCall: '/ 30 min',
     request: 'Request',
     openChat: 'Open chat',
     goneTitle: 'This sharer is not taking requests',

@@ -6,6 +6,7 @@ export default {
   suggestions: '学校の候補',
   noSuchSchool: '該当する私立中学校が見つかりません。よみがなや短い名前でお試しください。',
   schoolTypes: { boys: '男子校', girls: '女子校', coed: '共学' },
+  addSchool: '{{name}}を条件に加える',
   removeSchool: '{{name}}を条件から外す',
   tooManySchools: '一度に選べる学校は{{max}}校までです',
 
@@ -23,6 +24,7 @@ export default {
 
   question: {
     open: '質問からさがす',
+    useTyped: 'この質問でさがす',
     title: '聞きたいことは何ですか？',
     subtitle: '内容に合うトピックを自動で選びます。最初のメッセージの下書きにもなります。',
     label: '聞きたいこと',
@@ -66,7 +68,7 @@ export default {
 
   card: {
     new: 'NEW',
-    rating: '{{average}}（{{number}}件）',
+    rating: '{{average}}（{{number}}件）· {{calls}}',
     calls: '通話 {{count}}回',
   },
   reasons: {
@@ -91,7 +93,6 @@ export default {
     previewUnlisted: 'プロフィールが公開中で、お子さまの在籍が承認されると相談者に表示されます。',
     previewCard: '検索結果での表示',
     previewProfile: '詳細ページでの表示',
-    about: '自己紹介',
     topics: '話せること',
     freeTimes: '直近の空き時間',
     noFreeTimes: '空き時間の登録はありません。希望の日時を提案できます。',
@@ -100,7 +101,7 @@ export default {
     spreadRow: '{{stars}}：{{number}}件',
     noReviews: 'レビューはまだありません。',
     moreReviews: 'レビューをもっと見る',
-    perCall: '30分あたり',
+    perCall: '/ 30分',
     request: 'リクエストする',
     openChat: 'チャットを開く',
     goneTitle: 'この方は現在リクエストを受け付けていません',
