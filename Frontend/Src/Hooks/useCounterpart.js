@@ -7,9 +7,14 @@ export function useCounterpart(record) {
   const { t } = useTranslation();
   const format = useFormat();
   if (!record) return {};
-  const { counterpart, child } = record;
+  const { counterpart, child, role } = record;
   const nickname = counterpart.deleted ? null : counterpart.nickname;
-  const school = [schoolById(child.schoolId)?.name, child.grade && format.grade(child.grade)];
+  const schoolName = schoolById(child.schoolId)?.name;
+  // The child is the sharer's own, so to the sharer it is the subject, not who the asker is.
+  const school =
+    role === 'sharer'
+      ? [t('chats.about', { school: schoolName })]
+      : [schoolName, child.grade && format.grade(child.grade)];
   return {
     nickname,
     name: nickname ?? t('common.deletedUser'),

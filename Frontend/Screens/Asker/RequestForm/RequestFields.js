@@ -6,23 +6,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Button,
-  Column,
   FormControl,
   FormText,
-  InitialCircle,
   Note,
-  Row,
   Screen,
   TopicChooser,
   useLeaveGuard,
 } from '../../../components';
-import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useSendRequest } from '../../../Src/Hooks/useRequests';
 import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
 import { useSearchQuestion } from '../../../Src/Hooks/useSearchQuestion';
+import Counterpart from '../../Common/Chats/Counterpart';
 import RequestRefusal from './RequestRefusal';
 import TimesField from './TimesField';
 
@@ -31,7 +27,6 @@ export default function RequestFields({ sharer, topics = [], slotAt }) {
   const format = useFormat();
   const navigation = useNavigation();
   const question = useSearchQuestion();
-  const { name, school } = useCounterpart({ counterpart: sharer, child: sharer.child });
   const request = useSendRequest(sharer.child.id);
   const form = useSchemaForm(requestFormSchema, {
     defaultValues: {
@@ -60,18 +55,10 @@ export default function RequestFields({ sharer, topics = [], slotAt }) {
   );
   return (
     <Screen title={t('chats.form.title')} footer={footer} gap={20}>
-      <Row gap={12}>
-        <InitialCircle name={name} size={52} />
-        <Column grow gap={0}>
-          <AppText variant="heading">{name}</AppText>
-          <AppText variant="small" color="secondary">
-            {school}
-          </AppText>
-          <AppText variant="caption" color="secondary">
-            {t('chats.form.perCall', { price: format.yen(sharer.pricePer30) })}
-          </AppText>
-        </Column>
-      </Row>
+      <Counterpart
+        record={{ counterpart: sharer, child: sharer.child }}
+        detail={t('chats.form.perCall', { price: format.yen(sharer.pricePer30) })}
+      />
       <FormText
         multiline
         form={form}

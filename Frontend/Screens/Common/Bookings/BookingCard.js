@@ -19,7 +19,7 @@ function nextStep(booking, now, t, format) {
 }
 
 export default function BookingCard({ booking }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles(build);
   const format = useFormat();
   const navigation = useNavigation();
@@ -27,13 +27,12 @@ export default function BookingCard({ booking }) {
   const { name, school } = useCounterpart(booking);
   const { startAt } = booking;
   const step = nextStep(booking, now, t, format);
-  const details = [t('common.minutes', { count: booking.durationMin }), format.japanNote(startAt)];
   return (
     <Panel onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}>
       <Row gap={12}>
         <View aria-hidden style={styles.leaf}>
           <AppText variant="tag" color="link">
-            {format.weekday(startAt)}
+            {dayjs(startAt).locale(i18n.language).format('MMM')}
           </AppText>
           <AppText variant="figure" style={styles.day}>
             {dayjs(startAt).date()}
@@ -41,13 +40,16 @@ export default function BookingCard({ booking }) {
         </View>
         <Column grow gap={2}>
           <AppText variant="heading">{format.dayRange(startAt)}</AppText>
-          <AppText variant="caption" color="secondary">
-            {details.filter(Boolean).join(' · ')}
-          </AppText>
-          <AppText numberOfLines={1}>
-            {name}
-            <AppText variant="caption" color="secondary">{`  ${school}`}</AppText>
-          </AppText>
+          {format.differsFromJapan(startAt) && (
+            <AppText variant="caption" color="secondary">
+              {format.japanNote(startAt)}
+            </AppText>
+          )}
+          <AppText numberOfLines={1}>{name}</AppText>
+          <AppText
+            variant="caption"
+            color="secondary"
+          >{`${school} · ${t('common.minutes', { count: booking.durationMin })}`}</AppText>
           <Row wrap style={styles.standing}>
             <StatusTag kind="booking" status={booking.status} />
             {step && (

@@ -2,13 +2,10 @@ import { holdsTime } from '@advice/shared/bookingLifecycle.js';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Column,
   IconButton,
-  InitialCircle,
   Note,
   Panel,
   QueryView,
-  Row,
   Screen,
   TopicPills,
 } from '../../../components';
@@ -17,6 +14,7 @@ import { useBooking } from '../../../Src/Hooks/useBookings';
 import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useServerNow } from '../../../Src/Hooks/useServerNow';
+import Counterpart from '../Chats/Counterpart';
 import BookingChanges from './BookingChanges';
 import BookingFooter from './BookingFooter';
 import Countdown from './Countdown';
@@ -27,7 +25,7 @@ export default function BookingDetail({ route, navigation }) {
   const now = useServerNow();
   const query = useBooking(route.params.bookingId);
   const booking = query.data;
-  const { name, nickname, school } = useCounterpart(booking);
+  const { name } = useCounterpart(booking);
   const openChat = () =>
     navigation.navigate('Thread', { requestId: booking.requestId }, { pop: true });
   return (
@@ -41,21 +39,14 @@ export default function BookingDetail({ route, navigation }) {
           <>
             <Countdown {...{ booking, name, now }} />
             <Panel>
-              <Row gap={12}>
-                <InitialCircle name={nickname} />
-                <Column grow gap={0}>
-                  <AppText variant="heading">{name}</AppText>
-                  <AppText variant="small" color="secondary">
-                    {school}
-                  </AppText>
-                </Column>
+              <Counterpart record={booking}>
                 <IconButton
                   icon="chatbubble-outline"
                   color="link"
                   label={t('bookings.chatWith', { name })}
                   onPress={openChat}
                 />
-              </Row>
+              </Counterpart>
               {booking.topics.length > 0 && <TopicPills topics={booking.topics} />}
               {(holdsTime(booking) || booking.status === 'completed') && (
                 <AppText variant="caption" color="secondary">

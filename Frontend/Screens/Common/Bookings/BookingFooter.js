@@ -26,7 +26,7 @@ export default function BookingFooter({ booking, now, onOpenChat }) {
     <>
       {mainAction()}
       {(pastCutoff || status === 'no_show') && (
-        <Row wrap gap={0} style={styles.report}>
+        <Row wrap gap={6} style={styles.report}>
           <AppText center variant="small" color="secondary">
             {t(pastCutoff ? 'bookings.pastCutoff' : 'bookings.wentWrong')}
           </AppText>
@@ -42,5 +42,5 @@ export default function BookingFooter({ booking, now, onOpenChat }) {
 }
 
 const styles = StyleSheet.create({
-  report: { justifyContent: 'center', columnGap: 6, marginBottom: -8 },
+  report: { justifyContent: 'center', marginBottom: -8 },
 });

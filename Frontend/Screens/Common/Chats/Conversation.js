@@ -64,7 +64,8 @@ export default function Conversation({ thread, picker, now }) {
     marks,
     lastProposalSeq: messages.findLast(({ kind }) => kind === 'proposal')?.seq,
     openPicker: picker.open,
-    proposeInstead: (slotAt) => propose([slotAt]).catch(setProposalFailure),
+    proposeInstead: (slotAt, refusedId) =>
+      propose([slotAt]).then(() => refusedId && discard(refusedId), setProposalFailure),
     edit(item) {
       if (item.kind === 'text') composer.current.restore(item.body);
       else picker.open(item.slotAt);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Column, Note, Row, Rule, TopicPills } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { size } from '../../../Src/Theme';
-import Bubble from './Bubble';
+import TextMessage from './TextMessage';
 import PendingState from './PendingState';
 import ProposalCard from './ProposalCard';
 import SystemCard from './SystemCard';
@@ -28,7 +28,7 @@ function Opening({ thread, at, now }) {
   return (
     <Column>
       <Note tone="quiet" text={t('chats.safety')} />
-      {background ? (
+      {background && thread.role === 'asker' ? (
         <Note tone="quiet" icon="school" text={t('chats.background', { background })} />
       ) : null}
       <DayLine at={at} now={now} />
@@ -41,7 +41,7 @@ function Opening({ thread, at, now }) {
   );
 }
 
-const KINDS = { text: Bubble, proposal: ProposalCard };
+const KINDS = { text: TextMessage, proposal: ProposalCard };
 
 /** `chat` is what every row shares: the thread, the time, and the things that rows can do. */
 export default function MessageRow({ row, chat }) {

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Column, Icon, Row } from '../../../components';
+import NearestTimes from '../Slots/NearestTimes';
 import SendFailure from './SendFailure';
 
 // Sending the same thing again cannot change these answers.
-const FINAL = ['contact_details', 'invalid_input', 'slot_too_soon', 'already_talked'];
+const FINAL = ['contact_details', 'invalid_input', 'slot_too_soon', 'slot_taken', 'already_talked'];
 
 /** Under a message that the server does not have yet: waiting, or refused and what to do. */
 export default function PendingState({ item, chat }) {
@@ -23,8 +24,15 @@ export default function PendingState({ item, chat }) {
   }
   const canEdit = kind === 'text' ? chat.writable : Boolean(chat.openPicker);
   return (
-    <Column gap={0}>
+    <Column gap={4}>
       <SendFailure error={error} text={item.body} style={styles.end} />
+      {chat.openPicker && (
+        <NearestTimes
+          slots={error?.details?.nearest?.filter((slotAt) => !chat.marks[slotAt])}
+          title={t('slots.proposeNearest')}
+          onPick={(slotAt) => chat.proposeInstead(slotAt, clientId)}
+        />
+      )}
       <Row gap={16} style={styles.actions}>
         {chat.writable && !FINAL.includes(error?.code) && (
           <Button kind="text" title={t('common.retry')} onPress={() => chat.resend(clientId)} />

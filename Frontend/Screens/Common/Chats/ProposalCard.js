@@ -10,7 +10,13 @@ import NearestTimes from '../Slots/NearestTimes';
 import { useSlotWords } from '../Slots/useSlotWords';
 import { proposalView } from './proposalView';
 
-const EDGES = { open: 'primary', pending: 'primary', confirmed: 'teal', taken: 'amber' };
+const EDGES = {
+  open: 'primary',
+  pending: 'primary',
+  confirmed: 'teal',
+  taken: 'amber',
+  failed: 'red',
+};
 const VOID = ['replaced', 'withdrawn', 'lapsed', 'taken'];
 const BOXED = { accept: 'primary', confirm: 'primary', counter: 'outline' };
 
@@ -25,6 +31,7 @@ export default function ProposalCard({ message, mine, chat }) {
   const calendar = useAddToCalendar(booking?.id);
   const { state, actions, nearest } = proposalView(message, chat, answer.error);
   const isVoid = VOID.includes(state);
+  const boxed = actions[0] in BOXED;
   const moves = state === 'open' && holdsTime(booking);
 
   function press(action) {
@@ -80,7 +87,7 @@ export default function ProposalCard({ message, mine, chat }) {
         </View>
       )}
       {actions.length > 0 && (
-        <Row wrap gap={0} style={BOXED[actions[0]] ? styles.boxed : styles.links}>
+        <Row wrap gap={boxed ? 10 : 18} style={boxed ? styles.below : styles.links}>
           {actions.map((action) => (
             <Button
               key={action}
@@ -111,7 +118,6 @@ const build = (palette) => ({
   },
   struck: { textDecorationLine: 'line-through' },
   below: { marginTop: 6 },
-  boxed: { gap: 10, marginTop: 6 },
-  links: { columnGap: 18, marginTop: -4, marginBottom: -10 },
+  links: { marginTop: -4, marginBottom: -10 },
   share: { flexGrow: 1, flexBasis: 120 },
 });

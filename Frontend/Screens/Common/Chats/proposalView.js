@@ -9,11 +9,12 @@ import { nearestSlots, slotProblem } from '@advice/shared/slots.js';
 
 /**
  * What a proposal's card shows: `{ state, actions, nearest }`. Besides the lifecycle's states there
- * are `pending` (not sent yet), `taken`, and `ended` (confirmed, and its booking is over).
+ * are `pending` (not sent yet), `failed`, `taken`, and `ended` (confirmed, and its booking is over).
  * `refusal` is the server's last answer to a press on this card.
  */
 export function proposalView(proposal, { thread, times, myId, now, lastProposalSeq }, refusal) {
-  if (proposal.state) return { state: 'pending', actions: [] };
+  if (proposal.state)
+    return { state: proposal.state === 'failed' ? 'failed' : 'pending', actions: [] };
   const state = proposalState(proposal, thread, now);
 
   if (state === 'confirmed') {

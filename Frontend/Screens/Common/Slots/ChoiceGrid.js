@@ -55,5 +55,5 @@ const build = (palette) => ({
     borderColor: palette.scheme === 'dark' ? palette.muted : palette.border,
   },
   selected: { borderColor: palette.link, backgroundColor: palette.selected },
-  disabled: { borderStyle: 'dashed', borderColor: palette.border },
+  disabled: { borderStyle: 'dashed' },
 });

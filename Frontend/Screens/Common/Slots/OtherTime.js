@@ -1,6 +1,6 @@
 import { slotProblem } from '@advice/shared/slots.js';
 import { useTranslation } from 'react-i18next';
-import { Labelled } from '../../../components';
+import { AppText } from '../../../components';
 import { Choice, ChoiceGrid } from './ChoiceGrid';
 import { slotOn } from './pickerDays';
 
@@ -17,24 +17,25 @@ export default function OtherTime({ day, value, now, onChange }) {
     return Boolean(slotAt) && !slotProblem(slotAt, now);
   };
   const grid = (part, numbers, isOffered) => (
-    <Labelled label={t(`slots.${part}`)}>
-      <ChoiceGrid role="radiogroup" aria-label={t(`slots.${part}`)} columns={6}>
-        {numbers.map((number) => (
-          <Choice
-            key={number}
-            role="radio"
-            title={twoDigits(number)}
-            selected={value[part] === number}
-            disabled={!isOffered(number)}
-            onPress={() => onChange({ ...value, [part]: number })}
-          />
-        ))}
-      </ChoiceGrid>
-    </Labelled>
+    <ChoiceGrid role="radiogroup" aria-label={t(`slots.${part}`)} columns={6}>
+      {numbers.map((number) => (
+        <Choice
+          key={number}
+          role="radio"
+          title={twoDigits(number)}
+          selected={value[part] === number}
+          disabled={!isOffered(number)}
+          onPress={() => onChange({ ...value, [part]: number })}
+        />
+      ))}
+    </ChoiceGrid>
   );
   return (
     <>
       {grid('hour', HOURS, (hour) => MINUTES.some((minute) => canPropose(hour, minute)))}
+      <AppText role="heading" aria-level={2} variant="strong">
+        {t('slots.minute')}
+      </AppText>
       {grid('minute', MINUTES, (minute) => value.hour === null || canPropose(value.hour, minute))}
     </>
   );

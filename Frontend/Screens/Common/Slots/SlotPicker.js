@@ -75,7 +75,15 @@ export default function SlotPicker(props) {
             text={obstacle || (unusual && t('slots.outsideHours'))}
           />
         )}
-        <Button title={t('slots.addTime')} disabled={!slotAt || Boolean(obstacle)} onPress={add} />
+        <Row gap={10}>
+          <Button kind="outline" title={t('common.back')} onPress={() => setOther(null)} />
+          <Button
+            title={t('slots.addTime')}
+            disabled={!slotAt || Boolean(obstacle)}
+            onPress={add}
+            style={styles.fill}
+          />
+        </Row>
       </>
     );
   }
@@ -101,7 +109,7 @@ export default function SlotPicker(props) {
       <DayStrip days={days} value={shown.day} chosen={chosen} onChange={setWantedDay} />
       <Row between>
         <AppText role="heading" aria-level={2} variant="strong">
-          {t(other ? 'slots.otherTime' : 'slots.freeForBoth')}
+          {t(other ? 'slots.hour' : 'slots.freeForBoth')}
         </AppText>
         <AppText variant="small" color="secondary">
           {format.day(shown.at)}
@@ -112,12 +120,14 @@ export default function SlotPicker(props) {
       ) : (
         <DayTimes query={query} slots={shown.slots} chosen={chosen} onToggle={toggle} />
       )}
-      <Button
-        kind="text"
-        title={t(other ? 'slots.backToFree' : 'slots.pickOther')}
-        onPress={() => setOther(other ? null : { hour: null, minute: 0 })}
-        style={styles.switch}
-      />
+      {!other && (
+        <Button
+          kind="text"
+          title={t('slots.pickOther')}
+          onPress={() => setOther({ hour: null, minute: 0 })}
+          style={styles.switch}
+        />
+      )}
       {!other && chosen.length > 0 && (
         <>
           <Rule />
@@ -129,5 +139,6 @@ export default function SlotPicker(props) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   switch: { alignSelf: 'flex-start', marginVertical: -6 },
 });

@@ -8,10 +8,8 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
-  CheckRow,
   Column,
   ErrorNote,
-  InitialCircle,
   Panel,
   Row,
   Rule,
@@ -23,13 +21,15 @@ import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useAnswerRequest, useFreeTimes } from '../../../Src/Hooks/useRequests';
 import { useServerNow } from '../../../Src/Hooks/useServerNow';
+import Counterpart from '../../Common/Chats/Counterpart';
+import OfferedTimes from './OfferedTimes';
 
 export default function RequestCard({ request, onDecline, onFailure }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const now = useServerNow(10 * SECOND);
-  const { name, nickname, school } = useCounterpart(request);
+  const { name } = useCounterpart(request);
   const { id: requestId, proposedSlots, topics } = request;
   const answer = useAnswerRequest(requestId);
   const { data: times } = useFreeTimes({ requestId }, { enabled: proposedSlots.length > 0 });
@@ -47,35 +47,16 @@ export default function RequestCard({ request, onDecline, onFailure }) {
     answer.mutateAsync({ action: 'accept', slotAt }).then(openThread, onFailure);
   }
 
-  const timeRow = (at) => (
-    <CheckRow
-      key={at}
-      radio
-      title={format.dayRange(at)}
-      detail={obstacleTo(at) ? t(`chats.proposal.${obstacleTo(at)}`) : format.japanNote(at)}
-      disabled={Boolean(obstacleTo(at))}
-      value={at === slotAt}
-      onChange={() => setPicked(at)}
-      style={styles.time}
-    />
-  );
   return (
     <Panel role="group" aria-label={name}>
-      <Row top gap={12}>
-        <InitialCircle name={nickname} />
-        <Column grow gap={0}>
-          <AppText variant="heading">{name}</AppText>
-          <AppText variant="caption" color="secondary">
-            {school}
-          </AppText>
-        </Column>
+      <Counterpart record={request}>
         <Column gap={0} style={styles.price}>
           <AppText variant="figure">{format.yen(request.price)}</AppText>
           <AppText variant="caption" color="secondary">
             {t('chats.requests.honorarium')}
           </AppText>
         </Column>
-      </Row>
+      </Counterpart>
       {topics.length > 0 && <TopicPills topics={topics} />}
       <AppText selectable>{request.message}</AppText>
       <Rule />
@@ -91,25 +72,12 @@ export default function RequestCard({ request, onDecline, onFailure }) {
           <StatusTag kind="request" status="expired" />
         )}
       </Row>
-      {proposedSlots.length === 0 ? (
-        <AppText color="secondary">{t('chats.requests.noTimes')}</AppText>
-      ) : (
-        <Column
-          gap={0}
-          role="radiogroup"
-          aria-label={t('chats.requests.times')}
-          style={styles.times}
-        >
-          {proposedSlots.map(timeRow)}
-          <CheckRow
-            radio
-            title={t('chats.requests.later')}
-            value={!slotAt}
-            onChange={() => setPicked(null)}
-            style={styles.time}
-          />
-        </Column>
-      )}
+      <OfferedTimes
+        slots={proposedSlots}
+        value={slotAt}
+        obstacleTo={obstacleTo}
+        onChange={setPicked}
+      />
       <ErrorNote error={answer.error} />
       {isOpen && (
         <Row wrap gap={10}>
@@ -135,8 +103,6 @@ export default function RequestCard({ request, onDecline, onFailure }) {
 
 const styles = StyleSheet.create({
   price: { alignItems: 'flex-end' },
-  times: { marginVertical: -6 },
-  time: { minHeight: 44, paddingVertical: 4 },
   decline: { flexGrow: 1, flexBasis: 90 },
   accept: { flexGrow: 2, flexBasis: 150 },
 });

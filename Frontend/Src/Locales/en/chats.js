@@ -10,6 +10,7 @@ export default {
       action: 'See requests',
     },
   },
+  about: 'Asking about {{school}}',
   unread: '{{number}} unread',
   yourTurn: 'Your turn',
 

@@ -10,8 +10,6 @@ export default {
   noneThatDay: 'No usual hours on this day. Try a day with a dot, or pick another time.',
   notLoaded: 'The free times could not be loaded. You can still pick a time yourself.',
   pickOther: 'Pick another time…',
-  otherTime: 'Any time',
-  backToFree: 'Back to free times',
   hour: 'Hour',
   minute: 'Minute',
   addTime: 'Add this time',

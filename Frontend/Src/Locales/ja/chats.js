@@ -7,6 +7,7 @@ export default {
     },
     sharer: { text: 'リクエストが届くと、ここで日程を相談できます。', action: 'リクエストを見る' },
   },
+  about: '{{school}}についての相談',
   unread: '未読{{number}}件',
   yourTurn: 'あなたの番です',
 

@@ -10,8 +10,6 @@ export default {
   noneThatDay: 'この日は受付時間がありません。印のある日か、ほかの時間をお選びください。',
   notLoaded: '空き時間を読み込めませんでした。時間を指定して選ぶことはできます。',
   pickOther: 'ほかの時間を選ぶ…',
-  otherTime: '時間を指定',
-  backToFree: '空いている時間に戻る',
   hour: '時',
   minute: '分',
   addTime: 'この時間を追加',

@@ -4,7 +4,7 @@ import { AppText, Icon } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { radius, useStyles } from '../../../Src/Theme';
 
-export default function Bubble({ message, mine, chat }) {
+export default function TextMessage({ message, mine, chat }) {
   const { t } = useTranslation();
   const styles = useStyles(build);
   const format = useFormat();

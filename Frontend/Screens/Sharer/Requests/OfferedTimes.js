@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText, CheckRow, Column, Icon, Row } from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { size } from '../../../Src/Theme';
+
+/** A request's times, one of which can be booked on accepting. `obstacleTo` greys a time out. */
+export default function OfferedTimes({ slots, value, obstacleTo, onChange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (slots.length === 0) return <AppText color="secondary">{t('chats.requests.noTimes')}</AppText>;
+
+  const choice = (slotAt, words) => (
+    <CheckRow
+      key={slotAt}
+      radio
+      value={slotAt === value}
+      onChange={() => onChange(slotAt)}
+      style={styles.row}
+      {...words}
+    />
+  );
+  const gone = (slotAt) => (
+    <Row key={slotAt} gap={12} style={styles.row}>
+      <Icon name="remove-circle-outline" size={24} color="muted" />
+      <Column grow gap={2}>
+        <AppText color="secondary" style={styles.struck}>
+          {format.dayRange(slotAt)}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {t(`chats.proposal.${obstacleTo(slotAt)}`)}
+        </AppText>
+      </Column>
+    </Row>
+  );
+  return (
+    <Column gap={0} role="radiogroup" aria-label={t('chats.requests.times')} style={styles.list}>
+      {slots.map((slotAt) =>
+        obstacleTo(slotAt)
+          ? gone(slotAt)
+          : choice(slotAt, { title: format.dayRange(slotAt), detail: format.japanNote(slotAt) }),
+      )}
+      {choice(null, { title: t('chats.requests.later') })}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginVertical: -6 },
+  row: { minHeight: size.target, paddingVertical: 4 },
+  struck: { textDecorationLine: 'line-through' },
+});

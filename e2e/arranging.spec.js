@@ -1,0 +1,157 @@
+import { TEST_START } from '../Backend/tests/support/testClock.js';
+import {
+  acceptedThread,
+  bookedCall,
+  connect,
+  createPerson,
+  createSharer,
+  expect,
+  openRequest,
+  slotIn,
+  succeeds,
+  test,
+} from './support/fixtures.js';
+import { button, chooseTimes, composer, conversation, proposal } from './support/threads.js';
+
+test.use({ serverName: 'arranging' });
+test.beforeEach(({ server }) => server.clock.set(TEST_START));
+
+const formPath = ({ id, childId }) => `/app/sharers/${id}/request?childId=${childId}`;
+const firstMessage = (page) => page.getByRole('textbox', { name: 'First message' });
+const QUESTION = 'What was the interview like for your child?';
+
+test('a request with times is accepted and booked in two taps', async ({ server, openApp }) => {
+  const asker = await createPerson(server);
+  const sharer = await createSharer(server);
+  const asking = await openApp(asker, { path: `${formPath(sharer)}&topics=interview` });
+  const sharing = await openApp(sharer, { path: '/app/requests' });
+  await expect(sharing.getByText('No requests right now')).toBeVisible();
+
+  await expect(asking.getByRole('checkbox', { name: 'Interview' })).toBeChecked();
+  await firstMessage(asking).fill('Please write to hana@example.com');
+  await button(asking, 'Send request').click();
+  await expect(asking.getByRole('alert')).toHaveText('E-mail addresses can’t be shared.');
+  await firstMessage(asking).fill(QUESTION);
+  await button(asking, 'Choose times').click();
+  await chooseTimes(asking, 'Wed 3 Feb', '20:00', '21:00');
+  await button(asking, 'Use 2 times').click();
+  await button(asking, 'Send request').dblclick();
+
+  await expect(asking.getByText(/The request expires on Thu 4 Feb 10:0/)).toBeVisible();
+  await expect(composer(asking)).toHaveCount(0);
+  expect((await succeeds(asker.get('/requests'))).items).toHaveLength(1);
+
+  await expect(sharing.getByText(QUESTION)).toBeVisible();
+  await sharing.getByRole('radio', { name: 'Wed 3 Feb 21:00–21:30' }).click();
+  await button(sharing, 'Accept and book').click();
+  for (const page of [sharing, asking]) {
+    await expect(button(page, 'Scheduled · Wed 3 Feb 21:00')).toBeVisible();
+    await expect(proposal(page, '3 Feb 21:00')).toContainText('Confirmed');
+    await expect(proposal(page, '3 Feb 20:00')).toContainText('Replaced by another time');
+    await expect(composer(page)).toBeVisible();
+  }
+});
+
+test('Acceptance 5: a sixth open request gets an error that explains the limit', async ({
+  server,
+  openApp,
+}) => {
+  const asker = await createPerson(server);
+  for (const number of [1, 2, 3, 4, 5]) {
+    const sharer = await createSharer(server, { nickname: `Sharer ${number}` });
+    await openRequest(server, { asker, sharer });
+  }
+  const page = await openApp(asker, { path: formPath(await createSharer(server)) });
+  await firstMessage(page).fill(QUESTION);
+  await button(page, 'Send request').click();
+  await expect(page.getByRole('alert')).toContainText('You can have up to 5 open requests at once');
+  expect((await succeeds(asker.get('/requests'))).items).toHaveLength(5);
+
+  await button(page, 'Your open requests').click();
+  await page.getByRole('button', { name: /^Sharer 3/ }).click();
+  await button(page, 'Withdraw request').click();
+  await button(page, 'Withdraw').click();
+  await expect(conversation(page)).toContainText('You withdrew the request');
+  await button(page, 'Back').click();
+  await expect(firstMessage(page)).toHaveValue(QUESTION);
+  await button(page, 'Send request').click();
+  await expect(conversation(page)).toContainText(QUESTION);
+});
+
+test('Acceptance 6: a confirmed slot is a scheduled booking in both lists', async ({
+  server,
+  openApp,
+}) => {
+  const { asker, sharer, requestId } = await acceptedThread(server);
+  const path = `/app/chats/${requestId}`;
+  const asking = await openApp(asker, { path });
+  const sharing = await openApp(sharer, { path });
+
+  await button(asking, 'Propose a time').click();
+  await chooseTimes(asking, 'Fri 12 Feb', '20:00', '20:30');
+  await button(asking, 'Propose 2 times').click();
+  await expect(button(proposal(sharing, '12 Feb 20:30'), 'Confirm')).toBeVisible();
+  await expect(button(asking, 'Confirm')).toHaveCount(0);
+  await button(proposal(asking, '12 Feb 20:30'), 'Withdraw').click();
+  await expect(proposal(sharing, '12 Feb 20:30')).toContainText('Withdrawn');
+
+  await button(asking, 'Back').click();
+  await asking.getByRole('tab', { name: 'Bookings' }).click();
+  await expect(asking.getByText('No upcoming calls')).toBeVisible();
+  await button(proposal(sharing, '12 Feb 20:00'), 'Confirm').click();
+  await expect(button(sharing, 'Scheduled · Fri 12 Feb 20:00')).toBeVisible();
+  await button(sharing, 'Back').click();
+  await sharing.getByRole('tab', { name: 'Bookings' }).click();
+
+  const listed = (page, name) =>
+    page.getByRole('button', { name: new RegExp(`Fri 12 Feb 20:00–20:30 ${name}.*Scheduled`) });
+  await expect(listed(asking, 'Test sharer')).toContainText('30 minutes');
+  await expect(listed(sharing, 'Test asker')).toContainText('30 minutes');
+});
+
+test('a taken slot says so, and offers the nearest free times', async ({ server, openApp }) => {
+  const { asker, sharer, requestId } = await acceptedThread(server);
+  const slotAt = slotIn(server, 2, '20:30');
+  await (await connect(server, sharer)).propose(requestId, slotAt);
+  const page = await openApp(asker, { path: `/app/chats/${requestId}` });
+  const card = proposal(page, '3 Feb 20:30');
+
+  await button(page, 'Propose a time').click();
+  await chooseTimes(page, 'Thu 4 Feb', '20:00');
+  await bookedCall(server, { sharer, slotAt: slotIn(server, 3, '20:00') });
+  await button(page, 'Propose this time').click();
+  await expect(page.getByRole('alert')).toContainText('Not sent. That time is no longer free.');
+  await button(page, 'Thu 4 Feb 20:30').click();
+  await expect(proposal(page, '4 Feb 20:30')).toContainText('Awaiting reply');
+  await expect(proposal(page, '4 Feb 20:00')).toHaveCount(0);
+
+  await bookedCall(server, { sharer, slotAt });
+  await button(card, 'Confirm').click();
+  await expect(card).toContainText('This time is no longer free');
+  const nearest = card.getByRole('group', { name: 'Nearest free times' }).getByRole('button');
+  await expect(nearest).toHaveText([/^20:00Wed 3 Feb/, /^21:00Wed 3 Feb/, /^21:30Wed 3 Feb/]);
+  await button(card, 'Wed 3 Feb 21:00').click();
+  await expect(proposal(page, '3 Feb 21:00')).toContainText('Awaiting reply');
+
+  await button(card, 'Another time').click();
+  await expect(page.getByRole('checkbox', { name: '20:30 Not free' })).toBeDisabled();
+});
+
+test('declining leaves a card with the reason, in each reader’s language', async ({
+  server,
+  openApp,
+}) => {
+  const { asker, sharer, requestId } = await openRequest(server);
+  const asking = await openApp(asker, { path: `/app/chats/${requestId}`, locale: 'ja-JP' });
+  const sharing = await openApp(sharer, { path: '/app/requests' });
+  await button(sharing, 'Decline').click();
+  await sharing.getByRole('textbox', { name: 'Reason (optional)' }).fill('I am away this month.');
+  await button(sharing, 'Decline request').click();
+
+  await expect(sharing.getByText('No requests right now')).toBeVisible();
+  await expect(conversation(asking)).toContainText(
+    'Test sharerさんは今回のリクエストを見送りました',
+  );
+  await expect(conversation(asking)).toContainText('I am away this month.');
+  await expect(asking.getByText('このチャットは閲覧のみ可能です。')).toBeVisible();
+});
