@@ -6,6 +6,7 @@ import Notice from '../Models/Notice.js';
 import Payout from '../Models/Payout.js';
 import { pingCallers } from '../Services/Calls/pings.js';
 import { dueCall, reportFor, takeSeat } from './support/calls.js';
+import { startServerProcess } from './support/serverProcess.js';
 import {
   bookedCall,
   connect,
@@ -149,6 +150,26 @@ test('the 30 minutes run from first connecting, and then the seconds decide', as
     await seats[1].socket.hears(EVENTS.bookingUpdated, ({ status }) => status === outcome);
     assert.equal((await seats[0].report()).booking.actualSeconds, seconds);
   }
+});
+
+test('with each side on its own server process, the count and the payout are the same', async (t) => {
+  const second = await startServerProcess(server);
+  t.after(second.kill);
+  const { asker, sharer, booking } = await dueCall(server);
+  await second.keepUp();
+  const seats = await Promise.all([
+    takeSeat(server, asker, booking),
+    takeSeat(server, second.as(sharer), booking, second.url),
+  ]);
+  for (let step = 0; step <= 30; step += 1) {
+    await second.keepUp();
+    await Promise.all([...seats, ...seats].map((seat) => seat.report()));
+    server.clock.advance(10 * SECOND);
+  }
+  for (const left of await Promise.all(seats.map((seat) => seat.leave()))) {
+    assert.deepEqual([left.status, left.actualSeconds], ['completed', 300]);
+  }
+  assert.equal(await Payout.countDocuments({ bookingId: booking.id }), 1);
 });
 
 test('a restart keeps the seats and every counted second', async () => {

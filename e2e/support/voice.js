@@ -43,6 +43,8 @@ async function launchWithTone(hertz) {
 
 /** Runs in the page, and notes each player and microphone that the app opens. */
 function watchAudio() {
+  // The blank pages that tools such as axe open have no media.
+  if (!navigator.mediaDevices) return;
   const seen = (window.seenAudio = { players: [], microphones: [] });
   window.Audio = new Proxy(Audio, {
     construct: (Player) => seen.players[seen.players.push(new Player()) - 1],

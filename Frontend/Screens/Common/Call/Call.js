@@ -1,6 +1,6 @@
 import { holdsTime } from '@advice/shared/bookingLifecycle.js';
 import { useTranslation } from 'react-i18next';
-import { Note, QueryView, Screen } from '../../../components';
+import { QueryView, Screen } from '../../../components';
 import StartTalk from '../../../components/StartTalk';
 import { useBooking } from '../../../Src/Hooks/useBookings';
 import { useCall } from '../../../Src/Hooks/useCall';
@@ -23,14 +23,9 @@ export default function Call({ route }) {
     holdsTime(booking) && <StartTalk booking={booking} />
   );
   return (
-    <Screen title={t('call.title')} footer={footer}>
+    <Screen title={t('call.title')} subtitle={t('call.privacy')} footer={footer}>
       <QueryView query={{ ...query, data: booking }}>
-        {() => (
-          <>
-            <CallStage booking={booking} call={call} />
-            <Note tone="quiet" text={t('call.privacy')} />
-          </>
-        )}
+        {() => <CallStage booking={booking} call={call} />}
       </QueryView>
     </Screen>
   );

@@ -48,6 +48,11 @@ export default function CallStage({ booking, call }) {
 
   return (
     <Column gap={20} style={styles.stage}>
+      {closing && (
+        <View role="alert">
+          <Note tone="warn" icon="time" {...t('call.closing', { returnObjects: true })} />
+        </View>
+      )}
       <Column style={styles.centred}>
         <View style={[styles.halo, { backgroundColor: palette[fill] }]}>
           <View style={[styles.ring, { borderColor: palette[ink] }]}>
@@ -58,9 +63,11 @@ export default function CallStage({ booking, call }) {
           <AppText center variant="title">
             {name}
           </AppText>
-          <AppText center variant="small" color="secondary">
-            {school}
-          </AppText>
+          {booking.role === 'asker' && (
+            <AppText center variant="small" color="secondary">
+              {school}
+            </AppText>
+          )}
         </Column>
         <View role="status" aria-live="polite">
           <Tag {...INDICATORS[phase]} title={t(`call.phase.${phase}`)} />
@@ -79,11 +86,6 @@ export default function CallStage({ booking, call }) {
         </AppText>
       </Column>
 
-      {closing && (
-        <View role="alert">
-          <Note tone="warn" icon="time" {...t('call.closing', { returnObjects: true })} />
-        </View>
-      )}
       {booking.topics.length > 0 && (
         <View style={styles.centred}>
           <TopicPills topics={booking.topics} />

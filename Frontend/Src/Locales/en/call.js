@@ -29,7 +29,7 @@ export default {
 
   title: 'Call',
   ongoing: { title: 'Call in progress', text: 'Tap to return to the call.' },
-  privacy: 'Calls are not recorded, and your phone number is never shared.',
+  privacy: 'Audio only, and never recorded',
   phase: {
     waiting: 'Waiting',
     connecting: 'Connecting…',
@@ -43,7 +43,7 @@ export default {
     starting: 'The 30 minutes start when you can hear each other.',
     endsAt: 'Ends automatically at {{time}}',
     otherLeft: '{{name}} has left, and can rejoin until {{time}}.',
-    reconnecting: 'Please stay on the line. The time you have talked is kept.',
+    reconnecting: 'Please stay on the line. Your talk time is kept.',
     stuck: 'The audio isn’t getting through. Try switching between Wi-Fi and mobile data.',
     out: 'You can join until {{time}}.',
     moved: 'The call has moved to your other device or tab.',

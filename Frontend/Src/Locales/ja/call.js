@@ -29,7 +29,7 @@ export default {
 
   title: '通話',
   ongoing: { title: '通話中', text: 'タップすると通話画面に戻ります。' },
-  privacy: '通話は録音されません。電話番号も伝わりません。',
+  privacy: '音声のみ・録音されません',
   phase: {
     waiting: 'お相手を待っています',
     connecting: '接続しています…',

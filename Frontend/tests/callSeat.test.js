@@ -1,0 +1,94 @@
+import { EVENTS } from '@advice/shared/events.js';
+import { MINUTE } from '@advice/shared/time.js';
+import { Vibration } from 'react-native';
+import { createLine } from '../Src/Services/Call/createLine';
+import { runSeat } from '../Src/Services/Call/runSeat';
+
+jest.mock('../Src/Services/Call/createLine');
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** The asker's seat, a minute into a call, with a link and lines that the test works. */
+async function seated() {
+  const connectedAt = Date.now() - MINUTE;
+  const booking = { id: 'b', role: 'asker', status: 'live', startAt: connectedAt, connectedAt };
+  const world = { flowing: true, linked: true, claims: [], lines: [], shown: null, over: null };
+  createLine.mockImplementation(() => {
+    let packets = 0;
+    const packetsReceived = async () => (packets += world.flowing ? 25 : 0);
+    world.lines.push({ packetsReceived, offer: jest.fn(), close: jest.fn() });
+    return world.lines.at(-1);
+  });
+  const listeners = {};
+  const link = {
+    isConnected: () => world.linked,
+    on: (event, listener) => (listeners[event] = listener) && (() => {}),
+    onConnected: () => () => {},
+    async ask(_event, { hearing }) {
+      if (!world.linked) throw new Error('offline');
+      world.claims.push(hearing);
+      const other = { seatId: 'theirs', present: true, hearing: true };
+      return { now: Date.now(), booking, seated: true, other };
+    },
+  };
+  const stop = runSeat({
+    link,
+    seatId: 'mine',
+    joined: { booking },
+    onChange: (state) => (world.shown = state),
+    onOver(why) {
+      world.over = why;
+      stop();
+    },
+  });
+  await jest.advanceTimersByTimeAsync(1000);
+  world.claims.length = 0;
+  /** A ping 2 s later, with none of the app's timers having run, as behind a locked screen. */
+  async function ping(after = 2000) {
+    jest.setSystemTime(Date.now() + after);
+    await listeners[EVENTS.callPing]({ bookingId: 'b' });
+  }
+  return { world, ping };
+}
+
+test('with timers stopped, pings alone report, redial and warn', async () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
+  const { world, ping } = await seated();
+  await ping();
+  world.flowing = false;
+  await ping();
+  await ping();
+  expect([world.shown.phase, world.lines.length]).toEqual(['reconnecting', 1]);
+  await ping();
+  expect(world.lines).toHaveLength(2);
+  expect(world.lines[0].close).toHaveBeenCalled();
+  world.flowing = true;
+  await ping();
+  expect(world.claims).toEqual([true, false, false, false, true]);
+  expect(world.shown.phase).toBe('connected');
+
+  expect(vibrate).not.toHaveBeenCalled();
+  await ping(24 * MINUTE);
+  await ping();
+  expect(vibrate).toHaveBeenCalledTimes(1);
+});
+
+test('a silence that could not be reported is reported before hearing is claimed again', async () => {
+  const { world, ping } = await seated();
+  Object.assign(world, { flowing: false, linked: false });
+  await jest.advanceTimersByTimeAsync(3000);
+  Object.assign(world, { flowing: true, linked: true });
+  await ping(0);
+  await ping();
+  expect(world.claims).toEqual([false, true]);
+});
+
+test('cut off from the server, the app still hangs up at 30 minutes', async () => {
+  const { world } = await seated();
+  world.linked = false;
+  await jest.advanceTimersByTimeAsync(28 * MINUTE);
+  expect(world.over).toBeNull();
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect(world.over).toBe('timeUp');
+});
