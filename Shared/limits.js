@@ -45,6 +45,9 @@ export const COMPLETION_SECONDS = 300;
 export const CHAT_GRACE = 7 * DAY;
 export const REVIEW_WINDOW = 14 * DAY;
 
+export const MAX_QUOTES = 20;
+export const MAX_BLOCKS = 1000;
+
 export const PAGE_SIZE = 20;
 export const MESSAGE_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;

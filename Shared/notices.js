@@ -12,10 +12,10 @@ export const NOTICE_KINDS = {
   request_declined: 'requests', // requestId, nickname
   request_withdrawn: 'requests', // requestId, nickname
   request_expired: 'requests', // requestId, nickname
-  booking_confirmed: 'bookings', // bookingId, nickname, startAt
-  booking_moved: 'bookings', // bookingId, nickname, startAt
-  booking_cancelled: 'bookings', // bookingId, nickname, startAt
-  call_started: null, // bookingId, nickname, startAt
+  booking_confirmed: 'bookings', // bookingId, requestId, nickname, startAt
+  booking_moved: 'bookings', // bookingId, requestId, nickname, startAt
+  booking_cancelled: 'bookings', // bookingId, requestId, nickname, startAt
+  call_started: null, // bookingId, requestId, nickname, startAt
   sharer_joined: 'savedSchools', // schoolId
   child_approved: null, // childId, schoolId
   child_rejected: null, // childId, schoolId

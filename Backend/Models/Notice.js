@@ -11,5 +11,5 @@ export default defineModel(
     seen: { type: Boolean, default: false },
     createdAt: required(Date),
   },
-  [[{ userId: 1, createdAt: 1, _id: 1 }]],
+  [[{ userId: 1, createdAt: 1, _id: 1 }], [{ userId: 1, seen: 1, createdAt: 1, _id: 1 }]],
 );

@@ -12,11 +12,16 @@ export default defineModel(
     roles: [{ type: String, enum: ['asker', 'sharer', 'operator'] }],
     notifications: { type: Object, default: {} },
     pushToken: String,
+    // The session that sent `pushToken`, so that signing out there stops the pushes.
+    pushSessionId: String,
     suspended: { type: Boolean, default: false },
     deleted: { type: Boolean, default: false },
     // Written by `lockPeople`; its value means nothing.
     lock: Number,
     createdAt: required(Date),
   },
-  [[{ email: 1 }, { unique: true, sparse: true }]],
+  [
+    [{ email: 1 }, { unique: true, sparse: true }],
+    [{ pushToken: 1 }, { sparse: true }],
+  ],
 );

@@ -1,3 +1,4 @@
+import AccountRoutes from './AccountRoutes.js';
 import AuthRoutes from './AuthRoutes.js';
 import BookingRoutes from './BookingRoutes.js';
 import CallEvents from './CallEvents.js';
@@ -6,8 +7,10 @@ import ChatEvents from './ChatEvents.js';
 import ChatRoutes from './ChatRoutes.js';
 import ChildRoutes from './ChildRoutes.js';
 import HealthRoutes from './HealthRoutes.js';
+import NoticeRoutes from './NoticeRoutes.js';
 import PayoutRoutes from './PayoutRoutes.js';
 import RequestRoutes from './RequestRoutes.js';
+import SafetyRoutes from './SafetyRoutes.js';
 import SearchRoutes from './SearchRoutes.js';
 import SharerProfileRoutes from './SharerProfileRoutes.js';
 
@@ -15,6 +18,9 @@ import SharerProfileRoutes from './SharerProfileRoutes.js';
 export const ROUTES = [
   ...HealthRoutes,
   ...AuthRoutes,
+  ...AccountRoutes,
+  ...NoticeRoutes,
+  ...SafetyRoutes,
   ...SharerProfileRoutes,
   ...ChildRoutes,
   ...PayoutRoutes,

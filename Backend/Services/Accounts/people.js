@@ -1,3 +1,4 @@
+import { Refusal } from '#shared/errors.js';
 import Block from '../../Models/Block.js';
 import User from '../../Models/User.js';
 
@@ -16,6 +17,12 @@ export async function peopleByIds(ids) {
  * both people's records makes them conflict, and the loser runs again and sees the winner's work.
  */
 export const lockPeople = (ids) => User.updateMany({ _id: { $in: ids } }, { $inc: { lock: 1 } });
+
+/** `lockPeople`, for a change that must not land after the actor's account has been deleted. */
+export async function lockWithActor(actor, ...otherIds) {
+  await lockPeople([actor.id, ...otherIds]);
+  if (await User.exists({ _id: actor.id, deleted: true })) throw new Refusal('unauthenticated');
+}
 
 export const isBlockedEitherWay = (one, other) =>
   Block.exists({ blockerId: { $in: [one, other] }, blockedId: { $in: [one, other] } });

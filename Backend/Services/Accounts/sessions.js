@@ -31,13 +31,15 @@ export function createAccountCache() {
 /** Changes a user record, and has every cache and open socket take notice. */
 export const changeAccount = (userId, update) =>
   atomically(async () => {
-    const user = await User.change({ _id: userId }, update);
+    const user = await User.change({ _id: userId, deleted: false }, update);
+    // A change that was on its way while the account was deleted must not bring anything back.
+    if (!user) throw new Refusal('unauthenticated');
     await announce('account', { userId });
     return user;
   });
 
 /** The update that signs an account out everywhere. Suspension and deletion must include it. */
-export const NO_SESSIONS = { sessionIds: [] };
+export const NO_SESSIONS = { sessionIds: [], pushToken: null };
 
 /** A new token for the user, or null if the password or standing changed since it was read. */
 export async function openSession({ config, clock }, user) {
@@ -56,9 +58,11 @@ export async function openSession({ config, clock }, user) {
     : null;
 }
 
-export async function closeSession(actor) {
-  await changeAccount(actor.id, { $pull: { sessionIds: actor.sessionId } });
-}
+export const closeSession = ({ id, sessionId }) =>
+  atomically(async () => {
+    await changeAccount(id, { $pull: { sessionIds: sessionId } });
+    await User.updateOne({ _id: id, pushSessionId: sessionId }, { pushToken: null });
+  });
 
 function readClaims({ config, accounts }, token) {
   let claims = accounts.claims.get(token);

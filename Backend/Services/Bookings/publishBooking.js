@@ -22,7 +22,7 @@ export async function tellOfBooking(context, booking, kind, byId) {
   for (const userId of booking.participants.filter((id) => id !== byId)) {
     await notify(context, userId, {
       kind,
-      data: { bookingId: booking.id, startAt: booking.startAt },
+      data: { bookingId: booking.id, requestId: booking.requestId, startAt: booking.startAt },
       aboutId: counterpartIn(booking, userId),
     });
   }

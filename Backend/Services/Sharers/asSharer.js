@@ -1,7 +1,5 @@
-import { Refusal } from '#shared/errors.js';
-import User from '../../Models/User.js';
 import { atomically } from '../../utils/transactions.js';
-import { lockPeople } from '../Accounts/people.js';
+import { lockWithActor } from '../Accounts/people.js';
 import { sharerChanged } from '../Search/sharerChanged.js';
 
 /**
@@ -10,8 +8,7 @@ import { sharerChanged } from '../Search/sharerChanged.js';
  */
 export const asSharer = (context, actor, work) =>
   atomically(async () => {
-    await lockPeople([actor.id]);
-    if (await User.exists({ _id: actor.id, deleted: true })) throw new Refusal('unauthenticated');
+    await lockWithActor(actor);
     const result = await work();
     await sharerChanged(context, actor.id);
     return result;

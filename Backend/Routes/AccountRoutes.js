@@ -1,0 +1,45 @@
+import { passwordChangeSchema } from '#shared/schemas/accounts.js';
+import { notificationsSchema, pushTokenSchema } from '#shared/schemas/settings.js';
+import { deleteAccount } from '../Services/Accounts/deleteAccount.js';
+import {
+  changeNotifications,
+  changePassword,
+  registerDevice,
+} from '../Services/Accounts/settings.js';
+
+export default [
+  {
+    method: 'patch',
+    path: '/me/notifications',
+    access: 'account',
+    body: notificationsSchema,
+    handle: ({ actor, body }) => changeNotifications(actor, body),
+  },
+  {
+    method: 'put',
+    path: '/me/push-token',
+    access: 'account',
+    body: pushTokenSchema,
+    handle: ({ context, actor, body }) => registerDevice(context, actor, body),
+  },
+  {
+    method: 'post',
+    path: '/me/password',
+    access: 'account',
+    body: passwordChangeSchema,
+    handle: ({ context, actor, body }) => changePassword(context, actor, body),
+  },
+  {
+    method: 'delete',
+    path: '/me',
+    access: 'account',
+    handle: ({ context, actor }) => deleteAccount(context, actor),
+  },
+  {
+    method: 'get',
+    path: '/contact',
+    // Those who need it most cannot sign in: suspended, or without their password.
+    access: 'public',
+    handle: ({ context }) => ({ contact: context.config.operatorContact }),
+  },
+];

@@ -1,0 +1,42 @@
+import { Refusal } from '#shared/errors.js';
+import User from '../../Models/User.js';
+import { afterCommit, atomically } from '../../utils/transactions.js';
+import { accountView } from './account.js';
+import { hashPassword, passwordMatches } from './passwords.js';
+import { changeAccount, NO_SESSIONS, openSession } from './sessions.js';
+
+/** The actor's record, unless their session ended while the call was on its way. */
+async function signedInUser({ id, sessionId }) {
+  const user = await User.findOne({ _id: id, sessionIds: sessionId });
+  if (!user) throw new Refusal('unauthenticated');
+  return user;
+}
+
+/** Changes only the switches that are named, so that two devices do not undo each other. */
+export async function changeNotifications(actor, switches) {
+  const changes = Object.entries(switches).map(([name, on]) => [`notifications.${name}`, on]);
+  return accountView(await changeAccount(actor.id, { $set: Object.fromEntries(changes) }));
+}
+
+/** A device belongs to whoever signed in on it last. */
+export const registerDevice = (context, actor, { token }) =>
+  atomically(async () => {
+    await signedInUser(actor);
+    await User.updateMany({ pushToken: token }, { pushToken: null });
+    await User.updateOne({ _id: actor.id }, { pushToken: token, pushSessionId: actor.sessionId });
+    await afterCommit(() => context.push.register(token));
+  });
+
+/** Ends every token, and gives a new one for the device that asked. */
+export async function changePassword(context, actor, { currentPassword, newPassword }) {
+  if (!(await passwordMatches(context, await signedInUser(actor), currentPassword))) {
+    throw new Refusal('wrong_password');
+  }
+  const passwordHash = await hashPassword(newPassword);
+  return atomically(async () => {
+    // Another change of password, or a suspension, may have come while hashing.
+    await signedInUser(actor);
+    const user = await changeAccount(actor.id, { passwordHash, ...NO_SESSIONS });
+    return { token: await openSession(context, user) };
+  });
+}

@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { EVENTS } from '#shared/events.js';
+import User from '../Models/User.js';
+import { forbidCollectionScans, listed, said, signInAgain } from './support/safety.js';
+import {
+  acceptedThread,
+  bookedCall,
+  connect,
+  createPerson,
+  createSharer,
+  openRequest,
+  refused,
+  restClient,
+  serverForTests,
+  succeeds,
+} from './support/suite.js';
+
+const server = await serverForTests({ settings: { OPERATOR_CONTACT: 'help@example.com' } });
+await forbidCollectionScans();
+
+const kinds = (notices) => notices.map(({ kind }) => kind);
+
+test('notices wait for someone who is away, and stay listed once seen', async () => {
+  const { asker, sharer } = await bookedCall(server);
+  const missed = await listed(asker, '/notices?seen=false');
+  assert.deepEqual(kinds(missed), ['booking_confirmed', 'request_accepted']);
+  assert.equal(missed[0].data.nickname, 'Test sharer');
+
+  await succeeds(sharer.post('/notices/seen', { ids: [missed[1].id] }));
+  await succeeds(asker.post('/notices/seen', { ids: [missed[0].id] }));
+  assert.deepEqual(kinds(await listed(asker, '/notices?seen=false')), ['request_accepted']);
+  const page = await succeeds(asker.get('/notices?limit=1'));
+  const rest = await listed(asker, `/notices?cursor=${page.nextCursor}`);
+  assert.deepEqual(kinds([...page.items, ...rest]), kinds(missed));
+});
+
+test('a switch that is off silences its kind alone, at once', async () => {
+  const sharer = await createSharer(server);
+  const socket = await connect(server, sharer);
+  const change = (switches) => succeeds(sharer.patch('/me/notifications', switches));
+  await change({ messages: false });
+  const { notifications } = await change({ requests: false });
+  assert.deepEqual(notifications, {
+    messages: false,
+    requests: false,
+    bookings: true,
+    savedSchools: true,
+  });
+  await change({});
+  await refused(sharer.patch('/me/notifications', { other: true }), 400, 'invalid_input');
+
+  const { asker, requestId } = await acceptedThread(server, { sharer });
+  await said(server, asker, requestId, 'A word in private');
+  await change({ requests: true });
+  const heard = await openRequest(server, { sharer });
+  await socket.hears(EVENTS.noticeNew);
+  assert.deepEqual(
+    socket.heard(EVENTS.noticeNew).map(({ data }) => data.requestId),
+    [heard.requestId],
+  );
+  assert.equal((await listed(sharer, '/notices')).length, 1);
+});
+
+test('a device’s push token belongs to one account, until it signs out there', async () => {
+  const [one, other] = [await createPerson(server), await createPerson(server)];
+  const tokenOf = async ({ id }) => (await User.findById(id)).pushToken;
+  for (const person of [one, other]) {
+    await succeeds(person.put('/me/push-token', { token: 'device-1' }));
+  }
+  assert.deepEqual([await tokenOf(one), await tokenOf(other)], [null, 'device-1']);
+  assert.match(server.logged(), /a device registered/);
+  assert.doesNotMatch(server.logged(), /device-1/);
+
+  const elsewhere = restClient(server.url, (await succeeds(signInAgain(other))).token);
+  await succeeds(elsewhere.delete('/auth/session'));
+  assert.equal(await tokenOf(other), 'device-1');
+  await succeeds(other.delete('/auth/session'));
+  assert.equal(await tokenOf(other), null);
+});
+
+test('a new password ends every token, and gives this device a new one', async () => {
+  const person = await createPerson(server);
+  const elsewhere = await succeeds(signInAgain(person));
+  const socket = await connect(server, elsewhere);
+  const ended = new Promise((resolve) => socket.on(EVENTS.sessionEnded, resolve));
+  const change = (currentPassword) =>
+    person.post('/me/password', { currentPassword, newPassword: 'ｎｅｗ password' });
+
+  await refused(change('not the password'), 401, 'wrong_password');
+  await succeeds(person.get('/me'));
+
+  const { token } = await succeeds(change(person.password));
+  await ended;
+  await succeeds(restClient(server.url, token).get('/me'));
+  await refused(person.get('/me'), 401, 'unauthenticated');
+  await refused(restClient(server.url, elsewhere.token).get('/me'), 401, 'unauthenticated');
+  await refused(signInAgain(person), 401, 'wrong_password');
+  await succeeds(signInAgain(person, 'new password'));
+});
+
+test('the operator’s contact needs no sign-in', async () => {
+  const answer = await succeeds(restClient(server.url).get('/contact'));
+  assert.deepEqual(answer, { contact: 'help@example.com' });
+});

@@ -1,0 +1,39 @@
+import { bookingActionProblem } from './bookingLifecycle.js';
+
+/** `suspended` is a resolved report whose suspension is still in force. */
+export const REPORT_STATUSES = ['open', 'suspended', 'resolved'];
+
+const decidedIf = (decided) => (decided ? 'already_decided' : null);
+
+const settling =
+  (action) =>
+  ({ booking }, now) =>
+    booking ? bookingActionProblem(booking, action, now) : 'not_found';
+
+/**
+ * Why each action cannot be taken on a report with its `target` and `booking`. One report may
+ * call for both a suspension and a settlement, so only Dismiss needs it to be open.
+ */
+const PROBLEMS = {
+  dismiss: ({ status }) => decidedIf(status !== 'open'),
+  suspend: ({ target }) => decidedIf(target.suspended || target.deleted),
+  restore: ({ target }) => decidedIf(!target.suspended),
+  annul: settling('annul'),
+  award: settling('award'),
+};
+
+export const REPORT_ACTIONS = Object.keys(PROBLEMS);
+
+/** A report's booking is always between its reporter and its target. */
+export const isOwnReport = ({ targetUserId, reporterId, bookingId }, operatorId) =>
+  targetUserId === operatorId || (Boolean(bookingId) && reporterId === operatorId);
+
+export const reportActionProblem = (report, action, operatorId, now) =>
+  isOwnReport(report, operatorId) ? 'own_record' : PROBLEMS[action](report, now);
+
+/** The buttons on offer. */
+export const reportActions = (report, operatorId, now) =>
+  REPORT_ACTIONS.filter((action) => !reportActionProblem(report, action, operatorId, now));
+
+/** Whether a report can quote the message: it is something that a parent wrote. */
+export const isQuotable = ({ kind, body }) => ['text', 'proposal'].includes(kind) && Boolean(body);
