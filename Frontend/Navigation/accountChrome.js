@@ -1,10 +1,11 @@
 import ConnectionStrip from '../components/ConnectionStrip';
+import NoticeBanner from '../Screens/Common/Notices/NoticeBanner';
 
 // What every signed-in screen shares. Both are drawn inside the navigation container.
 
-/** Floats above all screens: the place of the notice banner. */
+/** Floats above all screens: the notice banner. */
 export function AboveScreens() {
-  return null;
+  return <NoticeBanner />;
 }
 
 /** Sits under each screen's title: the connection strip. */

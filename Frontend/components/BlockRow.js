@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useHasBlocked, useSetBlocked } from '../Src/Hooks/useBlocks';
+import { usePerson, useSetBlocked } from '../Src/Hooks/useBlocks';
 import { confirm } from './Dialog';
 import { ErrorNote } from './Form';
 import { ListRow } from './rows';
@@ -27,7 +27,7 @@ export function useBlockQuestion({ id, nickname: name }, onChanged) {
 /** Block, or Unblock for someone who already is. */
 export default function BlockRow({ person, onChanged }) {
   const { t } = useTranslation();
-  const blocked = useHasBlocked(person.id);
+  const blocked = usePerson(person.id).data?.blocked;
   const { change, busy, error } = useBlockQuestion(person, onChanged);
   const words = blocked ? 'safety.unblock' : 'safety.block';
   return (

@@ -13,6 +13,7 @@ import {
   Panel,
   Row,
 } from '../../components';
+import OperatorContact from '../../components/OperatorContact';
 import Wordmark from '../../components/Wordmark';
 import { useSchemaForm } from '../../Src/Hooks/useSchemaForm';
 import { signIn, useSession } from '../../Src/Hooks/useSession';
@@ -94,6 +95,7 @@ function CredentialsForm() {
       <AppText center variant="caption" color="secondary">
         {t(refused ? 'entry.forgot' : 'entry.newAddress')}
       </AppText>
+      {(refused || form.failure?.code === 'account_suspended') && <OperatorContact />}
     </Column>
   );
 }

@@ -6,12 +6,12 @@ import { usePagedQuery } from './usePagedQuery';
 export const useBlockedPeople = () =>
   usePagedQuery({ queryKey: queryKeys.blocks('list'), fetchPage: fetchBlocks });
 
-/** Whether the reader has blocked this person. Nobody can ask the reverse. */
-export const useHasBlocked = (personId) =>
+/** A query for `{ id, nickname, deleted, blocked }`, where `blocked` is by the reader. */
+export const usePerson = (personId) =>
   useQuery({
     queryKey: queryKeys.blocks(personId),
     queryFn: ({ signal }) => fetchBlock(personId, signal),
-  }).data?.blocked;
+  });
 
 /** `mutate(true)` blocks and `mutate(false)` unblocks. Nearly every list can show the person. */
 export function useSetBlocked(personId) {
@@ -19,7 +19,10 @@ export function useSetBlocked(personId) {
   return useMutation({
     mutationFn: (blocked) => setBlocked(personId, blocked),
     onSuccess: (_answer, blocked) => {
-      queryClient.setQueryData(queryKeys.blocks(personId), { blocked });
+      queryClient.setQueryData(
+        queryKeys.blocks(personId),
+        (person) => person && { ...person, blocked },
+      );
       queryClient.invalidateQueries();
     },
   });

@@ -4,7 +4,15 @@ import { queryKeys } from '../Services/queryKeys';
 import { refreshUser, session } from '../Services/session';
 import { useStore } from './useStore';
 
-export { deleteAccount, join, signIn, signOut, switchRole, updateMe } from '../Services/session';
+export {
+  changePassword,
+  deleteAccount,
+  join,
+  signIn,
+  signOut,
+  switchRole,
+  updateMe,
+} from '../Services/session';
 
 const SessionContext = createContext(null);
 

@@ -5,10 +5,17 @@ import { hangUpAtSignOut } from './Call';
 import { startConnection } from './Connection';
 import { startChat } from './Conversation';
 import { startReminders } from './reminders';
+import { startNotices } from './Notices';
 import { restoreSession, whileSignedIn } from './session';
 
 /** What runs for the signed-in account: each is `(account) => stop`. */
-const ACCOUNT_SERVICES = [startConnection, startChat, startReminders, hangUpAtSignOut];
+const ACCOUNT_SERVICES = [
+  startConnection,
+  startChat,
+  startNotices,
+  startReminders,
+  hangUpAtSignOut,
+];
 
 /** Everything that happens once, before the first screen. None of it waits for the network. */
 export async function launch() {

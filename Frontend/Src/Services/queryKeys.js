@@ -18,5 +18,6 @@ export const queryKeys = {
   earnings: withArgument('earnings'),
   notices: withArgument('notices'),
   blocks: withArgument('blocks'),
+  contact: withArgument('contact'),
   operator: withArgument('operator'),
 };

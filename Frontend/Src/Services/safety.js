@@ -8,3 +8,9 @@ export const setBlocked = (personId, blocked) =>
   blocked ? api.put(`/blocks/${personId}`) : api.delete(`/blocks/${personId}`);
 
 export const sendReport = (report) => api.post('/reports', report);
+
+export const fetchReports = (status, cursor, signal) =>
+  api.get('/operator/reports', { params: { status, cursor }, signal });
+
+/** action: one of REPORT_ACTIONS. */
+export const resolveReport = (id, action) => api.post(`/operator/reports/${id}/${action}`);

@@ -11,6 +11,7 @@ const NOBODY = { user: null, role: null, account: null, justJoined: false, expir
 export const session = createStore({ status: 'loading', ...NOBODY });
 
 let token = null;
+let renewal = null;
 let stops = [];
 const starters = [];
 
@@ -55,6 +56,8 @@ async function close(patch) {
 
 /** A refused token returns to Sign-in, and keeps the account's cache and queue for its return. */
 async function expire(account) {
+  // A password change ends the old token a moment before its reply brings the new one.
+  if (renewal && (await renewal)) return;
   const current = session.getSnapshot();
   if (current.account === account) await close({ expiredEmail: current.user.email });
 }
@@ -105,6 +108,15 @@ export async function deleteAccount(body) {
 export async function replaceToken(newToken) {
   token = newToken;
   await vault.write({ token, userId: session.getSnapshot().user.id });
+}
+
+export async function changePassword(passwords) {
+  const change = api.post('/me/password', passwords).then((answer) => replaceToken(answer.token));
+  renewal = change.then(
+    () => true,
+    () => false,
+  );
+  await change.finally(() => (renewal = null));
 }
 
 /** Takes a newer user record from any reply. */

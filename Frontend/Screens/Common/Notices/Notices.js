@@ -1,7 +1,71 @@
+import { MINUTE } from '@advice/shared/time.js';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Column,
+  EmptyView,
+  IconButton,
+  PagedList,
+  Panel,
+  Screen,
+  Tag,
+} from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useNoticeFeed, useNotices } from '../../../Src/Hooks/useNotices';
+import { useServerNow } from '../../../Src/Hooks/useServerNow';
+import NoticeLine from './NoticeLine';
+import { useOpenNotice } from './noticeSubjects';
 
-export default function Notices() {
+export default function Notices({ navigation }) {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')} />;
+  const format = useFormat();
+  const now = useServerNow(MINUTE);
+  const query = useNotices();
+  const open = useOpenNotice();
+  const { fresh, read } = useNoticeFeed();
+  useEffect(() => () => read(), [read]);
+
+  const renderItem = ({ item }) => (
+    <Panel gap={8} style={styles.row} onPress={() => open(item)}>
+      <NoticeLine notice={item} />
+      <Column gap={4} style={styles.when}>
+        <AppText variant="caption" color="secondary">
+          {format.stamp(item.createdAt, now)}
+        </AppText>
+        {fresh.includes(item.id) && <Tag title={t('notices.new')} style={styles.tag} />}
+      </Column>
+    </Panel>
+  );
+  return (
+    <Screen
+      title={t('notices.title')}
+      scroll={false}
+      actions={
+        <IconButton
+          icon="options-outline"
+          label={t('settings.notifications.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        renderItem={renderItem}
+        empty={
+          <EmptyView
+            icon="notifications-outline"
+            {...t('notices.empty', { returnObjects: true })}
+          />
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', padding: 12 },
+  when: { alignItems: 'flex-end' },
+  tag: { alignSelf: 'flex-end' },
+});

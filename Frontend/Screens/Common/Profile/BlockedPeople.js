@@ -1,7 +1,55 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import {
+  Button,
+  EmptyView,
+  ErrorNote,
+  InitialCircle,
+  ListRow,
+  PagedList,
+  Panel,
+  Screen,
+} from '../../../components';
+import { useBlockQuestion } from '../../../components/BlockRow';
+import { useBlockedPeople } from '../../../Src/Hooks/useBlocks';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+
+function BlockedPerson({ person }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { change, busy, error } = useBlockQuestion(person);
+  return (
+    <Panel flush>
+      <ListRow
+        start={<InitialCircle name={person.nickname} />}
+        title={person.nickname}
+        detail={t('settings.blocked.since', { date: format.fullDate(person.blockedAt) })}
+        end={
+          <Button
+            compact
+            kind="outline"
+            title={t('safety.unblock.dialog.action')}
+            aria-label={t('settings.blocked.unblock', { name: person.nickname })}
+            busy={busy}
+            onPress={() => change(false)}
+          />
+        }
+      />
+      <ErrorNote error={error} />
+    </Panel>
+  );
+}
 
 export default function BlockedPeople() {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')} />;
+  return (
+    <Screen title={t('settings.blocked.title')} scroll={false}>
+      <PagedList
+        query={useBlockedPeople()}
+        renderItem={({ item }) => <BlockedPerson key={item.id} person={item} />}
+        empty={
+          <EmptyView icon="ban-outline" {...t('settings.blocked.empty', { returnObjects: true })} />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,80 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import {
+  AppText,
+  Button,
+  confirm,
+  ErrorNote,
+  ListRow,
+  Note,
+  Screen,
+  toast,
+} from '../../../components';
+import OperatorContact from '../../../components/OperatorContact';
+import { useEarnings } from '../../../Src/Hooks/useEarnings';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { deleteAccount, useMe } from '../../../Src/Hooks/useSession';
+import Section from './Section';
+
+const EFFECTS = {
+  bookings: 'calendar-outline',
+  chats: 'chatbubbles-outline',
+  profile: 'person-outline',
+  reviews: 'star-outline',
+};
 
 export default function DeleteAccount() {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')} />;
+  const format = useFormat();
+  const { email } = useMe();
+  const { unpaidTotal } = useEarnings();
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(),
+    onSuccess: () => toast(t('settings.deletion.done')),
+  });
+  const owed = unpaidTotal > 0;
+  const unpaid = owed
+    ? t('settings.deletion.owed', { amount: format.yen(unpaidTotal) })
+    : t('settings.deletion.unpaid');
+
+  const ask = async () => {
+    const question = t('settings.deletion.dialog', { returnObjects: true });
+    const message = `${unpaid}\n\n${question.message}`;
+    if (await confirm({ ...question, message, danger: true })) deletion.mutate();
+  };
+  return (
+    <Screen
+      title={t('settings.deletion.title')}
+      gap={16}
+      footer={
+        <>
+          <ErrorNote error={deletion.error} onRetry={ask} />
+          <Button
+            kind="danger"
+            title={t('settings.deletion.button')}
+            busy={deletion.isPending}
+            onPress={ask}
+          />
+        </>
+      }
+    >
+      <Note
+        tone={owed ? 'warn' : 'info'}
+        icon="wallet"
+        title={unpaid}
+        text={owed && t('settings.deletion.advice')}
+      />
+      {owed && <OperatorContact />}
+      <AppText>{t('settings.deletion.intro', { email })}</AppText>
+      <Section>
+        {Object.entries(EFFECTS).map(([name, icon]) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            {...t(`settings.deletion.effects.${name}`, { returnObjects: true })}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
 }

@@ -1,7 +1,65 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import { confirm, ListRow, Screen, Tag } from '../../../components';
+import OperatorContact from '../../../components/OperatorContact';
+import { useNoticeFeed } from '../../../Src/Hooks/useNotices';
+import { signOut, useSession } from '../../../Src/Hooks/useSession';
+import { useOperatorContact } from '../../../Src/Hooks/useSettings';
+import { useUnsentCount } from '../../../Src/Hooks/useUnsentCount';
+import Appearance from './Appearance';
+import Identity from './Identity';
+import Section from './Section';
+import SharerSection from './SharerSection';
 
-export default function Profile() {
+export default function Profile({ navigation }) {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Profile')} />;
+  const { role } = useSession();
+  const { fresh } = useNoticeFeed();
+  const contact = useOperatorContact();
+  const unsent = useUnsentCount();
+
+  const link = (screen, icon, title, more) => (
+    <ListRow icon={icon} title={t(title)} onPress={() => navigation.navigate(screen)} {...more} />
+  );
+  const askToSignOut = async () => {
+    const question = {
+      title: t('settings.signOut.question'),
+      message: unsent > 0 && t('settings.signOut.unsent', { count: unsent }),
+      action: t('settings.signOut.title'),
+      danger: unsent > 0,
+    };
+    if (await confirm(question)) await signOut();
+  };
+  const news = fresh.length > 0 && {
+    end: (
+      <Tag title={t('notices.count', { count: fresh.length })} style={{ alignSelf: 'center' }} />
+    ),
+  };
+
+  return (
+    <Screen title={t('common.tabs.Profile')} gap={20}>
+      <Identity />
+      {role === 'sharer' && <SharerSection />}
+      <Section>
+        {role === 'asker' && link('SavedSchools', 'bookmark-outline', 'settings.savedSchools')}
+        {link('Notices', 'notifications-outline', 'notices.title', news)}
+        {link('NotificationSettings', 'options-outline', 'settings.notifications.title')}
+      </Section>
+      <Appearance />
+      <Section title={t('settings.sections.safety')}>
+        {link('BlockedPeople', 'ban-outline', 'settings.blocked.title')}
+        {link('Report', 'flag-outline', 'settings.reportUser')}
+        {contact ? <OperatorContact /> : null}
+      </Section>
+      <Section title={t('settings.sections.account')}>
+        {link('ChangePassword', 'key-outline', 'settings.password.title')}
+        <ListRow
+          icon="log-out-outline"
+          title={t('settings.signOut.title')}
+          end={null}
+          onPress={askToSignOut}
+        />
+        {link('DeleteAccount', 'trash-outline', 'settings.deletion.title', { danger: true })}
+      </Section>
+    </Screen>
+  );
 }

@@ -1,1 +1,31 @@
-export default {};
+export default {
+  title: 'Notices',
+  banner: 'New notice',
+  dismiss: 'Dismiss notice',
+  new: 'New',
+  count_one: '{{count}} new',
+  count_other: '{{count}} new',
+  others_one: 'and {{count}} more notice',
+  others_other: 'and {{count}} more notices',
+  empty: {
+    title: 'No notices yet',
+    text: 'News of your requests, bookings and schools is kept here.',
+  },
+  person: '{{name}}',
+  kinds: {
+    message: '{{name}} sent you a message',
+    request_received: '{{name}} sent you a request',
+    request_accepted: '{{name}} accepted your request',
+    request_declined: '{{name}} declined your request',
+    request_withdrawn: '{{name}} withdrew their request',
+    request_expired: 'The request between you and {{name}} expired',
+    booking_confirmed: 'Your call with {{name}} is booked',
+    booking_moved: 'Your call with {{name}} has a new time',
+    booking_cancelled: 'Your call with {{name}} was cancelled',
+    call_started: '{{name}} has started the call',
+    sharer_joined: 'A sharer joined at a school you saved',
+    child_approved: 'Your proof of enrollment was approved',
+    child_rejected: 'Your proof of enrollment was not accepted',
+    proof_requested: 'The operator asks for new proof of enrollment',
+  },
+};

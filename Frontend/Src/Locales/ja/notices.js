@@ -1,1 +1,29 @@
-export default {};
+export default {
+  title: 'お知らせ',
+  banner: '新しいお知らせ',
+  dismiss: 'お知らせを消す',
+  new: '新着',
+  count: '新着{{count}}件',
+  others: 'ほか{{count}}件のお知らせ',
+  empty: {
+    title: 'お知らせはまだありません',
+    text: 'リクエストや予約、保存した学校のお知らせがここに届きます。',
+  },
+  person: '{{name}}さん',
+  kinds: {
+    message: '{{name}}からメッセージが届きました',
+    request_received: '{{name}}からリクエストが届きました',
+    request_accepted: '{{name}}がリクエストを承諾しました',
+    request_declined: '{{name}}へのリクエストは見送りになりました',
+    request_withdrawn: '{{name}}がリクエストを取り下げました',
+    request_expired: '{{name}}とのリクエストが期限切れになりました',
+    booking_confirmed: '{{name}}との通話が決まりました',
+    booking_moved: '{{name}}との通話の日時が変わりました',
+    booking_cancelled: '{{name}}との通話がキャンセルされました',
+    call_started: '{{name}}がトークを始めました',
+    sharer_joined: '保存した学校に先輩保護者が加わりました',
+    child_approved: '在籍確認が完了しました',
+    child_rejected: '在籍確認の書類が差し戻されました',
+    proof_requested: '新しい在籍確認の書類をご提出ください',
+  },
+};

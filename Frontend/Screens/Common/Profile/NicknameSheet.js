@@ -1,0 +1,43 @@
+import { LENGTH } from '@advice/shared/limits.js';
+import { accountChangeSchema } from '@advice/shared/schemas/accounts.js';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Button, confirm, FormFailure, FormText, Sheet, toast } from '../../../components';
+import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
+import { updateMe, useMe } from '../../../Src/Hooks/useSession';
+
+export default function NicknameSheet({ onClose }) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const form = useSchemaForm(accountChangeSchema, {
+    defaultValues: { nickname: useMe().nickname },
+    async onSubmit(values) {
+      await updateMe(values);
+      // The sharer profile and its preview carry the nickname too.
+      queryClient.invalidateQueries();
+      toast(t('common.saved'));
+      onClose();
+    },
+  });
+  const close = async () => {
+    const question = { ...t('common.discardDialog', { returnObjects: true }), danger: true };
+    if (!form.dirty || (await confirm(question))) onClose();
+  };
+  return (
+    <Sheet
+      visible
+      onClose={close}
+      title={t('settings.editNickname')}
+      footer={<Button title={t('common.save')} busy={form.busy} onPress={form.submit} />}
+    >
+      <FormText
+        form={form}
+        name="nickname"
+        label={t('entry.nickname')}
+        hint={t('settings.nicknameHint')}
+        length={LENGTH.nickname}
+      />
+      <FormFailure form={form} />
+    </Sheet>
+  );
+}

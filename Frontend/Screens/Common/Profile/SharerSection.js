@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Column, ErrorNote, ListRow, SwitchRow } from '../../../components';
+import { useChildren } from '../../../Src/Hooks/useChildren';
+import { usePauseProfile } from '../../../Src/Hooks/usePauseProfile';
+import { useMe } from '../../../Src/Hooks/useSession';
+import { useSharerProfile } from '../../../Src/Hooks/useSharerProfile';
+import Section from './Section';
+
+export default function SharerSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const me = useMe();
+  const profile = useSharerProfile().data;
+  const children = useChildren().data ?? [];
+  const pause = usePauseProfile();
+  const child =
+    children.find((each) => each.verification === 'approved' && !each.archived) ?? children[0];
+
+  return (
+    <Column>
+      <Section title={t('settings.sections.sharer')}>
+        <ListRow
+          icon="create-outline"
+          title={t(profile === null ? 'settings.sharer.create' : 'settings.sharer.edit')}
+          onPress={() => navigation.navigate('SharerSetup')}
+        />
+        {profile && child && (
+          <ListRow
+            icon="eye-outline"
+            title={t('settings.sharer.preview')}
+            onPress={() =>
+              navigation.navigate('SharerDetail', { sharerId: me.id, childId: child.id })
+            }
+          />
+        )}
+        {profile !== null && (
+          <ListRow
+            icon="school-outline"
+            title={t('settings.sharer.children')}
+            onPress={() => navigation.navigate('Children')}
+          />
+        )}
+        {profile && (
+          <SwitchRow
+            icon="pause-circle-outline"
+            title={t('settings.sharer.pause')}
+            detail={t('settings.sharer.pauseDetail')}
+            value={pause.isPending ? pause.variables : !profile.active}
+            disabled={pause.isPending}
+            onChange={pause.mutate}
+          />
+        )}
+      </Section>
+      <ErrorNote error={pause.error} onRetry={() => pause.mutate(pause.variables)} />
+    </Column>
+  );
+}

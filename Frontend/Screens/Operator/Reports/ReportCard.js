@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { AppText, Column, InitialCircle, Panel, Row, Rule, Tag } from '../../../components';
+import Quote from '../../../components/Quote';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import ReportActions from './ReportActions';
+import ReportedBooking from './ReportedBooking';
+
+// Beside the sidebar, two columns need this much.
+const TWO_COLUMNS_FROM = 1024;
+
+export default function ReportCard({ report }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const beside = useWindowDimensions().width >= TWO_COLUMNS_FROM;
+  const { reporter, target, booking } = report;
+  const named = (person) => person.nickname ?? t('common.deletedUser');
+  const nameOf = (id) => named(id === target.id ? target : reporter);
+  const Layout = beside ? Row : Column;
+
+  return (
+    <Panel role="article" aria-label={t('safety.queue.about', { name: named(target) })}>
+      <Row top gap={12}>
+        <InitialCircle name={target.nickname} />
+        <Column grow gap={4}>
+          <Row wrap>
+            <AppText role="heading" aria-level={2} variant="heading">
+              {named(target)}
+            </AppText>
+            {target.suspended && <Tag tone="red" title={t('safety.queue.status.suspended')} />}
+            {target.reporterCount > 1 && (
+              <Tag
+                tone="amber"
+                title={t('safety.queue.reporters', { number: target.reporterCount })}
+              />
+            )}
+          </Row>
+          <AppText variant="small" color="secondary">
+            {t('safety.queue.from', {
+              name: named(reporter),
+              time: format.dateTime(report.createdAt),
+            })}
+          </AppText>
+        </Column>
+        {report.status !== 'open' && (
+          <Tag tone="teal" icon="checkmark" title={t('safety.queue.status.resolved')} />
+        )}
+      </Row>
+      <Rule />
+      <Layout gap={beside ? 32 : 12} {...(beside && { top: true })}>
+        <Column grow={beside}>
+          <AppText selectable>{report.reason}</AppText>
+          {report.quotes.map((quote, index) => (
+            <Quote key={index} message={quote} author={nameOf(quote.senderId)} />
+          ))}
+        </Column>
+        <Column gap={12} style={beside && { width: 340 }}>
+          {booking && <ReportedBooking {...{ booking, nameOf }} />}
+          <ReportActions {...{ report, nameOf }} />
+          {report.history.map(({ action, operator, createdAt }, index) => (
+            <AppText key={index} variant="caption" color="secondary">
+              {[
+                t(`safety.actions.${action}.done`),
+                named(operator),
+                format.dateTime(createdAt),
+              ].join(' · ')}
+            </AppText>
+          ))}
+        </Column>
+      </Layout>
+    </Panel>
+  );
+}

@@ -1,0 +1,7 @@
+import { api } from '../apiClient';
+import { setUser } from './session';
+
+export const changeNotifications = async (switches) =>
+  setUser(await api.patch('/me/notifications', switches));
+
+export const fetchContact = (signal) => api.get('/contact', { signal });
