@@ -1,0 +1,113 @@
+import { readFile } from 'node:fs/promises';
+import {
+  childUnderReview,
+  decide,
+  newSharer,
+  sampleJpeg,
+  sendProof,
+} from '../Backend/tests/support/proofs.js';
+import {
+  completedCall,
+  createOperator,
+  createPerson,
+  createSharer,
+  expect,
+  slotIn,
+  succeeds,
+  test,
+} from './support/fixtures.js';
+
+test.use({ serverName: 'operator' });
+
+const DESKTOP = { width: 1280, height: 800 };
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+const openDesk = async (server, openApp, path) =>
+  openApp(await createOperator(server), { path: `/app/operator/${path}`, viewport: DESKTOP });
+
+async function tickAll(desk) {
+  for (const name of ['The school’s name', 'An issue date', 'The grade']) {
+    await expect(button(desk, 'Approve')).toBeDisabled();
+    await desk.getByRole('checkbox', { name }).click();
+  }
+}
+
+test('Acceptance 3: approval puts the sharer in search with the school badge', async ({
+  server,
+  openApp,
+}) => {
+  const sharer = await newSharer(server, { nickname: 'Hinata’s mum' });
+  await childUnderReview(server, { sharer, schoolId: 'tokyo-azabu' });
+  const desk = await openDesk(server, openApp, 'review');
+  await desk.getByRole('button', { name: /麻布中学校 Grade 1 · Hinata’s mum/ }).click();
+
+  const proof = desk.getByLabel('The submitted document');
+  const fitted = (await proof.boundingBox()).width;
+  await button(desk, 'Zoom in').click();
+  await expect.poll(async () => (await proof.boundingBox()).width).toBe(fitted * 1.5);
+  await tickAll(desk);
+  await button(desk, 'Approve').click();
+  await expect(desk.getByText('Nothing to review')).toBeVisible();
+
+  const page = await openApp(await createPerson(server));
+  await page.getByRole('textbox', { name: 'Search for a school' }).fill('麻布');
+  await page.getByRole('button', { name: /^麻布中学校/ }).click();
+  await expect(page.getByText('Hinata’s mum')).toBeVisible();
+  await expect(page.getByLabel('Verified school: 麻布中学校').first()).toBeVisible();
+});
+
+test('a proof that was replaced while it was shown has to be checked again', async ({
+  server,
+  openApp,
+}) => {
+  const { sharer, child } = await childUnderReview(server);
+  const desk = await openDesk(server, openApp, `review/${child.id}`);
+  await tickAll(desk);
+  await succeeds(sendProof(sharer, child.id, await sampleJpeg()));
+  await button(desk, 'Approve').click();
+  await expect(desk.getByText('This changed after you opened it.')).toBeVisible();
+  await expect(desk.getByRole('checkbox', { checked: true })).toHaveCount(0);
+  await tickAll(desk);
+  await button(desk, 'Approve').click();
+  await expect(desk.getByText('The child is approved')).toBeVisible();
+});
+
+test('the operator asks an approved sharer for new proof', async ({ server, openApp }) => {
+  const { sharer, child } = await childUnderReview(server, { schoolId: 'tokyo-musashi' });
+  await succeeds(decide(await createOperator(server), child, 'approve'));
+  const desk = await openDesk(server, openApp, 'review');
+  await desk.getByRole('radio', { name: 'Approved' }).click();
+  await desk.getByRole('button', { name: /武蔵中学校/ }).click();
+  await button(desk, 'Ask for new proof').click();
+  await desk.getByRole('textbox', { name: 'Reason' }).fill('One from this year, please.');
+  await button(desk, 'Send request').click();
+  await expect(desk.getByText('New proof was requested')).toBeVisible();
+
+  const page = await openApp(sharer, { path: '/app/profile/children' });
+  await expect(page.getByText('One from this year, please.')).toBeVisible();
+  await expect(button(page, 'Add proof')).toBeVisible();
+});
+
+test('the operator saves the month for Excel, and marks the calls that were shown', async ({
+  server,
+  openApp,
+}) => {
+  const { sharer, asker } = await completedCall(server, {
+    sharer: await createSharer(server, { nickname: '=1+1' }),
+  });
+  await completedCall(server, { sharer, asker, slotAt: slotIn(server, 3) });
+  const desk = await openDesk(server, openApp, 'payouts');
+  await expect(desk.getByText('This pair has talked 2 times')).toHaveCount(2);
+
+  const download = desk.waitForEvent('download');
+  await button(desk, 'Save CSV').click();
+  expect((await download).suggestedFilename()).toBe('payouts-2027-02.csv');
+  const csv = await readFile(await (await download).path(), 'utf8');
+  expect(csv).toMatch(/^\ufeffPayout ID,.*\r\n.*,'=1\+1,/);
+
+  await completedCall(server, { sharer, slotAt: slotIn(server, 4) });
+  await button(desk, 'Mark ¥6,000 paid').click();
+  await button(desk, 'Mark paid').click();
+  await expect(button(desk, 'Mark ¥3,000 paid')).toBeVisible();
+  expect((await succeeds(sharer.get('/payouts'))).unpaidTotal).toBe(3000);
+});
