@@ -44,7 +44,7 @@ export default {
       action: 'Reject',
       title: 'Reject this proof',
       effect: 'The sharer reads your reason and can resubmit.',
-      example: 'The issue date is cut off. Please photograph the whole page.',
+      example: 'For example: the issue date is cut off. Please photograph the whole page.',
       send: 'Reject and send reason',
       done: 'The reason was sent',
     },
@@ -53,7 +53,7 @@ export default {
       title: 'Ask for new proof',
       effect:
         'This document is erased, and the child leaves search until a new one is approved. Existing bookings go on.',
-      example: 'Please send a document from the new school year.',
+      example: 'For example: please send a document from the new school year.',
       send: 'Send request',
       done: 'New proof was requested',
     },

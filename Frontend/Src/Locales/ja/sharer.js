@@ -121,7 +121,7 @@ export default {
     calls: '{{count}}件',
     paidOn: '{{date}}に支払い',
     emptyTitle: '謝礼はまだありません',
-    emptyText: '5分以上の通話が完了すると、ここに表示されます。',
+    emptyText: '5分以上の通話がここに表示されます。',
     emptyAction: 'リクエストを見る',
   },
 };
