@@ -22,7 +22,7 @@ const SOURCES = {
 };
 
 /** source: camera, library or file. Gives `{ uri }`, `{ denied: true }`, or `{}` if cancelled. */
-export async function pickImage(source) {
+export async function chooseProofFrom(source) {
   const { ask, open } = SOURCES[source];
   if (ask && !(await ask()).granted) return { denied: true };
   return { uri: (await open()).assets?.[0].uri };

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { pickImage, prepareProof } from '../../utils/proofPicker';
+import { chooseProofFrom, prepareProof } from '../../utils/proofPicker';
 
 /**
  * `pick(source)` asks for the permission that the source needs, and gives the prepared image to
@@ -10,7 +10,7 @@ export function useProofPicker(onPicked) {
   async function pick(source) {
     setState({});
     try {
-      const { uri, denied } = await pickImage(source);
+      const { uri, denied } = await chooseProofFrom(source);
       if (denied) setState({ problem: `denied.${source}` });
       if (!uri) return;
       setState({ preparing: source });
