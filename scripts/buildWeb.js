@@ -9,6 +9,7 @@ import { frontendDir, isCheckout, projectRoot, webDir } from '../Backend/utils/p
 import { StartupError } from '../Backend/utils/StartupError.js';
 import { expoExport } from './lib/commands.js';
 import { isEntryPoint, runToEnd } from './lib/entryPoint.js';
+import { writeShellWorker } from './lib/shellWorker.js';
 
 const STAMP = '.source-hash';
 const NOT_SOURCE = /^(Frontend|Shared)\/(\.(?!env)|(tests|dist|node_modules|android|ios)$)/;
@@ -77,6 +78,7 @@ export async function buildWebIfStale({ onProgress = console.log, signal } = {})
     if (await isFresh()) return false;
     const { ok, output } = await expoExport(['web'], staging, { signal });
     if (!ok) throw new StartupError(`${output}\nThe web app did not build.`);
+    await writeShellWorker(staging, hash);
     await compressAssets(staging);
     await writeFile(path.join(staging, STAMP), hash);
     await rm(webDir, { recursive: true, force: true });

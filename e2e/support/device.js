@@ -92,7 +92,9 @@ function launch(device, server, person, { timing: changes, afterFetch } = {}) {
         view,
         close: conversation.subscribe(() => onChange(view())),
         say: (body) => conversation.send({ kind: 'text', body }),
-        texts: () => view().messages.map(({ body }) => body),
+        /** As `storedTexts` reads them. */
+        texts: () =>
+ view().messages.filter(({ kind, seq }) => kind === 'text' && seq > 1).map(({ body }) => body),
       };
     },
     signOut() {

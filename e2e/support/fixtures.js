@@ -58,6 +58,8 @@ export const test = base.extend({
       const localStorage = person ? signedInStorage(person, role) : [];
       const context = await browser.newContext({
         baseURL: origin,
+        // A service worker would hide the page's requests from `page.route`.
+        serviceWorkers: 'block',
         storageState: { cookies: [], origins: [{ origin, localStorage }] },
         ...options,
       });

@@ -1,4 +1,5 @@
 import { watchConnectivity } from '../../utils/connectivity';
+import { keepShell } from '../../utils/offlineShell';
 import { loadPreferences } from '../../utils/preferences';
 import { loadServerTime } from '../../utils/serverTime';
 import { hangUpAtSignOut } from './Call';
@@ -23,4 +24,5 @@ export async function launch() {
   watchConnectivity();
   await Promise.allSettled([loadPreferences(), loadServerTime()]);
   await restoreSession();
+  keepShell();
 }

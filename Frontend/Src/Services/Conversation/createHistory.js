@@ -105,7 +105,7 @@ export function createHistory({ requestId, cache, readPage, onHeld, isLive, timi
     /** Makes sure that the cache reaches the message with this number. */
     async reach(seq) {
       await restored;
-      if (line.lastSeq(current()) !== seq) await catchUp();
+      if (line.lastSeq(current()) < seq) await catchUp();
       else if (!(await cache.read(requestId))) await save();
     },
     async eraseTextsOf(senderId) {

@@ -5,6 +5,8 @@ import { api } from '../../apiClient';
 import { linkOf } from '../Connection';
 import { createDrafts } from '../Outbox/drafts';
 import { OUTBOX_PREFIX } from '../Outbox/storedQueue';
+import { session } from '../session';
+import { cacheAhead } from './cacheAhead';
 import { createChat } from './createChat';
 
 const readPage = (requestId, params) => api.get(`/requests/${requestId}/messages`, { params });
@@ -23,9 +25,17 @@ export const chatOf = perAccount((account) => {
 
 export function startChat(account) {
   const chat = chatOf(account);
+  let stopCaching = null;
+  // The server answers no list until the account has a nickname.
+  const cacheOnceNamed = ({ user }) => {
+    if (user?.nickname) stopCaching ??= cacheAhead(account, chat);
+  };
+  cacheOnceNamed(session.getSnapshot());
   const stops = [
     chat.start(),
+    session.subscribe(cacheOnceNamed),
     onStoredElsewhere((key) => key.includes(OUTBOX_PREFIX) && chat.outbox.flush()),
+    () => stopCaching?.(),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,0 +1,65 @@
+import { InfiniteQueryObserver } from '@tanstack/react-query';
+import { coalesced } from '../../../utils/turns';
+import { fetchBookings } from '../bookings';
+import { pagedQuery } from '../pagedQuery';
+import { queryKeys } from '../queryKeys';
+import { fetchRequest, fetchThreads } from '../requests';
+
+// Together fewer than CACHED_THREADS, which leaves room for older threads that are opened.
+const BOOKED_THREADS = 8;
+const RECENT_THREADS = 12;
+
+const meta = { persist: true };
+
+/**
+ * Keeps the Chats list, the bookings, and the messages of the threads that matter on the device,
+ * whether or not they are opened. A parent finds out that they need them in a tunnel.
+ */
+export function cacheAhead({ queryClient }, chat) {
+  const watch = (queryKey, fetchPage) =>
+    new InfiniteQueryObserver(queryClient, pagedQuery({ queryKey, fetchPage, meta }));
+  const watchBookings = (when) => watch(queryKeys.bookings(when), fetchBookings.bind(null, when));
+  const threads = watch(queryKeys.threads(), fetchThreads);
+  const upcoming = watchBookings('upcoming');
+  const firstPage = (list) => list.getCurrentResult().data?.pages[0].items ?? [];
+  let running = true;
+
+  const keepRecord = (id) =>
+    queryClient.prefetchQuery({
+      queryKey: queryKeys.thread(id),
+      queryFn: ({ signal }) => fetchRequest(id, signal),
+      // Until an event or a reconnect says otherwise.
+      staleTime: Infinity,
+      meta,
+    });
+
+  const fill = coalesced(async () => {
+    const listed = firstPage(threads);
+    const booked = firstPage(upcoming).slice(0, BOOKED_THREADS);
+    const ids = new Set([
+      ...booked.map(({ requestId }) => requestId),
+      ...listed.slice(0, RECENT_THREADS).map(({ id }) => id),
+    ]);
+    chat.cache.pin([...ids]);
+    await Promise.all(listed.map(chat.noteThread));
+    // One at a time, so that what the person is waiting for goes first on a thin link.
+    for (const id of ids) {
+      if (!running) return;
+      // A listed thread's record is its row. One that is not listed has had no recent message.
+      const row = listed.find((thread) => thread.id === id);
+      if (!row) keepRecord(id);
+      await chat.conversationOf(id).history.reach(row?.lastMessage.seq ?? 1);
+    }
+  });
+
+  const onFetched = ({ isSuccess, fetchStatus }) => isSuccess && fetchStatus === 'idle' && fill();
+  const stops = [
+    threads.subscribe(onFetched),
+    upcoming.subscribe(onFetched),
+    watchBookings('past').subscribe(() => {}),
+  ];
+  return () => {
+    running = false;
+    stops.forEach((stop) => stop());
+  };
+}
