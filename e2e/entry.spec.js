@@ -1,15 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createPerson, expect, succeeds, test } from './support/fixtures.js';
+import { signIn, signInButton } from './support/signIn.js';
 
 const newAddress = () => `${randomUUID()}@example.com`;
 const tab = (page, name) => page.getByRole('tab', { name });
-const signInButton = (page) => page.getByRole('button', { name: 'Sign in' });
-
-async function signIn(page, { email, password = 'correct horse' }) {
-  await page.getByLabel('E-mail address').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await signInButton(page).click();
-}
 
 test('a newcomer mends a mistyped address, joins as a sharer and stays signed in', async ({
   openApp,

@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { Refusal } from '#shared/errors.js';
+import { CHAT_GRACE } from '#shared/limits.js';
 import { DAY } from '#shared/time.js';
-import { acceptedThread, eventually, serverForTests, slotIn } from '../Backend/tests/support/suite.js';
+import {
+  acceptedThread,
+  eventually,
+  serverForTests,
+  slotIn,
+  succeeds,
+} from '../Backend/tests/support/suite.js';
 import { MAX_UNSENT } from '../Frontend/Src/Services/Outbox/storedQueue.js';
 import { chatScene, drained, statesShown, storedTexts } from './support/chatScene.js';
 
@@ -66,10 +73,15 @@ test('an item that was refused goes through when it is sent again and the reason
 });
 
 test('a thread that closed meanwhile fails its own items, and other threads go on', async (t) => {
-  const { device, app, thread, asker } = await chatScene(t, server);
+  const { device, app, thread, asker, sharer, other, requestId } = await chatScene(t, server);
+  const { message } = await other.propose(requestId, slotIn(server, 2));
+  const booking = await succeeds(
+    asker.post(`/requests/${requestId}/proposals/${message.id}/confirm`),
+  );
   device.setOnline(false);
   await thread.say('too late');
-  server.clock.advance(60 * DAY);
+  await succeeds(sharer.post(`/bookings/${booking.id}/cancel`));
+  server.clock.advance(CHAT_GRACE + 3 * DAY);
   const newer = await acceptedThread(server, { asker });
   await app.open(newer.requestId).say('in time');
   device.setOnline(true);

@@ -39,6 +39,7 @@ export const testSteps = [
     run: () =>
       runCommand(toolCommand('jest', '--ci', `--maxWorkers=${workers}`), { cwd: frontendDir }),
   },
+  { name: 'offline', needs: 'mongod', run: () => nodeTests('e2e') },
   { name: 'lint', quick: true, run: () => tool('eslint', '--max-warnings', '0', '.') },
   { name: 'rules', quick: true, run: () => nodeTests('Shared/tests') },
   { name: 'format', quick: true, run: () => tool('prettier', '--check', '.') },

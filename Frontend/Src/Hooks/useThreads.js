@@ -1,15 +1,9 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { queryKeys } from '../Services/queryKeys';
-import { fetchRequest, fetchThreads } from '../Services/requests';
+import { fetchRequest, threadsQuery } from '../Services/requests';
 import { useListedRecord } from './useListedRecord';
-import { usePagedQuery } from './usePagedQuery';
 
-export const useThreads = (options) =>
-  usePagedQuery({
-    queryKey: queryKeys.threads(),
-    fetchPage: fetchThreads,
-    meta: { persist: true },
-    ...options,
-  });
+export const useThreads = (options) => useInfiniteQuery({ ...threadsQuery(), ...options });
 
 export const useThread = (id) =>
   useListedRecord({

@@ -1,6 +1,13 @@
 import { api } from '../apiClient';
+import { pagedQuery } from './pagedQuery';
+import { queryKeys } from './queryKeys';
 
-export const fetchThreads = (cursor, signal) => api.get('/threads', { params: { cursor }, signal });
+export const threadsQuery = () =>
+  pagedQuery({
+    queryKey: queryKeys.threads(),
+    fetchPage: (cursor, signal) => api.get('/threads', { params: { cursor }, signal }),
+    meta: { persist: true },
+  });
 
 export const fetchRequests = (filter, cursor, signal) =>
   api.get('/requests', { params: { ...filter, cursor }, signal });

@@ -1,26 +1,21 @@
 import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { coalesced } from '../../../utils/turns';
-import { fetchBookings } from '../bookings';
-import { pagedQuery } from '../pagedQuery';
+import { bookingsQuery } from '../bookings';
 import { queryKeys } from '../queryKeys';
-import { fetchRequest, fetchThreads } from '../requests';
+import { fetchRequest, threadsQuery } from '../requests';
 
 // Together fewer than CACHED_THREADS, which leaves room for older threads that are opened.
 const BOOKED_THREADS = 8;
 const RECENT_THREADS = 12;
-
-const meta = { persist: true };
 
 /**
  * Keeps the Chats list, the bookings, and the messages of the threads that matter on the device,
  * whether or not they are opened. A parent finds out that they need them in a tunnel.
  */
 export function cacheAhead({ queryClient }, chat) {
-  const watch = (queryKey, fetchPage) =>
-    new InfiniteQueryObserver(queryClient, pagedQuery({ queryKey, fetchPage, meta }));
-  const watchBookings = (when) => watch(queryKeys.bookings(when), fetchBookings.bind(null, when));
-  const threads = watch(queryKeys.threads(), fetchThreads);
-  const upcoming = watchBookings('upcoming');
+  const watch = (options) => new InfiniteQueryObserver(queryClient, options);
+  const threads = watch(threadsQuery());
+  const upcoming = watch(bookingsQuery('upcoming'));
   const firstPage = (list) => list.getCurrentResult().data?.pages[0].items ?? [];
   let running = true;
 
@@ -30,7 +25,7 @@ export function cacheAhead({ queryClient }, chat) {
       queryFn: ({ signal }) => fetchRequest(id, signal),
       // Until an event or a reconnect says otherwise.
       staleTime: Infinity,
-      meta,
+      meta: { persist: true },
     });
 
   const fill = coalesced(async () => {
@@ -56,7 +51,7 @@ export function cacheAhead({ queryClient }, chat) {
   const stops = [
     threads.subscribe(onFetched),
     upcoming.subscribe(onFetched),
-    watchBookings('past').subscribe(() => {}),
+    watch(bookingsQuery('past')).subscribe(() => {}),
   ];
   return () => {
     running = false;

@@ -1,0 +1,179 @@
+import { DAY } from '#shared/time.js';
+import { storedTexts } from './support/chatScene.js';
+import {
+  acceptedThread,
+  bookedCall,
+  connect,
+  createPerson,
+  createSharer,
+  expect,
+  restClient,
+  slotIn,
+  succeeds,
+  test,
+} from './support/fixtures.js';
+import { signIn } from './support/signIn.js';
+
+const OFFLINE = 'Offline. Messages send when you reconnect.';
+
+const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+const thread = (page) => page.getByRole('log');
+const composer = (page) => page.getByRole('textbox', { name: 'Message' });
+const queued = (page) => thread(page).getByText('Queued');
+const ownBubbles = (page) => thread(page).getByRole('group', { name: 'You' });
+const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+async function say(page, text) {
+  await composer(page).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+/** With the service worker, and once that has the app's files. */
+async function openKept(openApp, person, path) {
+  const page = await openApp(person, { path, serviceWorkers: 'allow' });
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+  return page;
+}
+
+test('Acceptance 12: a message sent offline shows as queued, survives a reload, and is delivered after reconnecting', async ({
+  server,
+  openApp,
+}) => {
+  const { asker, sharer, requestId } = await acceptedThread(server);
+  const path = `/app/chats/${requestId}`;
+  const [page, reader] = [await openKept(openApp, asker, path), await openApp(sharer, { path })];
+  await expect(thread(page)).toContainText('Could you tell me about the interview?');
+  await expect.poll(() => stored(page)).toContain('Test sharer');
+
+  await page.context().setOffline(true);
+  await expect(shown(page, OFFLINE)).toBeVisible();
+  await say(page, 'Thank you, see you on Friday!');
+  await expect(queued(page)).toHaveCount(1);
+  await composer(page).fill('Half a thought');
+  await say(reader, 'Written while you were away');
+
+  await page.reload();
+  await expect(shown(page, OFFLINE)).toBeVisible();
+  await expect(thread(page)).toContainText('Thank you, see you on Friday!');
+  await expect(queued(page)).toHaveCount(1);
+  await expect(composer(page)).toHaveValue('Half a thought');
+  await expect.poll(() => storedTexts(requestId)).toEqual(['Written while you were away']);
+
+  await page.context().setOffline(false);
+  await expect(shown(page, 'Connected')).toBeVisible();
+  await expect(thread(reader).getByText('Thank you, see you on Friday!')).toHaveCount(1);
+  await expect(thread(page)).toContainText('Written while you were away');
+  await expect(queued(page)).toHaveCount(0);
+  await expect(thread(page).getByText('Thank you, see you on Friday!')).toHaveCount(1);
+  expect(await storedTexts(requestId)).toHaveLength(2);
+});
+
+test('two tabs share one queue, send it once and in order, and sign out together', async ({
+  server,
+  openApp,
+}) => {
+  const { asker, requestId } = await acceptedThread(server);
+  const first = await openApp(asker, { path: `/app/chats/${requestId}` });
+  const second = await first.context().newPage();
+  await second.goto(first.url());
+  const tabs = [first, second];
+  for (const tab of tabs) await expect(ownBubbles(tab)).toHaveCount(1);
+
+  await first.context().setOffline(true);
+  for (const tab of tabs) await expect(shown(tab, OFFLINE)).toBeVisible();
+  const written = ['Apples', 'Pears', 'Plums', 'Figs'];
+  for (const [index, text] of written.entries()) {
+    await say(tabs[index % 2], text);
+    for (const tab of tabs) await expect(ownBubbles(tab)).toHaveCount(index + 2);
+  }
+
+  await first.context().setOffline(false);
+  await expect.poll(() => storedTexts(requestId)).toEqual(written);
+  for (const tab of tabs) {
+    await expect(queued(tab)).toHaveCount(0);
+    await expect(ownBubbles(tab)).toHaveCount(5);
+  }
+
+  await first.goto('/app/profile');
+  await first.context().setOffline(true);
+  await first.getByRole('button', { name: 'Sign out' }).click();
+  await first.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(second.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect.poll(() => stored(second)).not.toContain('Apples');
+});
+
+test('launched offline a week later, it shows bookings and chats that were never opened', async ({
+  server,
+  openApp,
+}) => {
+  const sharer = await createSharer(server, { nickname: 'Hinata’s mum' });
+  const slotAt = slotIn(server, 7, '21:00');
+  const { asker, requestId, booking } = await bookedCall(server, { sharer, slotAt });
+  await (await connect(server, sharer)).say(requestId, 'Bring your questions');
+  await (await connect(server, sharer)).say(requestId, 'See you then');
+  const earlier = await openKept(openApp, asker, '/app/search');
+  for (const kept of ['Bring your questions', 'upcoming', 'Hinata’s mum']) {
+    await expect.poll(() => stored(earlier)).toContain(kept);
+  }
+
+  const context = earlier.context();
+  const deviceTime = Date.now() + (Date.parse(slotAt) - server.clock.now());
+  expect(deviceTime - Date.now()).toBeGreaterThan(6 * DAY);
+  await earlier.close();
+  await context.setOffline(true);
+  await context.clock.install({ time: deviceTime });
+  const page = await context.newPage();
+  await page.goto('/app/chats');
+  await shown(page, 'See you then').click();
+  await expect(thread(page)).toContainText('Bring your questions');
+
+  await page.goto('/app/bookings');
+  await page.getByText('Hinata’s mum').filter({ visible: true }).click();
+  await expect(page).toHaveURL(`/app/bookings/${booking.id}`);
+  await expect(shown(page, 'Connect to the internet to start the call')).toBeVisible();
+});
+
+test('a queue outlasts its token, is hidden from the next account, and goes when its own returns', async ({
+  server,
+  openApp,
+}) => {
+  const { asker, requestId } = await acceptedThread(server);
+  const page = await openApp(asker, { path: `/app/chats/${requestId}` });
+  await expect(ownBubbles(page)).toHaveCount(1);
+  await page.context().setOffline(true);
+  await expect(shown(page, OFFLINE)).toBeVisible();
+  await say(page, 'Queued by the first account');
+  await expect(queued(page)).toHaveCount(1);
+  await succeeds(asker.delete('/auth/session'));
+  await page.context().setOffline(false);
+
+  const other = await createPerson(server);
+  await signIn(page, other);
+  await expect(page.getByText('This could not be found.')).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(shown(page, 'No chats yet')).toBeVisible();
+  expect(await storedTexts(requestId)).toEqual([]);
+
+  const token = await page.evaluate(() => JSON.parse(localStorage['device:session']).token);
+  await succeeds(restClient(server.url, token).delete('/auth/session'));
+  await signIn(page, asker);
+  await expect.poll(() => storedTexts(requestId)).toEqual(['Queued by the first account']);
+});
+
+test('a device that cannot store a message says so, and keeps the text', async ({
+  server,
+  openApp,
+}) => {
+  const { asker, requestId } = await acceptedThread(server);
+  const page = await openApp(asker, { path: `/app/chats/${requestId}` });
+  await expect(ownBubbles(page)).toHaveCount(1);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await say(page, 'No room for this');
+  await expect(page.getByText('This device could not save it.')).toBeVisible();
+  await expect(composer(page)).toHaveValue('No room for this');
+  await expect(ownBubbles(page)).toHaveCount(1);
+});
