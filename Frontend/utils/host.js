@@ -21,3 +21,6 @@ export function dressHost({ theme }) {
 
 /** The phone reports network changes to NetInfo by itself. */
 export function onHostNetworkChange() {}
+
+/** A phone runs one copy of the app, so nothing else writes to its storage. */
+export const onStoredElsewhere = () => () => {};

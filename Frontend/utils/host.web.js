@@ -18,3 +18,10 @@ export function onHostNetworkChange(listener) {
   window.addEventListener('online', listener);
   window.addEventListener('offline', listener);
 }
+
+/** Calls `listener({ key, newValue })` when another tab writes to this origin's storage. */
+export function onStoredElsewhere(listener) {
+  const relay = ({ key, newValue }) => key && listener({ key, newValue });
+  window.addEventListener('storage', relay);
+  return () => window.removeEventListener('storage', relay);
+}

@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
-import { socketCredentials } from './socketHost';
 import { SERVER_URL } from './serverUrl';
+import { socketCredentials } from './socketCredentials';
 import { SOCKET_OPTIONS } from './socketOptions';
 
 export const openSocket = (token) =>

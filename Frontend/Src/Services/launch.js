@@ -5,6 +5,7 @@ import { loadServerTime } from '../../utils/serverTime';
 import { hangUpAtSignOut } from './Call';
 import { startConnection } from './Connection';
 import { startChat } from './Conversation';
+import { followOtherTabs } from './otherTabs';
 import { startReminders } from './reminders';
 import { startNotices } from './Notices';
 import { restoreSession, whileSignedIn } from './session';
@@ -14,6 +15,7 @@ const ACCOUNT_SERVICES = [
   startConnection,
   startChat,
   startNotices,
+  followOtherTabs,
   startReminders,
   hangUpAtSignOut,
 ];

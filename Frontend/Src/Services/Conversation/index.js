@@ -1,6 +1,6 @@
+import { onStoredElsewhere } from '../../../utils/host';
 import { perAccount } from '../../../utils/perAccount';
 import { serverNow } from '../../../utils/serverTime';
-import { onStoredElsewhere } from '../../../utils/socketHost';
 import { api } from '../../apiClient';
 import { linkOf } from '../Connection';
 import { createDrafts } from '../Outbox/drafts';
@@ -34,7 +34,7 @@ export function startChat(account) {
   const stops = [
     chat.start(),
     session.subscribe(cacheOnceNamed),
-    onStoredElsewhere((key) => key.includes(OUTBOX_PREFIX) && chat.outbox.flush()),
+    onStoredElsewhere(({ key }) => key.includes(OUTBOX_PREFIX) && chat.outbox.flush()),
     () => stopCaching?.(),
   ];
   return () => stops.forEach((stop) => stop());

@@ -1,0 +1,3 @@
+export const socketCredentials = (token) => ({
+  extraHeaders: { Authorization: `Bearer ${token}` },
+});

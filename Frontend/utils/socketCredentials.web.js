@@ -1,0 +1,2 @@
+/** A browser cannot set headers on a WebSocket. */
+export const socketCredentials = (token) => ({ auth: { token } });
