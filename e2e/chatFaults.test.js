@@ -2,7 +2,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '#shared/time.js';
-import { createPerson, eventually, serverForTests, succeeds } from '../Backend/tests/support/suite.js';
+import {
+  createPerson,
+  eventually,
+  serverForTests,
+  succeeds,
+} from '../Backend/tests/support/suite.js';
 import { chatScene, drained, statesShown } from './support/chatScene.js';
 import { createDevice } from './support/device.js';
 
@@ -163,16 +168,23 @@ test('two devices of one account each keep their order, and end with the same th
   const tabletThread = onTablet.open(requestId);
   const letters = [...'abcde'];
   await Promise.all(
-    letters.flatMap((letter) => [thread.say(`phone ${letter}`), tabletThread.say(`tablet ${letter}`)]),
+    letters.flatMap((letter) => [
+      thread.say(`phone ${letter}`),
+      tabletThread.say(`tablet ${letter}`),
+    ]),
   );
   await Promise.all([drained(app), drained(onTablet)]);
 
   const all = await stored();
   for (const name of ['phone', 'tablet']) {
     const own = all.filter((text) => text.startsWith(name));
-    assert.deepEqual(own, letters.map((letter) => `${name} ${letter}`));
+    assert.deepEqual(
+      own,
+      letters.map((letter) => `${name} ${letter}`),
+    );
   }
-  for (const one of [thread, tabletThread]) await eventually(() => one.texts().join() === all.join());
+  for (const one of [thread, tabletThread])
+    await eventually(() => one.texts().join() === all.join());
 });
 
 test('messages that are queued when the token expires are sent after the next sign-in', async (t) => {
@@ -182,7 +194,8 @@ test('messages that are queued when the token expires are sent after the next si
   await thread.say('second');
   // The thread stays open for months only while a call is to come, so the token alone is aged.
   server.clock.advance(-181 * DAY);
-  const signIn = () => succeeds(asker.post('/auth/session', { email: asker.email, password: asker.password }));
+  const signIn = () =>
+    succeeds(asker.post('/auth/session', { email: asker.email, password: asker.password }));
   app.token = (await signIn()).token;
   server.clock.advance(181 * DAY);
 

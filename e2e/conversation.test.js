@@ -2,9 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MESSAGE_PAGE_SIZE } from '#shared/limits.js';
 import ChatMessage from '../Backend/Models/ChatMessage.js';
-import { eventually, restClient, serverForTests, succeeds } from '../Backend/tests/support/suite.js';
+import {
+  eventually,
+  restClient,
+  serverForTests,
+  succeeds,
+} from '../Backend/tests/support/suite.js';
 import { retryDelay, TIMING } from '../Frontend/Src/Services/Connection/timing.js';
-import { CACHED_THREADS, THREAD_CHARACTERS } from '../Frontend/Src/Services/Conversation/threadCache.js';
+import {
+  CACHED_THREADS,
+  THREAD_CHARACTERS,
+} from '../Frontend/Src/Services/Conversation/threadCache.js';
 import { chatScene, drained } from './support/chatScene.js';
 import { fillThread } from './support/longThread.js';
 
@@ -102,7 +110,9 @@ test('an idle socket that goes silent is noticed, and what it missed is fetched'
 test('retries back off with jitter, show as offline, never end, and are skipped on waking', async (t) => {
   const delays = range(0, 2000).map((failures) => retryDelay(failures, TIMING));
   assert.ok(delays[0] <= TIMING.firstRetry && delays[2] > delays[0]);
-  assert.ok(delays.slice(5).every((ms) => ms >= TIMING.longestRetry / 2 && ms <= TIMING.longestRetry));
+  assert.ok(
+    delays.slice(5).every((ms) => ms >= TIMING.longestRetry / 2 && ms <= TIMING.longestRetry),
+  );
   assert.ok(new Set(delays).size > 1000);
 
   const { device, app } = await chatScene(t, server);

@@ -167,3 +167,19 @@ test('a device that cannot store a message says so, and keeps the text', async (
   await expect(composer(page)).toHaveValue('No room for this');
   await expect(ownBubbles(page)).toHaveCount(1);
 });
+
+test('with the server away the page still reloads, and its queue goes when the server is back', async ({
+  server,
+  openApp,
+}) => {
+  const { asker, requestId } = await acceptedThread(server);
+  const page = await openKept(openApp, asker, `/app/chats/${requestId}`);
+  await expect.poll(() => stored(page)).toContain('Test sharer');
+  await server.restart(async () => {
+    await expect(shown(page, OFFLINE)).toBeVisible();
+    await page.reload();
+    await say(page, 'Is anyone there?');
+    await expect(queued(page)).toHaveCount(1);
+  });
+  await expect.poll(() => storedTexts(requestId)).toEqual(['Is anyone there?']);
+});

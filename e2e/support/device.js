@@ -94,7 +94,9 @@ function launch(device, server, person, { timing: changes, afterFetch } = {}) {
         say: (body) => conversation.send({ kind: 'text', body }),
         /** As `storedTexts` reads them. */
         texts: () =>
- view().messages.filter(({ kind, seq }) => kind === 'text' && seq > 1).map(({ body }) => body),
+          view()
+            .messages.filter(({ kind, seq }) => kind === 'text' && seq > 1)
+            .map(({ body }) => body),
       };
     },
     signOut() {

@@ -1,5 +1,5 @@
 export default {
-  offline: 'オフラインです。メッセージは再接続後に送信します。',
+  offline: 'オフラインです。再接続後に送信します。',
   reconnecting: '再接続しています…',
   connected: '接続しました',
 };
