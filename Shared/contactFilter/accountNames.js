@@ -26,6 +26,10 @@ const isCoined = (name) =>
   /[a-z]{3}[.-]?\d|\d[a-z]{3}/.test(name) ||
   /^[a-z]{1,2}\d{4}/.test(name);
 
+/** "hanako.mama", unless a sentence runs on from it as in "thanks.it helps". */
+const isDotted = (name, after) =>
+  /^[a-z]{3,20}\.(?!com|net|jp)[a-z]{1,20}$/.test(name) && !/^ (?!at |on )[a-z]/i.test(after);
+
 /**
  * The Latin words in `text` that could be somebody's account, each with the words around it.
  * Whether one is an account depends on those words, which email.js and handle.js judge.
@@ -40,6 +44,7 @@ export function readAccountNames(text) {
       hasAtSign: Boolean(atSign),
       hasLetters: /[a-z]/i.test(name),
       coined: /[a-z]/i.test(name) && isCoined(name),
+      dotted: isDotted(name, textAfter(text, end)),
       before: textBefore(text, start),
       after: textAfter(text, end),
     }));

@@ -67,13 +67,11 @@ const INTRODUCES_MAILBOX = pattern`
   (?:${MAIL_WORD}(?:の?(?:アドレス|id|アカウント))?\s?[はが:→]
     | (?:my\s(?:${MAIL_PROVIDER}|e-?mail)(?:\s(?:address|name|id))? | (?:at|@)\ssign)\sis
   ) [\s、「"]{0,2}$`;
-const INTRODUCES_USER = pattern`(?:ユーザー?名|アカウント名|前半)[はが:]\s?$ | (?:user\s?name|address)\sis\s$`;
+const INTRODUCES_USER = pattern`(?:ユーザー?名|アカウント名|名前|前半)(?:の?部分)?[はが:]\s?$ | (?:user\s?name|address)\sis\s$`;
 
 /** The mailbox alone, with the provider told in words: "ジーメールで、アットの前は hanako0000". */
-function isMailbox({ name, hasLetters, coined, before, after }) {
+function isMailbox({ name, hasLetters, coined, dotted, before, after }) {
   if (!hasLetters) return false;
-  const dotted =
-    /^[a-z]{3,20}\.(?!com|net|jp)[a-z]{1,20}$/.test(name) && !/^ (?!at |on )[a-z]/i.test(after);
   const nearProvider = [before, after].some((near) => NAMES_PROVIDER.test(near));
   if (nearProvider && (coined || dotted)) return true;
   if (nearProvider && INTRODUCES_USER.test(before) && standsAlone(after)) return true;

@@ -1,22 +1,25 @@
 import { readAccountNames, standsAlone } from './accountNames.js';
 import { MAIL_PROVIDER } from './domains.js';
 import {
+  ADDRESSES_PERSON,
   ASKS_TO_SEARCH,
   CLAIMED_AFTERWARDS,
+  ENDS_JAPANESE_CLAUSE,
   GOES_BY_IT,
+  HAS_OTHER_SUBJECT,
   ID_WORD,
   INTRODUCED_AS_ID,
   INTRODUCED_BY_BARE_ID,
   INTRODUCED_BY_SERVICE,
   INVITATION,
   INVITES,
+  NAMES_A_TOOL,
   NAMES_SERVICE,
   POINTED_AT,
   SEARCH_FOR_IT,
   SEARCH_WORD,
   SELF_BEFORE,
   SERVICE_AFTER,
-  SERVICE_JUST_BEFORE,
 } from './handlePhrases.js';
 import { anyOf, matchesOf, pattern, scanner } from './patterns.js';
 import { SERVICE } from './services.js';
@@ -24,6 +27,8 @@ import { SERVICE } from './services.js';
 const IS_PROVIDER = pattern`^${MAIL_PROVIDER}`;
 
 const isNear = (regex, { before, after }) => regex.test(before) || regex.test(after);
+
+const isJapanese = (word) => isNear(/[ぁ-ー]/, word);
 
 /** With no other sign, "@Shibuya", "@Room101" and "@school" say where. */
 function isAtName(word) {
@@ -41,44 +46,76 @@ const isCoinedHandle = (word) =>
   SEARCH_FOR_IT.test(word.after) ||
   INTRODUCED_BY_BARE_ID.test(word.before);
 
+const isLowerCase = ({ name }) => /^[a-z]/.test(name);
+
+/** "hanakomama", "HanaMama" or "HANA77", but not a brand or an acronym: "インスタはSAPIXばかり". */
+const isTypedAsName = ({ name }) => /^[a-z]|[a-z][A-Z.-]|\d{2}/.test(name);
+
+/** "hanakomama ←LINE", "HANAKOが私のLINEです" */
+const isClaimed = (word) =>
+  CLAIMED_AFTERWARDS.test(word.after) && (isLowerCase(word) || /^\s?[が←]/.test(word.after));
+
+/** "I'm hanakomama on Instagram", "I use Skype, search for hanakomama there" */
+function isSelfOnService(word) {
+  const { before, after } = word;
+  const saysWhere =
+    SERVICE_AFTER.test(after) || (/^ there\b/.test(after) && NAMES_SERVICE.test(before));
+  return saysWhere && isLowerCase(word) && SELF_BEFORE.test(before);
+}
+
 /** In Japanese, a long lower-case word that ends a clause about an app is seldom anything else. */
 const isSetInJapanese = ({ name, before, after }) =>
   /^[a-z][a-z.-]{5,30}$/.test(name) &&
   /[ぁ-ー一-鿿][^a-z]{0,4}$/i.test(before) &&
-  /^[\s」』]{0,2}(?:$|です|で[すお検探や登出見ど]|と[入検い打]|になり|[。!♪←(~])/.test(after) &&
-  NAMES_SERVICE.test(before);
+  ENDS_JAPANESE_CLAUSE.test(after) &&
+  NAMES_SERVICE.test(before) &&
+  !HAS_OTHER_SUBJECT.test(before);
 
-/** A name such as "hanakomama" could be any word, so the sentence has to present it as an account. */
-function isPlainHandle(word) {
-  const { name, before, after } = word;
-  const lowerCase = /^[a-z]/.test(name);
-  if (CLAIMED_AFTERWARDS.test(after)) return lowerCase || /^\s?[が←]/.test(after);
-  const saysWhere =
-    SERVICE_AFTER.test(after) || (/^ there\b/.test(after) && NAMES_SERVICE.test(before));
-  if (lowerCase && saysWhere && SELF_BEFORE.test(before)) return true;
-  if (isSetInJapanese(word)) return true;
+/** "LINEのIDはHanako". "The school's account is official" describes an account, and names none. */
+function isGivenAsId(word) {
+  const { before, after } = word;
   if (!standsAlone(after)) return false;
-  // "The school's account is official" describes an account, and names none.
-  const describes = /\bis\s$/.test(before) && !/\b(?:my|id)\b/i.test(before);
-  if (INTRODUCED_AS_ID.test(before)) return !describes;
-  // Capitals alone are a brand or an acronym: "インスタはSAPIXばかり".
-  if (!/[a-z]|\d{2}/.test(name)) return false;
-  if (NAMES_SERVICE.test(before) && ASKS_TO_SEARCH.test(after)) return true;
-  if (!lowerCase && !/[a-z][A-Z.-]|\d{2}/.test(name)) return false;
+  if (INTRODUCED_AS_ID.test(before))
+    return !/\bis\s$/.test(before) || /\b(?:my|id)\b/i.test(before);
+  return isLowerCase(word) && INTRODUCED_BY_BARE_ID.test(before) && !NAMES_A_TOOL.test(after);
+}
+
+/** "インスタはhanakomama", "LINEでHanakoを検索して" */
+function isGivenWithService(word) {
+  const { name, before, after } = word;
+  if (!standsAlone(after) || !NAMES_SERVICE.test(before)) return false;
+  if (/[a-z]|\d{2}/.test(name) && ASKS_TO_SEARCH.test(after)) return true;
+  if (!isTypedAsName(word)) return false;
   return (
     INTRODUCED_BY_SERVICE.test(before) ||
-    (lowerCase && INTRODUCED_BY_BARE_ID.test(before)) ||
-    (lowerCase && name.length >= 6 && POINTED_AT.test(before) && /^[.!]?$/.test(after)) ||
-    (name.length >= 8 && after === '' && SERVICE_JUST_BEFORE.test(before)) ||
-    (NAMES_SERVICE.test(before) && GOES_BY_IT.test(after))
+    (GOES_BY_IT.test(after) && !HAS_OTHER_SUBJECT.test(before))
   );
 }
+
+/** "LINE hanakomama", "I'm on WeChat too: hanakomama", with nothing more said. */
+const endsMessageAfterService = (word) =>
+  word.name.length >= 6 &&
+  isTypedAsName(word) &&
+  /^[.!]?$/.test(word.after) &&
+  POINTED_AT.test(word.before);
+
+/** A name such as "hanakomama" could be any word, so the sentence has to present it as an account. */
+const PRESENTS_AS_ACCOUNT = [
+  isClaimed,
+  isSelfOnService,
+  isSetInJapanese,
+  isGivenAsId,
+  isGivenWithService,
+  endsMessageAfterService,
+];
 
 function isHandle(word) {
   if (!word.hasLetters) return /^\d{6,12}$/.test(word.name) && INTRODUCED_AS_ID.test(word.before);
   if (IS_PROVIDER.test(word.name)) return false;
   if (word.hasAtSign && isAtName(word)) return true;
-  return word.coined ? isCoinedHandle(word) : isPlainHandle(word);
+  if (ADDRESSES_PERSON.test(word.after)) return false;
+  if (word.dotted && isJapanese(word) && isCoinedHandle(word)) return true;
+  return word.coined ? isCoinedHandle(word) : PRESENTS_AS_ACCOUNT.some((rule) => rule(word));
 }
 
 /** A display name in Japanese: LINEの名前は「はなこママ」, Facebookは「山田花子」という名前で. */

@@ -33,13 +33,23 @@ export const INTRODUCED_BY_SERVICE = pattern`
 export const INTRODUCED_BY_BARE_ID = pattern`
   (?:^|[^a-z\sァ-ー一-鿿の]\s?|[^a-z]\s|私の|\bmy\s) (?:id|アイディー?|ユーザー?名|アカウント名?) \s?(?:は|[:=→]|is\b|\s) ${LEAD_IN}$`;
 
+/** "IDは…で作ります", "IDは…から届きます": the word says where an ID comes from. */
+export const NAMES_A_TOOL = pattern`^\s?(?:から|と共通|と同じ|で(?:作|発行|取得|確認|ログイン|共通))`;
+
 /** "…がLINEのIDです", "… ←LINE", "… is my Skype name" */
 export const CLAIMED_AFTERWARDS = pattern`
   ^[\s」』"]{0,2} (?:←\s?${SERVICE} | が(?:私の)?${SERVICE}(?:の?\s?${ID_WORD}|です) | is\smy\s${SERVICE})`;
 /** "I'm … on Instagram", "search for … on LINE" */
 export const SELF_BEFORE = pattern`\b(?:i'm|i\sam|it's|search(?:\sfor)?|look\s(?:up|for)|add)\s"?$`;
 export const SERVICE_AFTER = pattern`^"?\son\s${SERVICE}`;
-/** "LINE hanakomama", with nothing more said. */
-export const SERVICE_JUST_BEFORE = pattern`(?:^|[^a-z\s]\s?)${SERVICE}\s$`;
-/** "I'm on WeChat too: …", "Kakao ID - …", "hit me up on Insta, …" */
-export const POINTED_AT = pattern`(?:${SERVICE}[^.!?]{0,8}(?:[:→]|\s-) | me\sup\son\s${SERVICE},) \s?$`;
+/** "LINE …", "I'm on WeChat too: …", "Kakao ID - …", "hit me up on Insta, …" */
+export const POINTED_AT = pattern`
+  (?:(?:^|[^a-z\s]\s?)${SERVICE}\s | ${SERVICE}[^.!?]{0,8}(?:[:→]|\s-) | me\sup\son\s${SERVICE},) \s?$`;
+
+export const ENDS_JAPANESE_CLAUSE = pattern`
+  ^[\s」』]{0,2} (?:$ | です | で[すお検探や登出見ど] | と[入検い打] | になり | [。!♪←(~])`;
+/** In "欠席連絡は…です" the word answers for that subject, whichever app was named earlier. */
+export const HAS_OTHER_SUBJECT = pattern`
+  [一-鿿ァ-ー] (?<!${SERVICE}|${ID_WORD}|[私僕俺夫妻方名先]|自分|主人|検索|登録|ワード) は ${LEAD_IN}$`;
+/** "mama_2027さん" is somebody's nickname here. */
+export const ADDRESSES_PERSON = pattern`^\s?(?:さん|さま|様)`;

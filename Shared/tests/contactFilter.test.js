@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { findContactDetails, findSplitContactDetails, SPLIT_LOOKBACK } from '../contactFilter.js';
+import { publicLine, publicText } from '../fields.js';
 import { ADVERSARIAL_UNITS, CLEAN_LISTS, KINDS, readCases } from './contactCases/index.js';
 
 const SEEDED = { seed: 20270201, numRuns: 400 };
@@ -25,6 +26,14 @@ describe('one text', () => {
       assert.deepEqual(readCases(list).filter(isBlocked), []);
     });
   }
+
+  test('profile fields take ordinary names and intros, and refuse a handle', () => {
+    for (const field of [publicLine, publicText].map((kind) => kind({ min: 1, max: 800 }))) {
+      const isRefused = (text) => !field.safeParse(text).success;
+      assert.deepEqual(readCases('cleanProfiles').filter(isRefused), []);
+      assert.equal(field.safeParse('LINE mama_2027').error.issues[0].message, 'contact_handle');
+    }
+  });
 
   test('points at exactly the detail, in the text as it was typed', () => {
     for (const [before, kind, detail, after] of [

@@ -12,7 +12,7 @@ export function readCases(name) {
 }
 
 export const KINDS = ['phone', 'email', 'link', 'handle'];
-export const CLEAN_LISTS = ['cleanNumbers', 'cleanWords', 'cleanChat'];
+export const CLEAN_LISTS = ['cleanNumbers', 'cleanWords', 'cleanChat', 'cleanProfiles'];
 
 /** Each, repeated, keeps some pattern or loop on the edge of a match for as long as it can. */
 export const ADVERSARIAL_UNITS = [
