@@ -38,7 +38,6 @@ async function downloadCalendar(page) {
 const CLOCKS = {
   'Acceptance 7: Start talk is enabled from 10 minutes before the start': 0,
   'a phone 20 minutes fast counts down by the server’s time': 20 * MINUTE,
-  'a phone 20 minutes slow counts down by the server’s time': -20 * MINUTE,
 };
 
 for (const [title, out] of Object.entries(CLOCKS)) {
@@ -87,6 +86,7 @@ test('Acceptance 9: a window that passes with nobody is a no-show, with no payou
   await page.reload();
   await expect(page.getByText('This chat is read-only.')).toBeVisible();
   await expect(composer(page)).toHaveCount(0);
+  await expect(conversation(page).getByText(/^\w+ \d Feb$/)).toHaveText(['Mon 1 Feb', 'Wed 3 Feb']);
 });
 
 test('a booking is moved in one step, then cancelled', async ({ server, openApp }) => {

@@ -31,13 +31,13 @@ const addLines = (server, { asker, sharer, requestId }, count) =>
 /** Notes where a text is drawn on every frame. Gives a function that lists the distinct places. */
 async function watchPlaces(page, text) {
   await page.evaluate((wanted) => {
-    window.places = new Set();
+    const places = (window.places = new Set());
     const look = () => {
       const texts = [...document.querySelectorAll('[role=log] [dir=auto]')];
       const found = texts.find((element) => element.textContent.startsWith(wanted));
       const drawn = found?.checkVisibility({ opacityProperty: true });
-      if (drawn || window.places.size > 0) {
-        window.places.add(drawn ? Math.round(found.getBoundingClientRect().top) : 'gone');
+      if (drawn || places.size > 0) {
+        places.add(drawn ? Math.round(found.getBoundingClientRect().top) : 'gone');
       }
     };
     // A message posted from a frame's callback arrives once that frame is painted.
@@ -170,10 +170,14 @@ test('history does not jump when it loads, even in a one-message thread', async 
   await expect(conversation(page)).toContainText('The only message here.');
   expect(await placesOfOnly()).toHaveLength(1);
 
-  await page.goto(`/app/chats/${long.requestId}`);
+  await button(page, 'Back').click();
+  const placesOfLast = await watchPlaces(page, 'Line 120.');
+  await page.getByRole('button', { name: /Line 120/ }).click();
   await expect(conversation(page).getByText('Line 120.')).toBeInViewport();
+  expect(await placesOfLast()).toHaveLength(1);
+
   const release = await holdBack(page, /messages\?before=/);
-  const spinner = conversation(page).getByRole('progressbar');
+  const spinner = page.getByRole('progressbar');
   await expect(async () => {
     await conversation(page).evaluate((list) => (list.scrollTop = 0));
     await expect(spinner).toBeInViewport({ timeout: 500 });

@@ -40,14 +40,6 @@ export default function MessageList({ ref, thread, conversation, rows, renderRow
   const unseen = rows.filter(({ message, mine }) => !mine && message.seq > seenSeq).length;
   useEffect(follow);
 
-  // The same height whether or not it spins, so that nothing below it moves.
-  const header = (
-    <View style={styles.header}>
-      {loadingEarlier && (
-        <ActivityIndicator aria-label={t('common.loading')} color={palette.link} />
-      )}
-    </View>
-  );
   return (
     <View style={styles.frame} onLayout={follow}>
       <FlashList
@@ -60,7 +52,6 @@ export default function MessageList({ ref, thread, conversation, rows, renderRow
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={({ item }) => renderRow(item)}
-        ListHeaderComponent={header}
         maintainVisibleContentPosition={KEEP_PLACE}
         onStartReached={() => setWantedBefore(firstSeq)}
         onStartReachedThreshold={1}
@@ -69,6 +60,12 @@ export default function MessageList({ ref, thread, conversation, rows, renderRow
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={DISMISS_KEYBOARD}
       />
+      {/* Over the list, not in it: a header would move the rows as it came and went. */}
+      {loadingEarlier && (
+        <View style={styles.loading}>
+          <ActivityIndicator aria-label={t('common.loading')} color={palette.link} />
+        </View>
+      )}
       {away && (
         <View style={[styles.float, unseen === 0 && styles.corner]}>
           {unseen > 0 ? (
@@ -93,9 +90,16 @@ export default function MessageList({ ref, thread, conversation, rows, renderRow
   );
 }
 
-const build = () => ({
+const build = (palette) => ({
   frame: { flex: 1 },
-  header: { height: 28, justifyContent: 'flex-end' },
+  loading: {
+    position: 'absolute',
+    top: 8,
+    alignSelf: 'center',
+    padding: 8,
+    borderRadius: radius.pill,
+    backgroundColor: palette.card,
+  },
   float: { position: 'absolute', bottom: 10, alignSelf: 'center' },
   corner: { right: size.gutter },
   pill: { borderRadius: radius.sheet },

@@ -26,7 +26,7 @@ function Opening({ thread, at, now }) {
   const { cramSchool, examClass } = thread.child;
   const background = [cramSchool, examClass].filter(Boolean).join(' · ');
   return (
-    <Column>
+    <Column style={styles.opening}>
       <Note tone="quiet" text={t('chats.safety')} />
       {background && thread.role === 'asker' ? (
         <Note tone="quiet" icon="school" text={t('chats.background', { background })} />
@@ -62,6 +62,7 @@ export default function MessageRow({ row, chat }) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: size.gutter, paddingBottom: 10 },
   joined: { paddingBottom: 5 },
+  opening: { paddingTop: size.gutter },
   day: { marginTop: 14 },
   fill: { flex: 1 },
   topics: { maxWidth: '80%', alignSelf: 'flex-start', marginBottom: 6 },

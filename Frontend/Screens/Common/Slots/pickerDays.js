@@ -24,8 +24,8 @@ export function pickerDays({ free = [], taken = [] } = {}, { extra = [], marks =
   }
   const states = {
     ...Object.fromEntries([...extra, ...free].map((slotAt) => [slotAt, 'free'])),
-    ...Object.fromEntries(taken.map((slotAt) => [slotAt, 'taken'])),
     ...marks,
+    ...Object.fromEntries(taken.map((slotAt) => [slotAt, 'taken'])),
   };
   for (const slotAt of Object.keys(states).sort()) {
     if (!slotProblem(slotAt, now)) {

@@ -41,7 +41,8 @@ export function refreshQueries(link, queryClient) {
     link.on(EVENTS.noticeNew, ({ data }) => data?.childId && refresh(queryKeys.children())),
     link.on(EVENTS.messageNew, (message) => {
       refresh(threads());
-      if (isCard(message)) refresh(thread(message.requestId), requests());
+      // A request arrives as its first message, and every change to it leaves a card.
+      if (message.seq === 1 || isCard(message)) refresh(thread(message.requestId), requests());
     }),
   ];
   return () => stops.forEach((stop) => stop());
