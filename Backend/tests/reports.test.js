@@ -96,6 +96,11 @@ test('suspension ends tokens, sockets, threads and bookings, until it is lifted'
   const [theirs, askers] = [await connect(server, sharer), await connect(server, asker)];
   const newcomer = await createPerson(server);
   const report = await succeeds(reportPerson(asker, sharer));
+  const findable = async () =>
+    (await listed(newcomer, `/sharers?schoolIds=${sharer.schoolId}&limit=200`)).some(
+      ({ id }) => id === sharer.id,
+    );
+  assert.equal(await findable(), true);
   const second = await succeeds(reportPerson(newcomer, sharer));
   const ended = new Promise((resolve) => theirs.on(EVENTS.sessionEnded, resolve));
 
@@ -107,6 +112,7 @@ test('suspension ends tokens, sockets, threads and bookings, until it is lifted'
   assert.equal((await succeeds(asker.get(`/bookings/${booking.id}`))).status, 'cancelled');
   assert.equal((await askers.say(requestId, 'Hello?')).error.code, 'thread_closed');
   await refused(askSharer(newcomer, sharer), 409, 'sharer_unavailable');
+  assert.equal(await findable(), false);
   await refused(act(second, 'suspend'), 409, 'already_decided');
   assert.ok(await shown(report, 'suspended'));
 
@@ -114,6 +120,7 @@ test('suspension ends tokens, sockets, threads and bookings, until it is lifted'
   assert.equal(await shown(report, 'suspended'), undefined);
   await refused(sharer.get('/me'), 401, 'unauthenticated');
   await succeeds(signInAgain(sharer));
+  assert.equal(await findable(), true);
   await succeeds(askSharer(newcomer, sharer));
 });
 

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import Notice from '../../Backend/Models/Notice.js';
 import { createTestClock } from '../../Backend/tests/support/testClock.js';
 import { startTestServer } from '../../Backend/tests/support/testServer.js';
 
@@ -47,12 +48,15 @@ export const test = base.extend({
   /**
    * `openApp(person, options)` gives a page in a context of its own, signed in unless `person` is
    * null. `path` is the address, `role` the active role, and `browser` another browser to open it
-   * in. Other options go to the context.
+   * in. Notices from the test's set-up raise no banner, unless `missedNotices` is set. Other
+   * options go to the context.
    */
   openApp: async ({ browser: usualBrowser, server }, use) => {
     const contexts = [];
     const faults = [];
-    await use(async (person, { path = '/app/', role, browser = usualBrowser, ...options } = {}) => {
+    await use(async (person, settings = {}) => {
+      const { path = '/app/', role, browser = usualBrowser, missedNotices, ...options } = settings;
+      if (person && !missedNotices) await Notice.updateMany({ userId: person.id }, { seen: true });
       // On `localhost`, going offline would leave a live WebSocket's frames waiting.
       const origin = `http://127.0.0.1:${server.port}`;
       const localStorage = person ? signedInStorage(person, role) : [];

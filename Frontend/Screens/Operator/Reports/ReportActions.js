@@ -44,7 +44,7 @@ export default function ReportActions({ report, nameOf }) {
             title={t(`safety.actions.${action}.title`)}
             busy={resolve.isPending && resolve.variables === action}
             onPress={() => take(action)}
-            style={{ flexGrow: 1, minWidth: '45%', paddingHorizontal: 8 }}
+            style={{ flexGrow: 1, flexBasis: '45%', paddingHorizontal: 8 }}
           />
         ))}
       </Row>

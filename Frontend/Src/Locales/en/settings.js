@@ -31,7 +31,7 @@ export default {
     title: 'Notification settings',
     messages: { title: 'Messages', detail: 'New chat messages and proposed times' },
     requests: { title: 'Requests', detail: 'New requests, and replies to yours' },
-    bookings: { title: 'Bookings', detail: 'Calls that are booked, moved or cancelled' },
+    bookings: { title: 'Bookings', detail: 'Booked, moved or cancelled calls, and reminders' },
     savedSchools: { title: 'Saved schools', detail: 'A sharer joins at a school you saved' },
     always: 'You are always told when a call starts, and of decisions on your proof.',
     inApp: 'Banners appear while the app is open. What you miss is shown when you return.',
@@ -62,7 +62,7 @@ export default {
     title: 'Delete account',
     unpaid: 'Any unpaid honoraria stay with the operator.',
     owed: 'Your unpaid honoraria of {{amount}} stay with the operator.',
-    advice: 'Your address is erased too, so arrange payment before you delete your account.',
+    advice: 'Your e-mail address is erased too, so arrange payment before you delete your account.',
     intro: 'Deleting the account of {{email}} cannot be undone.',
     effects: {
       bookings: {

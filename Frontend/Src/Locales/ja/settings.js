@@ -31,7 +31,7 @@ export default {
     title: '通知設定',
     messages: { title: 'メッセージ', detail: '新着メッセージと日時の提案' },
     requests: { title: 'リクエスト', detail: '新しいリクエストと、リクエストへの返答' },
-    bookings: { title: '予約', detail: '予約の確定・変更・キャンセル' },
+    bookings: { title: '予約', detail: '予約の確定・変更・キャンセルとリマインダー' },
     savedSchools: { title: '保存した学校', detail: '先輩保護者が加わったとき' },
     always: '通話の開始と在籍確認の結果は、常にお知らせします。',
     inApp:
