@@ -11,7 +11,14 @@ import {
   succeeds,
   test,
 } from './support/fixtures.js';
-import { button, chooseTimes, composer, conversation, proposal } from './support/threads.js';
+import {
+  button,
+  chooseTimes,
+  composer,
+  conversation,
+  goBack,
+  proposal,
+} from './support/threads.js';
 
 test.use({ serverName: 'arranging' });
 test.beforeEach(({ server }) => server.clock.set(TEST_START));
@@ -72,7 +79,7 @@ test('Acceptance 5: a sixth open request gets an error that explains the limit',
   await button(page, 'Withdraw request').click();
   await button(page, 'Withdraw').click();
   await expect(conversation(page)).toContainText('You withdrew the request');
-  await button(page, 'Back').click();
+  await goBack(page);
   await expect(firstMessage(page)).toHaveValue(QUESTION);
   await button(page, 'Send request').click();
   await expect(conversation(page)).toContainText(QUESTION);
@@ -95,12 +102,12 @@ test('Acceptance 6: a confirmed slot is a scheduled booking in both lists', asyn
   await button(proposal(asking, '12 Feb 20:30'), 'Withdraw').click();
   await expect(proposal(sharing, '12 Feb 20:30')).toContainText('Withdrawn');
 
-  await button(asking, 'Back').click();
+  await goBack(asking);
   await asking.getByRole('tab', { name: 'Bookings' }).click();
   await expect(asking.getByText('No upcoming calls')).toBeVisible();
   await button(proposal(sharing, '12 Feb 20:00'), 'Confirm').click();
   await expect(button(sharing, 'Scheduled · Fri 12 Feb 20:00')).toBeVisible();
-  await button(sharing, 'Back').click();
+  await goBack(sharing);
   await sharing.getByRole('tab', { name: 'Bookings' }).click();
 
   const listed = (page, name) =>

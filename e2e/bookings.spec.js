@@ -10,7 +10,14 @@ import {
   slotIn,
   test,
 } from './support/fixtures.js';
-import { button, chooseTimes, composer, conversation, proposal } from './support/threads.js';
+import {
+  button,
+  chooseTimes,
+  composer,
+  conversation,
+  goBack,
+  proposal,
+} from './support/threads.js';
 
 test.use({ serverName: 'arranging' });
 test.beforeEach(({ server }) => server.clock.set(TEST_START));
@@ -75,7 +82,7 @@ test('Acceptance 9: a window that passes with nobody is a no-show, with no payou
   await expect(button(page, 'Start talk')).toHaveCount(0);
   expect(await Payout.countDocuments({ bookingId: booking.id })).toBe(0);
 
-  await button(page, 'Back').click();
+  await goBack(page);
   await page.getByRole('radio', { name: 'Past' }).click();
   await page.getByRole('button', { name: /Wed 3 Feb 20:00–20:30.*No-show/ }).click();
   await button(page, 'Open chat').click();

@@ -9,7 +9,7 @@ import {
   succeeds,
   test,
 } from './support/fixtures.js';
-import { button, composer, conversation, write } from './support/threads.js';
+import { button, composer, conversation, goBack, write } from './support/threads.js';
 
 test.use({ serverName: 'arranging' });
 
@@ -144,7 +144,7 @@ test('the Enter of a Japanese conversion sends nothing, and the draft is kept', 
   await page.keyboard.type('2');
   await expect(composer(page)).toHaveValue('面接\n2');
 
-  await button(page, 'Back').click();
+  await goBack(page);
   await page.getByRole('button', { name: /^Test sharer/ }).click();
   await expect(composer(page)).toHaveValue('面接\n2');
   await composer(page).press('Control+Enter');
@@ -170,7 +170,7 @@ test('history does not jump when it loads, even in a one-message thread', async 
   await expect(conversation(page)).toContainText('The only message here.');
   expect(await placesOfOnly()).toHaveLength(1);
 
-  await button(page, 'Back').click();
+  await goBack(page);
   const placesOfLast = await watchPlaces(page, 'Line 120.');
   await page.getByRole('button', { name: /Line 120/ }).click();
   await expect(conversation(page).getByText('Line 120.')).toBeInViewport();
@@ -189,6 +189,11 @@ test('history does not jump when it loads, even in a one-message thread', async 
   await expect(spinner).toHaveCount(0);
   await expect(conversation(page)).toContainText('Line 70.');
   expect(await placesOfFirst()).toHaveLength(1);
+
+  await expect(async () => {
+    await conversation(page).evaluate((list) => (list.scrollTop = 0));
+    await expect(conversation(page).getByText('Today')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 15_000 });
 });
 
 test('a message is unread until it is on screen', async ({ server, openApp }) => {
@@ -218,6 +223,6 @@ test('a message is unread until it is on screen', async ({ server, openApp }) =>
   await button(page, '2 new messages').click();
   await expect(conversation(page).getByText('This one too.')).toBeInViewport();
   await expect.poll(unread).toBe(0);
-  await button(page, 'Back').click();
+  await goBack(page);
   await expect(page.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
 });

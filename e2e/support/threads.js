@@ -1,5 +1,8 @@
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
+/** By the keyboard, since a notice's banner may be lying over the button. */
+export const goBack = (page) => button(page, 'Back').press('Enter');
+
 export const composer = (page) => page.getByRole('textbox', { name: 'Message', exact: true });
 
 export const conversation = (page) => page.getByRole('log');

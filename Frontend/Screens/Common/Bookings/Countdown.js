@@ -27,7 +27,7 @@ function TimeToGo({ ms, label }) {
         {ms >= DAY ? (
           <>
             {figure(Math.floor(ms / DAY), 'days')}
-            {figure(Math.floor((ms % DAY) / HOUR), 'hours')}
+            {ms % DAY >= HOUR && figure(Math.floor((ms % DAY) / HOUR), 'hours')}
           </>
         ) : (
           figure(format.clock(ms))

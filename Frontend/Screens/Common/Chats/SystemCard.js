@@ -1,5 +1,8 @@
+import { canReview } from '@advice/shared/bookingLifecycle.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Icon, Row } from '../../../components';
+import { AppText, Button, Icon, Row } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { radius, useStyles } from '../../../Src/Theme';
 
@@ -14,13 +17,17 @@ const ICONS = {
 
 /** Something that happened to the request or its booking. */
 export default function SystemCard({ message, chat }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const styles = useStyles(build);
   const format = useFormat();
-  const { type, startAt } = message.card;
+  const { type, startAt, bookingId } = message.card;
+  const { booking, role, declineReason } = chat.thread;
   const booked = message.kind === 'confirm';
   const color = booked ? 'teal' : 'secondary';
   const japanNote = booked && format.japanNote(startAt);
-  const reason = type === 'request_declined' && chat.thread.declineReason;
+  const reason = type === 'request_declined' && declineReason;
+  const rateable = type === 'booking_completed' && booking && canReview(booking, role, chat.now);
   return (
     <View style={[styles.card, booked && styles.booked, reason && styles.withReason]}>
       <Row gap={6}>
@@ -39,6 +46,14 @@ export default function SystemCard({ message, chat }) {
           {reason}
         </AppText>
       ) : null}
+      {rateable && (
+        <Button
+          kind="text"
+          icon="star"
+          title={t('bookings.rate')}
+          onPress={() => navigation.navigate('Rating', { bookingId })}
+        />
+      )}
     </View>
   );
 }

@@ -10,7 +10,7 @@ export default {
       action: 'See requests',
     },
   },
-  about: 'Asking about {{school}}',
+  about: 'About {{school}}',
   unread: '{{number}} unread',
   yourTurn: 'Your turn',
 
