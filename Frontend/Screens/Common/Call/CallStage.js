@@ -63,11 +63,10 @@ export default function CallStage({ booking, call }) {
           <AppText center variant="title">
             {name}
           </AppText>
-          {booking.role === 'asker' && (
-            <AppText center variant="small" color="secondary">
-              {school}
-            </AppText>
-          )}
+
+          <AppText center variant="small" color="secondary">
+            {school}
+          </AppText>
         </Column>
         <View role="status" aria-live="polite">
           <Tag {...INDICATORS[phase]} title={t(`call.phase.${phase}`)} />
