@@ -32,6 +32,7 @@ export function candidateAt(listing, now) {
   const nextFreeAt = firstFreeSlot(listing, now);
   return {
     listing,
+    id: listing.child.id,
     nextFreeAt,
     freeSoon: nextFreeAt !== null && nextFreeAt - now <= SOON,
     yearsSinceExam: Math.max(0, schoolYear(now) - listing.child.entryYear),
@@ -100,7 +101,7 @@ export const rankWith = (candidate, search, matched, score) => ({
   lead: LEADS[search.order](candidate, matched),
   score,
   turn: candidate.turn,
-  id: candidate.listing.child.id,
+  id: candidate.id,
 });
 
 /** With topics chosen, someone who covers none of them is no result. */

@@ -2,8 +2,8 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import { SLOT_LENGTH } from '#shared/limits.js';
 import SharerProfile from '../../Models/SharerProfile.js';
 import { onSignal } from '../../utils/signals.js';
+import { Edition } from './Edition.js';
 import { loadListings } from './listings.js';
-import { Shelves } from './shelves.js';
 
 // Chat and calls share this process, so long work is done in batches.
 const BATCH = 1000;
@@ -12,7 +12,7 @@ const REMEMBERED_CHANGES = 5000;
 /** Searches are ranked as of the coming half hour, so that one sorting serves them all till then. */
 export const rankingTime = (now) => Math.ceil(now / SLOT_LENGTH) * SLOT_LENGTH;
 
-/** Whether shelves are kept for this ranking time: a search may be paged into the next half hour. */
+/** Whether an edition is kept for this ranking time: a search may be paged into the next half hour. */
 export const isKept = (at, now) => Math.abs(at - rankingTime(now)) <= SLOT_LENGTH;
 
 /** Orders changes and first pages. It never stands still, and roughly agrees between processes. */
@@ -24,7 +24,7 @@ export const stamp = () => performance.timeOrigin + performance.now();
  */
 class Catalogue {
   #listings = new Map();
-  #shelves = new Map();
+  #editions = new Map();
   #changes = [];
   #stale = new Set();
   #allStale = true;
@@ -43,6 +43,10 @@ class Catalogue {
     return this.#listings.get(sharerId) ?? [];
   }
 
+  listingsOfAll(sharerIds) {
+    return [...sharerIds].flatMap((id) => this.listingsOf(id));
+  }
+
   /** A Map from each sharer who has changed since a `stamp` to the listings that they had then. */
   changedSince(since) {
     const from = this.#changes.findLastIndex(({ at }) => at <= since) + 1;
@@ -50,12 +54,12 @@ class Catalogue {
     return new Map(newestFirst.map(({ sharerId, before }) => [sharerId, before]));
   }
 
-  /** Gives `read(shelves)` for the ranking time `at`, with every change so far taken in. */
+  /** Gives `read(edition)` for the ranking time `at`, with every change so far taken in. */
   consult(at, now, read) {
     const result = this.#queue.then(async () => {
-      for (const old of this.#shelves.keys()) if (!isKept(old, now)) this.#shelves.delete(old);
+      for (const old of this.#editions.keys()) if (!isKept(old, now)) this.#editions.delete(old);
       if (this.#allStale || this.#stale.size > 0) await this.#catchUp();
-      return read(this.#shelves.get(at) ?? (await this.#shelve(at)));
+      return read(this.#editions.get(at) ?? (await this.#buildEdition(at)));
     });
     // The caller hears of a failure. What could not be read stays stale for the next one.
     this.#queue = result.catch(() => {});
@@ -70,6 +74,8 @@ class Catalogue {
       for (const { id } of everyone) stale.add(id);
       for (const id of all ? this.#listings.keys() : []) stale.add(id);
       const ids = [...stale];
+      // Sorting again is quicker than moving so many, one by one.
+      if (ids.length > BATCH) this.#editions.clear();
       for (let from = 0; from < ids.length; from += BATCH) {
         const loaded = await loadListings(ids.slice(from, from + BATCH));
         for (const [sharerId, listings] of loaded) this.#replace(sharerId, listings);
@@ -86,25 +92,25 @@ class Catalogue {
   #replace(sharerId, listings) {
     const before = this.listingsOf(sharerId);
     if (before.length + listings.length === 0) return;
-    for (const shelves of this.#shelves.values()) {
-      for (const listing of before) shelves.remove(listing);
-      for (const listing of listings) shelves.add(listing);
+    for (const edition of this.#editions.values()) {
+      for (const listing of before) edition.remove(listing);
+      for (const listing of listings) edition.add(listing);
     }
     if (listings.length > 0) this.#listings.set(sharerId, listings);
     else this.#listings.delete(sharerId);
     if (this.#loaded) this.#changes.push({ at: stamp(), sharerId, before });
   }
 
-  async #shelve(at) {
-    const shelves = new Shelves(at);
+  async #buildEdition(at) {
+    const edition = new Edition(at);
     let done = 0;
     for (const listings of this.#listings.values()) {
-      for (const listing of listings) shelves.add(listing);
+      for (const listing of listings) edition.add(listing);
       done += 1;
       if (done % BATCH === 0) await breathe();
     }
-    this.#shelves.set(at, shelves);
-    return shelves;
+    this.#editions.set(at, edition);
+    return edition;
   }
 }
 

@@ -4,6 +4,7 @@ import SavedSchool from '../../Models/SavedSchool.js';
 import { atomically } from '../../utils/transactions.js';
 import { lockPeople } from '../Accounts/people.js';
 import { rankingTime } from './catalogue.js';
+import { countResults } from './topRanked.js';
 
 /** Newest first, each with how many sharers the actor would find there. */
 export async function listSavedSchools(context, actor) {
@@ -11,10 +12,10 @@ export async function listSavedSchools(context, actor) {
   const now = context.clock.now();
   const saved = await SavedSchool.find({ userId: actor.id }, 'schoolId').sort({ _id: -1 });
   const hiddenPeople = await context.hiddenFrom(actor.id);
-  return catalogue.consult(rankingTime(now), now, (shelves) => {
-    const hidden = [...hiddenPeople].flatMap((id) => catalogue.listingsOf(id));
+  return catalogue.consult(rankingTime(now), now, (edition) => {
+    const hidden = catalogue.listingsOfAll(hiddenPeople);
     const countAt = (schoolId) =>
-      shelves.sizeOf(schoolId) - hidden.filter(({ child }) => child.schoolId === schoolId).length;
+      countResults(edition, { schoolIds: [schoolId], topics: [] }, hidden).total;
     const items = saved.map(({ schoolId }) => ({ schoolId, sharerCount: countAt(schoolId) }));
     return { items, nextCursor: null };
   });

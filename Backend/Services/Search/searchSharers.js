@@ -17,30 +17,31 @@ export async function searchSharers(context, actor, query) {
   const position = query.cursor ? readCursor(query.cursor, now) : { at: rankingTime(now) };
   const hidden = await context.hiddenFrom(actor.id);
 
-  return catalogue.consult(position.at, now, (shelves) => {
+  return catalogue.consult(position.at, now, (edition) => {
     const { at, since = stamp(), after } = position;
     const changed = catalogue.changedSince(since);
     const asNow = ({ sharerId, child }) =>
       catalogue.listingsOf(sharerId).find((one) => one.child.schoolId === child.schoolId);
     const isStillResult = (former) => {
       const listing = !hidden.has(former.sharerId) && asNow(former);
-      return listing && rankOf(shelves.candidateOf(listing), search);
+      return listing && rankOf(edition.candidateOf(listing), search);
     };
 
-    const rows = topRanked(shelves, search, {
+    const rows = topRanked(edition, search, {
       size: limit + 1,
       after,
-      skip: (sharerId) => hidden.has(sharerId) || changed.has(sharerId),
+      skip: ({ sharerId }) => hidden.has(sharerId) || changed.has(sharerId),
       extras: [...changed.values()].flat().filter(isStillResult),
     });
     const page = rows.slice(0, limit);
-    const hiddenListings = [...hidden].flatMap((id) => catalogue.listingsOf(id));
+    const upToDate = (candidate) =>
+      changed.has(candidate.listing.sharerId)
+        ? edition.candidateOf(asNow(candidate.listing))
+        : candidate;
     return {
-      items: page.map(({ listing, rank }) =>
-        sharerCard(shelves.candidateOf(asNow(listing)), search, rank),
-      ),
+      items: page.map(({ candidate, rank }) => sharerCard(upToDate(candidate), search, rank)),
       nextCursor: rows.length > limit ? writeCursor({ at, since, after: page.at(-1).rank }) : null,
-      ...countResults(shelves, search, hiddenListings),
+      ...countResults(edition, search, catalogue.listingsOfAll(hidden)),
     };
   });
 }

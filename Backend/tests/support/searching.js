@@ -78,12 +78,11 @@ export function createSampler(seed, schools = SCHOOLS) {
 }
 
 /** Stores sampled sharers in bulk. A running server hears nothing of it. */
-export const storeSharers = (sharers) =>
-  Promise.all([
-    User.collection.insertMany(sharers.map(({ user }) => user)),
-    SharerProfile.collection.insertMany(sharers.map(({ profile }) => profile)),
-    Child.collection.insertMany(sharers.map(({ child }) => child)),
-  ]);
+export function storeSharers(sharers, database = User.db) {
+  const store = (model, part) =>
+    database.collection(model.collection.name).insertMany(sharers.map((sharer) => sharer[part]));
+  return Promise.all([store(User, 'user'), store(SharerProfile, 'profile'), store(Child, 'child')]);
+}
 
 /** Every page of a search, as one list of cards. `betweenPages` is given the cards so far. */
 export async function allCards(asker, query = {}, betweenPages = () => {}) {

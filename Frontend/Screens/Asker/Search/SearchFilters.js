@@ -1,10 +1,18 @@
 import { schoolById, shortSchoolName } from '@advice/shared/schools.js';
+import { TOPICS } from '@advice/shared/topics.js';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Column, Icon, Pill, PillStrip, Tap, TopicChooser } from '../../../components';
 import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
 import { useSavedSchoolIds } from '../../../Src/Hooks/useSavedSchools';
 import { radius, size, useStyles } from '../../../Src/Theme';
+
+/** Topics that are on from the start come first, where they are seen. A tap moves none. */
+function TopicStrip({ value, onChange }) {
+  const [order] = useState(() => [...new Set([...value, ...TOPICS])]);
+  return <TopicChooser scroll topics={order} value={value} onChange={onChange} />;
+}
 
 /** The chosen schools with the saved ones after them, the topics, and the typed question. */
 export default function SearchFilters({ onAddSchool, onAsk }) {
@@ -51,7 +59,7 @@ export default function SearchFilters({ onAddSchool, onAsk }) {
           />
         ))}
       </PillStrip>
-      <TopicChooser scroll value={topics} onChange={(chosen) => change({ topics: chosen })} />
+      <TopicStrip key={question} value={topics} onChange={(chosen) => change({ topics: chosen })} />
       {question ? (
         <Tap
           aria-label={t('search.question.edit', { question })}
