@@ -149,7 +149,11 @@ test('two tabs of one account keep each other’s queue, and agree on the order'
   const tabs = [thread, secondTab.open(requestId)];
   device.setOnline(false);
   const written = ['one', 'two', 'three', 'four', 'five', 'six'];
+  // Not even a clock that keeps being set back may decide the order.
+  let time = Date.now();
+  const clock = t.mock.method(Date, 'now', () => (time -= 1));
   for (const [index, text] of written.entries()) await tabs[index % 2].say(text);
+  clock.mock.restore();
   const dropped = await tabs[0].say('dropped in the other tab');
   await secondTab.chat.outbox.flush();
   await secondTab.chat.outbox.discard(dropped.clientId);

@@ -4,7 +4,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import ChatMessage from '../Backend/Models/ChatMessage.js';
 import { startServerProcess } from '../Backend/tests/support/serverProcess.js';
-import { acceptedThread, eventually, serverForTests } from '../Backend/tests/support/suite.js';
+import {
+  acceptedThread,
+  connect,
+  eventually,
+  serverForTests,
+  succeeds,
+} from '../Backend/tests/support/suite.js';
 import { createDevice } from './support/device.js';
 
 const SEED = 20270201;
@@ -98,4 +104,14 @@ test('2,000 messages through every fault arrive once and in order, and both side
     assert.deepEqual(thread.view().messages.map(outline), stored.map(outline));
     assert.equal(gaps, 0);
   }
+});
+
+test('a process that has a thread cached refuses the very next message after a block elsewhere', async (t) => {
+  const { asker, sharer, requestId } = await acceptedThread(server);
+  const elsewhere = await startServerProcess(server);
+  t.after(elsewhere.kill);
+  const socket = await connect(server, asker, elsewhere.url);
+  assert.ok((await socket.say(requestId, 'Before')).ok);
+  await succeeds(sharer.put(`/blocks/${asker.id}`));
+  assert.equal((await socket.say(requestId, 'After')).error.code, 'thread_closed');
 });

@@ -68,7 +68,10 @@ test('Acceptance 12: a message sent offline shows as queued, survives a reload, 
   expect(await storedTexts(requestId)).toHaveLength(2);
 });
 
-test('two tabs share one queue, and send it once and in order', async ({ server, openApp }) => {
+test('two tabs share one queue, send it once and in order, and sign out together', async ({
+  server,
+  openApp,
+}) => {
   const { asker, requestId } = await acceptedThread(server);
   const first = await openApp(asker, { path: `/app/chats/${requestId}` });
   const second = await first.context().newPage();
@@ -90,6 +93,14 @@ test('two tabs share one queue, and send it once and in order', async ({ server,
     await expect(queued(tab)).toHaveCount(0);
     await expect(ownBubbles(tab)).toHaveCount(5);
   }
+
+  await first.goto('/app/profile');
+  await expect(first.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await first.context().setOffline(true);
+  await first.getByRole('button', { name: 'Sign out' }).click();
+  await first.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(second.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect.poll(() => stored(second)).not.toContain('Apples');
 });
 
 test('launched offline a week later, it shows bookings and chats that were never opened', async ({
@@ -182,4 +193,27 @@ test('with the server away the page still reloads, and its queue goes when the s
     await expect(queued(page)).toHaveCount(1);
   });
   await expect.poll(() => storedTexts(requestId)).toEqual(['Is anyone there?']);
+});
+
+test('a password change in one tab leaves both signed in and connected', async ({
+  server,
+  openApp,
+}) => {
+  const { asker, sharer, requestId } = await acceptedThread(server);
+  const settings = await openApp(asker, { path: '/app/profile/password' });
+  const chat = await settings.context().newPage();
+  await chat.goto(`/app/chats/${requestId}`);
+  await expect(ownBubbles(chat)).toHaveCount(1);
+
+  await settings.getByLabel('Current password', { exact: true }).fill(asker.password);
+  await settings.getByLabel('New password', { exact: true }).fill('another password');
+  await settings.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(async () => (await asker.get('/me')).status).toBe(401);
+
+  await say(chat, 'With the new token');
+  await expect.poll(() => storedTexts(requestId)).toEqual(['With the new token']);
+  await (await connect(server, sharer)).say(requestId, 'Heard in both tabs');
+  await expect(thread(chat)).toContainText('Heard in both tabs');
+  await settings.getByRole('tab', { name: /Chats/ }).click();
+  await expect(shown(settings, 'Heard in both tabs')).toBeVisible();
 });

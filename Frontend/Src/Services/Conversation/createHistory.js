@@ -16,6 +16,7 @@ export function createHistory({ requestId, cache, readPage, onHeld, isLive, timi
   const store = createStore({ timeline: line.EMPTY, error: null, loadingEarlier: false });
   const current = () => store.getSnapshot().timeline;
   const save = coalesced(() => cache.save(requestId, current()));
+  let saved = null;
   let erasedId = null;
   let isOpen = false;
   let failures = 0;
@@ -30,21 +31,29 @@ export function createHistory({ requestId, cache, readPage, onHeld, isLive, timi
     const timeline = erasedId ? line.withoutTextsOf(kept, erasedId) : kept;
     if (timeline !== current()) {
       store.set({ timeline });
-      await save();
+      saved = save();
     }
+    // Also when nothing changed: the same message may have just come by another way.
+    await saved;
     await onHeld(arrivals);
   }
 
   async function fetchMissed() {
-    const last = current().messages.at(-1);
+    const { messages, early: waiting } = current();
+    const last = messages.at(-1);
+    // The answer reaches the thread's end, so it overrules whatever was waiting before it was asked.
+    const held = () => ({
+      ...current(),
+      early: current().early.filter((m) => !waiting.includes(m)),
+    });
     if (last) {
       // From one before the last, to see that the server still has what the device has.
       const query = { after: last.seq - 1, limit: MAX_PAGE_SIZE };
       const { items, more } = await readPage(requestId, query);
-      if (items[0]?.id === last.id && !more) return change(line.withNewer(current(), items), items);
+      if (items[0]?.id === last.id && !more) return change(line.withNewer(held(), items), items);
     }
     const { items } = await readPage(requestId, {});
-    return change(line.fromLatest(current(), items), items);
+    return change(line.fromLatest(held(), items), items);
   }
 
   function catchUpIn(ms) {
