@@ -1,5 +1,5 @@
 import { EVENTS } from '#shared/events.js';
-import { appendMessage } from '../Backend/Services/Chat/appendMessage.js';
+import { appendMessages } from '../Backend/Services/Chat/appendMessage.js';
 import { atomically } from '../Backend/utils/transactions.js';
 import {
   acceptedThread,
@@ -24,7 +24,7 @@ const addLines = (server, { asker, sharer, requestId }, count) =>
     const thread = { id: requestId, participants: [asker.id, sharer.id] };
     for (let line = 1; line <= count; line++) {
       const body = `Line ${line}.${' Some more words.'.repeat(line % 5)}`;
-      await appendMessage(server.context, thread, { senderId: sharer.id, kind: 'text', body });
+      await appendMessages(server.context, thread, [{ senderId: sharer.id, kind: 'text', body }]);
     }
   });
 

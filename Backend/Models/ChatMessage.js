@@ -19,5 +19,6 @@ export default defineModel(
   [
     [{ requestId: 1, seq: 1 }, { unique: true }],
     [{ senderId: 1, clientId: 1 }, { unique: true }],
+    [{ 'card.bookingId': 1 }, { sparse: true }],
   ],
 );

@@ -1,3 +1,4 @@
+import { Schema } from 'mongoose';
 import { defineModel, required } from './defineModel.js';
 
 /** A request is also its chat thread: messages name it by `requestId`. */
@@ -31,10 +32,19 @@ export default defineModel(
     settledSeq: { type: Number, default: 0 },
     withdrawnSeqs: [Number],
     readSeq: { asker: { type: Number, default: 0 }, sharer: { type: Number, default: 0 } },
+    // A thread has one of these two: see Services/Chat/threadSummaries.js.
+    activeUntil: Date,
+    summary: new Schema(
+      { activeAt: Date, lastId: String, unread: [{ _id: false, userId: String, count: Number }] },
+      { _id: false },
+    ),
   },
   [
     [{ askerId: 1, clientId: 1 }, { unique: true }],
     [{ participants: 1, status: 1, createdAt: 1, _id: 1 }],
     [{ expiresAt: 1 }, { partialFilterExpression: { status: 'open' } }],
+    [{ activeUntil: 1 }, { sparse: true }],
+    [{ participants: 1, 'summary.activeAt': 1, _id: 1 }],
+    [{ 'summary.unread.userId': 1 }, { sparse: true }],
   ],
 );

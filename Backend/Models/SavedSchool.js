@@ -9,5 +9,5 @@ export default defineModel(
     toldOf: [String],
     createdAt: required(Date),
   },
-  [[{ userId: 1, schoolId: 1 }, { unique: true }], [{ schoolId: 1 }]],
+  [[{ userId: 1, schoolId: 1 }, { unique: true }], [{ schoolId: 1, userId: 1 }]],
 );

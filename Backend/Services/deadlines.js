@@ -3,15 +3,17 @@ import { asRefusal } from '../utils/asRefusal.js';
 import { repeat } from '../utils/repeat.js';
 import { atomically } from '../utils/transactions.js';
 import { bookingClosure } from './Bookings/transitionBooking.js';
+import { threadSummary } from './Chat/threadSummaries.js';
 import { gradeRollover } from './Children/gradeRollover.js';
 import { requestExpiry } from './Requests/answerRequest.js';
+import { arrivalNews } from './Search/arrivals.js';
 
 /**
  * Deadlines are stored, never held in timers, so a restart misses none. Each job is
  * `{ model, due(now) → filter, act(context, record) }`, and acting makes the record no longer due.
  * `perSweep` keeps a job with many records due at once from holding up the others.
  */
-const JOBS = [requestExpiry, bookingClosure, gradeRollover];
+const JOBS = [requestExpiry, bookingClosure, gradeRollover, arrivalNews, threadSummary];
 
 async function runJob(context, { model, due, act, perSweep = 0 }) {
   const records = model.find(due(context.clock.now()), '_id').limit(perSweep);

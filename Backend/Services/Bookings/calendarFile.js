@@ -20,8 +20,8 @@ const WORDS = {
 };
 
 /** Every move and every ending leaves a card, so their number only rises. */
-async function revisionOf({ id, requestId }) {
-  return (await ChatMessage.countDocuments({ requestId, 'card.bookingId': id })) - 1;
+async function revisionOf({ id }) {
+  return (await ChatMessage.countDocuments({ 'card.bookingId': id })) - 1;
 }
 
 /** A booking as an iCalendar file. Its UID never changes, so a later file updates the same event. */

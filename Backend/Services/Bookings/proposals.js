@@ -6,7 +6,7 @@ import Booking from '../../Models/Booking.js';
 import ChatMessage from '../../Models/ChatMessage.js';
 import Request from '../../Models/Request.js';
 import { atomically } from '../../utils/transactions.js';
-import { appendCard, appendMessage } from '../Chat/appendMessage.js';
+import { appendCard, appendMessages } from '../Chat/appendMessage.js';
 import { lockOwnThread } from '../Requests/ownRequest.js';
 import { requireFreeSlot } from './freeTimes.js';
 import { publishBooking, tellOfBooking } from './publishBooking.js';
@@ -43,12 +43,13 @@ export async function bookProposal(context, actor, thread, proposal) {
 
   const booking = await bookOrMove(thread, proposal.slotAt, now);
   const type = holdsTime(thread.booking) ? 'booking_moved' : 'booking_confirmed';
-  const card = await appendMessage(context, thread, {
+  const confirmation = {
     senderId: actor.id,
     kind: 'confirm',
     slotAt: booking.startAt,
     card: { type, bookingId: booking.id, startAt: booking.startAt },
-  });
+  };
+  const [card] = await appendMessages(context, thread, [confirmation]);
   await Request.updateOne(
     { _id: thread.id },
     { bookingId: booking.id, closesAt: null, confirmedSeq: proposal.seq, settledSeq: card.seq },

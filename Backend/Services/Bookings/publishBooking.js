@@ -2,19 +2,16 @@ import { EVENTS } from '#shared/events.js';
 import { counterpartIn } from '#shared/requestLifecycle.js';
 import { afterCommit } from '../../utils/transactions.js';
 import { notify } from '../Notices/notify.js';
-import { sharerChanged } from '../Search/sharerChanged.js';
+import { rankingChanged } from '../Search/sharerChanged.js';
 import { bookingView } from './bookingViews.js';
 
 /** Has both people's apps, and search, take in a booking that changed in the open transaction. */
 export async function publishBooking(context, booking) {
   // Either person may be a sharer whose free times have just changed.
-  for (const userId of booking.participants) await sharerChanged(context, userId);
-  await afterCommit(async () => {
-    for (const userId of booking.participants) {
-      const view = await bookingView(userId, booking);
-      context.realtime.toPeople([userId], EVENTS.bookingUpdated, view);
-    }
-  });
+  for (const userId of booking.participants) await rankingChanged(userId);
+  const show = async (userId) =>
+    context.realtime.toPeople([userId], EVENTS.bookingUpdated, await bookingView(userId, booking));
+  await afterCommit(() => Promise.all(booking.participants.map(show)));
 }
 
 /** Gives a notice about the booking to each of its people but the one who acted. */

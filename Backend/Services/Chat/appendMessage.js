@@ -2,6 +2,7 @@ import { EVENTS } from '#shared/events.js';
 import ChatMessage from '../../Models/ChatMessage.js';
 import { newId } from '../../Models/defineModel.js';
 import { afterCommit } from '../../utils/transactions.js';
+import { keepActive } from './threadSummaries.js';
 
 export const messageView = (message) => ({
   id: message._id,
@@ -25,26 +26,27 @@ export const latestMessages = async (requestId, count, filter) =>
   ).reverse();
 
 /**
- * Adds a message of the server's making, in the open transaction. Every change to what may be
+ * Adds messages of the server's making, in the open transaction. Every change to what may be
  * written in a thread must add one: taking the next number is what makes a cached thread stale.
  */
-export async function appendMessage(context, request, fields) {
+export async function appendMessages(context, request, list) {
+  const sentAt = context.clock.now();
+  await keepActive(request, sentAt);
   const [last] = await latestMessages(request.id, 1);
-  const id = newId();
-  const message = await ChatMessage.add({
-    _id: id,
-    requestId: request.id,
-    seq: (last?.seq ?? 0) + 1,
-    clientId: id,
-    body: '',
-    sentAt: context.clock.now(),
-    ...fields,
-  });
-  await afterCommit(() =>
-    context.realtime.toPeople(request.participants, EVENTS.messageNew, messageView(message)),
+  const messages = await ChatMessage.insertMany(
+    list.map((fields, index) => {
+      const _id = newId();
+      const seq = (last?.seq ?? 0) + index + 1;
+      return { _id, requestId: request.id, seq, clientId: _id, body: '', sentAt, ...fields };
+    }),
   );
-  return message;
+  const views = messages.map(messageView);
+  await afterCommit(() => {
+    for (const view of views)
+      context.realtime.toPeople(request.participants, EVENTS.messageNew, view);
+  });
+  return views;
 }
 
 export const appendCard = (context, request, senderId, card) =>
-  appendMessage(context, request, { senderId, kind: 'system', card });
+  appendMessages(context, request, [{ senderId, kind: 'system', card }]);

@@ -3,6 +3,7 @@ import ChatMessage from '../../Models/ChatMessage.js';
 import Request from '../../Models/Request.js';
 import { ownRequest } from '../Requests/ownRequest.js';
 import { latestMessages, messageView } from './appendMessage.js';
+import { dropSummary } from './threadSummaries.js';
 
 /**
  * Messages in order of number: those just `after` one, those just `before` one, or the latest.
@@ -24,8 +25,7 @@ export async function readHistory(actor, requestId, { after, before, limit }) {
 export async function markRead(actor, requestId, { seq }) {
   const request = await ownRequest(actor, requestId);
   const [last] = await latestMessages(requestId, 1);
-  await Request.updateOne(
-    { _id: requestId },
-    { $max: { [`readSeq.${roleIn(request, actor.id)}`]: Math.min(seq, last.seq) } },
-  );
+  const { $unset, $max } = dropSummary();
+  $max[`readSeq.${roleIn(request, actor.id)}`] = Math.min(seq, last.seq);
+  await Request.updateOne({ _id: requestId }, { $unset, $max });
 }

@@ -4,63 +4,59 @@ import Request from '../../Models/Request.js';
 import { afterCursor, toPage } from '../../utils/paging.js';
 import { threadViews } from '../Requests/threadViews.js';
 import { messageView } from './appendMessage.js';
+import { readActivity } from './threadSummaries.js';
 
-const MAX_UNREAD = 99;
+const QUIET_SINCE = 'summary.activeAt';
 
-const fromMessages = (as, pipeline, variables) => ({
-  $lookup: {
-    from: ChatMessage.collection.name,
-    localField: '_id',
-    foreignField: 'requestId',
-    let: variables,
-    pipeline,
-    as,
-  },
-});
-
-/**
- * A person's threads, each with its last message and unread count. Both are read from the
- * messages, so that sending one needs no second write and the two can never disagree.
- */
-const threadsOf = (userId) => [
-  { $match: { participants: userId } },
-  fromMessages('last', [{ $sort: { seq: -1 } }, { $limit: 1 }], {}),
-  fromMessages(
-    'unseen',
-    [
-      { $match: { $expr: { $gt: ['$seq', '$$read'] } } },
-      { $sort: { seq: -1 } },
-      { $limit: MAX_UNREAD },
-      { $match: { senderId: { $ne: userId } } },
-      { $project: { _id: 1 } },
-    ],
-    { read: { $cond: [{ $eq: ['$askerId', userId] }, '$readSeq.asker', '$readSeq.sharer'] } },
-  ),
-  { $set: { activeAt: { $first: '$last.sentAt' }, unread: { $size: '$unseen' } } },
+const pageBy = (key, { cursor, limit }) => [
+  { $match: { $and: [{ [key]: { $gte: new Date(0) } }, afterCursor(cursor, key, -1)] } },
+  { $sort: { [key]: -1, _id: -1 } },
+  { $limit: limit + 1 },
 ];
 
+const withQuiet = (...pipeline) => ({ $unionWith: { coll: Request.collection.name, pipeline } });
+
+/**
+ * Three kinds of row: every active thread, a page of quiet ones, and what is unread in all the
+ * quiet ones. `counted` is a row's part of the unread total.
+ */
+const rowsFor = (userId, query) => [
+  { $match: { participants: userId, [QUIET_SINCE]: null } },
+  ...readActivity(userId),
+  { $set: { counted: '$unread' } },
+  withQuiet({ $match: { participants: userId } }, ...pageBy(QUIET_SINCE, query), {
+    $set: { activeAt: `$${QUIET_SINCE}`, lastId: '$summary.lastId' },
+  }),
+  withQuiet(
+    { $match: { 'summary.unread.userId': userId } },
+    { $unwind: '$summary.unread' },
+    { $match: { 'summary.unread.userId': userId } },
+    { $group: { _id: null, counted: { $sum: '$summary.unread.count' } } },
+  ),
+];
+
+const unreadIn = ({ unread, summary }, readerId) =>
+  unread ?? summary.unread.find(({ userId }) => userId === readerId)?.count ?? 0;
+
 /** Threads by latest activity, with the unread count of them all. */
-export async function listThreads(context, actor, { cursor, limit }) {
-  const [{ page, totals }] = await Request.aggregate([
-    ...threadsOf(actor.id),
-    {
-      $facet: {
-        page: [
-          { $match: afterCursor(cursor, 'activeAt', -1) },
-          { $sort: { activeAt: -1, _id: -1 } },
-          { $limit: limit + 1 },
-        ],
-        totals: [{ $group: { _id: null, unread: { $sum: '$unread' } } }],
-      },
-    },
+export async function listThreads(context, actor, query) {
+  const [{ page, totals }] = await Request.aggregate(rowsFor(actor.id, query))
+    .facet({
+      page: pageBy('activeAt', query),
+      totals: [{ $group: { _id: null, unread: { $sum: '$counted' } } }],
+    })
+    // One moment for all three, or a thread that wakes meanwhile could be missed or counted twice.
+    .readConcern('snapshot');
+  const { items, nextCursor } = toPage(page.map(withId), 'activeAt', query.limit);
+  const [views, lastMessages] = await Promise.all([
+    threadViews(context, actor.id, items),
+    ChatMessage.mapByIds(items.map(({ lastId }) => lastId)),
   ]);
-  const { items, nextCursor } = toPage(page.map(withId), 'activeAt', limit);
-  const views = await threadViews(context, actor.id, items);
   return {
-    items: items.map(({ last, unread }, index) => ({
+    items: items.map((thread, index) => ({
       ...views[index],
-      lastMessage: messageView(last[0]),
-      unread,
+      lastMessage: messageView(lastMessages.get(thread.lastId)),
+      unread: unreadIn(thread, actor.id),
     })),
     nextCursor,
     unread: totals[0]?.unread ?? 0,

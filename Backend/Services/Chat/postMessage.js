@@ -13,6 +13,7 @@ import { createMessageAlerts } from '../Notices/messageAlerts.js';
 import { ownThread } from '../Requests/ownRequest.js';
 import { latestMessages, messageView } from './appendMessage.js';
 import { createGroupedInserts } from './groupedInserts.js';
+import { keepActive } from './threadSummaries.js';
 
 // A text is checked against a cached thread and inserted with the next number, with no read. That
 // is safe because whatever closes a thread also takes a number, in any process: the insert then
@@ -62,9 +63,10 @@ async function store(context, actor, { thread, recent }, input) {
     ...(slotAt && { slotAt: new Date(slotAt) }),
     sentAt: new Date(now),
   };
+  const active = await keepActive(thread, now);
   await context.chat.insert(message);
   context.chat.threads.set(thread.id, {
-    thread,
+    thread: active,
     recent: [...recent.slice(1 - RECENT_MESSAGES), message],
   });
   return deliver(context, actor, thread, message);

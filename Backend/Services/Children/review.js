@@ -54,7 +54,7 @@ export const decideOnChild = (context, actor, childId, decision, { revision, rea
       { ...changes(reason), submittedAt: null, reviewedAt: context.clock.now() },
     );
     if (!decided.proofImageRef) await discardProof(child);
-    await recordOperatorAction(context, actor, `child_${decision}`, childId);
+    await recordOperatorAction(context, actor, `child_${decision}`, [childId]);
     await notify(context, child.sharerId, {
       kind: notice,
       data: { childId, schoolId: child.schoolId },

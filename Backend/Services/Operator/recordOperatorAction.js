@@ -1,5 +1,7 @@
 import OperatorAction from '../../Models/OperatorAction.js';
 
 /** Call it in the transaction of the action itself, so that neither is stored without the other. */
-export const recordOperatorAction = (context, actor, action, subjectId) =>
-  OperatorAction.add({ operatorId: actor.id, action, subjectId, createdAt: context.clock.now() });
+export function recordOperatorAction(context, actor, action, subjectIds) {
+  const entry = { operatorId: actor.id, action, createdAt: context.clock.now() };
+  return OperatorAction.insertMany(subjectIds.map((subjectId) => ({ ...entry, subjectId })));
+}

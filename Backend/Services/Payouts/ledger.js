@@ -16,12 +16,9 @@ export async function listPayoutMonths() {
 
 /** `talksOf(sharerId, askerId)`: the pair's calls in every month, whichever of them asked. */
 async function countTalks(payouts) {
-  const pairs = payouts.flatMap(({ sharerId, askerId }) => [
-    { sharerId, askerId },
-    { sharerId: askerId, askerId: sharerId },
-  ]);
+  const people = { $in: payouts.flatMap(({ sharerId, askerId }) => [sharerId, askerId]) };
   const counts = await Payout.aggregate()
-    .match({ $or: pairs })
+    .match({ sharerId: people, askerId: people })
     .group({ _id: { $concat: ['$sharerId', '$askerId'] }, calls: { $sum: 1 } });
   const calls = new Map(counts.map((pair) => [pair._id, pair.calls]));
   return (one, other) => (calls.get(one + other) ?? 0) + (calls.get(other + one) ?? 0);

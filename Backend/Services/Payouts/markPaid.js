@@ -17,6 +17,6 @@ export const markPaid = (context, actor, { ids }) =>
     const marked = idsOf('unpaid');
     const paid = { status: 'paid', paidAt: context.clock.now() };
     await Payout.updateMany({ _id: { $in: marked } }, paid);
-    for (const id of marked) await recordOperatorAction(context, actor, 'payout_paid', id);
+    await recordOperatorAction(context, actor, 'payout_paid', marked);
     return { marked, alreadyPaid: idsOf('paid') };
   });

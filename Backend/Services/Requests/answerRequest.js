@@ -12,7 +12,7 @@ import { atomically } from '../../utils/transactions.js';
 import { bookProposal } from '../Bookings/proposals.js';
 import { appendCard } from '../Chat/appendMessage.js';
 import { notify } from '../Notices/notify.js';
-import { sharerChanged } from '../Search/sharerChanged.js';
+import { rankingChanged } from '../Search/sharerChanged.js';
 import { lockOwnThread } from './ownRequest.js';
 
 /** Takes an open request through a transition, leaving a card. `byId` is null for the server. */
@@ -31,9 +31,9 @@ export async function transitionRequest(context, request, action, { byId = null,
 }
 
 /** Search favours sharers who answer. */
-async function tally(context, sharerId, counter) {
+async function tally(sharerId, counter) {
   await SharerProfile.updateOne({ _id: sharerId }, { $inc: { [counter]: 1 } });
-  await sharerChanged(context, sharerId);
+  await rankingChanged(sharerId);
 }
 
 const act = (context, actor, requestId, action, changes) =>
@@ -41,7 +41,7 @@ const act = (context, actor, requestId, action, changes) =>
     const request = await lockOwnThread(actor, requestId);
     const role = roleIn(request, actor.id);
     refuseIf(requestActionProblem(request, action, role, context.clock.now()));
-    if (role === 'sharer') await tally(context, actor.id, 'answeredCount');
+    if (role === 'sharer') await tally(actor.id, 'answeredCount');
     return transitionRequest(context, request, action, { byId: actor.id, changes });
   });
 
@@ -68,6 +68,6 @@ export const requestExpiry = {
   due: (now) => ({ status: 'open', expiresAt: { $lte: now } }),
   async act(context, request) {
     await transitionRequest(context, request, 'expire');
-    await tally(context, request.sharerId, 'expiredCount');
+    await tally(request.sharerId, 'expiredCount');
   },
 };

@@ -10,7 +10,8 @@ import User from '../../Models/User.js';
 import { atomically } from '../../utils/transactions.js';
 import { isBlockedEitherWay, lockPeople } from '../Accounts/people.js';
 import { requireFreeSlot } from '../Bookings/freeTimes.js';
-import { appendMessage } from '../Chat/appendMessage.js';
+import { appendMessages } from '../Chat/appendMessage.js';
+import { activeFrom } from '../Chat/threadSummaries.js';
 import { notify } from '../Notices/notify.js';
 import { isListed } from '../Search/eligibility.js';
 
@@ -71,11 +72,12 @@ export const createRequest = (context, actor, input) =>
       price,
       createdAt: now,
       expiresAt: now + REQUEST_LIFETIME,
+      activeUntil: activeFrom(now),
     });
-    await appendMessage(context, request, { senderId: actor.id, kind: 'text', body: message });
-    for (const slotAt of slots) {
-      await appendMessage(context, request, { senderId: actor.id, kind: 'proposal', slotAt });
-    }
+    await appendMessages(context, request, [
+      { senderId: actor.id, kind: 'text', body: message },
+      ...slots.map((slotAt) => ({ senderId: actor.id, kind: 'proposal', slotAt })),
+    ]);
     await notify(context, sharerId, {
       kind: 'request_received',
       data: { requestId: request.id },

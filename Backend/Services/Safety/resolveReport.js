@@ -43,7 +43,7 @@ export async function resolveReport(context, actor, reportId, action) {
     refuseIf(reportActionProblem(report, action, actor.id, context.clock.now()));
     await EFFECTS[action](context, report);
     await Report.updateOne({ _id: reportId, status: 'open' }, { status: 'resolved' });
-    await recordOperatorAction(context, actor, `report_${action}`, reportId);
+    await recordOperatorAction(context, actor, `report_${action}`, [reportId]);
   });
   return (await reportViews([await Report.findById(reportId)]))[0];
 }

@@ -1,0 +1,14 @@
+import { defineModel, required } from './defineModel.js';
+
+/** A sharer who is new at a school, while some of those who saved it are still to be told. */
+export default defineModel(
+  'Arrival',
+  {
+    sharerId: required(String),
+    schoolId: required(String),
+    // People are told in order of id, and this was the last.
+    reachedId: required(String),
+    createdAt: required(Date),
+  },
+  [[{ createdAt: 1 }]],
+);
