@@ -16,21 +16,15 @@ import {
   succeeds,
   test,
 } from './support/fixtures.js';
+import { tickAll } from './support/proofForms.js';
+import { button } from './support/threads.js';
 
 test.use({ serverName: 'operator' });
 
 const DESKTOP = { width: 1280, height: 800 };
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 const openDesk = async (server, openApp, path) =>
   openApp(await createOperator(server), { path: `/app/operator/${path}`, viewport: DESKTOP });
-
-async function tickAll(desk) {
-  for (const name of ['The school’s name', 'An issue date', 'The grade']) {
-    await expect(button(desk, 'Approve')).toBeDisabled();
-    await desk.getByRole('checkbox', { name }).click();
-  }
-}
 
 test('Acceptance 3: approval puts the sharer in search with the school badge', async ({
   server,

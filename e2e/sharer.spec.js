@@ -15,24 +15,8 @@ import {
   succeeds,
   test,
 } from './support/fixtures.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-
-async function chooseProof(
-  page,
-  buffer,
-  { name = '学年だより.JPG', mimeType = 'image/jpeg', by = 'Choose a file' } = {},
-) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, by).click();
-  await (await chooser).setFiles({ name, mimeType, buffer });
-}
-
-async function fillChild(page, typed, schoolName) {
-  await page.getByRole('textbox', { name: 'School', exact: true }).fill(typed);
-  await page.getByRole('button', { name: new RegExp(`^${schoolName}`) }).click();
-  await page.getByRole('radio', { name: 'Grade 2' }).click();
-}
+import { chooseProof, fillChild } from './support/proofForms.js';
+import { button } from './support/threads.js';
 
 const childrenOf = async (sharer) => (await succeeds(sharer.get('/children'))).items;
 
