@@ -195,3 +195,15 @@ test('saving is safe to repeat, and stops at the limit', async () => {
   await succeeds(put(MAX_SAVED_SCHOOLS));
   await refused(keen.put('/saved-schools/nowhere'), 404, 'not_found');
 });
+
+test('searches that wait on a failed read all fail with it, and the next one is true', async (t) => {
+  const sharer = await createSharer(server, { schoolId: freshSchool() });
+  const { catalogue } = server.context;
+  const now = server.clock.now();
+  const failing = t.mock.method(User, 'mapByIds', () => Promise.reject(new Error('away')));
+  const waiting = [1, 2, 3].map(() => catalogue.consult(now, now, () => {}));
+  await Promise.all(waiting.map((one) => assert.rejects(one, /away/)));
+  assert.equal(failing.mock.callCount(), 1);
+  failing.mock.restore();
+  assert.deepEqual(await found(sharer.schoolId), [sharer.id]);
+});

@@ -30,6 +30,7 @@ class Catalogue {
   #allStale = true;
   #loaded = false;
   #queue = Promise.resolve();
+  #reading = null;
 
   markStale(sharerId) {
     this.#stale.add(sharerId);
@@ -56,9 +57,14 @@ class Catalogue {
 
   /** Gives `read(edition)` for the ranking time `at`, with every change so far taken in. */
   consult(at, now, read) {
+    const earlierReading = this.#reading;
     const result = this.#queue.then(async () => {
       for (const old of this.#editions.keys()) if (!isKept(old, now)) this.#editions.delete(old);
-      if (this.#allStale || this.#stale.size > 0) await this.#catchUp();
+      if (this.#allStale || this.#stale.size > 0) {
+        // A reading begun since this call has seen enough, so waiting searches share its outcome.
+        if (this.#reading === earlierReading) this.#reading = this.#catchUp();
+        await this.#reading;
+      }
       return read(this.#editions.get(at) ?? (await this.#buildEdition(at)));
     });
     // The caller hears of a failure. What could not be read stays stale for the next one.

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import {
+  completedCall,
+  createPerson,
+  createSharer,
+  expect,
+  succeeds,
+  test,
+} from './support/fixtures.js';
+
+// Acceptance 1 needs a database with no sharers, so it comes first on a server of its own.
+test.use({ serverName: 'search' });
+
+const button = (page, name) => page.getByRole('button', { name });
+const topic = (page, name) => page.getByRole('checkbox', { name });
+
+async function chooseSchool(page, typed, name) {
+  await page.getByLabel(/Search for a school|学校をさがす/).fill(typed);
+  await page
+    .getByRole('group', { name: /^(Schools|学校の候補)$/ })
+    .getByText(name, { exact: true })
+    .click();
+}
+
+test('Acceptance 1: sign in, choose Asker, and Home is an empty search', async ({ openApp }) => {
+  const page = await openApp(null, { path: '/' });
+  await page.getByLabel('E-mail address').fill(`${randomUUID()}@example.com`);
+  await page.getByLabel('Password', { exact: true }).fill('a first password');
+  await button(page, 'Sign in').click();
+  await page.getByRole('radio', { name: /Asker/ }).click();
+  await page.getByLabel('Nickname').fill('Newcomer');
+  await button(page, 'Continue').click();
+
+  await expect(page.getByLabel('Search for a school')).toHaveValue('');
+  await expect(page.getByRole('heading', { name: 'No sharers yet' })).toBeVisible();
+  await chooseSchool(page, 'kaisei', '開成中学校');
+  await expect(page.getByText('No sharers for this school yet')).toBeVisible();
+});
+
+test('a typed question picks the topics, ranks the sharers and drafts the request', async ({
+  server,
+  openApp,
+}) => {
+  const schoolId = 'chiba-shibuya-makuhari';
+  const add = (nickname, tags) => createSharer(server, { schoolId, nickname, tags });
+  await add('部活の人', ['clubs']);
+  await add('面接だけの人', ['interview']);
+  const best = await add('両方の人', ['interview', 'costs']);
+  const page = await openApp(await createPerson(server), { locale: 'ja-JP' });
+
+  await chooseSchool(page, 'しぶまく', '渋谷教育学園幕張中学校');
+  const question = '面接で何を聞かれましたか。学費以外の費用も知りたいです。';
+  await button(page, '質問からさがす').click();
+  await page.getByLabel('聞きたいこと', { exact: true }).fill(question);
+  await page.getByLabel('お子さまの塾').fill('サピックス');
+  await button(page, 'この内容でさがす').click();
+  await expect(button(page, '両方の人')).toContainText('聞きたいこと2つとも話せます');
+
+  await page.reload();
+  await expect(topic(page, '面接')).toBeChecked();
+  await expect(topic(page, '費用')).toBeChecked();
+  await expect(button(page, '両方の人')).toContainText('同じ塾（SAPIX）');
+  await expect(button(page, '部活の人')).toHaveCount(0);
+  const top = async (locator) => (await locator.boundingBox()).y;
+  const heading = await top(page.getByText('一部のトピックを話せる方'));
+  expect(await top(button(page, '両方の人'))).toBeLessThan(heading);
+  expect(await top(button(page, '面接だけの人'))).toBeGreaterThan(heading);
+
+  await button(page, '両方の人').click();
+  await button(page, 'リクエストする').click();
+  await expect(page.getByRole('textbox')).toHaveValue(question);
+  expect(decodeURIComponent(page.url())).not.toContain('面接');
+  await button(page, /送/).click();
+  await expect(page).toHaveURL(/\/app\/chats\//);
+  const { items } = await succeeds(best.get('/requests'));
+  expect(items).toMatchObject([{ message: question, topics: ['interview', 'costs'] }]);
+});
+
+test('a saved school brings a notice, also to a closed app, and it opens that search', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createPerson(server));
+  await chooseSchool(page, 'azabu', '麻布中学校');
+  await button(page, 'Save this school').click();
+  await expect(page.getByText('Saved. We will tell you')).toBeVisible();
+  await button(page, 'Remove 麻布中学校').click();
+  await topic(page, 'Support').click();
+  await expect(page.getByText(/No sharers (yet|for these topics)/)).toBeVisible();
+
+  await page.goto('about:blank');
+  await createSharer(server, { schoolId: 'tokyo-azabu', nickname: 'Azabu parent' });
+  await page.goto('/app/');
+  await button(page, /A sharer joined/).click();
+  await expect(button(page, 'Azabu parent')).toContainText('麻布中学校');
+
+  await button(page, /^Saved schools/).click();
+  await expect(button(page, /麻布中学校.*1 sharer/)).toBeVisible();
+});
+
+test('none for these topics, and offline, each say what they are', async ({ server, openApp }) => {
+  await createSharer(server, { schoolId: 'tokyo-musashi', nickname: 'Musashi parent' });
+  const page = await openApp(await createPerson(server), {
+    path: '/app/search?schoolId=tokyo-musashi',
+  });
+  await topic(page, 'Backup schools').click();
+  await expect(page.getByText('No sharers for these topics')).toBeVisible();
+  await button(page, 'Show all topics').click();
+  await expect(button(page, 'Musashi parent')).toContainText('NEW');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('These are the results from last time.')).toBeVisible();
+  await chooseSchool(page, 'おういん', '桜蔭中学校');
+  await expect(page.getByRole('heading', { name: 'You are offline' })).toBeVisible();
+  await expect(button(page, 'Musashi parent')).toHaveCount(0);
+  await page.context().setOffline(false);
+  await expect(button(page, 'Musashi parent')).toBeVisible();
+});
+
+test('a rating appears on the sharer’s page, and cannot be given twice', async ({
+  server,
+  openApp,
+}) => {
+  const { asker, sharer, booking } = await completedCall(server);
+  const path = `/app/bookings/${booking.id}/rating`;
+  const page = await openApp(asker, { path });
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await page.getByLabel('Comment').fill('Clear and kind.');
+  await button(page, 'Send rating').click();
+  await expect(page).toHaveURL('/app/bookings');
+
+  await page.goto(`/app/sharers/${sharer.id}`);
+  await expect(page.getByRole('main').getByText('4.0 (1) · 1 call')).toBeVisible();
+  await expect(page.getByText('Clear and kind.')).toBeVisible();
+  await expect(page.getByText('February 2027 · Interview')).toBeVisible();
+  await page.goto(path);
+  await expect(page.getByText('You have rated this call')).toBeVisible();
+});
