@@ -34,6 +34,9 @@ test('a request with times is accepted and booked in two taps', async ({ server,
   const sharing = await openApp(sharer, { path: '/app/requests' });
   await expect(sharing.getByText('No requests right now')).toBeVisible();
 
+  // As on a page served over plain HTTP.
+  await asking.addInitScript(() => delete Crypto.prototype.randomUUID);
+  await asking.reload();
   await expect(asking.getByRole('checkbox', { name: 'Interview' })).toBeChecked();
   await firstMessage(asking).fill('Please write to hana@example.com');
   await button(asking, 'Send request').click();

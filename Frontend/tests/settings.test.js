@@ -6,7 +6,6 @@ import { answerWith, refusal, TIMED_OUT } from './support/network';
 import { renderScreen, sampleUser, signInAs } from './support/render';
 
 // Jest's stand-in for the native module gives undefined.
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 test('a switch that the server did not take moves back, and says so', async () => {
   await renderScreen(NotificationSettings);

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
+import { newClientId } from '../../utils/clientId';
 import {
   changeChild,
   createChild,
@@ -40,7 +40,7 @@ const withChild = (child) => (list) =>
  */
 export function useSaveChild(child) {
   const edit = useEditChildren();
-  const [clientId] = useState(() => randomUUID());
+  const [clientId] = useState(newClientId);
   const stored = useRef(child);
   const keep = (saved) => {
     stored.current = saved;

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { newClientId } from '../../utils/clientId';
 import { queryKeys } from '../Services/queryKeys';
 import { fetchReports, resolveReport, sendReport } from '../Services/safety';
 import { usePagedQuery } from './usePagedQuery';
@@ -9,7 +9,7 @@ const REPORTS = queryKeys.operator('reports');
 
 /** Every attempt from one form carries the same id, so a retry cannot file a second report. */
 export function useSendReport(targetUserId) {
-  const [clientId] = useState(() => randomUUID());
+  const [clientId] = useState(newClientId);
   return (values) => sendReport({ ...values, targetUserId, clientId });
 }
 

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { newClientId } from '../../utils/clientId';
 import { queryKeys } from '../Services/queryKeys';
 import {
   answerProposal,
@@ -23,7 +23,7 @@ export const useOpenRequests = (role, options) =>
 
 /** Every attempt from one form carries the same id, so a retry cannot make a second request. */
 export function useSendRequest(childId) {
-  const [clientId] = useState(() => randomUUID());
+  const [clientId] = useState(newClientId);
   return useArrangingAction((values) => sendRequest({ ...values, childId, clientId }));
 }
 

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { newClientId } from '../../../utils/clientId';
 import { createLine } from './createLine';
 
 /** In milliseconds. ICE itself takes 7 s to notice a dead relay. */
@@ -55,7 +55,7 @@ export function createDialler({ dials, send, ...lineOptions }) {
       if (!other) return hangUp();
       if (other.hearing || !other.present) wasHeardAt = Date.now();
       if (dials && other.present && (line?.seatId !== other.seatId || isSpent())) {
-        open(randomUUID(), other.seatId).offer();
+        open(newClientId(), other.seatId).offer();
       }
     },
 

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { newClientId } from '../../../utils/clientId';
 import {
   askForHeadsets,
   canChooseSpeaker,
@@ -66,7 +66,7 @@ export const callOf = perAccount((account) => {
   async function join(bookingId, microphone, notification) {
     await askForHeadsets();
     await end(current?.bookingId ?? null);
-    const seatId = randomUUID();
+    const seatId = newClientId();
     const joined = await api.post(`/bookings/${bookingId}/join`, { seatId });
     const [track] = microphone.getTracks();
     const lost = () => finish('microphone');

@@ -1,3 +1,4 @@
+import { newClientId } from '../../../utils/clientId.js';
 import { createStore } from '../../../utils/createStore.js';
 import { createTurns } from '../../../utils/turns.js';
 import { ApiError } from '../../ApiError.js';
@@ -8,10 +9,6 @@ export const MAX_UNSENT = 200;
 const keyOf = (clientId) => OUTBOX_PREFIX + clientId;
 const byPlace = (a, b) => a.place - b.place || (a.clientId < b.clientId ? -1 : 1);
 const stateOf = ({ error }) => (error ? 'failed' : 'queued');
-
-// It need only differ from the sender's other ids, and `crypto.randomUUID` needs HTTPS.
-const randomPart = () => Math.random().toString(36).slice(2);
-const newClientId = () => `${Date.now().toString(36)}-${randomPart()}${randomPart()}`;
 
 /**
  * The unsent messages, mirrored from storage. Each has a key of its own, so that two tabs never
