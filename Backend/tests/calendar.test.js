@@ -48,6 +48,17 @@ test('it is in the reader’s language, and a nickname stays text', async () => 
   assert.deepEqual(values(await linesOf(sharer, booking), 'SUMMARY'), ['Test askerさんと通話']);
 });
 
+test('long lines are folded at 75 octets, between characters', async () => {
+  const nickname = '𠮷野家の三人きょうだいの母🌸受験おわり';
+  const sharer = await createSharer(server, { nickname });
+  const { asker, booking } = await bookedCall(server, { sharer });
+  const file = String(await succeeds(asker.get(`/bookings/${booking.id}/calendar?language=ja`)));
+  const tooLong = file.split('\r\n').filter((line) => Buffer.byteLength(line) > 75);
+  assert.deepEqual(tooLong, []);
+  const lines = await linesOf(asker, booking, '?language=ja');
+  assert.deepEqual(values(lines, 'SUMMARY'), [`${nickname}さんと通話`]);
+});
+
 test('only the booking’s two people get it', async () => {
   const { asker, booking } = await bookedCall(server);
   const route = `/bookings/${booking.id}/calendar`;

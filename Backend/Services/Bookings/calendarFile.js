@@ -19,6 +19,20 @@ const WORDS = {
   },
 };
 
+const LINE_OCTETS = 75;
+
+/** RFC 5545 limits a line by octets. `ics` counts characters, and a Japanese one takes three. */
+function refold(text) {
+  let octets = 0;
+  return text.replace(/\r\n[ \t]/g, '').replace(/\r\n|./gsu, (character) => {
+    const width = Buffer.byteLength(character);
+    octets = character === '\r\n' ? 0 : octets + width;
+    if (octets <= LINE_OCTETS) return character;
+    octets = 1 + width;
+    return `\r\n ${character}`;
+  });
+}
+
 /** Every move and every ending leaves a card, so their number only rises. */
 async function revisionOf({ id }) {
   return (await ChatMessage.countDocuments({ 'card.bookingId': id })) - 1;
@@ -48,5 +62,5 @@ export async function calendarFile(context, actor, bookingId, { language }) {
     alarms: cancelled ? [] : [alarm],
   });
   if (error) throw error;
-  return value;
+  return refold(value);
 }
