@@ -42,7 +42,8 @@ async function readThread(actor, requestId) {
 }
 
 function deliver(context, actor, thread, message) {
-  const view = messageView(message);
+  // Spelt once here: Socket.IO would format a Date twice for each packet that carries it.
+  const view = { ...messageView(message), sentAt: message.sentAt.toISOString() };
   context.realtime.toPeople(thread.participants, EVENTS.messageNew, view);
   context.chat.alert(view, actor, counterpartIn(thread, actor.id));
   return view;
