@@ -1,7 +1,12 @@
 import { pageQuery } from '#shared/fields.js';
-import { markPaidSchema, payoutFileQuery, payoutListQuery } from '#shared/schemas/operator.js';
+import {
+  markPaidSchema,
+  payoutFileQuery,
+  payoutListQuery,
+  payoutTotalsQuery,
+} from '#shared/schemas/operator.js';
 import { listEarnings } from '../Services/Payouts/earnings.js';
-import { listPayoutMonths, listPayouts } from '../Services/Payouts/ledger.js';
+import { listPayoutMonths, listPayouts, payoutTotals } from '../Services/Payouts/ledger.js';
 import { markPaid } from '../Services/Payouts/markPaid.js';
 import { payoutFile } from '../Services/Payouts/payoutFile.js';
 
@@ -14,6 +19,13 @@ export default [
     handle: ({ actor, query }) => listEarnings(actor, query),
   },
   { method: 'get', path: '/operator/payouts/months', access: 'operator', handle: listPayoutMonths },
+  {
+    method: 'get',
+    path: '/operator/payouts/totals',
+    access: 'operator',
+    query: payoutTotalsQuery,
+    handle: ({ query }) => payoutTotals(query),
+  },
   {
     method: 'get',
     path: '/operator/payouts',

@@ -108,6 +108,21 @@ test('only the named payouts are marked, once, and never by their own sharer', a
   assert.equal((await succeeds(sharer.get('/payouts'))).unpaidTotal, 6000);
 });
 
+test('a month’s totals agree with its list, and are zero for a month without calls', async () => {
+  const totals = (month) => succeeds(operator.get(`/operator/payouts/totals?month=${month}`));
+  const all = (await ledger('month=2027-02')).items.flatMap(({ payouts }) => payouts);
+  const sum = (list) => list.reduce((yen, { amount }) => yen + amount, 0);
+  const unpaid = sum(all.filter(({ status }) => status === 'unpaid'));
+  assert.ok(unpaid > 0 && unpaid < sum(all));
+  assert.deepEqual(await totals('2027-02'), {
+    month: '2027-02',
+    calls: all.length,
+    total: sum(all),
+    unpaid,
+  });
+  assert.deepEqual(await totals('2020-01'), { month: '2020-01', calls: 0, total: 0, unpaid: 0 });
+});
+
 test('an unpaid payout stays with the operator after its sharer has left', async () => {
   await User.updateOne({ _id: sharer.id }, { deleted: true, nickname: null, $unset: { email: 1 } });
   const [group] = (await ledger('month=2027-03&status=unpaid')).items;

@@ -25,6 +25,7 @@ const payoutFilter = {
 };
 
 export const payoutListQuery = pageQuery.extend({ ...payoutFilter, cursor: recordId.optional() });
+export const payoutTotalsQuery = z.object({ month: payoutFilter.month });
 export const payoutFileQuery = z.object({
   ...payoutFilter,
   language: z.enum(['ja', 'en']).default('ja'),

@@ -7,9 +7,10 @@ export async function payoutViews(payouts) {
   return payouts.map(({ askerId, _id, ...payout }) => ({ ...payout, asker: askers.get(askerId) }));
 }
 
-const monthlyTotals = (sharerId) =>
+/** `{ month, calls, total, unpaid }` of the payouts that match, latest month first. */
+export const monthlyTotals = (filter) =>
   Payout.aggregate()
-    .match({ sharerId })
+    .match(filter)
     .group({
       _id: '$month',
       calls: { $sum: 1 },
@@ -22,7 +23,7 @@ const monthlyTotals = (sharerId) =>
 /** A page of the sharer's payouts, latest call first. The totals cover every page. */
 export async function listEarnings(actor, query) {
   const page = await findPage(Payout, { sharerId: actor.id }, { ...query, key: 'callAt' });
-  const months = await monthlyTotals(actor.id);
+  const months = await monthlyTotals({ sharerId: actor.id });
   const unpaidTotal = months.reduce((sum, { unpaid }) => sum + unpaid, 0);
   return { ...page, items: await payoutViews(page.items), months, unpaidTotal };
 }

@@ -1,7 +1,7 @@
 import Payout from '../../Models/Payout.js';
 import User from '../../Models/User.js';
 import { personView } from '../Accounts/people.js';
-import { payoutViews } from './earnings.js';
+import { monthlyTotals, payoutViews } from './earnings.js';
 
 // Naming both statuses lets one index serve the list, with a status or without.
 const ANY_STATUS = { $in: ['unpaid', 'paid'] };
@@ -12,6 +12,11 @@ export async function listPayoutMonths() {
   const paid = await Payout.distinct('month', { status: 'paid' });
   const months = [...new Set([...unpaid, ...paid])].sort().reverse();
   return { items: months.map((month) => ({ month, hasUnpaid: unpaid.includes(month) })) };
+}
+
+export async function payoutTotals({ month }) {
+  const [totals] = await monthlyTotals({ status: ANY_STATUS, month });
+  return totals ?? { month, calls: 0, total: 0, unpaid: 0 };
 }
 
 /** `talksOf(sharerId, askerId)`: the pair's calls in every month, whichever of them asked. */
