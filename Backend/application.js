@@ -1,8 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import express from 'express';
-import morgan from 'morgan';
-import { answerErrors, refuseUnknown } from './Middleware/errors.js';
+import { answerErrors, logFailures, refuseUnknown } from './Middleware/errors.js';
 import { standardHeaders } from './Middleware/headers.js';
 import { mountRoute } from './Middleware/mountRoute.js';
 import { webApp } from './Middleware/webApp.js';
@@ -36,17 +35,9 @@ async function createContext({ config, clock, log, io }) {
 function createRestApp(context) {
   const { config, log } = context;
   const app = express().set('trust proxy', config.trustProxy).set('etag', false);
-  // Failures only, and without the query, which may hold what someone typed.
-  morgan.token('path', (request) => request.originalUrl.split('?')[0].slice(0, 200));
-  app.use(
-    morgan(':method :path :status :response-time ms', {
-      skip: (_request, response) => response.statusCode < 400,
-      stream: { write: (line) => log.info(line.trimEnd()) },
-    }),
-  );
   app.use(standardHeaders(context));
   for (const route of ROUTES) mountRoute(app, context, route);
-  return app.use(webApp(config.webDir), refuseUnknown, answerErrors(log));
+  return app.use(webApp(config.webDir), refuseUnknown, logFailures(log), answerErrors(log));
 }
 
 /** Serves the API, the socket and the web app on one port, from the database in `config`. */

@@ -1,8 +1,19 @@
+import morgan from 'morgan';
 import { Refusal } from '#shared/errors.js';
 import { asRefusal } from '../utils/asRefusal.js';
 
 export function refuseUnknown() {
   throw new Refusal('not_found');
+}
+
+// Without the query, which may hold what someone typed.
+morgan.token('path', (request) => request.originalUrl.split('?')[0].slice(0, 200));
+
+/** Only calls that fail are logged, so the others do not pay for it. */
+export function logFailures(log) {
+  const stream = { write: (line) => log.info(line.trimEnd()) };
+  const logger = morgan(':method :path :status', { stream });
+  return (error, request, response, next) => logger(request, response, () => next(error));
 }
 
 /** Express's own errors, such as JSON that does not parse, carry a 4xx status. */
