@@ -6,9 +6,10 @@ import { i18n } from '../Src/Locales';
 import { session } from '../Src/Services/session';
 import { answerWith, refusal, TIMED_OUT } from './support/network';
 import { renderScreen, sampleUser } from './support/render';
+import { serveStandIn } from './support/standIn';
 
 const newcomer = sampleUser({ nickname: null, roles: [] });
-const welcome = { body: { token: 'fresh', user: newcomer } };
+const serveNewcomer = () => serveStandIn({ user: newcomer }).sent;
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const press = (name, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
@@ -23,7 +24,7 @@ describe('Sign-in', () => {
   }
 
   test('names what is wrong with each field, and sends nothing', async () => {
-    const requests = answerWith(() => welcome);
+    const requests = serveNewcomer();
     await submit('parent.example.com', 'short');
     await screen.findByText('Enter an address like name@example.com.');
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
@@ -31,7 +32,7 @@ describe('Sign-in', () => {
   });
 
   test('takes a full-width address, and a double tap sends once', async () => {
-    const requests = answerWith(() => welcome);
+    const requests = serveNewcomer();
     await submit(' Ｐａｒｅｎｔ＠Example.com ', 'correct horse');
     press('Sign in');
     await waitFor(() => expect(session.getSnapshot().status).toBe('signedIn'));
@@ -49,7 +50,7 @@ describe('Sign-in', () => {
     answerWith(() => TIMED_OUT);
     await submit('parent@example.com', 'correct horse');
     await screen.findByText(/took too long/);
-    answerWith(() => welcome);
+    serveNewcomer();
     press('Retry');
     await waitFor(() => expect(session.getSnapshot().status).toBe('signedIn'));
   });
@@ -57,9 +58,7 @@ describe('Sign-in', () => {
 
 describe('Role Choice', () => {
   test('counts an emoji as one character, and joins in the chosen role', async () => {
-    const requests = answerWith(({ body }) => ({
-      body: { ...newcomer, nickname: body.nickname, roles: [body.role] },
-    }));
+    const requests = serveNewcomer();
     await renderScreen(RoleChoice, { user: newcomer, language: 'ja' });
     type('ニックネーム', '👨‍👩‍👧');
     press('次へ');

@@ -12,6 +12,7 @@ import {
 import { vault } from '../utils/vault';
 import { answerWith, UNREACHABLE } from './support/network';
 import { sampleUser, signInAs } from './support/render';
+import { serveStandIn } from './support/standIn';
 
 const first = sampleUser();
 const second = sampleUser({ id: 'b'.repeat(24) });
@@ -90,7 +91,7 @@ test('sign-out wipes the account, offline too, and a late write cannot bring it 
 test('a new role is added on the server once, and the choice is remembered', async () => {
   const both = { ...first, roles: ['asker', 'sharer'] };
   const account = await signInAs(first);
-  const requests = answerWith(() => ({ body: both }));
+  const requests = serveStandIn().sent;
   for (const role of ['sharer', 'asker', 'sharer']) await switchRole(role);
   expect(requests).toMatchObject([{ method: 'PATCH', body: { role: 'sharer' } }]);
 

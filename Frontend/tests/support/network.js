@@ -8,6 +8,13 @@ export function refusal(code, details) {
   return { status: error.status, body: { error: error.toJSON() } };
 }
 
+/** Gives up when the request says to, as axios's own adapters do. */
+function inTime(reply, { timeout }) {
+  let timer;
+  const late = new Promise((resolve) => (timer = setTimeout(resolve, timeout, TIMED_OUT)));
+  return Promise.race([reply, late]).finally(() => clearTimeout(timer));
+}
+
 /**
  * Answers the real client's requests. `handler({ method, path, query, body, token })` returns
  * `{ status?, body?, headers? }`. Returns the list of requests made from now on.
@@ -23,7 +30,7 @@ export function answerWith(handler) {
       token: config.headers.Authorization?.replace('Bearer ', ''),
     };
     requests.push(request);
-    const { status = 200, body, headers = {}, failure } = await handler(request);
+    const { status = 200, body, headers = {}, failure } = await inTime(handler(request), config);
     if (failure) throw new AxiosError(failure, failure, config);
     const response = { status, data: body, headers, config };
     if (status >= 400) throw new AxiosError('Refused', 'ERR_BAD_REQUEST', config, null, response);

@@ -10,22 +10,14 @@ import { restoreSession, session } from '../../Src/Services/session';
 import { PaletteProvider } from '../../Src/Theme';
 import { openAccountStorage } from '../../utils/storage';
 import { vault } from '../../utils/vault';
+import { FIXED_USER, tokenOf } from '../standIns/accounts';
 
 const Stack = createNativeStackNavigator();
 
-export const sampleUser = (changes) => ({
-  id: 'a'.repeat(24),
-  authSubject: 'sample',
-  email: 'parent@example.com',
-  nickname: 'Sample parent',
-  roles: ['asker'],
-  notifications: {},
-  createdAt: '2027-01-01T00:00:00.000Z',
-  ...changes,
-});
+export const sampleUser = (changes) => ({ ...FIXED_USER, ...changes });
 
 /** Launches as a device on which `user` is signed in, and returns the account. */
-export async function signInAs(user, token = `token-${user.id}`) {
+export async function signInAs(user, token = tokenOf(user)) {
   await (await openAccountStorage(user.id)).write('user', user);
   await vault.write({ token, userId: user.id });
   await restoreSession();

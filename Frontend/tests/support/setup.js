@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, cleanup } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
 import { session } from '../../Src/Services/session';
 import { serverClock } from '../../utils/serverTime';
 import { answerWith, refusal } from './network';
@@ -23,6 +24,8 @@ jest.mock('react-native-webrtc', () => ({
   mediaDevices: { getUserMedia: jest.fn() },
   RTCPeerConnection: jest.fn(),
 }));
+// `serveStandIn` gives it its body.
+jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
 jest.mock('expo-secure-store', () => {

@@ -1,0 +1,155 @@
+import { holdsTime } from '@advice/shared/bookingLifecycle.js';
+import { Refusal, refuseIf } from '@advice/shared/errors.js';
+import { EVENTS } from '@advice/shared/events.js';
+import { parseInput } from '@advice/shared/fields.js';
+import { REQUEST_LIFETIME, SLOT_MINUTES } from '@advice/shared/limits.js';
+import { checkOutgoing } from '@advice/shared/outgoingMessage.js';
+import { arrangingProblem, proposalState } from '@advice/shared/proposalLifecycle.js';
+import {
+  newRequestProblem,
+  requestActionProblem,
+  roleIn,
+} from '@advice/shared/requestLifecycle.js';
+import { acceptSchema, newRequestSchema } from '@advice/shared/schemas/arranging.js';
+import { availableSlots, isFree, nearestSlots, slotProblem } from '@advice/shared/slots.js';
+import { toIso } from '@advice/shared/time.js';
+import { createViews } from './views.js';
+
+const peopleIn = ({ askerId, sharerId }) => [askerId, sharerId];
+
+export function createArranging(world) {
+  const { profiles, requests, messages, bookings, newId, now, sockets } = world;
+  const views = createViews(world);
+  const messagesIn = ({ id }) => messages.filter(({ requestId }) => requestId === id);
+
+  function ownThread(user, id) {
+    const thread = requests.find((one) => one.id === id && roleIn(one, user.id));
+    if (!thread) throw new Refusal('not_found');
+    return thread;
+  }
+
+  function append(thread, sender, fields) {
+    const id = newId();
+    const place = { id, requestId: thread.id, seq: messagesIn(thread).length + 1, clientId: id };
+    const blank = { body: '', slotAt: null, card: null };
+    const message = { ...place, ...blank, senderId: sender.id, sentAt: toIso(now()), ...fields };
+    messages.push(message);
+    for (const userId of peopleIn(thread)) sockets.tell(userId, EVENTS.messageNew, message);
+    return message;
+  }
+
+  const busyTimes = (thread) =>
+    bookings
+      .filter((one) => holdsTime(one) && one.requestId !== thread.id)
+      .filter((one) => peopleIn(thread).some((userId) => roleIn(one, userId)))
+      .map(({ startAt }) => startAt);
+
+  function freeTimes(thread) {
+    const { availability } = profiles.find(({ userId }) => userId === thread.sharerId);
+    const slots = [...availableSlots(availability, now())].map(toIso);
+    const free = slots.filter((slotAt) => isFree(slotAt, busyTimes(thread)));
+    return { availability, free, taken: slots.filter((slotAt) => !free.includes(slotAt)) };
+  }
+
+  function requireFree(thread, slotAt) {
+    const taken = !isFree(slotAt, busyTimes(thread)) && 'slot_taken';
+    const nearest = nearestSlots(freeTimes(thread).free, slotAt);
+    refuseIf(slotProblem(slotAt, now()) ?? taken, { slotAt, nearest });
+  }
+
+  function ask(user, input) {
+    const { childId, message, topics, proposedSlots } = parseInput(newRequestSchema, input);
+    const { child, profile } = world.sharers.listed(({ id }) => id === childId);
+    const pair = { askerId: user.id, sharerId: child.sharerId };
+    const sent = requests.filter(({ askerId }) => askerId === user.id);
+    refuseIf(...newRequestProblem(sent, child.sharerId, now()));
+    for (const slotAt of proposedSlots) requireFree(pair, slotAt);
+    const thread = {
+      id: newId(),
+      ...pair,
+      childId,
+      message,
+      topics,
+      proposedSlots,
+      price: profile.pricePer30,
+      status: 'open',
+      declineReason: null,
+      booking: null,
+      createdAt: toIso(now()),
+      expiresAt: toIso(now() + REQUEST_LIFETIME),
+      closesAt: null,
+      confirmedSeq: 0,
+      settledSeq: 0,
+      withdrawnSeqs: [],
+      readSeq: {},
+    };
+    requests.push(thread);
+    append(thread, user, { kind: 'text', body: message });
+    for (const slotAt of proposedSlots) append(thread, user, { kind: 'proposal', slotAt });
+    return thread;
+  }
+
+  function accept(user, thread, input) {
+    const { slotAt } = parseInput(acceptSchema, input);
+    refuseIf(requestActionProblem(thread, 'accept', roleIn(thread, user.id), now()));
+    if (slotAt) requireFree(thread, slotAt);
+    thread.status = 'accepted';
+    append(thread, user, { kind: 'system', card: { type: 'request_accepted' } });
+    if (slotAt) confirm(user, thread, messagesIn(thread).find((one) => one.slotAt === slotAt).id);
+    return thread;
+  }
+
+  function send(user, input) {
+    const thread = ownThread(user, input.requestId);
+    const { clientId } = input;
+    const repeat = messages.find((one) => one.senderId === user.id && one.clientId === clientId);
+    if (repeat) return repeat;
+    const recent = messagesIn(thread);
+    const message = checkOutgoing(input, { thread, senderId: user.id, recent, now: now() });
+    if (message.slotAt) requireFree(thread, message.slotAt);
+    return append(thread, user, { ...message, clientId });
+  }
+
+  function newBooking({ id: requestId, askerId, sharerId, topics, price }) {
+    bookings.push({
+      id: newId(),
+      requestId,
+      askerId,
+      sharerId,
+      topics,
+      price,
+      durationMin: SLOT_MINUTES,
+      status: 'scheduled',
+      cancelledBy: null,
+      callRoomName: newId(),
+      actualSeconds: null,
+      joined: [],
+      connectedAt: null,
+      endedAt: null,
+      reviewed: false,
+    });
+    return bookings.at(-1);
+  }
+
+  function confirm(user, thread, proposalId) {
+    const proposal = messagesIn(thread).find(({ id }) => id === proposalId);
+    if (proposal.senderId === user.id) throw new Refusal('forbidden');
+    const state = proposalState(proposal, thread, now());
+    if (state === 'confirmed') return thread.booking;
+    refuseIf(arrangingProblem(thread, now()) ?? (state === 'replaced' && 'proposal_closed'));
+    const startAt = proposal.slotAt;
+    requireFree(thread, startAt);
+
+    const type = thread.booking ? 'booking_moved' : 'booking_confirmed';
+    const booking = Object.assign(thread.booking ?? newBooking(thread), { startAt });
+    const card = { type, bookingId: booking.id, startAt };
+    const { seq } = append(thread, user, { kind: 'confirm', slotAt: startAt, card });
+    Object.assign(thread, { booking, confirmedSeq: proposal.seq, settledSeq: seq });
+    for (const id of peopleIn(thread)) {
+      sockets.tell(id, EVENTS.bookingUpdated, views.booking(booking, { id }));
+    }
+    return booking;
+  }
+
+  return { views, ownThread, messagesIn, freeTimes, ask, accept, send, confirm };
+}
