@@ -2,21 +2,12 @@ import { test as base, expect } from '@playwright/test';
 import Notice from '../../Backend/Models/Notice.js';
 import { createTestClock } from '../../Backend/tests/support/testClock.js';
 import { startTestServer } from '../../Backend/tests/support/testServer.js';
+import { signedInStorage } from './signIn.js';
 
 export * from '../../Backend/tests/support/arranging.js';
 export * from '../../Backend/tests/support/clients.js';
 export * from '../../Backend/tests/support/people.js';
 export { expect };
-
-/** What the app has stored once `person` has signed in. */
-function signedInStorage({ id, token, user }, role) {
-  const values = {
-    'device:session': { token, userId: id },
-    [`account:${id}:user`]: user,
-    ...(role && { [`account:${id}:role`]: role }),
-  };
-  return Object.entries(values).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
-}
 
 /** Adds a context's page errors and content security policy violations to `faults`. */
 async function watchForFaults(context, faults) {
