@@ -24,7 +24,9 @@ test('a block from a thread stops a queued message, and is undone in Profile', a
   const { sharer, requestId, booking } = await bookedCall(server, { asker });
   const path = `/app/chats/${requestId}`;
   const blocked = await openApp(asker, { path });
-  await expect(blocked.getByText('Could you tell me about the interview?')).toBeVisible();
+  await expect(
+    blocked.getByRole('log').getByText('Could you tell me about the interview?'),
+  ).toBeVisible();
   await blocked.context().setOffline(true);
   await blocked.getByPlaceholder('Write a message').fill('Written on the train');
   await button(blocked, 'Send').click();
@@ -35,11 +37,11 @@ test('a block from a thread stops a queued message, and is undone in Profile', a
   await page.getByRole('button', { name: /^Block/ }).click();
   await expect(page.getByText(/upcoming calls are cancelled/)).toBeVisible();
   await answer(page, 'Block Persistent?', 'Block');
-  await expect(page.getByText('This chat was closed').first()).toBeVisible();
+  await expect(page.getByRole('log').getByText('This chat was closed')).toBeVisible();
   await expect(page.getByPlaceholder('Write a message')).toBeHidden();
 
   await blocked.context().setOffline(false);
-  await expect(blocked.getByText('This chat was closed').first()).toBeVisible();
+  await expect(blocked.getByRole('log').getByText('This chat was closed')).toBeVisible();
   await expect(blocked.getByText('Not sent. This chat is read-only.')).toBeVisible();
   await expect(blocked.getByText(/block/i)).toHaveCount(0);
   const messages = await listed(sharer, `/requests/${requestId}/messages`);

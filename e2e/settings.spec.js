@@ -61,7 +61,7 @@ test('a banner opens its thread, keeps quiet there, and obeys the settings', asy
   await expect(page).toHaveURL(new RegExp(`chats/${requestId}`));
 
   await said(server, asker, requestId, 'Are you there?');
-  await expect(page.getByText('Are you there?').last()).toBeVisible();
+  await expect(page.getByRole('log').getByText('Are you there?')).toBeVisible();
   const other = await createPerson(server, { nickname: 'Another' });
   expect(await bannerOf(page).count()).toBe(0);
   await openRequest(server, { sharer, asker: other });

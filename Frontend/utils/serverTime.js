@@ -2,7 +2,7 @@ import { createStore } from './createStore';
 import { deviceStorage } from './storage';
 
 // A reading is late by its time on the network, so smaller differences are noise.
-const NOISE_MS = 1000;
+export const NOISE_MS = 1000;
 
 export const serverClock = createStore({ offset: 0 });
 

@@ -1,8 +1,11 @@
 import { useEffect, useState } from 'react';
-import { serverClock, serverNow } from '../../utils/serverTime';
+import { NOISE_MS, serverClock, serverNow } from '../../utils/serverTime';
 
-/** The server's time, refreshed every `intervalMs` and whenever the correction changes. */
-export function useServerNow(intervalMs = 1000) {
+/**
+ * The server's time, refreshed every `intervalMs`, and whenever the correction or `deadline`
+ * changes. A block sets a thread's deadline to the present, which the last tick is behind.
+ */
+export function useServerNow(intervalMs = 1000, deadline) {
   const [now, setNow] = useState(serverNow);
   useEffect(() => {
     const tick = () => setNow(serverNow());
@@ -13,5 +16,10 @@ export function useServerNow(intervalMs = 1000) {
       unsubscribe();
     };
   }, [intervalMs]);
+  useEffect(() => {
+    if (!deadline) return undefined;
+    const timers = [0, NOISE_MS].map((ms) => setTimeout(() => setNow(serverNow()), ms));
+    return () => timers.forEach(clearTimeout);
+  }, [deadline]);
   return now;
 }

@@ -14,9 +14,9 @@ import ThreadStatus from './ThreadStatus';
 export default function Thread({ route, navigation }) {
   const { t } = useTranslation();
   const { requestId, open } = route.params;
-  const now = useServerNow(10 * SECOND);
   const query = useThread(requestId);
   const thread = query.data;
+  const now = useServerNow(10 * SECOND, thread?.closesAt);
   const { name, nickname, school } = useCounterpart(thread);
   const [opened, setOpened] = useState(null);
 

@@ -56,7 +56,7 @@ export default function ThreadRow({ thread }) {
   const styles = useStyles(build);
   const format = useFormat();
   const navigation = useNavigation();
-  const now = useServerNow(MINUTE);
+  const now = useServerNow(MINUTE, thread.closesAt);
   const words = useMessageWords(thread);
   const { name, nickname, school } = useCounterpart(thread);
   const unsent = useOutboxItems().filter(({ requestId }) => requestId === thread.id);
