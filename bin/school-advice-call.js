@@ -8,6 +8,7 @@ const USAGE = `Usage:
   school-advice-call                                  Start the server and the web app
   school-advice-call operator grant EMAIL             Make an account an operator
   school-advice-call operator reset-password EMAIL    Give an account a new password
+  school-advice-call operator contact USER_ID         Print an account's e-mail address
   school-advice-call operator backup FOLDER           Copy the private database
 
 Settings come from the environment or .env: PORT, HOST, DATA_DIR and those in docs/production.md.`;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR } from '#shared/time.js';
 import OperatorAction from '../Models/OperatorAction.js';
-import User from '../Models/User.js';
+import { addressOf } from '../Services/Accounts/operatorCommands.js';
 import { changeAccount } from '../Services/Accounts/sessions.js';
 import {
   completedCall,
@@ -49,13 +49,13 @@ test('the operator’s pages keep a sharer’s calls together, with the pair’s
   const second = await ledger(`month=2027-02&limit=1&cursor=${first.nextCursor}`);
   assert.deepEqual(
     [...first.items, ...second.items].map((group) => [
-      group.sharer.email,
+      group.sharer.id,
       group.total,
       group.payouts.map(({ pairCalls }) => pairCalls),
     ]),
     [
-      [sharer.email, 6000, [2, 1]],
-      [other.email, 500, [1]],
+      [sharer.id, 6000, [2, 1]],
+      [other.id, 500, [1]],
     ],
   );
   assert.equal(second.nextCursor, null);
@@ -68,9 +68,9 @@ test('the CSV has a byte order mark, CRLF, Japan time and no formula', async () 
   const csv = (await succeeds(operator.get('/operator/payouts.csv?month=2027-02'))).toString();
   const [header, first, , last, end] = csv.split('\r\n');
   assert.ok(header.startsWith('\ufeff支払いID,'));
-  assert.deepEqual(first.split(',').slice(2), [
+  assert.deepEqual(first.split(',').slice(1), [
+    sharer.id,
     "'=1+1",
-    sharer.email,
     '2027-02-22 20:00',
     'はるの母',
     '2',
@@ -124,9 +124,11 @@ test('a month’s totals agree with its list, and are zero for a month without c
 });
 
 test('an unpaid payout stays with the operator after its sharer has left', async () => {
-  await User.updateOne({ _id: sharer.id }, { deleted: true, nickname: null, $unset: { email: 1 } });
+  assert.equal(await addressOf(sharer.id), sharer.email);
+  await succeeds(sharer.delete('/me'));
+  await assert.rejects(addressOf(sharer.id), /has been deleted/);
   const [group] = (await ledger('month=2027-03&status=unpaid')).items;
-  assert.deepEqual(group.sharer, { id: sharer.id, nickname: null, deleted: true, email: null });
+  assert.deepEqual(group.sharer, { id: sharer.id, nickname: null, deleted: true });
   assert.deepEqual((await succeeds(operator.get('/operator/payouts/months'))).items, [
     { month: '2027-03', hasUnpaid: true },
     { month: '2027-02', hasUnpaid: true },

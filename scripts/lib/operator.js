@@ -7,7 +7,11 @@ import {
   runningDatabaseUri,
   startPrivateDatabase,
 } from '../../Backend/Embedded/privateDatabase.js';
-import { grantOperator, resetPassword } from '../../Backend/Services/Accounts/operatorCommands.js';
+import {
+  addressOf,
+  grantOperator,
+  resetPassword,
+} from '../../Backend/Services/Accounts/operatorCommands.js';
 import { checkSettings, environmentSettings } from '../../Backend/utils/configuration.js';
 import { connectDatabase, disconnectDatabase } from '../../Backend/utils/database.js';
 import { requireUsableDatabase } from '../../Backend/utils/externalDatabase.js';
@@ -62,6 +66,8 @@ const commands = {
       async () => `The new password of ${email} is: ${await resetPassword(email)}`,
     ),
 
+  contact: (config, userId) => onAccounts(config, () => addressOf(userId)),
+
   async backup(config, folder) {
     if (config.mongoUri) throw new StartupError('With MONGO_URI, back up with mongodump instead.');
     // npm runs scripts in the project's root, and INIT_CWD is where the person typed the command.
@@ -76,7 +82,7 @@ const commands = {
 export async function runOperatorCommand([name, argument, ...extra]) {
   if (!Object.hasOwn(commands, name) || !argument || extra.length > 0) {
     throw new StartupError(
-      `Usage: ${OPERATOR_COMMAND} grant EMAIL | reset-password EMAIL | backup FOLDER`,
+      `Usage: ${OPERATOR_COMMAND} grant EMAIL | reset-password EMAIL | contact USER_ID | backup FOLDER`,
     );
   }
   console.log(await commands[name](checkSettings(environmentSettings()), argument));

@@ -15,7 +15,7 @@ async function assertSucceeds(command) {
   return output;
 }
 
-test('grant and reset-password work on a running server, also through MONGO_URI', async (t) => {
+test('grant, contact and reset-password work on a running server, also through MONGO_URI', async (t) => {
   const settings = await freshSettings();
   const server = await startInstance(t, settings);
   await server.signIn(EMAIL);
@@ -23,6 +23,8 @@ test('grant and reset-password work on a running server, also through MONGO_URI'
   await assertSucceeds(operator(settings, 'grant', ' Parent@Example.com'));
   const { user } = await server.signIn(EMAIL);
   assert.ok(user.roles.includes('operator'));
+  const typed = ` ${user.id.toUpperCase()}`;
+  assert.equal(await assertSucceeds(operator(settings, 'contact', typed)), `${EMAIL}\n`);
 
   const unknown = await operator(settings, 'grant', 'nobody@example.com');
   assert.equal(unknown.code, 1);

@@ -19,3 +19,11 @@ export async function resetPassword(email) {
   await changeByEmail(email, { passwordHash: await hashPassword(password), ...NO_SESSIONS });
   return password;
 }
+
+/** For arranging a payment. No route gives anyone another person's address. */
+export async function addressOf(userId) {
+  const user = await User.findById(userId.normalize('NFKC').trim().toLowerCase(), 'email deleted');
+  if (!user) throw new StartupError(`No account has the id ${userId}.`);
+  if (user.deleted) throw new StartupError('That account has been deleted, with its address.');
+  return user.email;
+}

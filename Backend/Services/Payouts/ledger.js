@@ -1,6 +1,5 @@
 import Payout from '../../Models/Payout.js';
-import User from '../../Models/User.js';
-import { personView } from '../Accounts/people.js';
+import { peopleByIds } from '../Accounts/people.js';
 import { monthlyTotals, payoutViews } from './earnings.js';
 
 // Naming both statuses lets one index serve the list, with a status or without.
@@ -30,13 +29,10 @@ async function countTalks(payouts) {
 }
 
 async function groupBySharer(sharerIds, payouts) {
-  const sharers = await User.mapByIds(sharerIds, 'nickname email deleted');
+  const sharers = await peopleByIds(sharerIds);
   const talksOf = await countTalks(payouts);
   const groups = new Map(
-    sharerIds.map((id) => {
-      const { email = null, ...sharer } = sharers.get(id);
-      return [id, { id, sharer: { ...personView(sharer), email }, total: 0, payouts: [] }];
-    }),
+    sharerIds.map((id) => [id, { id, sharer: sharers.get(id), total: 0, payouts: [] }]),
   );
   for (const payout of await payoutViews(payouts)) {
     const group = groups.get(payout.sharerId);

@@ -19,7 +19,6 @@ const COLUMNS = [
   { ja: '支払いID', en: 'Payout ID', of: ({ id }) => id },
   { ja: '先輩保護者ID', en: 'Sharer ID', of: ({ sharer }) => sharer.id },
   { ja: '先輩保護者', en: 'Sharer', of: ({ sharer }) => sharer.nickname },
-  { ja: 'メールアドレス', en: 'E-mail address', of: ({ sharer }) => sharer.email },
   { ja: '通話日時（日本時間）', en: 'Call (Japan time)', of: ({ callAt }) => inJapan(callAt) },
   { ja: '相談者', en: 'Asker', of: ({ asker }) => asker.nickname },
   { ja: 'この2人の通話回数', en: 'Calls by this pair', of: ({ pairCalls }) => pairCalls },

@@ -47,7 +47,7 @@ export default function SharerPayouts({ group: { sharer, total, payouts } }) {
             {name}
           </AppText>
           <AppText selectable variant="caption" color="secondary">
-            {sharer.email ?? sharer.id}
+            {t('operator.payouts.sharerId', { id: sharer.id })}
           </AppText>
         </Column>
         <AppText variant="figure">{format.yen(total)}</AppText>

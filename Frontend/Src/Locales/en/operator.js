@@ -64,6 +64,7 @@ export default {
     filter: 'Status',
     filters: { all: 'All', unpaid: 'Unpaid', paid: 'Paid' },
     csv: 'Save CSV',
+    sharerId: 'ID: {{id}}',
     pairCalls_one: 'This pair has talked once',
     pairCalls_other: 'This pair has talked {{count}} times',
     markOne: 'Mark only this',

@@ -57,6 +57,7 @@ export default {
     filter: '支払い状況',
     filters: { all: 'すべて', unpaid: '未払い', paid: '支払い済み' },
     csv: 'CSVを保存',
+    sharerId: 'ID：{{id}}',
     pairCalls: 'この2人の通話は計{{count}}回',
     markOne: 'この1件だけ記録',
     markAll: '{{amount}}を支払い済みにする',
