@@ -57,8 +57,8 @@ async function readmit(context, socket) {
 async function dispatch(context, socket, event, payload, acknowledge) {
   try {
     const actor = await readmit(context, socket);
+    await context.limits.spend(event?.limit ?? 'eventsByAccount', actor.id);
     if (!event) throw new Refusal('not_found');
-    await context.limits.spend(event.limit ?? 'eventsByAccount', actor.id);
     const parsed = event.schema ? parseInput(event.schema, payload) : payload;
     const result = await event.handle({ context, actor, payload: parsed });
     acknowledge?.({ ok: true, ...result });

@@ -6,7 +6,8 @@ const ROOM_FOR_HEADERS = 64 * 1024;
 
 const readForm = multer({
   storage: multer.memoryStorage(),
-  limits: { fileSize: PROOF_MAX_BYTES, files: 1, fields: 8, fieldSize: 1024 },
+  // No nesting: multer would walk the array that a field named a[4294967294] makes, for minutes.
+  limits: { fileSize: PROOF_MAX_BYTES, files: 1, fields: 8, fieldSize: 1024, fieldNestingDepth: 0 },
 }).any();
 
 const badFile = (problem) => new Refusal('invalid_input', { fields: { proof: problem } });

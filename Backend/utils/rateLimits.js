@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Refusal } from '#shared/errors.js';
 
@@ -19,6 +20,17 @@ export const RATE_LIMITS = {
   reportsByAccount: [30, 3600],
 };
 
+// A home is usually given a /56, and can use any address in it.
+const IPV6_PREFIX_BYTES = 56 / 8;
+
+/** What a caller is counted as. Whatever is not an address is counted together. */
+function networkOf(address) {
+  if (!ipaddr.isValid(address ?? '')) return 'unknown';
+  return ipaddr.process(address).toByteArray().slice(0, IPV6_PREFIX_BYTES).join('.');
+}
+
+const keyFor = (name, who) => (name.endsWith('ByAddress') ? networkOf(who) : who);
+
 /** @param scale Multiplies every limit: the RATE_LIMIT_SCALE setting. */
 export function createRateLimits(scale = 1) {
   const limiters = Object.fromEntries(
@@ -29,10 +41,10 @@ export function createRateLimits(scale = 1) {
   );
   return {
     /** Counts one use, and refuses the one that goes over. */
-    spend: (name, key) =>
-      limiters[name].consume(key).catch(({ msBeforeNext }) => {
+    spend: (name, who) =>
+      limiters[name].consume(keyFor(name, who)).catch(({ msBeforeNext }) => {
         throw new Refusal('rate_limited', { retryAfterSeconds: Math.ceil(msBeforeNext / 1000) });
       }),
-    forgive: (name, key) => limiters[name].delete(key),
+    forgive: (name, who) => limiters[name].delete(keyFor(name, who)),
   };
 }
