@@ -21,6 +21,8 @@ function mongodArguments({ dbPath, keyFile, port }) {
     'diagnosticDataCollectionEnabled=false',
     // There is no other member to hand over to, so there is nothing to wait 15 s for.
     'shutdownTimeoutMillisForSignaledShutdown=0',
+    // A killed process's open transaction keeps its locks this long. A live one gives up sooner.
+    'transactionLifetimeLimitSeconds=15',
   ];
   return [
     ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, String(value)]),

@@ -3,6 +3,12 @@ import mongoose from 'mongoose';
 /** Ids are strings everywhere, so they compare with ===. Later ids sort after earlier ones. */
 export const newId = () => new mongoose.Types.ObjectId().toHexString();
 
+/**
+ * How long a write outside a transaction may take. Without a bound it would wait, holding a
+ * connection, for as long as a killed server's transaction keeps its record locked.
+ */
+export const WRITE_PATIENCE_MS = 4000;
+
 export const required = (type) => ({ type, required: true });
 
 export const withId = (record) => Object.assign(record, { id: record._id });
@@ -17,6 +23,10 @@ export function defineModel(name, fields, indexes = []) {
     { lean: true, versionKey: false, minimize: false, autoIndex: false, autoCreate: false },
   );
   for (const [keys, options] of indexes) schema.index(keys, options);
+
+  schema.pre(['updateOne', 'findOneAndUpdate', 'deleteOne'], function boundWait() {
+    this.maxTimeMS(WRITE_PATIENCE_MS);
+  });
 
   schema.post(['find', 'findOne', 'findOneAndUpdate'], (found) => {
     if (found) [found].flat().forEach(withId);

@@ -1,5 +1,7 @@
 import { SECOND } from '#shared/time.js';
+import { WRITE_PATIENCE_MS } from '../Models/defineModel.js';
 import { asRefusal } from '../utils/asRefusal.js';
+import { pingDatabase } from '../utils/database.js';
 import { repeat } from '../utils/repeat.js';
 import { atomically } from '../utils/transactions.js';
 import { bookingClosure } from './Bookings/transitionBooking.js';
@@ -19,12 +21,14 @@ async function runJob(context, { model, due, act, perSweep = 0 }) {
   const records = model.find(due(context.clock.now()), '_id').limit(perSweep);
   for await (const { _id } of records.cursor()) {
     // Read again in the transaction, so that with several servers only one acts.
-    await atomically(async () => {
+    async function actIfDue() {
       const record = await model.findOne({ _id, ...due(context.clock.now()) });
       if (record) await act(context, record);
-    }).catch((error) => {
-      // One record's fault is logged and must not hold up the rest; an outage stops the sweep.
-      if (asRefusal(error, context.log).code === 'unavailable') throw error;
+    }
+    await atomically(actIfDue, { patienceMs: WRITE_PATIENCE_MS }).catch(async (error) => {
+      // A record that is faulty, or locked by a killed server, must not hold up the rest. In an
+      // outage the ping fails too, which stops the sweep.
+      if (asRefusal(error, context.log).code === 'unavailable') await pingDatabase();
     });
   }
 }

@@ -50,15 +50,14 @@ export const pingDatabase = () => mongoose.connection.db.command({ ping: 1 });
 
 export const isDuplicate = (error) => error.code === 11000;
 
+const OUT_OF_TIME = 50;
+export const ranOutOfTime = (error) => error.code === OUT_OF_TIME;
+
 const { mongo } = mongoose;
-const OUTAGE_ERRORS = [
-  mongo.MongoNetworkError,
-  mongo.MongoServerSelectionError,
-  mongo.MongoOperationTimeoutError,
-];
+const OUTAGE_ERRORS = [mongo.MongoNetworkError, mongo.MongoServerSelectionError];
 const OUTAGE_CODES = [
   // MongoDB ran out of time, is shutting down, or is not yet the primary again.
-  ...[50, 91, 189, 10107, 11600, 11602, 13435, 13436],
+  ...[OUT_OF_TIME, 91, 189, 10107, 11600, 11602, 13435, 13436],
   // The driver lets these through when a connection closes under a write.
   ...['EPIPE', 'ECONNRESET', 'ERR_STREAM_DESTROYED'],
 ];

@@ -1,7 +1,9 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import mongoose from 'mongoose';
+import { Refusal } from '#shared/errors.js';
 
-// The driver would otherwise keep retrying for two minutes, long after the app has given up.
+// The driver would keep retrying for two minutes, long after the app has given up, and its own
+// `timeoutMS` has no effect.
 const PATIENCE_MS = 12_000;
 
 const pendingEffects = new AsyncLocalStorage();
@@ -11,13 +13,17 @@ const pendingEffects = new AsyncLocalStorage();
  * from the top, so it reads all that it decides on, one query at a time, and leaves whatever the
  * outside world would notice to `afterCommit`.
  */
-export async function atomically(work) {
+export async function atomically(work, { patienceMs = PATIENCE_MS } = {}) {
   if (pendingEffects.getStore()) return work();
   let effects;
-  const result = await mongoose.connection.transaction(
-    () => pendingEffects.run((effects = []), work),
-    { timeoutMS: PATIENCE_MS, readConcern: { level: 'snapshot' } },
-  );
+  const giveUpAt = performance.now() + patienceMs;
+  function attempt() {
+    if (performance.now() > giveUpAt) throw new Refusal('unavailable');
+    return pendingEffects.run((effects = []), work);
+  }
+  const result = await mongoose.connection.transaction(attempt, {
+    readConcern: { level: 'snapshot' },
+  });
   for (const effect of effects) await runEffect(effect);
   return result;
 }

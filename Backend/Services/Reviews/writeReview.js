@@ -5,7 +5,7 @@ import Booking from '../../Models/Booking.js';
 import Review from '../../Models/Review.js';
 import SharerProfile from '../../Models/SharerProfile.js';
 import { atomically } from '../../utils/transactions.js';
-import { lockPeople } from '../Accounts/people.js';
+import { lockWithActor } from '../Accounts/people.js';
 import { ownBooking } from '../Bookings/ownBookings.js';
 import { publishBooking } from '../Bookings/publishBooking.js';
 
@@ -29,7 +29,7 @@ export const writeReview = (context, actor, bookingId, { stars, comment }) =>
 
     const now = context.clock.now();
     const { sharerId, askerId, topics } = booking;
-    await lockPeople(booking.participants);
+    await lockWithActor(actor, ...booking.participants);
     const profile = await SharerProfile.findById(sharerId);
     if (!profile || !canReview(booking, roleIn(booking, actor.id), now)) {
       throw new Refusal('review_closed');

@@ -2,7 +2,7 @@ import { Refusal } from '#shared/errors.js';
 import { MAX_SAVED_SCHOOLS } from '#shared/limits.js';
 import SavedSchool from '../../Models/SavedSchool.js';
 import { atomically } from '../../utils/transactions.js';
-import { lockPeople } from '../Accounts/people.js';
+import { lockWithActor } from '../Accounts/people.js';
 import { rankingTime } from './catalogue.js';
 import { countResults } from './topRanked.js';
 
@@ -23,7 +23,7 @@ export async function listSavedSchools(context, actor) {
 
 export const saveSchool = (context, { id: userId }, schoolId) =>
   atomically(async () => {
-    await lockPeople([userId]);
+    await lockWithActor({ id: userId });
     const saved = await SavedSchool.find({ userId }, 'schoolId');
     if (saved.some((one) => one.schoolId === schoolId)) return;
     if (saved.length >= MAX_SAVED_SCHOOLS) {
