@@ -52,10 +52,11 @@ export async function eventually(look, patience = 15_000) {
 }
 
 /** A connected socket. `heard(event)` lists what has arrived, and `hears(event, test)` waits. */
-export async function connect(server, { token }, url = server.url) {
+export async function connect(server, { token, headers }, url = server.url) {
   const socket = io(url, {
     transports: ['websocket'],
     auth: { token },
+    extraHeaders: headers,
     reconnection: false,
     forceNew: true,
   });

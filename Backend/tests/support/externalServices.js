@@ -31,9 +31,9 @@ async function accepts(port) {
   }
 }
 
-async function startService(program, argumentsFor) {
+async function startService(program, argumentsFor, wantedPort) {
   if (!findOnPath(program)) throw new Error(`${program} is not on PATH. .ci/run installs it.`);
-  const port = await findFreePort();
+  const port = wantedPort ?? (await findFreePort());
   const folder = await mkdtemp(path.join(os.tmpdir(), 'advice-service-'));
   const child = spawn(program, await argumentsFor(port, folder), { cwd: folder, stdio: 'ignore' });
   const ended = once(child, 'exit');
@@ -52,13 +52,14 @@ async function startService(program, argumentsFor) {
   return { port, stop };
 }
 
-/** Resolves to `{ url, stop() }`. */
-export async function startRedis() {
-  const { port, stop } = await startService('redis-server', (chosen) => [
-    ...['--port', String(chosen), '--bind', '127.0.0.1'],
-    ...['--save', ''],
-  ]);
-  return { url: `redis://127.0.0.1:${port}`, stop };
+/** Resolves to `{ url, port, stop() }`. To bring a stopped one back, give its port. */
+export async function startRedis(samePort) {
+  const { port, stop } = await startService(
+    'redis-server',
+    (chosen) => [...['--port', String(chosen), '--bind', '127.0.0.1'], ...['--save', '']],
+    samePort,
+  );
+  return { url: `redis://127.0.0.1:${port}`, port, stop };
 }
 
 /** coturn as the docs configure it, moved to loopback. Resolves to `{ url, port, secret, stop() }`. */

@@ -9,7 +9,8 @@ const clock = createTestClock(clockOptions);
 const log = { info: () => {}, error: console.error };
 const server = await startServer({ config: loadConfiguration(settings), clock, log });
 
-process.on('message', async ({ now, sweep }) => {
+process.on('message', async ({ now, sweep, stop }) => {
+  if (stop) return server.stop().then(() => process.disconnect());
   clock.set(now);
   if (sweep) await sweepDeadlines(server.context);
   process.send({});

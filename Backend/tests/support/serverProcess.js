@@ -48,6 +48,11 @@ export async function startServerProcess(server, settings) {
       child.send({ now: server.clock.now(), sweep });
       return nextReply();
     },
+    /** Shuts down in the ordinary way, and gives the exit code. */
+    async stop() {
+      child.send({ stop: true });
+      return (await exited)[0];
+    },
     /** `kill -9` */
     async kill() {
       child.kill('SIGKILL');
