@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import mongoose from 'mongoose';
 import { EVENTS } from '#shared/events.js';
 import { REQUEST_LIFETIME } from '#shared/limits.js';
+import { MINUTE } from '#shared/time.js';
 import ChatMessage from '../Models/ChatMessage.js';
 import Request from '../Models/Request.js';
 import { assertRulesHold } from './support/invariants.js';
@@ -44,13 +45,14 @@ async function abandonTransaction(threads) {
 }
 
 test('a killed server’s locks hold up only their own threads, and those not for long', async (t) => {
-  const [locked, free] = [await times(3, talker), await times(3, talker)];
   const overdue = [await openRequest(server)];
   server.clock.advance(1);
   overdue.push(await openRequest(server));
+  await server.travel({ by: REQUEST_LIFETIME - MINUTE });
+  const [locked, free] = [await times(3, talker), await times(3, talker)];
   const release = await abandonTransaction([...locked, overdue[0]]);
   t.after(release);
-  server.clock.advance(REQUEST_LIFETIME);
+  server.clock.advance(MINUTE);
 
   // Two fill both lanes, and the third shares its group with the free threads.
   const waiting = locked.map(({ say }) => say('held'));

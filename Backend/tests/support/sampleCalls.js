@@ -179,6 +179,7 @@ function operatorCalls({ sharer, child, report, suspension, payout }) {
     'post /operator/reports/:id/annul': ofReport,
     'post /operator/reports/:id/award': ofReport,
     'get /operator/payouts/months': {},
+    'get /operator/payouts/totals': { query: { month: MONTH.month } },
     'get /operator/payouts': { query: { ...MONTH, limit: '5', cursor: '0'.repeat(24) } },
     'get /operator/payouts.csv': { query: { ...MONTH, language: 'en' } },
     'post /operator/payouts/paid': { body: { ids: [payout.id] } },
