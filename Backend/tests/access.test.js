@@ -137,7 +137,7 @@ test('the log holds no token, password, address or text', async () => {
   await asker.post('/auth/session', { email: asker.email, password: 'a mistyped password' });
 
   const log = server.logged();
-  assert.match(log, /^GET \/sharers 400 /m);
+  assert.match(log, /^GET \/sharers 400\b/m);
   const typed = [message.body, '090-1234', 'typed-by', 'mistyped', asker.password, 'rude', '@'];
   const logged = [...typed, asker.token, ...secretsFrom({})].filter((text) => log.includes(text));
   assert.deepEqual(logged, []);
