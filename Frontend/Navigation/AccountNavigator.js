@@ -47,10 +47,10 @@ export default function AccountNavigator() {
         screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
       >
         <Stack.Screen name="Tabs" component={RoleTabs} />
-        {screens.map(([name, { component, options }]) => (
+        {screens.map(([name, { getComponent, options }]) => (
           <Stack.Screen
             key={name}
-            {...{ name, component, options }}
+            {...{ name, getComponent, options }}
             layout={inSlot}
             getId={subjectOf}
           />

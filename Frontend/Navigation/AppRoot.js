@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { DialogHost } from '../components/Dialog';
 import { ToastHost } from '../components/Toast';
 import RoleChoice from '../Screens/Entry/RoleChoice';
@@ -23,7 +23,8 @@ export default function AppRoot() {
   const { theme } = usePreferences();
   const { language } = useTranslation(undefined, { i18n }).i18n;
   const [fontsLoaded, fontError] = useFonts(fonts);
-  const ready = fontsLoaded || Boolean(fontError);
+  // A browser redraws text as its font arrives, so only a phone has to wait.
+  const ready = Platform.OS === 'web' || fontsLoaded || Boolean(fontError);
   useEffect(() => dressHost({ theme, palette, language }), [theme, palette, language]);
 
   return (

@@ -35,7 +35,7 @@ export default function RoleTabs() {
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
     >
       {names.map((name) => (
-        <Tabs.Screen key={name} name={name} component={TABS[name].component} />
+        <Tabs.Screen key={name} name={name} getComponent={TABS[name].getComponent} />
       ))}
     </Tabs.Navigator>
   );

@@ -25,17 +25,24 @@ import Earnings from '../Screens/Sharer/Earnings/Earnings';
 import Requests from '../Screens/Sharer/Requests/Requests';
 import SharerSetup from '../Screens/Sharer/Setup/SharerSetup';
 
-/** `path` follows /app/ in the web address. Other params go in its query string. */
+/**
+ * `path` follows /app/ in the web address. Other params go in its query string. `getComponent` is a
+ * function so that on the web a screen's code first runs when it is opened.
+ */
 export const TABS = {
-  Search: { component: SearchScreen, path: 'search', icon: 'search' },
-  Requests: { component: Requests, path: 'requests', icon: 'file-tray' },
-  Chats: { component: Chats, path: 'chats', icon: 'chatbubbles' },
-  Bookings: { component: Bookings, path: 'bookings', icon: 'calendar' },
-  Earnings: { component: Earnings, path: 'earnings', icon: 'wallet' },
-  ReviewQueue: { component: ReviewQueue, path: 'operator/review', icon: 'shield-checkmark' },
-  Reports: { component: Reports, path: 'operator/reports', icon: 'flag' },
-  Payouts: { component: Payouts, path: 'operator/payouts', icon: 'cash' },
-  Profile: { component: Profile, path: 'profile', icon: 'person' },
+  Search: { getComponent: () => SearchScreen, path: 'search', icon: 'search' },
+  Requests: { getComponent: () => Requests, path: 'requests', icon: 'file-tray' },
+  Chats: { getComponent: () => Chats, path: 'chats', icon: 'chatbubbles' },
+  Bookings: { getComponent: () => Bookings, path: 'bookings', icon: 'calendar' },
+  Earnings: { getComponent: () => Earnings, path: 'earnings', icon: 'wallet' },
+  ReviewQueue: {
+    getComponent: () => ReviewQueue,
+    path: 'operator/review',
+    icon: 'shield-checkmark',
+  },
+  Reports: { getComponent: () => Reports, path: 'operator/reports', icon: 'flag' },
+  Payouts: { getComponent: () => Payouts, path: 'operator/payouts', icon: 'cash' },
+  Profile: { getComponent: () => Profile, path: 'profile', icon: 'person' },
 };
 
 export const ROLE_TABS = {
@@ -46,39 +53,43 @@ export const ROLE_TABS = {
 
 /** Screens above the tabs. `tab` is where Back leads after a reload or a link. */
 export const STACK = {
-  SavedSchools: { component: SavedSchools, path: 'saved-schools' },
-  SharerDetail: { component: SharerDetail, path: 'sharers/:sharerId' },
-  RequestForm: { component: RequestForm, path: 'sharers/:sharerId/request' },
-  Rating: { component: Rating, path: 'bookings/:bookingId/rating', tab: 'Bookings' },
-  SharerSetup: { component: SharerSetup, path: 'profile/sharer', tab: 'Profile' },
-  Children: { component: Children, path: 'profile/children', tab: 'Profile' },
+  SavedSchools: { getComponent: () => SavedSchools, path: 'saved-schools' },
+  SharerDetail: { getComponent: () => SharerDetail, path: 'sharers/:sharerId' },
+  RequestForm: { getComponent: () => RequestForm, path: 'sharers/:sharerId/request' },
+  Rating: { getComponent: () => Rating, path: 'bookings/:bookingId/rating', tab: 'Bookings' },
+  SharerSetup: { getComponent: () => SharerSetup, path: 'profile/sharer', tab: 'Profile' },
+  Children: { getComponent: () => Children, path: 'profile/children', tab: 'Profile' },
   ChildRegistration: {
-    component: ChildRegistration,
+    getComponent: () => ChildRegistration,
     path: 'profile/child/:childId?',
     tab: 'Profile',
   },
   ChildReview: {
-    component: ChildReview,
+    getComponent: () => ChildReview,
     path: 'operator/review/:childId',
     tab: 'ReviewQueue',
     role: 'operator',
   },
-  Thread: { component: Thread, path: 'chats/:requestId', tab: 'Chats' },
-  BookingDetail: { component: BookingDetail, path: 'bookings/:bookingId', tab: 'Bookings' },
+  Thread: { getComponent: () => Thread, path: 'chats/:requestId', tab: 'Chats' },
+  BookingDetail: {
+    getComponent: () => BookingDetail,
+    path: 'bookings/:bookingId',
+    tab: 'Bookings',
+  },
   Call: {
-    component: Call,
+    getComponent: () => Call,
     path: 'bookings/:bookingId/call',
     tab: 'Bookings',
     options: { gestureEnabled: false },
   },
   NotificationSettings: {
-    component: NotificationSettings,
+    getComponent: () => NotificationSettings,
     path: 'profile/notifications',
     tab: 'Profile',
   },
-  ChangePassword: { component: ChangePassword, path: 'profile/password', tab: 'Profile' },
-  BlockedPeople: { component: BlockedPeople, path: 'profile/blocked', tab: 'Profile' },
-  DeleteAccount: { component: DeleteAccount, path: 'profile/delete', tab: 'Profile' },
-  Report: { component: Report, path: 'report' },
-  Notices: { component: Notices, path: 'notices' },
+  ChangePassword: { getComponent: () => ChangePassword, path: 'profile/password', tab: 'Profile' },
+  BlockedPeople: { getComponent: () => BlockedPeople, path: 'profile/blocked', tab: 'Profile' },
+  DeleteAccount: { getComponent: () => DeleteAccount, path: 'profile/delete', tab: 'Profile' },
+  Report: { getComponent: () => Report, path: 'report' },
+  Notices: { getComponent: () => Notices, path: 'notices' },
 };

@@ -1,23 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { radius, tones, usePalette } from '../Src/Theme';
+import { radius, sharedStyle, tones, usePalette } from '../Src/Theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import { Row } from './layout';
+
+const look = sharedStyle((backgroundColor) => ({
+  alignSelf: 'flex-start',
+  maxWidth: '100%',
+  paddingHorizontal: 8,
+  paddingVertical: 3,
+  borderRadius: radius.tag,
+  backgroundColor,
+}));
 
 /** A tinted label. tone: blue, teal, amber, red or neutral. */
 export function Tag({ title, tone = 'blue', icon, style, ...rest }) {
   const palette = usePalette();
   const { ink, fill } = tones[tone];
-  const look = {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    paddingHorizontal: 8,
-    paddingVertical: 3,
-    borderRadius: radius.tag,
-    backgroundColor: palette[fill],
-  };
   return (
-    <Row gap={4} style={[look, style]} {...rest}>
+    <Row gap={4} style={[look(palette[fill]), style]} {...rest}>
       {icon && <Icon name={icon} size={13} color={ink} />}
       <AppText variant="tag" color={ink}>
         {title}

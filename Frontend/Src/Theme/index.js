@@ -5,6 +5,7 @@ import { useStore } from '../Hooks/useStore';
 import { palettes } from './palettes';
 
 export { tones } from './palettes';
+export { sharedStyle } from './sharedStyle';
 export * from './tokens';
 
 const PaletteContext = createContext(palettes.light);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Note, PagedList } from '../../../components';
@@ -34,21 +34,31 @@ export default function SearchResults({ onAddSchool, onAsk }) {
   const rows = useMemo(() => toRows(itemsOf({ data })), [data]);
   const counts = data?.pages[0];
 
-  const renderRow = ({ item }) =>
-    item.heading ? (
-      <AppText role="heading" aria-level={2} variant="label" color="secondary" style={styles.part}>
-        {t('search.partialHeading')}
-      </AppText>
-    ) : (
-      <SharerCard
-        sharer={item}
-        topics={search.topics}
-        style={isPlaceholderData && styles.outgoing}
-        onPress={() =>
-          navigation.navigate('SharerDetail', { sharerId: item.id, childId: item.child.id })
-        }
-      />
-    );
+  // Stable, or the list would draw every card again whenever the query's state changes.
+  const renderRow = useCallback(
+    ({ item }) =>
+      item.heading ? (
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="label"
+          color="secondary"
+          style={styles.part}
+        >
+          {t('search.partialHeading')}
+        </AppText>
+      ) : (
+        <SharerCard
+          sharer={item}
+          topics={search.topics}
+          style={isPlaceholderData && styles.outgoing}
+          onPress={() =>
+            navigation.navigate('SharerDetail', { sharerId: item.id, childId: item.child.id })
+          }
+        />
+      ),
+    [t, search.topics, isPlaceholderData, navigation],
+  );
   const header = (
     <>
       <SearchFilters onAddSchool={onAddSchool} onAsk={onAsk} />

@@ -1,6 +1,6 @@
 import { minutesInHour, toggleHour, WEEKDAYS } from '@advice/shared/availabilityGrid.js';
 import { clockTimeOf } from '@advice/shared/time.js';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Column, Row, Tap } from '../../../components';
@@ -15,6 +15,9 @@ const startOf = (hour) => clockTimeOf(hour * 60);
 /** A week of hours. Each cell names its day, so no heading has to stay in view. */
 export default function AvailabilityGrid({ value, onChange }) {
   const { t } = useTranslation();
+  const days = WEEKDAYS.map(useFormat().weekdayName);
+  // Its hundred cells are below the fold, so the top of the form is drawn without waiting for them.
+  const drawn = useDeferredValue(true, false);
   const [allDay, setAllDay] = useState(
     value.some(({ start }) => start < startOf(USUAL_FIRST_HOUR)),
   );
@@ -31,21 +34,22 @@ export default function AvailabilityGrid({ value, onChange }) {
           onPress={() => setAllDay(true)}
         />
       )}
-      {HOURS.slice(allDay ? 0 : USUAL_FIRST_HOUR).map((hour) => (
-        <HourRow
-          key={hour}
-          hour={hour}
-          availability={value}
-          onToggle={(weekdays) => onChange(toggleHour(value, weekdays, hour))}
-        />
-      ))}
+      {drawn &&
+        HOURS.slice(allDay ? 0 : USUAL_FIRST_HOUR).map((hour) => (
+          <HourRow
+            key={hour}
+            hour={hour}
+            days={days}
+            availability={value}
+            onToggle={(weekdays) => onChange(toggleHour(value, weekdays, hour))}
+          />
+        ))}
     </Column>
   );
 }
 
-function HourRow({ hour, availability, onToggle }) {
+function HourRow({ hour, days, availability, onToggle }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const styles = useStyles(build);
   const hours = `${startOf(hour)}–${startOf(hour + 1)}`;
   return (
@@ -59,10 +63,10 @@ function HourRow({ hour, availability, onToggle }) {
           {startOf(hour)}
         </AppText>
       </Tap>
-      {WEEKDAYS.map((weekday) => {
+      {WEEKDAYS.map((weekday, place) => {
         const minutes = minutesInHour(availability, weekday, hour);
         const full = minutes === 60;
-        const day = format.weekdayName(weekday);
+        const day = days[place];
         return (
           <Tap
             key={weekday}
