@@ -17,8 +17,6 @@ import { renderScreen, signInAs } from './support/render';
 import { serveStandIn } from './support/standIn';
 
 let mockFile;
-// Jest's stand-in for the native module gives undefined.
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-document-picker', () => ({
   getDocumentAsync: async () => ({ canceled: false, assets: [{ uri: 'file:///proof.jpg' }] }),
 }));
