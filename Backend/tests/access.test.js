@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { afterEach, test } from 'node:test';
 import { ERRORS } from '#shared/errors.js';
 import { DAY } from '#shared/time.js';
 import Child from '../Models/Child.js';
@@ -35,6 +35,7 @@ const newcomer = await createPerson(server, { nickname: null, roles: [] });
 const bystander = await connect(server, await createPerson(server));
 const calls = sampleCalls(scene);
 const snapshot = await takeSnapshot(server);
+afterEach(snapshot.restore);
 
 const [users, children] = [await User.find(), await Child.find({ proofImageRef: { $ne: null } })];
 

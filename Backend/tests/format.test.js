@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { after, test } from 'node:test';
+import mongoose from 'mongoose';
+import sharp from 'sharp';
+import { DAY } from '#shared/time.js';
+import { startPrivateDatabase } from '../Embedded/privateDatabase.js';
+import Arrival from '../Models/Arrival.js';
+import Format from '../Models/Format.js';
+import { connectDatabase, FORMAT_VERSION } from '../utils/database.js';
+import { connect, restClient, succeeds } from './support/clients.js';
+import { assertRulesHold } from './support/invariants.js';
+import { temporaryFolder } from './support/processes.js';
+import { listed } from './support/safety.js';
+import { createTestClock } from './support/testClock.js';
+import { startTestServer } from './support/testServer.js';
+
+// The fixture is what the first release stored, and what it answered. If a change breaks this
+// test, it needs a migration in utils/database.js, and the fixture stays as it is.
+
+const { BSON, MongoClient } = mongoose.mongo;
+const fixture = BSON.EJSON.parse(
+  readFileSync(new URL('fixtures/database-v1.json', import.meta.url), 'utf8'),
+);
+
+const database = await startPrivateDatabase({ dataDir: temporaryFolder() });
+const client = new MongoClient(database.uri);
+for (const [name, records] of Object.entries(fixture.collections)) {
+  await client.db().collection(name).insertMany(records);
+}
+await client.close();
+
+const clock = createTestClock({ start: fixture.now });
+const server = await startTestServer({ clock, settings: { MONGO_URI: database.uri } });
+after(async () => {
+  await server.stop();
+  await database.stop();
+});
+
+async function signIn(name) {
+  const credentials = { email: `${name}@example.com`, password: fixture.password };
+  const { token } = await succeeds(restClient(server.url).post('/auth/session', credentials));
+  return { token, ...restClient(server.url, token) };
+}
+const people = {};
+for (const name of ['asker', 'sharer', 'operator']) people[name] = await signIn(name);
+const { asker, sharer, operator } = people;
+
+/** `value` without the fields that `model` lacks, since a later release may answer with more. */
+function inShapeOf(model, value) {
+  if (!model || !value || typeof model !== 'object') return value;
+  if (Array.isArray(value)) return value.map((item, index) => inShapeOf(model[index], item));
+  return Object.fromEntries(
+    Object.keys(model).map((key) => [key, inShapeOf(model[key], value[key])]),
+  );
+}
+
+test('a database in format 1 opens, and gives every answer that it gave then', async () => {
+  assert.equal((await Format.findById('database')).version, FORMAT_VERSION);
+  for (const { who, route, body } of fixture.answers) {
+    assert.deepEqual(inShapeOf(body, await succeeds(people[who].get(route))), body);
+  }
+  await assertRulesHold(clock.now());
+});
+
+test('its sharers are found, and its proofs open', async () => {
+  const cards = await listed(asker, '/sharers?schoolIds=tokyo-kaisei&topics=interview');
+  assert.deepEqual(cards.map(({ nickname, ratingAvg }) => [nickname, ratingAvg]).sort(), [
+    ['Sample sharer', null],
+    ['見本の先輩', 4.5],
+  ]);
+  const saved = await listed(asker, '/saved-schools');
+  assert.equal(saved.find(({ schoolId }) => schoolId === 'tokyo-kaisei').sharerCount, 2);
+  const [child] = await listed(operator, '/operator/children');
+  const proof = await succeeds(operator.get(`/children/${child.id}/proof`));
+  assert.equal((await sharp(proof).metadata()).width, 300);
+});
+
+test('what was under way goes on: a chat, a proposal, and every deadline', async () => {
+  const [booking] = await listed(asker, '/bookings?when=upcoming');
+  const thread = `/requests/${booking.requestId}`;
+  const proposal = (await listed(asker, `${thread}/messages`)).at(-1);
+  const { message } = await (await connect(server, sharer)).say(booking.requestId, 'Still here');
+  assert.equal(message.seq, proposal.seq + 1);
+  const moved = await succeeds(asker.post(`${thread}/proposals/${proposal.id}/confirm`));
+  assert.deepEqual([moved.id, moved.startAt], [booking.id, proposal.slotAt]);
+
+  const [open] = await listed(asker, '/requests?status=open');
+  await server.travel({ by: 5 * DAY });
+  assert.equal(
+    (await listed(asker, `/requests/${open.id}/messages`)).at(-1).card.type,
+    'request_expired',
+  );
+  assert.equal((await succeeds(asker.get(`/bookings/${booking.id}`))).status, 'no_show');
+  assert.equal((await listed(await signIn('saver20'), '/notices'))[0].kind, 'sharer_joined');
+  assert.equal(await Arrival.countDocuments(), 0);
+  await assertRulesHold(clock.now());
+  assert.deepEqual(server.faults, []);
+});
+
+test('a database from a later release is refused', async () => {
+  await Format.updateOne({ _id: 'database' }, { version: FORMAT_VERSION + 1 });
+  await assert.rejects(connectDatabase(database.uri), /^StartupError: .*Use a newer release/);
+});
