@@ -65,9 +65,10 @@ export const countsAsCall = (connectedSeconds) => connectedSeconds >= COMPLETION
 export const closingAction = (booking) =>
   countsAsCall(booking.actualSeconds ?? 0) ? 'complete' : 'miss';
 
-/** Whether `role` can rate the booking now. */
+/** Whether `role` can rate the booking now. A sharer who has left cannot be rated. */
 export const canReview = (booking, role, now) =>
   role === 'asker' &&
   booking.status === 'completed' &&
   !booking.reviewed &&
+  !booking.counterpart?.deleted &&
   now <= toMs(booking.endedAt) + REVIEW_WINDOW;

@@ -48,6 +48,7 @@ test('a request with times is accepted and booked in two taps', async ({ server,
   await button(asking, 'Send request').dblclick();
 
   await expect(asking.getByText(/The request expires on Thu 4 Feb 10:0/)).toBeVisible();
+  await expect(asking.getByText(/^Awaiting reply · 7[12] hours left$/)).toBeVisible();
   await expect(composer(asking)).toHaveCount(0);
   expect((await succeeds(asker.get('/requests'))).items).toHaveLength(1);
 
@@ -101,6 +102,8 @@ test('Acceptance 6: a confirmed slot is a scheduled booking in both lists', asyn
   await chooseTimes(asking, 'Fri 12 Feb', '20:00', '20:30');
   await button(asking, 'Propose 2 times').click();
   await expect(button(proposal(sharing, '12 Feb 20:30'), 'Confirm')).toBeVisible();
+  await expect(sharing.getByText('A time is waiting for your answer')).toBeVisible();
+  await expect(asking.getByText('Waiting for an answer to your proposal')).toBeVisible();
   await expect(button(asking, 'Confirm')).toHaveCount(0);
   await button(proposal(asking, '12 Feb 20:30'), 'Withdraw').click();
   await expect(proposal(sharing, '12 Feb 20:30')).toContainText('Withdrawn');
@@ -142,9 +145,22 @@ test('a taken slot says so, and offers the nearest free times', async ({ server,
   await expect(nearest).toHaveText([/^20:00Wed 3 Feb/, /^21:00Wed 3 Feb/, /^21:30Wed 3 Feb/]);
   await button(card, 'Wed 3 Feb 21:00').click();
   await expect(proposal(page, '3 Feb 21:00')).toContainText('Awaiting reply');
+  await expect(nearest.nth(1)).toBeDisabled();
 
   await button(card, 'Another time').click();
   await expect(page.getByRole('checkbox', { name: '20:30 Not free' })).toBeDisabled();
+});
+
+test('a sharer can accept from the thread without taking a proposed time', async ({
+  server,
+  openApp,
+}) => {
+  const { sharer, requestId } = await openRequest(server, { proposedSlots: [slotIn(server, 2)] });
+  const page = await openApp(sharer, { path: `/app/chats/${requestId}` });
+  await expect(button(page, 'Accept with this time')).toBeVisible();
+  await button(page, 'Accept only').click();
+  await expect(button(proposal(page, '3 Feb 20:00'), 'Confirm')).toBeVisible();
+  await expect(page.getByText('A time is waiting for your answer')).toBeVisible();
 });
 
 test('declining leaves a card with the reason, in each reader’s language', async ({

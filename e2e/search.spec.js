@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
+  bookedCall,
   completedCall,
   createPerson,
   createSharer,
   expect,
+  slotIn,
   succeeds,
   test,
 } from './support/fixtures.js';
@@ -62,12 +64,13 @@ test('a typed question picks the topics, ranks the sharers and drafts the reques
   await expect(button(page, '両方の人')).toContainText('同じ塾（SAPIX）');
   await expect(button(page, '部活の人')).toHaveCount(0);
   const top = async (locator) => (await locator.boundingBox()).y;
-  const heading = await top(page.getByText('一部のトピックを話せる方'));
+  const heading = await top(page.getByText('一部のトピックについて話せる方'));
   expect(await top(button(page, '両方の人'))).toBeLessThan(heading);
   expect(await top(button(page, '面接だけの人'))).toBeGreaterThan(heading);
 
   await button(page, '両方の人').click();
-  await button(page, 'リクエストする').click();
+  // Send comes up under the finger, and the second tap must not press it.
+  await button(page, 'リクエストする').dblclick({ delay: 120 });
   await expect(page.getByRole('textbox')).toHaveValue(question);
   expect(decodeURIComponent(page.url())).not.toContain('面接');
   await button(page, /送/).click();
@@ -81,7 +84,8 @@ test('a saved school brings a notice, also to a closed app, and it opens that se
   openApp,
 }) => {
   const page = await openApp(await createPerson(server));
-  await chooseSchool(page, 'azabu', '麻布中学校');
+  await page.getByLabel('Search for a school').fill('azabu');
+  await page.keyboard.press('Enter');
   await button(page, 'Save this school').click();
   await expect(page.getByText('Saved. We will tell you')).toBeVisible();
   await button(page, 'Remove 麻布中学校').click();
@@ -121,13 +125,16 @@ test('a rating appears on the sharer’s page, and cannot be given twice', async
   server,
   openApp,
 }) => {
-  const { asker, sharer, booking } = await completedCall(server);
+  const { asker, sharer, requestId, booking } = await completedCall(server);
   const path = `/app/bookings/${booking.id}/rating`;
-  const page = await openApp(asker, { path });
+  const page = await openApp(asker, { path: `/app/chats/${requestId}` });
+  await button(page, 'Rate this call').click();
+  await expect(page).toHaveURL(path);
   await page.getByRole('radio', { name: '4 stars' }).click();
   await page.getByLabel('Comment').fill('Clear and kind.');
   await button(page, 'Send rating').click();
-  await expect(page).toHaveURL('/app/bookings');
+  await expect(page.getByRole('log')).toContainText('is complete');
+  await expect(button(page, 'Rate this call')).toHaveCount(0);
 
   await page.goto(`/app/sharers/${sharer.id}`);
   await expect(page.getByRole('main').getByText('4.0 (1) · 1 call')).toBeVisible();
@@ -135,4 +142,36 @@ test('a rating appears on the sharer’s page, and cannot be given twice', async
   await expect(page.getByText('February 2027 · Interview')).toBeVisible();
   await page.goto(path);
   await expect(page.getByText('You have rated this call')).toBeVisible();
+});
+
+test('a sharer who has left cannot be rated or asked, and each screen leads on', async ({
+  server,
+  openApp,
+}) => {
+  const { asker, sharer, requestId, booking } = await completedCall(server);
+  await succeeds(sharer.delete('/me'));
+  const page = await openApp(asker, { path: `/app/bookings/${booking.id}` });
+  await expect(page.getByText('You talked for 25 min 0 s.')).toBeVisible();
+  await button(page, 'Open chat').click();
+  await expect(page).toHaveURL(`/app/chats/${requestId}`);
+  await expect(page.getByRole('log')).toContainText('is complete');
+  await expect(button(page, 'Rate this call')).toHaveCount(0);
+  await expect(button(page, 'Find another sharer')).toBeVisible();
+
+  await page.goto(`/app/sharers/${sharer.id}/request`);
+  await button(page, 'Back to search').click();
+  await expect(page).toHaveURL('/app/search');
+});
+
+test('a desktop shows every topic, and a sharer’s page all of a day’s free times', async ({
+  server,
+  openApp,
+}) => {
+  const { sharer } = await bookedCall(server, { slotAt: slotIn(server, 3, '20:30') });
+  const viewport = { width: 1280, height: 800 };
+  const page = await openApp(await createPerson(server), { viewport });
+  await expect(topic(page, 'Costs')).toBeInViewport({ ratio: 1 });
+
+  await page.goto(`/app/sharers/${sharer.id}`);
+  await expect(page.getByRole('main')).toContainText('Thu 4 Feb20:00–20:3021:00–22:00');
 });

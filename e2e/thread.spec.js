@@ -206,9 +206,12 @@ test('a message is unread until it is on screen', async ({ server, openApp }) =>
   await page.getByRole('button', { name: /31 unread Your turn/ }).click();
   await expect.poll(unread).toBe(0);
 
+  const announced = page.locator('[aria-live=polite]', { hasText: /^From / });
+  await expect(announced).toHaveCount(0);
   const otherSide = await connect(server, sharer);
   await otherSide.say(requestId, 'Seen at once.');
   await expect(conversation(page).getByText('Seen at once.')).toBeInViewport();
+  await expect(announced).toHaveText('From Test sharer: Seen at once.');
   await expect.poll(unread).toBe(0);
 
   await conversation(page).hover();

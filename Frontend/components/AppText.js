@@ -1,11 +1,14 @@
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { sharedStyle, typeScale, usePalette } from '../Src/Theme';
+
+// Japanese has no spaces, so a centred line would otherwise break in the middle of a word.
+const CENTRED = { textAlign: 'center', ...Platform.select({ web: { wordBreak: 'auto-phrase' } }) };
 
 const look = sharedStyle((variant, color, center) => ({
   ...typeScale[variant],
   color,
   flexShrink: 1,
-  ...(center && { textAlign: 'center' }),
+  ...(center && CENTRED),
 }));
 
 /** `variant` is a key of the type scale and `color` a key of the palette. */

@@ -1,6 +1,7 @@
 import { TOPICS } from '@advice/shared/topics.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useIsWide } from '../Src/Hooks/useIsWide';
 import { size, useStyles } from '../Src/Theme';
 import { Row } from './layout';
 import Pill from './Pill';
@@ -36,13 +37,15 @@ export function TopicPills({ topics, matched }) {
 export function TopicChooser({ value, onChange, topics = TOPICS, scroll, label }) {
   const { t } = useTranslation();
   const styles = useStyles(build);
+  const wide = useIsWide();
+  const strip = scroll && !wide;
   const toggle = (topic) =>
     onChange(TOPICS.filter((each) => value.includes(each) !== (each === topic)));
   const pills = (
     <View
       role="group"
       aria-label={label ?? t('common.topicsLabel')}
-      style={[styles.choices, !scroll && styles.wrapped]}
+      style={[styles.choices, !strip && styles.wrapped]}
     >
       {topics.map((topic) => (
         <Pill
@@ -54,12 +57,13 @@ export function TopicChooser({ value, onChange, topics = TOPICS, scroll, label }
       ))}
     </View>
   );
-  return scroll ? <PillStrip>{pills}</PillStrip> : pills;
+  return strip ? <PillStrip>{pills}</PillStrip> : pills;
 }
 
-/** Pills on one line that scrolls, and runs to the screen's edges. */
+/** Pills on one line that scrolls to the screen's edges. A wide screen has a mouse, so they wrap. */
 export function PillStrip({ children }) {
   const styles = useStyles(build);
+  if (useIsWide()) return <View style={[styles.choices, styles.wrapped]}>{children}</View>;
   return (
     <ScrollView
       horizontal

@@ -30,11 +30,12 @@ test('days are named by the calendar, not by 24 hours', () => {
 
 test('lengths of time and money', () => {
   expect([71 * HOUR, 47.9 * HOUR, HOUR, 1].map(en.timeLeft)).toEqual([
-    '2 days left',
+    '71 hours left',
     '47 hours left',
     '1 hour left',
     '1 minute left',
   ]);
+  expect(ja.duration(27 * MINUTE + 5900)).toBe('27分5秒');
   expect(ja.timeLeft(HOUR)).toBe('残り1時間');
   expect([-5, 8 * MINUTE + 42_900, 61 * MINUTE].map(en.clock)).toEqual([
     '00:00',

@@ -55,8 +55,8 @@ export function createFormat(t, language) {
   }
 
   /** "2 days", "47 hours" or "12 minutes", for a length in milliseconds. */
-  function span(ms) {
-    if (ms >= 2 * DAY) return t('common.days', { count: Math.floor(ms / DAY) });
+  function span(ms, inDaysFrom = 2 * DAY) {
+    if (ms >= inDaysFrom) return t('common.days', { count: Math.floor(ms / DAY) });
     if (ms >= HOUR) return t('common.hours', { count: Math.floor(ms / HOUR) });
     return t('common.minutes', { count: Math.max(0, Math.ceil(ms / MINUTE)) });
   }
@@ -86,7 +86,15 @@ export function createFormat(t, language) {
       daysAgo(at, now) === 0 ? device.time(at) : relativeDay(at, now),
 
     span,
-    timeLeft: (ms) => t('common.timeLeft', { span: span(ms) }),
+    // In hours: a request that has just been given 72 of them does not have "2 days left".
+    timeLeft: (ms) => t('common.timeLeft', { span: span(ms, Infinity) }),
+
+    /** "27 min 5 s". In a sentence, "27:05" would read as a time of day. */
+    duration: (ms) =>
+      t('call.duration', {
+        minutes: Math.floor(ms / MINUTE),
+        seconds: Math.floor((ms % MINUTE) / SECOND),
+      }),
 
     /** "08:42" or "1:08:42", for a length in milliseconds. */
     clock(ms) {

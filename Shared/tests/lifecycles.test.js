@@ -55,6 +55,7 @@ test('the asker of a completed call rates it once, within 14 days', () => {
   assert.equal(canReview(booking, 'asker', now + 14 * DAY), true);
   assert.equal(canReview(booking, 'asker', now + 14 * DAY + 1), false);
   assert.equal(canReview(booking, 'sharer', now), false);
+  assert.equal(canReview({ ...booking, counterpart: { deleted: true } }, 'asker', now), false);
   assert.equal(canReview({ ...booking, reviewed: true }, 'asker', now), false);
   assert.equal(canReview({ ...booking, status: 'no_show' }, 'asker', now), false);
 });

@@ -7,7 +7,7 @@ const TYPING_PAUSE_MS = 80;
 // The index is built once the screen has had time to draw.
 const INDEX_DELAY_MS = 600;
 
-/** `{ text, type, clear, schools }`. `schools` is null while the box is blank. */
+/** `{ text, type, clear, schools, best() }`. `schools` is null while the box is blank. */
 export function useSchoolSuggestions() {
   const [text, setText] = useState('');
   const [schools, setSchools] = useState(null);
@@ -29,5 +29,7 @@ export function useSchoolSuggestions() {
     suggest.cancel();
     setSchools(null);
   }
-  return { text, type, clear: () => type(''), schools };
+  // `schools` may be a keystroke behind.
+  const best = () => searchSchools(text, 1)[0];
+  return { text, type, clear: () => type(''), schools, best };
 }

@@ -35,7 +35,7 @@ function RatingFields({ booking, form, stars }) {
   return (
     <>
       <Column style={styles.head}>
-        <InitialCircle name={nickname} size={64} />
+        <InitialCircle name={nickname} size={52} />
         <AppText center role="heading" aria-level={2} variant="bar">
           {t('search.rating.question', { nickname })}
         </AppText>
@@ -44,6 +44,7 @@ function RatingFields({ booking, form, stars }) {
           {t(stars ? `search.rating.words.${stars}` : 'search.rating.choose')}
         </AppText>
       </Column>
+      <Note tone="quiet" icon="eye" text={t('search.rating.privacy')} />
       <FormText
         form={form}
         name="comment"
@@ -52,8 +53,6 @@ function RatingFields({ booking, form, stars }) {
         placeholder={t('search.rating.placeholder')}
         length={LENGTH.reviewComment}
       />
-      <FormFailure form={form} />
-      <Note tone="quiet" icon="eye" text={t('search.rating.privacy')} />
       <Note tone="quiet" icon="time" text={t('search.rating.until', { date: closesAt })} />
     </>
   );
@@ -91,12 +90,12 @@ export default function Rating({ route }) {
   });
   const { stars, comment } = useWatch({ control: form.control });
   const { data } = query;
-  const rateable = data && canReview(data, data.role, now) && !data.counterpart.deleted;
-  const open = Boolean(rateable) || form.busy;
+  const open = (Boolean(data) && canReview(data, data.role, now)) || form.busy;
   const allowLeaving = useLeaveGuard(open && comment.trim() !== '');
 
   const footer = open && (
     <>
+      <FormFailure form={form} />
       <Button
         title={t('search.rating.send')}
         disabled={!stars}
@@ -121,4 +120,4 @@ export default function Rating({ route }) {
   );
 }
 
-const styles = StyleSheet.create({ head: { alignItems: 'center', paddingVertical: 12 } });
+const styles = StyleSheet.create({ head: { alignItems: 'center', paddingBottom: 4 } });

@@ -1,4 +1,3 @@
-import { slotStart } from '@advice/shared/fields.js';
 import { LENGTH } from '@advice/shared/limits.js';
 import { requestFormSchema } from '@advice/shared/schemas/arranging.js';
 import { TOPICS } from '@advice/shared/topics.js';
@@ -22,7 +21,7 @@ import Counterpart from '../../Common/Chats/Counterpart';
 import RequestRefusal from './RequestRefusal';
 import TimesField from './TimesField';
 
-export default function RequestFields({ sharer, topics = [], slotAt }) {
+export default function RequestFields({ sharer, topics = [] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -32,7 +31,7 @@ export default function RequestFields({ sharer, topics = [], slotAt }) {
     defaultValues: {
       message: question,
       topics: TOPICS.filter((topic) => topics.includes(topic)),
-      proposedSlots: [slotStart.safeParse(slotAt).data].filter(Boolean),
+      proposedSlots: [],
     },
     onSubmit: (values) => request.mutateAsync(values).then(({ id }) => openThread(id)),
   });

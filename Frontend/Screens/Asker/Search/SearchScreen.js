@@ -1,4 +1,5 @@
 import { MAX_SEARCH_SCHOOLS } from '@advice/shared/limits.js';
+import { topicsInQuestion } from '@advice/shared/questionTopics.js';
 import { schoolById } from '@advice/shared/schools.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,10 +48,22 @@ export default function SearchScreen(props) {
     setAsking(suggestions.text);
     suggestions.clear();
   };
+  function takeBest() {
+    const school = suggestions.best();
+    if (school) {
+      suggestions.clear();
+      addSchool(school);
+    } else if (topicsInQuestion(suggestions.text).length > 0) askTyped();
+  }
 
   const box = (
     <View style={styles.box}>
-      <SchoolBox hideLabel label={t('search.schoolLabel')} suggestions={suggestions} />
+      <SchoolBox
+        hideLabel
+        label={t('search.schoolLabel')}
+        suggestions={suggestions}
+        onSubmitEditing={takeBest}
+      />
     </View>
   );
   return (

@@ -1,20 +1,37 @@
 import { SLOT_LENGTH } from '@advice/shared/limits.js';
 import { toMs } from '@advice/shared/time.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText, Column, Row } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
+import { dayOf } from '../../Common/Slots/pickerDays';
 
-const SHOWN = 4;
+const DAYS_SHOWN = 4;
 
-/** Slots that follow one another, joined as `{ start, end }`. */
-function stretchesOf(slots) {
-  const stretches = [];
+/** For each day, its slots with those that follow one another joined: `[{ start, end }]`. */
+function stretchesByDay(slots) {
+  const days = {};
   for (const start of slots.map(toMs)) {
+    const stretches = (days[dayOf(start)] ??= []);
     const last = stretches.at(-1);
-    if (last?.end === start && last.day === new Date(start).getDate()) last.end += SLOT_LENGTH;
-    else stretches.push({ start, end: start + SLOT_LENGTH, day: new Date(start).getDate() });
+    if (last?.end === start) last.end += SLOT_LENGTH;
+    else stretches.push({ start, end: start + SLOT_LENGTH });
   }
-  return stretches;
+  return Object.values(days);
+}
+
+function Stretch({ start, end }) {
+  const format = useFormat();
+  return (
+    <>
+      <AppText variant="strong">{`${format.time(start)}–${format.time(end)}`}</AppText>
+      {format.differsFromJapan(start) && (
+        <AppText variant="caption" color="secondary">
+          {format.japanNote(start)}
+        </AppText>
+      )}
+    </>
+  );
 }
 
 export default function NextFreeTimes({ slots }) {
@@ -23,19 +40,18 @@ export default function NextFreeTimes({ slots }) {
   if (slots.length === 0) {
     return <AppText color="secondary">{t('search.detail.noFreeTimes')}</AppText>;
   }
-  return stretchesOf(slots)
-    .slice(0, SHOWN)
-    .map(({ start, end }) => (
-      <Row key={start} between top>
-        <AppText color="secondary">{format.day(start)}</AppText>
-        <Column gap={0} style={{ alignItems: 'flex-end', flexShrink: 1 }}>
-          <AppText variant="strong">{`${format.time(start)}–${format.time(end)}`}</AppText>
-          {format.differsFromJapan(start) && (
-            <AppText variant="caption" color="secondary">
-              {format.japanNote(start)}
-            </AppText>
-          )}
+  return stretchesByDay(slots)
+    .slice(0, DAYS_SHOWN)
+    .map((stretches) => (
+      <Row key={stretches[0].start} between top>
+        <AppText color="secondary">{format.day(stretches[0].start)}</AppText>
+        <Column gap={0} style={styles.times}>
+          {stretches.map((stretch) => (
+            <Stretch key={stretch.start} {...stretch} />
+          ))}
         </Column>
       </Row>
     ));
 }
+
+const styles = StyleSheet.create({ times: { alignItems: 'flex-end', flexShrink: 1 } });

@@ -3,7 +3,6 @@ import {
   AppText,
   Button,
   Column,
-  EmptyView,
   Note,
   QueryView,
   Row,
@@ -12,14 +11,12 @@ import {
 } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
-import { useOpenTab } from '../../../Src/Hooks/useOpenTab';
 import { useRefetchOnFocus } from '../../../Src/Hooks/useRefetchOnFocus';
 import { useMe } from '../../../Src/Hooks/useSession';
 import { useSharer } from '../../../Src/Hooks/useSharer';
 import SharerCard from '../Search/SharerCard';
+import SharerGone, { isGone } from './SharerGone';
 import SharerProfile from './SharerProfile';
-
-const GONE = ['sharer_unavailable', 'not_found'];
 
 function RequestBar({ sharer, topics, navigation }) {
   const { t } = useTranslation();
@@ -76,7 +73,6 @@ function Preview({ sharer }) {
 export default function SharerDetail({ route, navigation }) {
   const { t } = useTranslation();
   const { sharerId, childId } = route.params;
-  const openTab = useOpenTab();
   const own = useMe().id === sharerId;
   const [search] = useLastSearch();
   const topics = own ? [] : search.topics;
@@ -84,16 +80,10 @@ export default function SharerDetail({ route, navigation }) {
   useRefetchOnFocus(query);
   const title = t(own ? 'search.detail.previewTitle' : 'search.detail.title');
 
-  if (GONE.includes(query.error?.code)) {
+  if (isGone(query)) {
     return (
       <Screen title={title}>
-        <EmptyView
-          icon="person-outline"
-          title={t('search.detail.goneTitle')}
-          text={t('search.detail.goneText')}
-          action={t('search.detail.backToSearch')}
-          onAction={own ? undefined : () => openTab('Search')}
-        />
+        <SharerGone own={own} />
       </Screen>
     );
   }

@@ -68,7 +68,7 @@ export default function Countdown({ booking, name, now }) {
         <AppText center color="secondary" style={styles.outcome}>
           {t(`bookings.outcome.${outcomeOf(booking, me.id)}`, {
             name,
-            length: format.clock((booking.actualSeconds ?? 0) * SECOND),
+            length: format.duration((booking.actualSeconds ?? 0) * SECOND),
           })}
         </AppText>
       )}

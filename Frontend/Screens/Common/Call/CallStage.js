@@ -1,4 +1,4 @@
-import { bookingDeadline, isCallClosing } from '@advice/shared/bookingLifecycle.js';
+import { bookingDeadline, isCallClosing, talkOpensAt } from '@advice/shared/bookingLifecycle.js';
 import { SLOT_LENGTH } from '@advice/shared/limits.js';
 import { toMs } from '@advice/shared/time.js';
 import { useTranslation } from 'react-i18next';
@@ -63,7 +63,6 @@ export default function CallStage({ booking, call }) {
           <AppText center variant="title">
             {name}
           </AppText>
-
           <AppText center variant="small" color="secondary">
             {school}
           </AppText>
@@ -81,7 +80,8 @@ export default function CallStage({ booking, call }) {
           <View style={[styles.gone, gone]} />
         </View>
         <AppText center variant="small" color="secondary" style={styles.line}>
-          {t(`call.situation.${situation(booking, call)}`, { name, time: format.time(deadline) })}
+          {now >= talkOpensAt(booking) &&
+            t(`call.situation.${situation(booking, call)}`, { name, time: format.time(deadline) })}
         </AppText>
       </Column>
 

@@ -30,7 +30,7 @@ export function useHangUp(bookingId, booking, { phase, over, end }) {
     return confirm({
       ...t('call.endDialog', { returnObjects: true }),
       message: t(`call.ifEnded.${cases.find(Boolean)}`, {
-        talked: format.clock(booking.actualSeconds * SECOND),
+        talked: format.duration(booking.actualSeconds * SECOND),
         time: format.time(bookingDeadline(booking)),
       }),
       danger: true,

@@ -1,5 +1,4 @@
 import { holdsTime } from '@advice/shared/bookingLifecycle.js';
-import { proposalState } from '@advice/shared/proposalLifecycle.js';
 import { isThreadWritable, isUnderWay } from '@advice/shared/requestLifecycle.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,19 +11,19 @@ import { useOnline } from '../../../Src/Hooks/useOnline';
 import { useFreeTimes } from '../../../Src/Hooks/useRequests';
 import { useMe } from '../../../Src/Hooks/useSession';
 import SlotPicker from '../Slots/SlotPicker';
+import Announcer from './Announcer';
 import Composer from './Composer';
 import LockedFooter from './LockedFooter';
 import MessageList from './MessageList';
 import MessageRow from './MessageRow';
+import { openProposals } from './proposalView';
 import { threadRows } from './threadRows';
 import { useMessageWords } from './useMessageWords';
 
 /** The times that there is no point in proposing: the booked one, and those already on offer. */
 function slotMarks({ messages, pending }, thread, now) {
   const onOffer = [
-    ...messages.filter(
-      (one) => one.kind === 'proposal' && proposalState(one, thread, now) === 'open',
-    ),
+    ...openProposals(messages, thread, now),
     ...pending.filter(({ kind, state }) => kind === 'proposal' && state !== 'failed'),
   ];
   return {
@@ -96,6 +95,7 @@ export default function Conversation({ thread, picker, now }) {
           )}
         </QueryView>
       </View>
+      <Announcer message={messages.at(-1)} chat={chat} />
       <ErrorNote error={proposalFailure} />
       {writable ? (
         <Composer
@@ -105,7 +105,7 @@ export default function Conversation({ thread, picker, now }) {
           onPropose={picker.open}
         />
       ) : (
-        <LockedFooter {...{ thread, name, now }} />
+        <LockedFooter {...{ thread, name, now }} hasTimes={Object.keys(marks).length > 0} />
       )}
       {picker.shown && (
         <SlotPicker

@@ -10,7 +10,7 @@ import { size, useStyles } from '../../../Src/Theme';
 import DeclineSheet from './DeclineSheet';
 
 /** In the composer's place while nobody can write: why not, and what can be done. */
-export default function LockedFooter({ thread, name, now }) {
+export default function LockedFooter({ thread, name, now, hasTimes }) {
   const { t } = useTranslation();
   const styles = useStyles(build);
   const format = useFormat();
@@ -32,7 +32,7 @@ export default function LockedFooter({ thread, name, now }) {
     status === 'open'
       ? t(`chats.locked.${role}`, { name, time: format.dayTime(thread.expiresAt) })
       : t('errors.codes.thread_closed');
-  const offersSearch = role === 'asker' && status !== 'open' && status !== 'accepted';
+  const offersSearch = role === 'asker' && status !== 'open';
   return (
     <View style={styles.frame}>
       <Note tone="quiet" text={text} />
@@ -42,8 +42,8 @@ export default function LockedFooter({ thread, name, now }) {
           {actions.includes('decline') &&
             button('chats.actions.decline', { onPress: () => setDeclining(true) })}
           {actions.includes('accept') &&
-            button('chats.actions.acceptOnly', {
-              kind: 'primary',
+            button(`chats.actions.${hasTimes ? 'acceptWithoutTime' : 'acceptOnly'}`, {
+              kind: hasTimes ? 'outline' : 'primary',
               busy: answer.isPending,
               onPress: () => answer.mutate({ action: 'accept' }),
             })}

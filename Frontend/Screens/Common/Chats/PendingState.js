@@ -28,7 +28,8 @@ export default function PendingState({ item, chat }) {
       <SendFailure error={error} text={item.body} style={styles.end} />
       {chat.openPicker && (
         <NearestTimes
-          slots={error?.details?.nearest?.filter((slotAt) => !chat.marks[slotAt])}
+          slots={error?.details?.nearest}
+          marks={chat.marks}
           title={t('slots.proposeNearest')}
           onPick={(slotAt) => chat.proposeInstead(slotAt, clientId)}
         />

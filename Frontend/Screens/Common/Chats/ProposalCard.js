@@ -75,7 +75,8 @@ export default function ProposalCard({ message, mine, chat }) {
       {nearest?.length > 0 && (
         <View style={styles.below}>
           <NearestTimes
-            slots={nearest.filter((slotAt) => !chat.marks[slotAt])}
+            slots={nearest}
+            marks={chat.marks}
             title={t('slots.proposeNearest')}
             onPick={chat.proposeInstead}
           />

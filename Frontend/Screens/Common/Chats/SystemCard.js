@@ -2,7 +2,7 @@ import { canReview } from '@advice/shared/bookingLifecycle.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, Icon, Row } from '../../../components';
+import { AppText, Button, Icon } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { radius, useStyles } from '../../../Src/Theme';
 
@@ -22,20 +22,20 @@ export default function SystemCard({ message, chat }) {
   const styles = useStyles(build);
   const format = useFormat();
   const { type, startAt, bookingId } = message.card;
-  const { booking, role, declineReason } = chat.thread;
+  const { booking, counterpart, role, declineReason } = chat.thread;
   const booked = message.kind === 'confirm';
   const color = booked ? 'teal' : 'secondary';
   const japanNote = booked && format.japanNote(startAt);
   const reason = type === 'request_declined' && declineReason;
-  const rateable = type === 'booking_completed' && booking && canReview(booking, role, chat.now);
+  const rateable =
+    type === 'booking_completed' && canReview({ ...booking, counterpart }, role, chat.now);
   return (
     <View style={[styles.card, booked && styles.booked, reason && styles.withReason]}>
-      <Row gap={6}>
-        {ICONS[type] && <Icon name={ICONS[type]} size={14} color={color} />}
-        <AppText center variant={booked ? 'label' : 'small'} color={color}>
-          {chat.words(message)}
-        </AppText>
-      </Row>
+      <AppText center variant={booked ? 'label' : 'small'} color={color}>
+        {ICONS[type] && <Icon name={ICONS[type]} size={13} color={color} />}
+        {ICONS[type] && '\u00a0'}
+        {chat.words(message)}
+      </AppText>
       {japanNote ? (
         <AppText variant="caption" color={color}>
           {japanNote}
@@ -63,11 +63,10 @@ const build = (palette) => ({
     maxWidth: '100%',
     alignSelf: 'center',
     alignItems: 'center',
-    paddingHorizontal: 12,
     paddingVertical: 6,
     borderRadius: radius.bubble,
   },
-  booked: { backgroundColor: palette.tealTint },
-  withReason: { paddingVertical: 12, backgroundColor: palette.card },
+  booked: { paddingHorizontal: 12, backgroundColor: palette.tealTint },
+  withReason: { paddingHorizontal: 12, paddingVertical: 12, backgroundColor: palette.card },
   reason: { marginTop: 6 },
 });

@@ -5,8 +5,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Column, Icon, Tap } from '../../../components';
+import { useConversation } from '../../../Src/Hooks/useConversation';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { size, useStyles } from '../../../Src/Theme';
+import { openProposals } from './proposalView';
 
 /** The strip under a thread's title: the booking's status, or what comes before there is one. */
 export default function ThreadStatus({ thread, now, onPropose }) {
@@ -14,6 +16,7 @@ export default function ThreadStatus({ thread, now, onPropose }) {
   const styles = useStyles(build);
   const format = useFormat();
   const navigation = useNavigation();
+  const { messages } = useConversation(thread.id, thread);
   const { booking, closesAt, expiresAt } = thread;
 
   function describe() {
@@ -35,6 +38,11 @@ export default function ThreadStatus({ thread, now, onPropose }) {
       return { icon: 'hourglass-outline', color: 'amber', words };
     }
     if (!onPropose) return null;
+    const offer = openProposals(messages, thread, now).at(-1);
+    if (offer) {
+      const side = offer.senderId === thread.counterpart.id ? 'theirs' : 'yours';
+      return { icon: 'hourglass-outline', color: 'amber', words: [t(`chats.onOffer.${side}`)] };
+    }
     const words = [t('chats.noTimeYet')];
     return { icon: 'calendar-outline', color: 'link', words, onPress: () => onPropose() };
   }

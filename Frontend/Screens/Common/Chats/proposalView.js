@@ -7,6 +7,9 @@ import {
 import { requestActions } from '@advice/shared/requestLifecycle.js';
 import { nearestSlots, slotProblem } from '@advice/shared/slots.js';
 
+export const openProposals = (messages, thread, now) =>
+  messages.filter((one) => one.kind === 'proposal' && proposalState(one, thread, now) === 'open');
+
 /**
  * What a proposal's card shows: `{ state, actions, nearest }`. Besides the lifecycle's states there
  * are `pending` (not sent yet), `failed`, `taken`, and `ended` (confirmed, and its booking is over).

@@ -4,8 +4,11 @@ import { useFormat } from '../../../Src/Hooks/useFormat';
 import { Choice, ChoiceGrid } from './ChoiceGrid';
 import { useSlotWords } from './useSlotWords';
 
-/** The free times closest to one that cannot be had. One press takes a time. */
-export default function NearestTimes({ slots, title, disabled, onPick }) {
+/**
+ * The free times closest to one that cannot be had. One press takes a time, and a time
+ * in `marks` keeps its place, so that no other slides under the finger.
+ */
+export default function NearestTimes({ slots, title, marks = {}, onPick }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useSlotWords();
@@ -22,7 +25,7 @@ export default function NearestTimes({ slots, title, disabled, onPick }) {
             aria-label={words.full(slotAt)}
             title={format.time(slotAt)}
             detail={[format.day(slotAt), words.inJapan(slotAt)].filter(Boolean).join('\n')}
-            disabled={disabled}
+            disabled={slotAt in marks}
             onPress={() => onPick(slotAt)}
           />
         ))}

@@ -66,7 +66,7 @@ export default function RequestCard({ request, onDecline, onFailure }) {
           <Tag
             tone={left < DAY ? 'red' : 'amber'}
             icon="hourglass-outline"
-            title={t('chats.requests.replyWithin', { span: format.span(left) })}
+            title={t('chats.requests.replyWithin', { timeLeft: format.timeLeft(left) })}
           />
         ) : (
           <StatusTag kind="request" status="expired" />

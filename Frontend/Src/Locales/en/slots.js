@@ -7,7 +7,7 @@ export default {
   dayWithTimes: '{{day}}, has free times',
   freeForBoth: 'Free for both of you',
   states: { taken: 'Not free', proposed: 'Proposed', booked: 'Booked now' },
-  noneThatDay: 'No usual hours on this day. Try a day with a dot, or pick another time.',
+  noneThatDay: 'No free times on this day. Try a day with a dot, or pick another time.',
   notLoaded: 'The free times could not be loaded. You can still pick a time yourself.',
   pickOther: 'Pick another time…',
   hour: 'Hour',

@@ -28,6 +28,7 @@ export default {
   },
 
   title: '通話',
+  duration: '{{minutes}}分{{seconds}}秒',
   ongoing: { title: '通話中', text: 'タップすると通話画面に戻ります。' },
   privacy: '音声のみ・録音されません',
   phase: {
@@ -43,7 +44,7 @@ export default {
     starting: '音声がつながってから30分間お話しできます。',
     endsAt: '{{time}}に自動で終了します',
     otherLeft: '{{name}}さんが退出しました。{{time}}まで再参加できます。',
-    reconnecting: 'そのままお待ちください。ここまでの通話時間は保存されています。',
+    reconnecting: 'そのままお待ちください。ここまでの通話時間は引き継がれます。',
     stuck: '音声がつながりません。Wi-Fiとモバイル通信を切り替えてお試しください。',
     out: '{{time}}まで参加できます。',
     moved: '通話は別の端末またはタブに切り替わりました。',
@@ -56,9 +57,9 @@ export default {
   end: '終了',
   endDialog: { title: '通話を終了しますか？', action: '終了する', cancel: '通話を続ける' },
   ifEnded: {
-    complete: 'お二人の通話が完了になります。',
+    complete: '終了すると、この通話は完了となります。',
     short:
-      'ここまでの通話時間は{{talked}}です。5分未満の通話は完了にならず、謝礼も発生しません。{{time}}まで再参加できます。',
+      'ここまでの通話時間は{{talked}}です。5分未満の通話は完了とならず、謝礼も発生しません。{{time}}まで再参加できます。',
     unconnected: 'まだお相手とつながっていません。{{time}}まで、もう一度参加できます。',
   },
 };

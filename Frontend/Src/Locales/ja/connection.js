@@ -1,5 +1,5 @@
 export default {
-  offline: 'オフラインです。再接続後に送信します。',
+  offline: 'オフライン：チャットは再接続後に送信します',
   reconnecting: '再接続しています…',
   connected: '接続しました',
 };

@@ -1,6 +1,6 @@
 export default {
   pitch: '志望校のことは、\n在校生の保護者に聞こう。',
-  about: '受験のこと、入学してからのこと。先輩保護者と30分の音声通話で話せます。',
+  about: '受験のこと、入学してからのこと。\n先輩保護者に30分の通話で相談できます。',
   promises: {
     verified: '在籍確認済み',
     free: '相談は無料',
@@ -23,7 +23,7 @@ export default {
   },
   nickname: 'ニックネーム',
   nicknameExample: '例：ひなたの母',
-  nicknameHint: 'ほかの保護者に表示されます。本名は避けてください。',
+  nicknameHint: '公開されるため、本名は避けてください。',
   signedInAs: 'ログイン中のアドレス',
   wrongAddress: 'アドレスを入力し直す',
 };
