@@ -150,7 +150,7 @@ test('a queue outlasts its token, is hidden from the next account, and goes when
 
   const other = await createPerson(server);
   await signIn(page, other);
-  await expect(page.getByText('This could not be found.')).toBeVisible();
+  await expect(page.getByText('This could not be found')).toBeVisible();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(shown(page, 'No chats yet')).toBeVisible();
   expect(await storedTexts(requestId)).toEqual([]);

@@ -66,6 +66,23 @@ test('a proof that was replaced while it was shown has to be checked again', asy
   await expect(desk.getByText('The child is approved')).toBeVisible();
 });
 
+test('the sidebar stays beside a child’s review, which is legible on a tablet too', async ({
+  server,
+  openApp,
+}) => {
+  const { child } = await childUnderReview(server);
+  const desk = await openDesk(server, openApp, `review/${child.id}`);
+  await expect(desk.getByRole('tab', { name: 'Review', selected: true })).toBeVisible();
+  await desk.setViewportSize({ width: 800, height: 1000 });
+  const proof = desk.getByLabel('The submitted document');
+  await expect.poll(async () => (await proof.boundingBox()).width).toBeGreaterThan(480);
+  await desk.getByRole('tab', { name: 'Reports' }).click();
+  await expect(desk).toHaveURL(/operator\/reports$/);
+  await expect(desk.getByRole('tab', { name: 'Reports', selected: true })).toBeVisible();
+  await desk.goBack();
+  await expect(desk.getByRole('tab', { name: 'Review', selected: true })).toBeVisible();
+});
+
 test('the operator asks an approved sharer for new proof', async ({ server, openApp }) => {
   const { sharer, child } = await childUnderReview(server, { schoolId: 'tokyo-musashi' });
   await succeeds(decide(await createOperator(server), child, 'approve'));
@@ -92,6 +109,8 @@ test('the operator saves the month for Excel, and marks the calls that were show
   await completedCall(server, { sharer, asker, slotAt: slotIn(server, 3) });
   const desk = await openDesk(server, openApp, 'payouts');
   await expect(desk.getByText('This pair has talked 2 times')).toHaveCount(2);
+  const totals = desk.getByRole('group', { name: 'Totals for the month' });
+  await expect(totals).toHaveText('Total of 2 calls¥6,000Unpaid¥6,000');
 
   const download = desk.waitForEvent('download');
   await button(desk, 'Save CSV').click();
@@ -103,5 +122,6 @@ test('the operator saves the month for Excel, and marks the calls that were show
   await button(desk, 'Mark ¥6,000 paid').click();
   await button(desk, 'Mark paid').click();
   await expect(button(desk, 'Mark ¥3,000 paid')).toBeVisible();
+  await expect(totals).toHaveText('Total of 3 calls¥9,000Unpaid¥3,000');
   expect((await succeeds(sharer.get('/payouts'))).unpaidTotal).toBe(3000);
 });

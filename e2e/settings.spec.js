@@ -66,6 +66,10 @@ test('a banner opens its thread, keeps quiet there, and obeys the settings', asy
   expect(await bannerOf(page).count()).toBe(0);
   await openRequest(server, { sharer, asker: other });
   await expect(bannerOf(page)).toContainText('Another sent you a request');
+  const [banner, back] = await Promise.all(
+    [bannerOf(page), button(page, 'Back')].map((part) => part.boundingBox()),
+  );
+  expect(banner.y).toBeGreaterThanOrEqual(back.y + back.height);
   await expect(bannerOf(page)).toBeHidden();
 
   await page.goto('/app/profile/notifications');

@@ -33,6 +33,7 @@ test('Sharer Setup saves topics, price and hours in Japan time, and leads to Chi
   await button(page, 'Save and continue').click();
   await expect(page.getByText('Phone numbers can’t be shared.')).toBeVisible();
   await expect(page.getByText('Choose at least one topic.')).toBeVisible();
+  await expect(page.getByText('Please check: What you can talk about')).toBeInViewport();
 
   await page.getByRole('textbox', { name: 'Introduction' }).fill('Ask me about the interview.');
   await page.getByRole('checkbox', { name: 'Interview' }).click();
@@ -167,15 +168,19 @@ test('a sharer previews their card, pauses, and resumes from Requests', async ({
   openApp,
 }) => {
   const sharer = await createSharer(server);
-  const page = await openApp(sharer, { path: '/app/profile/sharer' });
-  await button(page, 'Preview my card').click();
+  const page = await openApp(sharer, { path: '/app/profile' });
+  await button(page, 'Preview as askers see it').click();
   await expect(page.getByLabel('Verified school: 開成中学校').first()).toBeVisible();
   await button(page, 'Back').click();
-  await page.getByRole('switch', { name: 'Pause my profile' }).click();
-  await expect(page.getByRole('switch', { name: 'Pause my profile' })).toBeChecked();
+  await page.getByRole('switch', { name: 'Pause new requests' }).click();
+  await expect.poll(async () => (await succeeds(sharer.get('/profile'))).active).toBe(false);
 
   await page.goto('/app/requests');
+  await expect(page.getByText('No requests right now')).toBeVisible();
+  await expect(button(page, 'Resume')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Edit profile/ })).toBeHidden();
   await button(page, 'Resume').click();
   await expect(page.getByText('Your profile is paused')).toBeHidden();
+  await expect(page.getByRole('button', { name: /^Edit profile/ })).toBeVisible();
   expect((await succeeds(sharer.get('/profile'))).active).toBe(true);
 });

@@ -2,20 +2,33 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import NoticeBanner from '../Screens/Common/Notices/NoticeBanner';
+import { useIsWide } from '../Src/Hooks/useIsWide';
 import { useReducedMotion } from '../Src/Hooks/useReducedMotion';
 import { useSession } from '../Src/Hooks/useSession';
 import { usePalette } from '../Src/Theme';
-import { AboveScreens } from './accountChrome';
 import { linking } from './linking';
 import RoleTabs from './RoleTabs';
 import { STACK } from './screens';
 import ScreenSlot from './ScreenSlot';
+import Sidebar from './Sidebar';
 
 const Stack = createNativeStackNavigator();
 
 const NEW_SHARER = { index: 1, routes: [{ name: 'Tabs' }, { name: 'SharerSetup' }] };
 
 const inSlot = ({ children }) => <ScreenSlot>{children}</ScreenSlot>;
+const inFrame = (props) => <Frame {...props} />;
+
+function Frame({ state, children }) {
+  return (
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      {useIsWide() && <Sidebar state={state} />}
+      <View style={{ flex: 1 }}>{children}</View>
+    </View>
+  );
+}
 
 function navigationTheme({ scheme, link, page, bar, text, border }) {
   const colors = {
@@ -44,6 +57,7 @@ export default function AccountNavigator() {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator
+        layout={inFrame}
         screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
       >
         <Stack.Screen name="Tabs" component={RoleTabs} />
@@ -56,7 +70,7 @@ export default function AccountNavigator() {
           />
         ))}
       </Stack.Navigator>
-      <AboveScreens />
+      <NoticeBanner />
     </NavigationContainer>
   );
 }

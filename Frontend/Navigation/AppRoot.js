@@ -15,6 +15,7 @@ import { usePalette } from '../Src/Theme';
 import { fonts } from '../Src/Theme/fonts';
 import { dressHost } from '../utils/host';
 import AccountNavigator from './AccountNavigator';
+import CrashGuard from './CrashGuard';
 
 /** Sign-in and Role Choice come before the navigator, so a link waits untouched until they end. */
 export default function AppRoot() {
@@ -30,12 +31,14 @@ export default function AppRoot() {
   return (
     <View style={{ flex: 1, backgroundColor: palette.page }}>
       <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
-      {ready && status === 'signedOut' && <SignIn />}
-      {ready && status === 'signedIn' && (
-        <QueryClientProvider key={account.userId} client={account.queryClient}>
-          <SignedIn />
-        </QueryClientProvider>
-      )}
+      <CrashGuard>
+        {ready && status === 'signedOut' && <SignIn />}
+        {ready && status === 'signedIn' && (
+          <QueryClientProvider key={account.userId} client={account.queryClient}>
+            <SignedIn />
+          </QueryClientProvider>
+        )}
+      </CrashGuard>
       <ToastHost />
     </View>
   );

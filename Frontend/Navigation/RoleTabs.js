@@ -9,6 +9,7 @@ const Tabs = createBottomTabNavigator();
 
 const inSlot = ({ children }) => <ScreenSlot isTab>{children}</ScreenSlot>;
 const drawBar = (props) => <TabBar {...props} />;
+const noBar = () => null;
 
 /**
  * Holds the tabs of all the person's roles, while the bar shows the active role's. A link or a
@@ -29,10 +30,10 @@ export default function RoleTabs() {
   return (
     <Tabs.Navigator
       backBehavior="history"
-      tabBar={drawBar}
+      tabBar={wide ? noBar : drawBar}
       screenLayout={inSlot}
       screenListeners={followTab}
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false }}
     >
       {names.map((name) => (
         <Tabs.Screen key={name} name={name} getComponent={TABS[name].getComponent} />

@@ -8,6 +8,8 @@ const look = sharedStyle((variant, color, center) => ({
   ...typeScale[variant],
   color,
   flexShrink: 1,
+  // Without it, a browser lets one long word push its row off the screen.
+  minWidth: 0,
   ...(center && CENTRED),
 }));
 

@@ -2,6 +2,7 @@ import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from '../Src/Hooks/useStore';
+import { i18n } from '../Src/Locales';
 import { radius, useStyles } from '../Src/Theme';
 import { createStore } from '../utils/createStore';
 import AppText from './AppText';
@@ -24,6 +25,10 @@ export function confirm(options) {
   answer(false);
   return new Promise((resolve) => dialogs.set({ question: { ...options, resolve } }));
 }
+
+/** Resolves to whether unsaved typing may be thrown away. */
+export const confirmDiscard = () =>
+  confirm({ ...i18n.t('common.discardDialog', { returnObjects: true }), danger: true });
 
 export const useIsAsking = () => useStore(dialogs).question !== null;
 

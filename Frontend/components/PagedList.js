@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useContext, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../Src/Hooks/useOnline';
 import { itemsOf } from '../Src/Hooks/usePagedQuery';
 import { size } from '../Src/Theme';
 import { ErrorNote } from './Form';
 import QueryView, { Spinner } from './QueryView';
+import { ScreenPlace } from './Screen';
 
 const byId = (item) => item.id;
 const Gap = () => <View style={styles.gap} />;
@@ -18,6 +19,7 @@ export default function PagedList({ query, rows, header, empty, ...rest }) {
   const { data, error, isFetching, isFetchingNextPage, isFetchNextPageError } = query;
   const items = useMemo(() => rows ?? itemsOf({ data }), [rows, data]);
   const online = useOnline();
+  const { isTab } = useContext(ScreenPlace);
   const [pulled, setPulled] = useState(false);
   const refresh = () => {
     if (!online) return;
@@ -34,6 +36,8 @@ export default function PagedList({ query, rows, header, empty, ...rest }) {
   );
   return (
     <FlashList
+      // Rows may hold nothing to focus, and the keyboard must still scroll them.
+      tabIndex={0}
       data={items}
       keyExtractor={byId}
       ItemSeparatorComponent={Gap}
@@ -54,14 +58,15 @@ export default function PagedList({ query, rows, header, empty, ...rest }) {
       // Left on, a row that arrives at the top would be added out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={isTab ? styles.underTitle : styles.underBar}
       {...rest}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: size.gutter, paddingTop: 8, paddingBottom: 24 },
+  underTitle: { padding: size.gutter, paddingTop: 8, paddingBottom: 24 },
+  underBar: { padding: size.gutter, paddingBottom: 24 },
   gap: { height: 10 },
   failure: { paddingVertical: 10 },
 });

@@ -4,6 +4,7 @@ import { useErrorText } from '../Src/Hooks/useErrorText';
 import { recheckConnection } from '../Src/Hooks/useOnline';
 import { usePalette } from '../Src/Theme';
 import EmptyView from './EmptyView';
+import { useGoBack } from './TopBar';
 
 export function Spinner() {
   const { t } = useTranslation();
@@ -16,12 +17,27 @@ export function Spinner() {
   );
 }
 
+/** For a record that is gone or was never there, which no retry would bring back. */
+export function NotFound() {
+  const { t } = useTranslation();
+  return (
+    <EmptyView
+      icon="help-circle-outline"
+      title={t('common.notFoundTitle')}
+      text={t('common.notFoundText')}
+      action={t('common.goBack')}
+      onAction={useGoBack()}
+    />
+  );
+}
+
 /** Calls `children(data)` once there is data, even cached. Until then: loading, offline or error. */
 export default function QueryView({ query, children }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   if (query.data !== undefined) return children(query.data);
   if (query.isFetching || !(query.isPaused || query.error)) return <Spinner />;
+  if (query.error?.code === 'not_found') return <NotFound />;
 
   const offline = query.isPaused || query.error.code === 'offline';
   const retry = () => {

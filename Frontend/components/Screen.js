@@ -11,8 +11,8 @@ import TopBar from './TopBar';
 export const ScreenPlace = createContext({});
 
 /**
- * The frame of every screen. A tab gets a large title, and any other screen a bar with Back
- * (`onBack={null}` hides that). `scroll={false}` gives the children the whole unpadded body.
+ * The frame of every screen. A tab gets a large title, and any other screen a bar with Back.
+ * `scroll={false}` gives the children the whole unpadded body.
  */
 export default function Screen({
   title,

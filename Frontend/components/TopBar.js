@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStyles } from '../Src/Theme';
+import { size, useStyles } from '../Src/Theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { Column, Row } from './layout';
@@ -13,7 +13,7 @@ export function useGoBack() {
   return () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
 }
 
-export default function TopBar({ title, subtitle, start, actions, onBack, column }) {
+export default function TopBar({ title, subtitle, start, actions, column }) {
   const { t } = useTranslation();
   const styles = useStyles(build);
   const goBack = useGoBack();
@@ -21,10 +21,8 @@ export default function TopBar({ title, subtitle, start, actions, onBack, column
   return (
     <View style={[styles.bar, { paddingTop: top }]}>
       <Row gap={0} style={[styles.content, column]}>
-        {onBack !== null && (
-          <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? goBack} />
-        )}
-        <Row grow gap={10} style={onBack === null && styles.inset}>
+        <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
+        <Row grow gap={10}>
           {start}
           <Column grow gap={0}>
             <AppText role="heading" variant="bar" numberOfLines={1}>
@@ -45,6 +43,5 @@ export default function TopBar({ title, subtitle, start, actions, onBack, column
 
 const build = (palette) => ({
   bar: { backgroundColor: palette.bar, borderBottomWidth: 1, borderBottomColor: palette.border },
-  content: { minHeight: 56, paddingHorizontal: 4 },
-  inset: { paddingLeft: 12 },
+  content: { minHeight: size.bar, paddingHorizontal: 4 },
 });

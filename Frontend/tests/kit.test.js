@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppText, confirm, PagedList, Screen } from '../components';
+import CrashGuard from '../Navigation/CrashGuard';
 import { api } from '../Src/apiClient';
 import { usePagedQuery } from '../Src/Hooks/usePagedQuery';
 import { answerWith, TIMED_OUT } from './support/network';
@@ -43,6 +44,21 @@ test('a list opened offline says so, and loads by itself on reconnecting', async
   await renderScreen(List);
   await screen.findByText('You are offline');
   await act(async () => onlineManager.setOnline(true));
+  await screen.findByText('two');
+});
+
+test('an answer that breaks a screen leaves Retry, which fetches it anew', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  answerWith(() => ({ body: { items: [null], nextCursor: null } }));
+  await renderScreen(() => (
+    <CrashGuard>
+      <List />
+    </CrashGuard>
+  ));
+  await screen.findByText('This screen ran into a problem');
+  logged.mockRestore();
+  servePages();
+  press('Retry');
   await screen.findByText('two');
 });
 

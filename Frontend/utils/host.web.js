@@ -9,6 +9,8 @@ export function forgetLink() {
 export function dressHost({ palette, language }) {
   const root = document.documentElement;
   root.lang = language;
+  // No line starts with a small kana or a long-vowel mark.
+  root.style.lineBreak = 'strict';
   root.style.colorScheme = palette.scheme;
   root.style.backgroundColor = palette.page;
 }

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   fetchPayoutMonths,
   fetchPayouts,
+  fetchPayoutTotals,
   postPaid,
   savePayoutFile,
 } from '../Services/operatorDesk';
@@ -14,6 +15,13 @@ export const usePayoutMonths = () =>
   useQuery({
     queryKey: [...PAYOUTS, 'months'],
     queryFn: ({ signal }) => fetchPayoutMonths(signal),
+  });
+
+export const usePayoutTotals = (month) =>
+  useQuery({
+    queryKey: [...PAYOUTS, 'totals', month],
+    queryFn: ({ signal }) => fetchPayoutTotals(month, signal),
+    staleTime: 0,
   });
 
 /** One month's payouts by sharer. filter: `{ month, status? }`. */

@@ -27,6 +27,9 @@ export const postDecision = (childId, decision, body) =>
 export const fetchPayoutMonths = async (signal) =>
   (await api.get('/operator/payouts/months', { signal })).items;
 
+export const fetchPayoutTotals = (month, signal) =>
+  api.get('/operator/payouts/totals', { params: { month }, signal });
+
 export const fetchPayouts = (params, signal) => api.get('/operator/payouts', { params, signal });
 
 export const postPaid = (ids) => api.post('/operator/payouts/paid', { ids });

@@ -6,11 +6,13 @@ export const size = {
   gutter: 16,
   target: 44,
   control: 52,
+  bar: 56,
   // Room under a focused field for its error and counter.
   aboveKeyboard: 48,
   column: 640,
   wideColumn: 1120,
   sidebarFrom: 768,
+  twoColumnsFrom: 1024,
 };
 
 export const typeScale = {

@@ -4,7 +4,14 @@ import { questionSchema } from '@advice/shared/schemas/search.js';
 import { TOPICS } from '@advice/shared/topics.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, FormControl, FormText, Sheet, TopicChooser } from '../../../components';
+import {
+  Button,
+  confirmDiscard,
+  FormControl,
+  FormText,
+  Sheet,
+  TopicChooser,
+} from '../../../components';
 import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
 import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
 
@@ -39,8 +46,7 @@ export default function QuestionSheet({ text, onClose }) {
   };
   async function close() {
     const unsaved = question !== search.question || cramSchool !== search.cramSchool;
-    const dialog = { ...t('common.discardDialog', { returnObjects: true }), danger: true };
-    if (!unsaved || (await confirm(dialog))) onClose();
+    if (!unsaved || (await confirmDiscard())) onClose();
   }
 
   const clear = question ? (

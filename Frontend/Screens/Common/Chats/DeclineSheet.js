@@ -1,7 +1,7 @@
 import { LENGTH } from '@advice/shared/limits.js';
 import { declineSchema } from '@advice/shared/schemas/arranging.js';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, FormFailure, FormText, Sheet, toast } from '../../../components';
+import { Button, confirmDiscard, FormFailure, FormText, Sheet, toast } from '../../../components';
 import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
 import { useAnswerRequest } from '../../../Src/Hooks/useRequests';
 import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
@@ -20,8 +20,7 @@ export default function DeclineSheet({ request, onClose }) {
     },
   });
   async function leave() {
-    const question = { ...t('common.discardDialog', { returnObjects: true }), danger: true };
-    if (!form.dirty || (await confirm(question))) onClose();
+    if (!form.dirty || (await confirmDiscard())) onClose();
   }
   const footer = (
     <>

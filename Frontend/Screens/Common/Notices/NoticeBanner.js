@@ -6,15 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton, Tap } from '../../../components';
 import { useNoticeFeed } from '../../../Src/Hooks/useNotices';
 import { useReducedMotion } from '../../../Src/Hooks/useReducedMotion';
-import { radius, useStyles } from '../../../Src/Theme';
+import { radius, size, useStyles } from '../../../Src/Theme';
 import NoticeLine, { useNoticeWords } from './NoticeLine';
 import { isShownBy, useOpenNotice } from './noticeSubjects';
 
 const SHOWN_MS = 5000;
-const OUT_OF_SIGHT = -200;
 const useNativeDriver = Platform.OS !== 'web';
 
-/** Drawn above every screen, so its `navigation` is the container's. */
+/** Floats under every screen's title bar, clear of its controls. `navigation` is the container's. */
 export default function NoticeBanner() {
   const styles = useStyles(build);
   const navigation = useNavigation();
@@ -26,25 +25,26 @@ export default function NoticeBanner() {
     [attach, navigation],
   );
   return (
-    <View aria-live="polite" style={[styles.place, { top: top + 8 }]}>
+    <View aria-live="polite" style={[styles.place, { top: top + size.bar + 8 }]}>
       {banner && <Banner key={banner.notice.id} {...banner} still={still} onGone={dismiss} />}
     </View>
   );
 }
 
 function useSpringIn(still, onGone) {
-  const [offset] = useState(() => new Animated.Value(still ? 0 : OUT_OF_SIGHT));
+  const [shown] = useState(() => new Animated.Value(still ? 1 : 0));
   useEffect(() => {
-    Animated.spring(offset, { toValue: 0, speed: 14, bounciness: 6, useNativeDriver }).start();
+    Animated.spring(shown, { toValue: 1, speed: 14, bounciness: 6, useNativeDriver }).start();
     const duration = still ? 0 : 200;
-    const leave = Animated.timing(offset, { toValue: OUT_OF_SIGHT, duration, useNativeDriver });
+    const leave = Animated.timing(shown, { toValue: 0, duration, useNativeDriver });
     const timers = [
       setTimeout(() => leave.start(), SHOWN_MS),
       setTimeout(onGone, SHOWN_MS + duration),
     ];
     return () => timers.forEach(clearTimeout);
-  }, [offset, still, onGone]);
-  return { transform: [{ translateY: offset }] };
+  }, [shown, still, onGone]);
+  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [-8, 0] });
+  return { opacity: shown, transform: [{ translateY }] };
 }
 
 function Banner({ notice, others, still, onGone }) {
@@ -83,12 +83,12 @@ const build = (palette) => ({
     position: 'absolute',
     left: 12,
     right: 12,
-    alignItems: 'center',
+    alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
   banner: {
     width: '100%',
-    maxWidth: 480,
+    maxWidth: 420,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: 4,

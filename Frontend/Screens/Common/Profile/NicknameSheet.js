@@ -2,7 +2,7 @@ import { LENGTH } from '@advice/shared/limits.js';
 import { accountChangeSchema } from '@advice/shared/schemas/accounts.js';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, FormFailure, FormText, Sheet, toast } from '../../../components';
+import { Button, confirmDiscard, FormFailure, FormText, Sheet, toast } from '../../../components';
 import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
 import { updateMe, useMe } from '../../../Src/Hooks/useSession';
 
@@ -20,8 +20,7 @@ export default function NicknameSheet({ onClose }) {
     },
   });
   const close = async () => {
-    const question = { ...t('common.discardDialog', { returnObjects: true }), danger: true };
-    if (!form.dirty || (await confirm(question))) onClose();
+    if (!form.dirty || (await confirmDiscard())) onClose();
   };
   return (
     <Sheet

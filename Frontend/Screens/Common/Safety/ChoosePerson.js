@@ -21,8 +21,7 @@ function ThreadChoice({ thread, onChoose }) {
       <ListRow
         start={<InitialCircle name={nickname} />}
         title={name}
-        detail={school}
-        value={format.date(thread.createdAt)}
+        detail={[format.date(thread.createdAt), school].filter(Boolean).join(' · ')}
         onPress={() => onChoose({ userId: thread.counterpart.id, requestId: thread.id })}
       />
     </Panel>
@@ -39,7 +38,7 @@ export default function ChoosePerson({ onChoose }) {
         query={query}
         header={
           itemsOf(query).length > 0 && (
-            <AppText role="heading" aria-level={2} variant="heading" style={{ marginVertical: 12 }}>
+            <AppText role="heading" aria-level={2} variant="heading" style={{ marginBottom: 12 }}>
               {t('safety.report.who')}
             </AppText>
           )

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import {
   Button,
   Column,
@@ -8,15 +7,18 @@ import {
   ErrorNote,
   PagedList,
   Pill,
+  PillStrip,
   QueryView,
   Row,
   Screen,
-  Segments,
 } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useIsWide } from '../../../Src/Hooks/useIsWide';
 import { usePayoutMonths, usePayouts, useSavePayoutFile } from '../../../Src/Hooks/usePayouts';
 import { useRefetchOnFocus } from '../../../Src/Hooks/useRefetchOnFocus';
 import { size } from '../../../Src/Theme';
+import ListFilter from '../ListFilter';
+import MonthTotals from './MonthTotals';
 import SharerPayouts from './SharerPayouts';
 
 const FILTERS = ['all', 'unpaid', 'paid'];
@@ -27,7 +29,7 @@ export default function Payouts() {
   useRefetchOnFocus(query);
   if (query.data?.length > 0) return <Ledger months={query.data} />;
   return (
-    <Screen title={t('common.tabs.Payouts')}>
+    <Screen wide title={t('common.tabs.Payouts')}>
       <QueryView query={query}>
         {() => (
           <EmptyView
@@ -57,16 +59,19 @@ function Ledger({ months }) {
   const download = () => file.mutate({ ...filter, language: i18n.language });
 
   const filters = (
-    <Column gap={4} style={{ paddingHorizontal: size.gutter, paddingBottom: 4 }}>
-      <MonthPills months={months} value={month} onChange={setMonth} />
-      <Segments
+    <>
+      <Column gap={4} style={{ paddingHorizontal: size.gutter }}>
+        <ErrorNote error={file.error} onRetry={download} />
+        <MonthPills months={months} value={month} onChange={setMonth} />
+      </Column>
+      <ListFilter
         label={t('operator.payouts.filter')}
-        options={FILTERS.map((value) => ({ value, title: t(`operator.payouts.filters.${value}`) }))}
+        choices={FILTERS}
+        titleOf={(value) => t(`operator.payouts.filters.${value}`)}
         value={shown}
         onChange={setShown}
       />
-      <ErrorNote error={file.error} onRetry={download} />
-    </Column>
+    </>
   );
   const csv = (
     <Button
@@ -79,9 +84,10 @@ function Ledger({ months }) {
     />
   );
   return (
-    <Screen title={t('common.tabs.Payouts')} actions={csv} pinned={filters} scroll={false}>
+    <Screen wide title={t('common.tabs.Payouts')} actions={csv} pinned={filters} scroll={false}>
       <PagedList
         query={query}
+        header={<MonthTotals month={month} />}
         // The key keeps a recycled row from showing another sharer's error.
         renderItem={({ item }) => <SharerPayouts key={month + item.id} group={item} />}
         empty={
@@ -99,9 +105,16 @@ function Ledger({ months }) {
 function MonthPills({ months, value, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const wide = useIsWide();
   return (
-    <ScrollView horizontal>
-      <Row gap={6} role="radiogroup" aria-label={t('operator.payouts.month')}>
+    <PillStrip>
+      <Row
+        gap={6}
+        wrap={wide}
+        grow={wide}
+        role="radiogroup"
+        aria-label={t('operator.payouts.month')}
+      >
         {months.map(({ month, hasUnpaid }) => (
           <Pill
             key={month}
@@ -118,6 +131,6 @@ function MonthPills({ months, value, onChange }) {
           />
         ))}
       </Row>
-    </ScrollView>
+    </PillStrip>
   );
 }

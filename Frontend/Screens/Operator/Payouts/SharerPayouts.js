@@ -13,6 +13,7 @@ import {
   toast,
 } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useIsWide } from '../../../Src/Hooks/useIsWide';
 import { useMarkPaid } from '../../../Src/Hooks/usePayouts';
 import { useMe } from '../../../Src/Hooks/useSession';
 
@@ -20,6 +21,7 @@ import { useMe } from '../../../Src/Hooks/useSession';
 export default function SharerPayouts({ group: { sharer, total, payouts } }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const wide = useIsWide();
   const isOwn = sharer.id === useMe().id;
   const name = sharer.nickname ?? t('common.deletedUser');
   const unpaid = payouts.filter(({ status }) => status === 'unpaid');
@@ -66,6 +68,7 @@ export default function SharerPayouts({ group: { sharer, total, payouts } }) {
         <Button
           compact
           kind="outline"
+          style={wide && { alignSelf: 'flex-end' }}
           title={t('operator.payouts.markAll', { amount: sumOf(unpaid) })}
           busy={marking.isPending}
           onPress={() => mark(unpaid)}
@@ -79,8 +82,8 @@ function PayoutLine({ payout: { asker, callAt, amount, status, paidAt, pairCalls
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Row top gap={12}>
-      <Column grow gap={2}>
+    <Row top wrap>
+      <Column gap={2} style={{ flexGrow: 1, flexBasis: 140 }}>
         <AppText variant="strong">{asker.nickname ?? t('common.deletedUser')}</AppText>
         <AppText variant="caption" color="secondary">
           {t('common.japanTime', { time: format.japan.dayTime(callAt) })}
@@ -92,7 +95,7 @@ function PayoutLine({ payout: { asker, callAt, amount, status, paidAt, pairCalls
           {t('operator.payouts.pairCalls', { count: pairCalls })}
         </AppText>
       </Column>
-      <Column gap={0} style={{ alignItems: 'flex-end' }}>
+      <Column gap={0} style={{ alignItems: 'flex-end', marginLeft: 'auto' }}>
         <Row>
           <StatusTag kind="payout" status={status} />
           <AppText variant="strong">{format.yen(amount)}</AppText>

@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { AppText, Column, InitialCircle, Panel, Row, Rule, Tag } from '../../../components';
 import Quote from '../../../components/Quote';
 import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useHasTwoColumns } from '../../../Src/Hooks/useIsWide';
 import ReportActions from './ReportActions';
 import ReportedBooking from './ReportedBooking';
-
-// Beside the sidebar, two columns need this much.
-const TWO_COLUMNS_FROM = 1024;
 
 export default function ReportCard({ report }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const beside = useWindowDimensions().width >= TWO_COLUMNS_FROM;
+  const beside = useHasTwoColumns();
   const { reporter, target, booking } = report;
   const named = (person) => person.nickname ?? t('common.deletedUser');
   const nameOf = (id) => named(id === target.id ? target : reporter);

@@ -1,10 +1,9 @@
 import { REPORT_STATUSES } from '@advice/shared/reportLifecycle.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { EmptyView, IconButton, PagedList, Screen, Segments } from '../../../components';
+import { EmptyView, IconButton, PagedList, Screen } from '../../../components';
 import { useReports } from '../../../Src/Hooks/useReports';
-import { size } from '../../../Src/Theme';
+import ListFilter from '../ListFilter';
 import ReportCard from './ReportCard';
 
 export default function Reports() {
@@ -20,20 +19,17 @@ export default function Reports() {
         <IconButton
           icon="refresh"
           color="link"
-          label={t('safety.queue.refresh')}
+          label={t('operator.refresh')}
           onPress={() => query.refetch()}
         />
       }
       pinned={
-        <Segments
+        <ListFilter
           label={t('safety.queue.show')}
-          options={REPORT_STATUSES.map((value) => ({
-            value,
-            title: t(`safety.queue.status.${value}`),
-          }))}
+          choices={REPORT_STATUSES}
+          titleOf={(value) => t(`safety.queue.status.${value}`)}
           value={status}
           onChange={setStatus}
-          style={styles.filter}
         />
       }
     >
@@ -51,7 +47,3 @@ export default function Reports() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  filter: { maxWidth: 480, marginHorizontal: size.gutter, marginVertical: 4 },
-});

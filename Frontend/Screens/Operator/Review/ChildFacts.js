@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Column, Note, Panel, Row, Rule, StatusTag } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { serverNow } from '../../../utils/serverTime';
+import Facts from '../Facts';
 
 /** What the sharer entered, to be held against the document. */
 export default function ChildFacts({ child }) {
@@ -34,18 +35,7 @@ export default function ChildFacts({ child }) {
       </Row>
       {rolledOver && <Note text={t('operator.review.rolledOver')} />}
       <Rule />
-      {Object.entries(facts)
-        .filter(([, value]) => value)
-        .map(([name, value]) => (
-          <Row top key={name}>
-            <AppText variant="small" color="secondary" style={{ flex: 2 }}>
-              {t(`operator.facts.${name}`)}
-            </AppText>
-            <AppText variant="label" style={{ flex: 3 }}>
-              {value}
-            </AppText>
-          </Row>
-        ))}
+      <Facts facts={facts} labelOf={(name) => t(`operator.facts.${name}`)} />
     </Panel>
   );
 }

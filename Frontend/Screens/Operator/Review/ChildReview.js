@@ -10,7 +10,7 @@ import {
   toast,
   useGoBack,
 } from '../../../components';
-import { useIsWide } from '../../../Src/Hooks/useIsWide';
+import { useHasTwoColumns } from '../../../Src/Hooks/useIsWide';
 import { useChildForReview, useDecision, useProof } from '../../../Src/Hooks/useReview';
 import { useMe } from '../../../Src/Hooks/useSession';
 import ChildFacts from './ChildFacts';
@@ -65,7 +65,7 @@ export default function ChildReview({ route }) {
 }
 
 function Examination({ child, decide, busy, error }) {
-  const wide = useIsWide();
+  const wide = useHasTwoColumns();
   const { height } = useWindowDimensions();
   const proof = useProof(child);
   const viewer = (

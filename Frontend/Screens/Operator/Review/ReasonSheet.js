@@ -1,7 +1,7 @@
 import { LENGTH } from '@advice/shared/limits.js';
 import { reasonSchema } from '@advice/shared/schemas/operator.js';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, FormFailure, FormText, Sheet } from '../../../components';
+import { Button, confirmDiscard, FormFailure, FormText, Sheet } from '../../../components';
 import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
 
 /** Takes the reason that the sharer will read. decision: reject or request-proof. */
@@ -13,8 +13,7 @@ export default function ReasonSheet({ decision, decide, onClose }) {
     onSubmit: ({ reason }) => decide({ decision, reason }),
   });
   async function close() {
-    const question = { ...t('common.discardDialog', { returnObjects: true }), danger: true };
-    if (!form.dirty || (await confirm(question))) onClose();
+    if (!form.dirty || (await confirmDiscard())) onClose();
   }
   return (
     <Sheet

@@ -10,14 +10,13 @@ import {
   Panel,
   Row,
   Screen,
-  Segments,
   Tag,
 } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useRefetchOnFocus } from '../../../Src/Hooks/useRefetchOnFocus';
 import { useReviewList } from '../../../Src/Hooks/useReview';
 import { useMe } from '../../../Src/Hooks/useSession';
-import { size } from '../../../Src/Theme';
+import ListFilter from '../ListFilter';
 
 const LISTS = ['pending', 'approved'];
 
@@ -27,16 +26,16 @@ export default function ReviewQueue({ navigation }) {
   const query = useReviewList(list);
   useRefetchOnFocus(query);
   const lists = (
-    <Segments
+    <ListFilter
       label={t('operator.review.lists')}
-      options={LISTS.map((value) => ({ value, title: t(`operator.review.${value}.name`) }))}
+      choices={LISTS}
+      titleOf={(value) => t(`operator.review.${value}.name`)}
       value={list}
       onChange={setList}
-      style={{ marginHorizontal: size.gutter, marginVertical: 4 }}
     />
   );
   return (
-    <Screen title={t('operator.review.title')} pinned={lists} scroll={false}>
+    <Screen wide title={t('operator.review.title')} pinned={lists} scroll={false}>
       <PagedList
         key={list}
         query={query}

@@ -11,7 +11,6 @@ import { schoolById } from '@advice/shared/schools.js';
 import { MINUTE } from '@advice/shared/time.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import {
   Button,
   Column,
@@ -21,6 +20,7 @@ import {
   Note,
   Panel,
   Pill,
+  PillStrip,
   Screen,
   Segments,
   toast,
@@ -38,6 +38,15 @@ import ProofField from './ProofField';
 
 const IMAGE_FAULTS = ['too_large', 'unsupported_image', 'damaged_image', 'too_many_pixels'];
 const fieldForCode = Object.fromEntries(IMAGE_FAULTS.map((code) => [code, 'proof']));
+
+const LABELS = {
+  schoolId: 'sharer.child.school',
+  grade: 'sharer.child.grade',
+  entryYear: 'sharer.child.entryYear',
+  cramSchool: 'sharer.child.cramSchool',
+  examClass: 'sharer.child.examClass',
+  proof: 'sharer.proof.label',
+};
 
 function startingValues(child) {
   const {
@@ -71,7 +80,11 @@ export default function ChildForm({ title, child, onSubmitted }) {
   const optional = (key) => t('common.optional', { label: t(key) });
 
   return (
-    <Screen gap={20} title={title} footer={<FormFooter form={form} title={action} />}>
+    <Screen
+      gap={20}
+      title={title}
+      footer={<FormFooter form={form} title={action} labels={LABELS} />}
+    >
       {child && <ChildStateNote child={child} />}
       {child?.verification === 'approved' && <Note text={t('sharer.child.reviewAgain')} />}
       <SchoolField form={form} />
@@ -81,7 +94,7 @@ export default function ChildForm({ title, child, onSubmitted }) {
           form={form}
           name="cramSchool"
           length={LENGTH.cramSchool}
-          label={optional('sharer.child.cramSchool')}
+          label={optional(LABELS.cramSchool)}
           autoComplete="off"
         />
         <CramSuggestions form={form} />
@@ -90,12 +103,12 @@ export default function ChildForm({ title, child, onSubmitted }) {
         form={form}
         name="examClass"
         length={LENGTH.examClass}
-        label={optional('sharer.child.examClass')}
+        label={optional(LABELS.examClass)}
         placeholder={t('sharer.child.examClassExample')}
         hint={t('sharer.child.privacy')}
         autoComplete="off"
       />
-      <FormControl form={form} name="proof" label={t('sharer.proof.label')}>
+      <FormControl form={form} name="proof" label={t(LABELS.proof)}>
         {(field) => <ProofField {...field} onFile={!proofRequired} />}
       </FormControl>
     </Screen>
@@ -104,7 +117,7 @@ export default function ChildForm({ title, child, onSubmitted }) {
 
 function SchoolField({ form }) {
   const { t } = useTranslation();
-  const label = t('sharer.child.school');
+  const label = t(LABELS.schoolId);
   const school = schoolById(useWatch({ control: form.control, name: 'schoolId' }));
   return (
     <FormControl form={form} name="schoolId" label={label}>
@@ -145,18 +158,18 @@ function GradeFields({ form }) {
   const years = entryYears(now).map((value) => ({ value, title: String(value) }));
   return (
     <>
-      <FormControl form={form} name="grade" label={t('sharer.child.grade')}>
+      <FormControl form={form} name="grade" label={t(LABELS.grade)}>
         {({ value, onChange }) => (
           <Segments
-            label={t('sharer.child.grade')}
+            label={t(LABELS.grade)}
             options={grades}
             value={value}
             onChange={choose(onChange)}
           />
         )}
       </FormControl>
-      <FormControl form={form} name="entryYear" label={t('sharer.child.entryYear')}>
-        {(field) => <Segments {...field} label={t('sharer.child.entryYear')} options={years} />}
+      <FormControl form={form} name="entryYear" label={t(LABELS.entryYear)}>
+        {(field) => <Segments {...field} label={t(LABELS.entryYear)} options={years} />}
       </FormControl>
     </>
   );
@@ -167,10 +180,10 @@ function CramSuggestions({ form }) {
   if (typed) return null;
   const choose = (name) => form.setValue('cramSchool', name, { shouldDirty: true });
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 6 }}>
+    <PillStrip>
       {CRAM_SCHOOLS.map((name) => (
         <Pill key={name} title={name} onPress={() => choose(name)} />
       ))}
-    </ScrollView>
+    </PillStrip>
   );
 }

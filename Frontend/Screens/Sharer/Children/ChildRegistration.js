@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyView, QueryView, Screen, useGoBack } from '../../../components';
+import { Button, NotFound, QueryView, Screen, useGoBack } from '../../../components';
 import { useChildren } from '../../../Src/Hooks/useChildren';
-import { useErrorText } from '../../../Src/Hooks/useErrorText';
 import { useSettled } from '../../../Src/Hooks/useSettled';
 import ChildCard from './ChildCard';
 import ChildForm from './ChildForm';
@@ -10,7 +9,6 @@ import ChildForm from './ChildForm';
 /** Registers a child, or with `childId` changes one, and then shows where the review stands. */
 export default function ChildRegistration({ route }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const goBack = useGoBack();
   const query = useChildren();
   const settled = useSettled(query);
@@ -32,14 +30,7 @@ export default function ChildRegistration({ route }) {
   return (
     <Screen title={title}>
       <QueryView query={settled ? query : { ...query, data: undefined }}>
-        {() => (
-          <EmptyView
-            icon="school-outline"
-            title={errorText('not_found')}
-            action={t('common.back')}
-            onAction={goBack}
-          />
-        )}
+        {() => <NotFound />}
       </QueryView>
     </Screen>
   );

@@ -8,7 +8,6 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
-  Column,
   ErrorNote,
   Panel,
   Row,
@@ -49,17 +48,14 @@ export default function RequestCard({ request, onDecline, onFailure }) {
 
   return (
     <Panel role="group" aria-label={name}>
-      <Counterpart record={request}>
-        <Column gap={0} style={styles.price}>
-          <AppText variant="figure">{format.yen(request.price)}</AppText>
-          <AppText variant="caption" color="secondary">
-            {t('chats.requests.honorarium')}
-          </AppText>
-        </Column>
-      </Counterpart>
+      <Counterpart record={request} />
       {topics.length > 0 && <TopicPills topics={topics} />}
       <AppText selectable>{request.message}</AppText>
       <Rule />
+      <Row wrap between>
+        <AppText variant="label">{t('chats.requests.honorarium')}</AppText>
+        <AppText variant="figure">{format.yen(request.price)}</AppText>
+      </Row>
       <Row wrap between>
         <AppText variant="label">{t('chats.requests.times')}</AppText>
         {isOpen ? (
@@ -102,7 +98,6 @@ export default function RequestCard({ request, onDecline, onFailure }) {
 }
 
 const styles = StyleSheet.create({
-  price: { alignItems: 'flex-end' },
   decline: { flexGrow: 1, flexBasis: 90 },
   accept: { flexGrow: 2, flexBasis: 150 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, EmptyView, ErrorNote, PagedList, Screen } from '../../../components';
 import { useOpenRequests } from '../../../Src/Hooks/useRequests';
+import { useSharerStanding } from '../../../Src/Hooks/useSharerStanding';
 import DeclineSheet from '../../Common/Chats/DeclineSheet';
 import SharerStanding from '../Setup/SharerStanding';
 import RequestCard from './RequestCard';
@@ -10,13 +11,14 @@ import RequestCard from './RequestCard';
 export default function Requests({ navigation }) {
   const { t } = useTranslation();
   const query = useOpenRequests('sharer');
+  const standing = useSharerStanding();
   // These outlive their card, which leaves the list as soon as the request is no longer open.
   const [declining, setDeclining] = useState(null);
   const [failure, setFailure] = useState(null);
 
   const header = (
     <>
-      <SharerStanding style={styles.above} />
+      {standing && <SharerStanding standing={standing} style={styles.above} />}
       {failure?.code === 'request_not_open' && (
         <Column style={styles.above}>
           <ErrorNote error={failure} />
@@ -30,7 +32,8 @@ export default function Requests({ navigation }) {
       title={t('chats.requests.emptyTitle')}
       text={t('chats.requests.emptyText')}
       action={t('chats.requests.emptyAction')}
-      onAction={() => navigation.navigate('SharerSetup')}
+      // The standing has a next step of its own.
+      onAction={standing ? undefined : () => navigation.navigate('SharerSetup')}
     />
   );
   const renderRequest = ({ item }) => (

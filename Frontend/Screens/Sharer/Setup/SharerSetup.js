@@ -3,22 +3,16 @@ import { profileSchema } from '@advice/shared/schemas/sharers.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  ErrorNote,
   FormControl,
   FormText,
-  ListRow,
-  Panel,
   QueryView,
-  Rule,
   Screen,
-  SwitchRow,
   toast,
   TopicChooser,
   useGoBack,
   useLeaveGuard,
 } from '../../../components';
 import { useChildren } from '../../../Src/Hooks/useChildren';
-import { usePauseProfile } from '../../../Src/Hooks/usePauseProfile';
 import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
 import { useMe } from '../../../Src/Hooks/useSession';
 import { useSettled } from '../../../Src/Hooks/useSettled';
@@ -28,6 +22,14 @@ import AvailabilityGrid from './AvailabilityGrid';
 import PriceStepper from './PriceStepper';
 
 const BLANK = { intro: '', tags: [], pricePer30: 2000, availability: [] };
+
+const LABELS = {
+  nickname: 'sharer.setup.nickname',
+  intro: 'sharer.setup.intro',
+  tags: 'sharer.setup.topics',
+  pricePer30: 'sharer.setup.price',
+  availability: 'sharer.setup.availability',
+};
 
 export default function SharerSetup({ navigation }) {
   const { t } = useTranslation();
@@ -42,7 +44,7 @@ export default function SharerSetup({ navigation }) {
 
 function ProfileForm({ profile, navigation }) {
   const { t } = useTranslation();
-  const { id, nickname } = useMe();
+  const { nickname } = useMe();
   const goBack = useGoBack();
   const saveProfile = useSaveProfile();
   const children = useChildren().data;
@@ -66,19 +68,13 @@ function ProfileForm({ profile, navigation }) {
     <Screen
       gap={20}
       title={t('sharer.setup.title')}
-      footer={<FormFooter form={form} title={action} />}
+      footer={<FormFooter form={form} title={action} labels={LABELS} />}
     >
-      {!isNew && (
-        <Visibility
-          active={profile?.active}
-          onPreview={() => navigation.navigate('SharerDetail', { sharerId: id })}
-        />
-      )}
       <FormText
         form={form}
         name="nickname"
         length={LENGTH.nickname}
-        label={t('sharer.setup.nickname')}
+        label={t(LABELS.nickname)}
         autoComplete="off"
       />
       <FormText
@@ -86,45 +82,24 @@ function ProfileForm({ profile, navigation }) {
         form={form}
         name="intro"
         length={LENGTH.intro}
-        label={t('sharer.setup.intro')}
+        label={t(LABELS.intro)}
         placeholder={t('sharer.setup.introExample')}
         hint={t('sharer.setup.introHint')}
       />
-      <FormControl form={form} name="tags" label={t('sharer.setup.topics')}>
-        {(field) => <TopicChooser {...field} label={t('sharer.setup.topics')} />}
+      <FormControl form={form} name="tags" label={t(LABELS.tags)}>
+        {(field) => <TopicChooser {...field} label={t(LABELS.tags)} />}
       </FormControl>
       <FormControl
         form={form}
         name="pricePer30"
-        label={t('sharer.setup.price')}
+        label={t(LABELS.pricePer30)}
         hint={t('sharer.setup.priceHint')}
       >
         {(field) => <PriceStepper {...field} />}
       </FormControl>
-      <FormControl form={form} name="availability" label={t('sharer.setup.availability')}>
+      <FormControl form={form} name="availability" label={t(LABELS.availability)}>
         {(field) => <AvailabilityGrid {...field} />}
       </FormControl>
     </Screen>
-  );
-}
-
-function Visibility({ active, onPreview }) {
-  const { t } = useTranslation();
-  const pause = usePauseProfile();
-  return (
-    <>
-      <Panel flush>
-        <ListRow title={t('sharer.setup.preview')} onPress={onPreview} />
-        <Rule />
-        <SwitchRow
-          title={t('sharer.setup.pause')}
-          detail={t('sharer.setup.pauseHint')}
-          value={!active}
-          disabled={pause.isPending}
-          onChange={pause.mutate}
-        />
-      </Panel>
-      <ErrorNote error={pause.error} />
-    </>
   );
 }

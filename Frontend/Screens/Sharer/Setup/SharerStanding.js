@@ -1,11 +1,7 @@
-import { sharerStanding } from '@advice/shared/childLifecycle.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Column, ErrorNote, Note } from '../../../components';
-import { useChildren } from '../../../Src/Hooks/useChildren';
 import { usePauseProfile } from '../../../Src/Hooks/usePauseProfile';
-import { useRefetchOnFocus } from '../../../Src/Hooks/useRefetchOnFocus';
-import { useSharerProfile } from '../../../Src/Hooks/useSharerProfile';
 
 /** Each standing's look, and the screen of its next step. */
 const STANDINGS = {
@@ -18,17 +14,11 @@ const STANDINGS = {
   paused: { tone: 'warn', icon: 'pause-circle' },
 };
 
-/** The next step while askers cannot find the sharer, and nothing once they can. */
-export default function SharerStanding({ style }) {
+/** The next step while askers cannot find the sharer. */
+export default function SharerStanding({ standing, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const profile = useSharerProfile().data;
-  const query = useChildren();
-  useRefetchOnFocus(query);
-  const children = query.data;
   const pause = usePauseProfile();
-  const standing = profile !== undefined && children && sharerStanding(profile, children);
-  if (!standing) return null;
 
   const { screen, ...look } = STANDINGS[standing];
   return (

@@ -1,5 +1,5 @@
 export default {
-  refresh: 'Check again',
+  refresh: 'Refresh',
   own: 'Your own child',
   review: {
     title: 'Enrollment review',
@@ -63,6 +63,9 @@ export default {
     hasUnpaid: '{{month}}, with unpaid calls',
     filter: 'Status',
     filters: { all: 'All', unpaid: 'Unpaid', paid: 'Paid' },
+    totals: 'Totals for the month',
+    total_one: 'Total of {{count}} call',
+    total_other: 'Total of {{count}} calls',
     csv: 'Save CSV',
     sharerId: 'ID: {{id}}',
     pairCalls_one: 'This pair has talked once',

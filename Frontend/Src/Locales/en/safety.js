@@ -33,7 +33,7 @@ export default {
     reason: 'What happened?',
     example: 'What was said or done, and when',
     aboutBooking: 'It is about the call on {{time}}',
-    bookingHint: 'The operator can then cancel the booking or award its honorarium.',
+    bookingHint: 'The operator also sees the booking’s record, and can settle it if needed.',
     privacy: 'Only the operator reads your report. The other person is not told of it.',
     send: 'Send report',
     sent: {
@@ -52,7 +52,6 @@ export default {
 
   queue: {
     show: 'Reports to show',
-    refresh: 'Refresh',
     status: { open: 'Open', suspended: 'Suspended', resolved: 'Resolved' },
     empty: {
       open: { title: 'No open reports', text: 'New reports appear here, longest wait first.' },

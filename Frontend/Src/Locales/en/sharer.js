@@ -1,4 +1,6 @@
 export default {
+  checkFields: 'Please check: {{fields}}',
+  listSeparator: ', ',
   standing: {
     no_profile: {
       title: 'Set up your sharer profile',
@@ -38,7 +40,6 @@ export default {
   },
   setup: {
     title: 'Sharer profile',
-    preview: 'Preview my card',
     nickname: 'Nickname',
     intro: 'Introduction',
     introExample:
@@ -55,8 +56,6 @@ export default {
     cell: '{{day}} {{hours}}',
     everyDay: 'Every day {{hours}}',
     earlier: 'Show earlier hours',
-    pause: 'Pause my profile',
-    pauseHint: 'Hides you from search. Existing chats and bookings go on.',
     saveAndContinue: 'Save and continue',
   },
   children: {

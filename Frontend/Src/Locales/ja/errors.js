@@ -35,7 +35,7 @@ export default {
     search_expired: '検索結果が古くなりました。もう一度検索してください。',
     review_closed: '評価できるのは、通話の完了から14日以内に1回のみです。',
     already_decided: 'すでに処理されています。',
-    changed_since_shown: '表示した後に内容が変更されました。もう一度ご確認ください。',
+    changed_since_shown: '画面を開いた後に内容が変更されました。もう一度ご確認ください。',
     child_archived: '中学3年を修了したお子さまの情報は変更できません。',
     too_many_records: 'これ以上追加できません。不要なものを削除してください。',
     too_large: 'サイズが大きすぎます。画像は10MBまでです。',

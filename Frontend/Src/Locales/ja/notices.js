@@ -1,7 +1,7 @@
 export default {
   title: 'お知らせ',
   banner: '新しいお知らせ',
-  dismiss: 'お知らせを消す',
+  dismiss: 'お知らせを閉じる',
   new: '新着',
   count: '新着{{count}}件',
   others: 'ほか{{count}}件のお知らせ',

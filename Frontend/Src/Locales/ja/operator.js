@@ -1,5 +1,5 @@
 export default {
-  refresh: '最新の状態にする',
+  refresh: '更新',
   own: 'ご自身のお子さま',
   review: {
     title: '在籍確認の審査',
@@ -7,13 +7,13 @@ export default {
     lists: '一覧',
     pending: {
       name: '審査待ち',
-      emptyTitle: '審査待ちはありません',
+      emptyTitle: '審査待ちの書類はありません',
       emptyText: '書類が届くと、ここに表示されます。',
     },
     approved: {
       name: '承認済み',
       emptyTitle: '承認済みの登録はまだありません',
-      emptyText: '承認の古い順に並び、ここから新しい書類を依頼できます。',
+      emptyText: '承認日の古い順に並び、ここから新しい書類を依頼できます。',
     },
     submittedOn: '{{date}}に提出',
     approvedOn: '{{date}}に承認',
@@ -36,7 +36,7 @@ export default {
     reject: {
       action: '差し戻す',
       title: '書類を差し戻す',
-      effect: '理由は先輩保護者に表示され、再提出できます。',
+      effect: '入力した理由を先輩保護者に伝え、再提出をお願いします。',
       example: '例：発行日が写っていません。ページ全体を撮影してください。',
       send: '理由を送って差し戻す',
       done: '差し戻しました',
@@ -45,7 +45,7 @@ export default {
       action: '新しい書類を依頼',
       title: '新しい書類を依頼する',
       effect:
-        'この書類は消去され、新しい書類が承認されるまで検索に表示されません。予約済みの通話は続きます。',
+        'この書類は削除され、新しい書類が承認されるまで検索に表示されません。予約済みの通話は続きます。',
       example: '例：新年度の書類をお送りください。',
       send: '依頼を送る',
       done: '依頼を送りました',
@@ -56,13 +56,15 @@ export default {
     hasUnpaid: '{{month}}（未払いあり）',
     filter: '支払い状況',
     filters: { all: 'すべて', unpaid: '未払い', paid: '支払い済み' },
+    totals: 'この月の合計',
+    total: '合計（{{count}}件）',
     csv: 'CSVを保存',
     sharerId: 'ID：{{id}}',
     pairCalls: 'この2人の通話は計{{count}}回',
     markOne: 'この1件だけ記録',
     markAll: '{{amount}}を支払い済みにする',
     confirmTitle: '{{name}}さんに{{amount}}を支払いましたか？',
-    confirmText: 'アプリの外で行った支払いを記録します。取り消しはできません。',
+    confirmText: 'アプリ外で行った支払いを記録します。取り消しはできません。',
     confirmAction: '支払い済みにする',
     marked: '支払い済みにしました',
     alreadyPaid: {
@@ -72,7 +74,7 @@ export default {
     },
     emptyTitle: '支払いはまだありません',
     emptyText: '通話が完了するたびに、ここに追加されます。',
-    noneTitle: 'この月に該当はありません',
+    noneTitle: '該当する支払いはありません',
     noneText: '対象月か支払い状況を変えてください。',
   },
 };

@@ -33,7 +33,7 @@ export default {
     reason: '報告の内容',
     example: 'いつ、どのようなことがあったかをご記入ください',
     aboutBooking: '{{time}}の通話について',
-    bookingHint: '運営が予約の取り消しや謝礼の支払いを判断します。',
+    bookingHint: '運営が予約の記録も確認し、必要に応じて対応します。',
     privacy: '報告を読むのは運営だけです。報告したことは相手に伝わりません。',
     send: '報告を送信',
     sent: {
@@ -52,7 +52,6 @@ export default {
 
   queue: {
     show: '表示する報告',
-    refresh: '更新',
     status: { open: '未対応', suspended: '利用停止中', resolved: '対応済み' },
     empty: {
       open: { title: '未対応の報告はありません', text: '届いた報告が古い順に表示されます。' },
@@ -116,13 +115,13 @@ export default {
       done: '予約を取り消しました',
     },
     award: {
-      title: '謝礼を認める',
+      title: '謝礼を承認',
       dialog: {
-        title: '{{sharer}}さんに{{amount}}の謝礼を認めますか？',
+        title: '{{sharer}}さんへの謝礼{{amount}}を承認しますか？',
         message: '予約は「完了」になり、未払いの謝礼が記録されます。この操作は取り消せません。',
-        action: '謝礼を認める',
+        action: '承認する',
       },
-      done: '謝礼を認めました',
+      done: '謝礼を承認しました',
     },
   },
 };

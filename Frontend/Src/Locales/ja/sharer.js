@@ -1,4 +1,6 @@
 export default {
+  checkFields: '次の項目をご確認ください：{{fields}}',
+  listSeparator: '、',
   standing: {
     no_profile: {
       title: 'プロフィールを作成しましょう',
@@ -12,7 +14,7 @@ export default {
     },
     proof_missing: {
       title: '在籍確認の書類が未提出です',
-      text: '書類が届きしだい、審査を始めます。',
+      text: '書類が届き次第、審査を始めます。',
       action: '提出する',
     },
     proof_requested: {
@@ -38,7 +40,6 @@ export default {
   },
   setup: {
     title: '先輩保護者プロフィール',
-    preview: '相談者からの見え方を確認',
     nickname: 'ニックネーム',
     intro: '自己紹介',
     introExample: '例：小4から通塾し、4校を受験しました。2月の日程の組み方などをお話しできます。',
@@ -54,18 +55,16 @@ export default {
     cell: '{{day}}曜日 {{hours}}',
     everyDay: '毎日 {{hours}}',
     earlier: '早い時間も表示',
-    pause: '受付を休止する',
-    pauseHint: '検索に表示されなくなります。進行中のチャットと予約は続きます。',
     saveAndContinue: '保存して次へ',
   },
   children: {
-    title: 'お子さま',
+    title: 'お子さまの情報',
     add: 'お子さまを登録',
     emptyTitle: 'お子さまが未登録です',
     emptyText: '学校の書類を添えて登録すると、相談者の検索に表示されます。',
     entered: '{{year}}年度入学',
     states: {
-      pending: '運営が書類を確認しています。結果はお知らせでお伝えします。',
+      pending: '運営が書類を確認しています。結果が出たらお知らせします。',
       proof_missing: '書類が届いていないため、審査はまだ始まっていません。',
       archived: '中学3年を修了したため、検索には表示されません。',
     },
@@ -79,7 +78,7 @@ export default {
     removeDialog: {
       title: 'このお子さまの登録を削除しますか？',
       message:
-        '登録内容と書類を消去し、この学校の検索に表示されなくなります。進行中のチャットと予約は続きます。',
+        '登録内容と書類は削除され、この学校の検索結果に表示されなくなります。進行中のチャットと予約は続きます。',
       action: '削除する',
     },
   },
@@ -117,11 +116,11 @@ export default {
   earnings: {
     monthTotal: '{{month}}の合計',
     unpaidTotal: '未払いの合計',
-    howPaid: '謝礼は運営がアプリの外でお支払いします。月の区切りは日本時間です。',
+    howPaid: '謝礼は運営がアプリ外でお支払いします。月の区切りは日本時間です。',
     calls: '{{count}}件',
-    paidOn: '{{date}}に支払い',
+    paidOn: '支払日：{{date}}',
     emptyTitle: '謝礼はまだありません',
-    emptyText: '5分以上の通話がここに表示されます。',
+    emptyText: '5分以上通話すると、謝礼がここに表示されます。',
     emptyAction: 'リクエストを見る',
   },
 };

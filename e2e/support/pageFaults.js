@@ -1,0 +1,24 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+/** What axe rates serious or critical, in the page or `within` a selector. */
+export async function accessFaults(page, within = 'html') {
+  // The app has no frames, so axe can run in one step, without a second page.
+  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode();
+  const { violations } = await axe.include(within).analyze();
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+/** The text of whatever passes a side of the window, unless its strip scrolls that way. */
+export const overflowing = (page) =>
+  page.evaluate(() => {
+    const inStrip = ({ parentElement: parent }) =>
+      Boolean(parent) && (getComputedStyle(parent).overflowX === 'auto' || inStrip(parent));
+    return [...document.querySelectorAll('body *')]
+      .filter((element) => {
+        const { left, right, height } = element.getBoundingClientRect();
+        return height > 0 && (left < -1 || right > window.innerWidth + 1) && !inStrip(element);
+      })
+      .map((element) => element.textContent.slice(0, 80));
+  });
