@@ -33,7 +33,9 @@ test('Sharer Setup saves topics, price and hours in Japan time, and leads to Chi
   await button(page, 'Save and continue').click();
   await expect(page.getByText('Phone numbers can’t be shared.')).toBeVisible();
   await expect(page.getByText('Choose at least one topic.')).toBeVisible();
-  await expect(page.getByText('Please check: What you can talk about')).toBeInViewport();
+  await expect(
+    page.getByText('Please check: Introduction, What you can talk about'),
+  ).toBeInViewport();
 
   await page.getByRole('textbox', { name: 'Introduction' }).fill('Ask me about the interview.');
   await page.getByRole('checkbox', { name: 'Interview' }).click();

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from '../Src/Hooks/useReducedMotion';
 import { useStyles } from '../Src/Theme';
@@ -6,7 +7,8 @@ import { KeyboardAvoidingView } from './keyboard';
 /** The dimmed layer under a sheet or dialog. Escape, Android's Back and a tap outside close it. */
 export default function Overlay({ label, onClose, centered, covered, children }) {
   const styles = useStyles(build);
-  const still = useReducedMotion();
+  // A browser's modal whose fade is taken away midway never counts as open, and ignores Escape.
+  const [still] = useState(useReducedMotion());
   return (
     <Modal
       transparent

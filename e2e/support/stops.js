@@ -5,7 +5,7 @@ const frontend = new URL('../../Frontend/', import.meta.url);
 /** The navigator's screens. Its table imports React Native, so it is read as text. */
 export function screenNames() {
   const table = readFileSync(new URL('Navigation/screens.js', frontend), 'utf8');
-  return [...table.matchAll(/(\w+): \{[^}]*?\bcomponent:/g)].map(([, name]) => name);
+  return [...table.matchAll(/(\w+): \{[^}]*?\bpath:/g)].map(([, name]) => name);
 }
 
 /** `t(key)` for a language's sentences, and `rawKey`, which matches a key shown in their place. */

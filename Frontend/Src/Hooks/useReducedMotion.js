@@ -2,8 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { createStore } from '../../utils/createStore';
 import { useStore } from './useStore';
 
-// Read once for the whole app, so that it is known before anything opens. A browser's modal whose
-// fade is taken away midway never counts as open: it would not hold the focus or close on Escape.
+// Read once for the whole app, so that what opens later knows it from its first frame.
 const motion = createStore({ reduced: false });
 const follow = (reduced) => motion.set({ reduced });
 AccessibilityInfo.isReduceMotionEnabled().then(follow);
