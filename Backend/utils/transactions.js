@@ -8,6 +8,20 @@ const PATIENCE_MS = 12_000;
 
 const pendingEffects = new AsyncLocalStorage();
 
+let lastRetry = Promise.resolve();
+
+/**
+ * Transactions that lost a conflict run again one at a time. All at once, a burst on one record
+ * would have a winner a round, and its work would grow with the square of its size.
+ * Resolves to the function that ends the turn.
+ */
+function turnToRetry() {
+  const previous = lastRetry;
+  let endTurn;
+  lastRetry = new Promise((resolve) => (endTurn = resolve));
+  return previous.then(() => endTurn);
+}
+
 /**
  * Runs `work` in one transaction, or inside the one already open. On a conflict it runs again
  * from the top, so it reads all that it decides on, one query at a time, and leaves whatever the
@@ -16,14 +30,23 @@ const pendingEffects = new AsyncLocalStorage();
 export async function atomically(work, { patienceMs = PATIENCE_MS } = {}) {
   if (pendingEffects.getStore()) return work();
   let effects;
+  let endTurn;
   const giveUpAt = performance.now() + patienceMs;
-  function attempt() {
+  async function attempt() {
+    endTurn?.();
+    if (effects) endTurn = await turnToRetry();
     if (performance.now() > giveUpAt) throw new Refusal('unavailable');
-    return pendingEffects.run((effects = []), work);
+    try {
+      return await pendingEffects.run((effects = []), work);
+    } catch (error) {
+      // Before the driver's pause, which the others need not sit through.
+      endTurn?.();
+      throw error;
+    }
   }
-  const result = await mongoose.connection.transaction(attempt, {
-    readConcern: { level: 'snapshot' },
-  });
+  const result = await mongoose.connection
+    .transaction(attempt, { readConcern: { level: 'snapshot' } })
+    .finally(() => endTurn?.());
   for (const effect of effects) await runEffect(effect);
   return result;
 }

@@ -53,7 +53,6 @@ export const createRequest = (context, actor, input) =>
     const { sharerId, schoolId } = child;
     if (sharerId === actor.id) throw new Refusal('request_to_self');
     const pair = { askerId: actor.id, sharerId, participants: [actor.id, sharerId] };
-    await lockPeople(pair.participants);
 
     const now = context.clock.now();
     const price = await priceOnOffer(actor.id, child);
@@ -61,6 +60,8 @@ export const createRequest = (context, actor, input) =>
     const slots = proposedSlots.toSorted();
     for (const slotAt of slots) await requireFreeSlot(pair, slotAt, now);
 
+    // After the checks, so that refusals hold nobody up. A change since the first read still conflicts.
+    await lockPeople(pair.participants);
     const request = await Request.add({
       ...pair,
       childId,
