@@ -72,8 +72,10 @@ test('a message sent between catch-up and resubscribing appears', async (t) => {
 
 test('a socket that is open but dead is replaced, and the queue moves without a relaunch', async (t) => {
   const { device, app, thread, stored } = await chatScene(t, server, {
-    timing: { heartbeat: 60_000, answer: 60_000 },
+    timing: { heartbeat: 60_000, answer: 60_000, silence: 2000 },
   });
+  // The link's first heartbeat is then answered too, and only the slow send can raise a doubt.
+  await app.link.ask('heartbeat');
   const statuses = [];
   app.link.status.subscribe(({ status }) => statuses.push(status));
   device.network.stall();
