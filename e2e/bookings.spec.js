@@ -67,6 +67,13 @@ for (const [title, out] of Object.entries(CLOCKS)) {
   });
 }
 
+test('a link to a call that is days away says when it opens', async ({ server, openApp }) => {
+  const { asker, booking } = await bookedCall(server);
+  const page = await openApp(asker, { path: `/app/bookings/${booking.id}/call` });
+  await expect(page.getByText(/^Opens Wed 3 Feb 19:50/)).toBeVisible();
+  await expect(page.getByText(/You can join until/)).toHaveCount(0);
+});
+
 test('Acceptance 9: a window that passes with nobody is a no-show, with no payout', async ({
   server,
   openApp,

@@ -1,18 +1,15 @@
 import * as Haptics from 'expo-haptics';
 import { useId } from 'react';
 import { Platform, Pressable } from 'react-native';
+import { isStrayTap } from './doubleTap';
 
 const onWeb = Platform.OS === 'web';
-
-let lastPressed = null;
 
 /** The base of everything that can be pressed: a role, a pressed state and optional haptics. */
 export default function Tap({ role = 'button', haptic, disabled, onPress, style, ...rest }) {
   const id = useId();
   const press = (event) => {
-    // The second half of a double tap must not press what the first half brought under the finger.
-    if (event?.detail > 1 && lastPressed !== id) return;
-    lastPressed = id;
+    if (isStrayTap(id, event?.nativeEvent)) return;
     if (haptic && !onWeb) Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(() => {});
     onPress?.(event);
   };

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppText, confirm, PagedList, Screen } from '../components';
+import { AppText, Button, confirm, PagedList, Screen } from '../components';
 import CrashGuard from '../Navigation/CrashGuard';
 import { api } from '../Src/apiClient';
 import { usePagedQuery } from '../Src/Hooks/usePagedQuery';
@@ -72,4 +72,21 @@ test.each([
   press(button);
   await expect(answer).resolves.toBe(agreed);
   expect(screen.queryByText('Block them?')).toBeNull();
+});
+
+test('a double tap does not press the button that its first half brought up', async () => {
+  const pressed = [];
+  const draw = (title) => <Button key={title} title={title} onPress={() => pressed.push(title)} />;
+  await renderScreen(() => ['Request', 'Send'].map(draw));
+  const tap = (name, timestamp, pageY = 600) =>
+    fireEvent.press(screen.getByRole('button', { name }), {
+      nativeEvent: { timestamp, pageX: 200, pageY },
+    });
+  tap('Request', 1000);
+  tap('Send', 1150);
+  expect(pressed).toEqual(['Request']);
+  tap('Send', 2000);
+  tap('Send', 2150);
+  tap('Request', 2300, 100);
+  expect(pressed).toEqual(['Request', 'Send', 'Send', 'Request']);
 });
