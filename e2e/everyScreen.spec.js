@@ -1,6 +1,7 @@
 import { seedDemo } from '../scripts/demo/seedDemo.js';
 import { test as base, createSharer, expect } from './support/fixtures.js';
 import { accessFaults, overflowing } from './support/pageFaults.js';
+import { signIn, signInButton } from './support/signIn.js';
 import { screenNames, stopsOf, wordsOf } from './support/stops.js';
 import { button } from './support/threads.js';
 
@@ -76,6 +77,16 @@ test('every screen, in English and light, and then a reload and Back', async ({
     if (!(await tab.isVisible())) await button(page, 'Back').click();
     await expect(tab).toBeVisible();
   });
+});
+
+test('Sign-in and Role Choice, which come before the navigator', async ({ openApp }) => {
+  const page = await openApp(null, SMALL_PHONE);
+  const faults = async () => [...(await overflowing(page)), ...(await accessFaults(page))];
+  await expect(signInButton(page)).toBeVisible();
+  expect(await faults()).toEqual([]);
+  await signIn(page, { email: 'first.visit@example.com' });
+  await expect(page.getByRole('textbox', { name: 'Nickname' })).toBeVisible();
+  expect(await faults()).toEqual([]);
 });
 
 const UNAVAILABLE = { status: 503, json: { error: { code: 'unavailable' } } };
