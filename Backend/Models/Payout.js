@@ -17,8 +17,8 @@ export default defineModel(
     [{ bookingId: 1 }, { unique: true }],
     [{ sharerId: 1, callAt: 1, _id: 1 }],
     [{ sharerId: 1, askerId: 1 }],
-    // Holds all that a sharer's monthly totals read.
+    // These two hold all that monthly totals read: a sharer's, and the operator's.
     [{ sharerId: 1, month: 1, status: 1, amount: 1 }],
-    [{ status: 1, month: 1, sharerId: 1 }],
+    [{ status: 1, month: 1, sharerId: 1, amount: 1 }],
   ],
 );

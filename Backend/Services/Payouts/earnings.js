@@ -7,23 +7,24 @@ export async function payoutViews(payouts) {
   return payouts.map(({ askerId, _id, ...payout }) => ({ ...payout, asker: askers.get(askerId) }));
 }
 
-/** `{ month, calls, total, unpaid }` of the payouts that match, latest month first. */
-export const monthlyTotals = (filter) =>
+/** What a group of payouts adds up to. */
+export const TOTALS = {
+  calls: { $sum: 1 },
+  total: { $sum: '$amount' },
+  unpaid: { $sum: { $cond: [{ $eq: ['$status', 'unpaid'] }, '$amount', 0] } },
+};
+
+const monthlyTotals = (sharerId) =>
   Payout.aggregate()
-    .match(filter)
-    .group({
-      _id: '$month',
-      calls: { $sum: 1 },
-      total: { $sum: '$amount' },
-      unpaid: { $sum: { $cond: [{ $eq: ['$status', 'unpaid'] }, '$amount', 0] } },
-    })
+    .match({ sharerId })
+    .group({ _id: '$month', ...TOTALS })
     .sort({ _id: -1 })
     .project({ _id: 0, month: '$_id', calls: 1, total: 1, unpaid: 1 });
 
 /** A page of the sharer's payouts, latest call first. The totals cover every page. */
 export async function listEarnings(actor, query) {
   const page = await findPage(Payout, { sharerId: actor.id }, { ...query, key: 'callAt' });
-  const months = await monthlyTotals({ sharerId: actor.id });
+  const months = await monthlyTotals(actor.id);
   const unpaidTotal = months.reduce((sum, { unpaid }) => sum + unpaid, 0);
   return { ...page, items: await payoutViews(page.items), months, unpaidTotal };
 }

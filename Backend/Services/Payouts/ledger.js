@@ -1,6 +1,6 @@
 import Payout from '../../Models/Payout.js';
 import { peopleByIds } from '../Accounts/people.js';
-import { monthlyTotals, payoutViews } from './earnings.js';
+import { payoutViews, TOTALS } from './earnings.js';
 
 // Naming both statuses lets one index serve the list, with a status or without.
 const ANY_STATUS = { $in: ['unpaid', 'paid'] };
@@ -14,8 +14,12 @@ export async function listPayoutMonths() {
 }
 
 export async function payoutTotals({ month }) {
-  const [totals] = await monthlyTotals({ status: ANY_STATUS, month });
-  return totals ?? { month, calls: 0, total: 0, unpaid: 0 };
+  // One group with no key, which MongoDB adds up several times faster than a group by month.
+  const [totals] = await Payout.aggregate()
+    .match({ status: ANY_STATUS, month })
+    .group({ _id: null, ...TOTALS })
+    .project({ _id: 0 });
+  return { month, calls: 0, total: 0, unpaid: 0, ...totals };
 }
 
 /** `talksOf(sharerId, askerId)`: the pair's calls in every month, whichever of them asked. */
