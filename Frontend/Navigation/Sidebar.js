@@ -19,13 +19,21 @@ export default function Sidebar({ state }) {
   // The tabs have no state until one is opened, and a link's state has no index.
   const tabs = state.routes[0].state;
   const current = tabs?.routes.at(tabs.index ?? -1).name ?? ROLE_TABS[role][0];
+
+  // A browser's history takes closing screens and changing tab, done at once, for a replacement,
+  // and Back would then skip the tab that was left.
+  function open(name) {
+    if (state.index > 0) openTab(current);
+    setTimeout(() => openTab(name));
+  }
+
   return (
     <View
       role="navigation"
       style={[styles.side, { paddingTop: top + 20, paddingBottom: bottom + 20 }]}
     >
       <Wordmark size={32} />
-      <TabList wide current={current} onOpen={openTab} />
+      <TabList wide current={current} onOpen={open} />
       <Row gap={10}>
         <InitialCircle name={user.nickname} size={36} />
         <Column grow gap={0}>

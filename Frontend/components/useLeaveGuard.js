@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { askBeforeUnload } from '../utils/host';
 import { confirmDiscard } from './Dialog';
 
 /** Asks before unsaved typing is lost. Call the returned function before leaving after a save. */
@@ -9,6 +10,7 @@ export function useLeaveGuard(unsaved) {
   usePreventRemove(unsaved, async ({ data }) => {
     if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
+  useEffect(() => askBeforeUnload(() => unsaved && !saved.current), [unsaved]);
   return () => {
     saved.current = true;
   };

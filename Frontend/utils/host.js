@@ -24,3 +24,6 @@ export function onHostNetworkChange() {}
 
 /** A phone runs one copy of the app, so nothing else writes to its storage. */
 export const onStoredElsewhere = () => () => {};
+
+/** A phone closes an app without asking it. */
+export const askBeforeUnload = () => () => {};

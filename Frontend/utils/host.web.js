@@ -27,3 +27,10 @@ export function onStoredElsewhere(listener) {
   window.addEventListener('storage', relay);
   return () => window.removeEventListener('storage', relay);
 }
+
+/** Has the browser ask before a reload or a close, while `wouldLose()`. */
+export function askBeforeUnload(wouldLose) {
+  const ask = (event) => wouldLose() && event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}
