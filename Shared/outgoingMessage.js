@@ -10,7 +10,7 @@ import { slotProblem } from './slots.js';
 export const RECENT_MESSAGES = SPLIT_LOOKBACK * 2;
 
 /** The contact details in `body`, read after the sender's own texts among `recent` (oldest first). */
-export function contactDetailsIn(body, senderId, recent) {
+function contactDetailsIn(body, senderId, recent) {
   const earlier = recent
     .slice(-RECENT_MESSAGES)
     .filter((message) => message.senderId === senderId && message.body)

@@ -11,14 +11,8 @@ import {
   succeeds,
   test,
 } from './support/fixtures.js';
-import {
-  button,
-  chooseTimes,
-  composer,
-  conversation,
-  goBack,
-  proposal,
-} from './support/threads.js';
+import { button } from './support/locators.js';
+import { chooseTimes, composer, conversation, goBack, proposal } from './support/threads.js';
 
 test.use({ serverName: 'arranging' });
 test.beforeEach(({ server }) => server.clock.set(TEST_START));
@@ -84,6 +78,10 @@ test('Acceptance 5: a sixth open request gets an error that explains the limit',
   await button(page, 'Withdraw').click();
   await expect(conversation(page)).toContainText('You withdrew the request');
   await goBack(page);
+  const warning = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  expect((await warning).type()).toBe('beforeunload');
+  await (await warning).dismiss();
   await expect(firstMessage(page)).toHaveValue(QUESTION);
   await button(page, 'Send request').click();
   await expect(conversation(page)).toContainText(QUESTION);

@@ -10,14 +10,8 @@ import {
   slotIn,
   test,
 } from './support/fixtures.js';
-import {
-  button,
-  chooseTimes,
-  composer,
-  conversation,
-  goBack,
-  proposal,
-} from './support/threads.js';
+import { button } from './support/locators.js';
+import { chooseTimes, composer, conversation, goBack, proposal } from './support/threads.js';
 
 test.use({ serverName: 'arranging' });
 test.beforeEach(({ server }) => server.clock.set(TEST_START));

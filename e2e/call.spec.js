@@ -1,6 +1,7 @@
 import { MINUTE, toMs } from '#shared/time.js';
-import { atBookingDetail, button, expectIndicator, inCall } from './support/calling.js';
+import { atBookingDetail, expectIndicator, inCall } from './support/calling.js';
 import { expect, succeeds } from './support/fixtures.js';
+import { button } from './support/locators.js';
 import {
   expectToHear,
   expectToHearEachOther,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createPerson, expect, succeeds, test } from './support/fixtures.js';
+import { tab } from './support/locators.js';
 import { signIn, signInButton } from './support/signIn.js';
 
 const newAddress = () => `${randomUUID()}@example.com`;
-const tab = (page, name) => page.getByRole('tab', { name });
 
 test('a newcomer mends a mistyped address, joins as a sharer and stays signed in', async ({
   openApp,

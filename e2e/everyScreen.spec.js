@@ -1,9 +1,9 @@
 import { seedDemo } from '../scripts/demo/seedDemo.js';
 import { test as base, createSharer, expect } from './support/fixtures.js';
+import { button } from './support/locators.js';
 import { accessFaults, overflowing } from './support/pageFaults.js';
 import { signIn, signInButton } from './support/signIn.js';
 import { screenNames, stopsOf, wordsOf } from './support/stops.js';
-import { button } from './support/threads.js';
 
 const test = base.extend({
   demo: [async ({ server }, use) => use(await seedDemo(server.context)), { scope: 'worker' }],

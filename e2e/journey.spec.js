@@ -4,9 +4,10 @@ import { MINUTE, toMs } from '#shared/time.js';
 import Booking from '../Backend/Models/Booking.js';
 import { sampleJpeg } from '../Backend/tests/support/proofs.js';
 import { expect } from './support/fixtures.js';
+import { button, tab } from './support/locators.js';
 import { chooseProof, fillChild, tickAll } from './support/proofForms.js';
 import { signIn } from './support/signIn.js';
-import { button, chooseTimes, conversation, goBack, proposal, write } from './support/threads.js';
+import { chooseTimes, conversation, goBack, proposal, write } from './support/threads.js';
 import { expectToHearEachOther, talkFor, test } from './support/voice.js';
 
 test.use({ serverName: 'journey' });
@@ -16,7 +17,6 @@ const ASKER = 'Sota’s dad';
 const QUESTION = 'What did they ask at the interview?';
 const REVIEW = 'Clear, kind and very practical.';
 
-const tab = (page, name) => page.getByRole('tab', { name });
 const textbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 const row = (page, name) => page.getByRole('button', { name: new RegExp(name) });
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();

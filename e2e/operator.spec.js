@@ -16,8 +16,8 @@ import {
   succeeds,
   test,
 } from './support/fixtures.js';
+import { button } from './support/locators.js';
 import { tickAll } from './support/proofForms.js';
-import { button } from './support/threads.js';
 
 test.use({ serverName: 'operator' });
 
@@ -81,6 +81,8 @@ test('the sidebar stays beside a child’s review, which is legible on a tablet 
   await desk.getByRole('tab', { name: 'Reports' }).click();
   await expect(desk).toHaveURL(/operator\/reports$/);
   await expect(desk.getByRole('tab', { name: 'Reports', selected: true })).toBeVisible();
+  await desk.goBack();
+  await expect(desk).toHaveURL(/operator\/review$/);
 });
 
 test('the operator asks an approved sharer for new proof', async ({ server, openApp }) => {

@@ -9,8 +9,7 @@ import {
   succeeds,
   test,
 } from './support/fixtures.js';
-
-const button = (within, name) => within.getByRole('button', { name, exact: true });
+import { button } from './support/locators.js';
 
 /** Presses a button of the confirmation whose title is given. */
 const answer = (page, title, name) =>

@@ -12,9 +12,9 @@ import {
   succeeds,
   test,
 } from './support/fixtures.js';
+import { button } from './support/locators.js';
 
 const PROFILE = { path: '/app/profile' };
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 const bannerOf = (page) => page.getByRole('region', { name: 'New notice' });
 
 /** Does what makes the app connect, and waits until it has asked for what it missed. */

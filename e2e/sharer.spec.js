@@ -15,8 +15,8 @@ import {
   succeeds,
   test,
 } from './support/fixtures.js';
+import { button } from './support/locators.js';
 import { chooseProof, fillChild } from './support/proofForms.js';
-import { button } from './support/threads.js';
 
 const childrenOf = async (sharer) => (await succeeds(sharer.get('/children'))).items;
 

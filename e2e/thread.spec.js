@@ -9,7 +9,8 @@ import {
   succeeds,
   test,
 } from './support/fixtures.js';
-import { button, composer, conversation, goBack, write } from './support/threads.js';
+import { button } from './support/locators.js';
+import { composer, conversation, goBack, write } from './support/threads.js';
 
 test.use({ serverName: 'arranging' });
 

@@ -17,7 +17,7 @@ export const password = text(LENGTH.password, { tidy: (typed) => typed.normalize
 export const nickname = publicLine(LENGTH.nickname);
 
 /** The roles that people give themselves. Only a server command makes an operator. */
-export const parentRole = z.enum(['asker', 'sharer']);
+const parentRole = z.enum(['asker', 'sharer']);
 
 export const signInSchema = z.object({ email, password });
 export const roleChoiceSchema = z.object({ role: parentRole, nickname });

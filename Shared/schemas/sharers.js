@@ -49,7 +49,7 @@ const childFields = {
   examClass: publicLine(LENGTH.examClass),
 };
 
-export const childSchema = z.object(childFields);
+const childSchema = z.object(childFields);
 export const newChildSchema = childSchema.extend({ clientId: clientId.optional() });
 /** The app's form, which also holds the chosen image. */
 export const childFormSchema = (proofRequired) =>

@@ -1,8 +1,7 @@
 import { dueCall } from '../../Backend/tests/support/calls.js';
 import { createPerson, createSharer, expect, succeeds } from './fixtures.js';
+import { button } from './locators.js';
 import { expectToHearEachOther } from './voice.js';
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 export const expectIndicator = (page, text) =>
   expect(page.getByRole('status').filter({ hasText: text })).toBeVisible({ timeout: 30_000 });

@@ -1,5 +1,5 @@
 import { expect } from './fixtures.js';
-import { button } from './threads.js';
+import { button } from './locators.js';
 
 export async function chooseProof(
   page,

@@ -1,4 +1,4 @@
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { button } from './locators.js';
 
 /** By the keyboard, since a notice's banner may be lying over the button. */
 export const goBack = (page) => button(page, 'Back').press('Enter');

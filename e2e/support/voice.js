@@ -9,7 +9,7 @@ import { launchBrowser } from '../../scripts/lib/browser.js';
 import { eventually, expect, test as base } from './fixtures.js';
 
 /** In hertz. Neither is a harmonic of the other. */
-export const TONES = { asker: 440, sharer: 1000 };
+const TONES = { asker: 440, sharer: 1000 };
 const SAMPLE_RATE = 48_000;
 // Half of the longest gap that counts, which leaves room for the real time that a step takes.
 const STEP = REPORT_GAP / 2;

@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 /** Relayed addresses are only names. This one is reserved for examples, and routes nowhere. */
 export const RELAY_ADDRESS = '192.0.2.1';
 
-export const MAX_ALLOCATIONS = 10_000;
+const MAX_ALLOCATIONS = 10_000;
 /** A device makes one for each of its networks, and again at each ICE restart. */
 export const MAX_ALLOCATIONS_PER_CALLER = 16;
 

@@ -43,7 +43,7 @@ const INTEGRITY_BYTES = 24;
 const KIND_BITS = 0x110;
 
 const padded = (length) => (length + 3) & ~3;
-export const uint16 = (value) => Buffer.of(value >> 8, value & 0xff);
+const uint16 = (value) => Buffer.of(value >> 8, value & 0xff);
 export const uint32 = (value) => Buffer.concat([uint16(value >>> 16), uint16(value & 0xffff)]);
 
 export const longTermKey = (username, realm, password) =>

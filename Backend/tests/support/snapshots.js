@@ -3,7 +3,7 @@ import Signal from '../../Models/Signal.js';
 import { announce } from '../../utils/signals.js';
 
 /** Every collection but the signals, which are passing word between processes. */
-export const lastingCollections = () =>
+const lastingCollections = () =>
   Object.values(mongoose.models)
     .filter((model) => model !== Signal)
     .map((model) => model.collection.name)

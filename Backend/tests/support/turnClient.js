@@ -3,7 +3,7 @@ import * as stun from '../../Embedded/Relay/stun.js';
 
 const { Attribute, Kind, Method } = stun;
 
-export function errorCodeOf(reply) {
+function errorCodeOf(reply) {
   const field = reply.attributes.get(Attribute.errorCode);
   return field ? field[2] * 100 + field[3] : null;
 }

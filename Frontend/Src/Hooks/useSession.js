@@ -26,8 +26,6 @@ export const useSession = () => useContext(SessionContext);
 
 export const useMe = () => useSession().user;
 
-export const useAccountStorage = () => useSession().account.storage;
-
 /** Refreshes the user record at launch, on return and whenever `queryKeys.me()` is invalidated. */
 export function useFreshUser() {
   useQuery({ queryKey: queryKeys.me(), queryFn: refreshUser, notifyOnChangeProps: [] });
