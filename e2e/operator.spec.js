@@ -77,7 +77,7 @@ test('the sidebar stays beside a child’s review, which is legible on a tablet 
   await expect(desk.getByRole('tab', { name: 'Review', selected: true })).toBeVisible();
   await desk.setViewportSize({ width: 800, height: 1000 });
   const proof = desk.getByLabel('The submitted document');
-  await expect.poll(async () => (await proof.boundingBox()).width).toBeGreaterThan(480);
+  await expect.poll(async () => (await proof.boundingBox())?.width).toBeGreaterThan(480);
   await desk.getByRole('tab', { name: 'Reports' }).click();
   await expect(desk).toHaveURL(/operator\/reports$/);
   await expect(desk.getByRole('tab', { name: 'Reports', selected: true })).toBeVisible();
