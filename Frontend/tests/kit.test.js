@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppText, Button, confirm, PagedList, Screen } from '../components';
+import SpringIn from '../components/SpringIn';
 import CrashGuard from '../Navigation/CrashGuard';
 import { api } from '../Src/apiClient';
 import { usePagedQuery } from '../Src/Hooks/usePagedQuery';
@@ -89,4 +90,13 @@ test('a double tap does not press the button that its first half brought up', as
   tap('Send', 2150);
   tap('Request', 2300, 100);
   expect(pressed).toEqual(['Request', 'Send', 'Send', 'Request']);
+});
+
+test('what springs in on a phone keeps its label and its content', async () => {
+  await renderScreen(() => (
+    <SpringIn aria-label="Notice">
+      <AppText>A request has come</AppText>
+    </SpringIn>
+  ));
+  expect(screen.getByLabelText('Notice')).toHaveTextContent('A request has come');
 });
