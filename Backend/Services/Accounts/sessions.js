@@ -2,30 +2,23 @@ import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { LRUCache } from 'lru-cache';
 import { Refusal } from '#shared/errors.js';
-import { DAY, MINUTE, SECOND } from '#shared/time.js';
+import { DAY, SECOND } from '#shared/time.js';
 import User from '../../Models/User.js';
+import { createReadCache } from '../../utils/readCache.js';
 import { announce, onSignal } from '../../utils/signals.js';
 import { atomically } from '../../utils/transactions.js';
 
 const TOKEN_LIFETIME = 180 * DAY;
 const MAX_SESSIONS = 20;
-const CACHED = 20_000;
+const CACHED_TOKENS = 20_000;
 
 /** Spares each call a signature check and a read. 'account' signals keep it true. */
 export function createAccountCache() {
-  const claims = new LRUCache({ max: CACHED });
-  // Promises, so that a read which was under way when its account changed is dropped with it.
-  const accounts = new LRUCache({ max: CACHED, ttl: 5 * MINUTE });
-  onSignal('account', ({ userId }) => accounts.delete(userId));
-  onSignal('reset', () => accounts.clear());
-
-  function read(userId) {
-    const reading = User.findById(userId, 'nickname roles notifications sessionIds').exec();
-    accounts.set(userId, reading);
-    reading.catch(() => accounts.delete(userId));
-    return reading;
-  }
-  return { claims, read, get: (userId) => accounts.get(userId) ?? read(userId) };
+  const { get, read, drop } = createReadCache((userId) =>
+    User.findById(userId, 'nickname roles notifications sessionIds').exec(),
+  );
+  onSignal('account', ({ userId }) => drop(userId));
+  return { claims: new LRUCache({ max: CACHED_TOKENS }), get, read };
 }
 
 /** Changes a user record, and has every cache and open socket take notice. */
