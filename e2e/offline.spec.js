@@ -13,20 +13,14 @@ import {
   test,
 } from './support/fixtures.js';
 import { signIn } from './support/signIn.js';
+import { composer, conversation, write } from './support/threads.js';
 
 const OFFLINE = 'Offline. Messages send when you reconnect.';
 
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
-const thread = (page) => page.getByRole('log');
-const composer = (page) => page.getByRole('textbox', { name: 'Message' });
-const queued = (page) => thread(page).getByText('Queued', { exact: true });
-const ownBubbles = (page) => thread(page).getByRole('group', { name: 'You' });
+const queued = (page) => conversation(page).getByText('Queued', { exact: true });
+const ownBubbles = (page) => conversation(page).getByRole('group', { name: 'You' });
 const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
-
-async function say(page, text) {
-  await composer(page).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
-}
 
 /** With the service worker, and once that has the app's files. */
 async function openKept(openApp, person, path) {
@@ -42,29 +36,29 @@ test('Acceptance 12: a message sent offline shows as queued, survives a reload, 
   const { asker, sharer, requestId } = await acceptedThread(server);
   const path = `/app/chats/${requestId}`;
   const [page, reader] = [await openKept(openApp, asker, path), await openApp(sharer, { path })];
-  await expect(thread(page)).toContainText('Could you tell me about the interview?');
+  await expect(conversation(page)).toContainText('Could you tell me about the interview?');
   await expect.poll(() => stored(page)).toContain('Test sharer');
 
   await page.context().setOffline(true);
   await expect(shown(page, OFFLINE)).toBeVisible();
-  await say(page, 'Thank you, see you on Friday!');
+  await write(page, 'Thank you, see you on Friday!');
   await expect(queued(page)).toHaveCount(1);
   await composer(page).fill('Half a thought');
-  await say(reader, 'Written while you were away');
+  await write(reader, 'Written while you were away');
 
   await page.reload();
   await expect(shown(page, OFFLINE)).toBeVisible();
-  await expect(thread(page)).toContainText('Thank you, see you on Friday!');
+  await expect(conversation(page)).toContainText('Thank you, see you on Friday!');
   await expect(queued(page)).toHaveCount(1);
   await expect(composer(page)).toHaveValue('Half a thought');
   await expect.poll(() => storedTexts(requestId)).toEqual(['Written while you were away']);
 
   await page.context().setOffline(false);
   await expect(shown(page, 'Connected')).toBeVisible();
-  await expect(thread(reader).getByText('Thank you, see you on Friday!')).toHaveCount(1);
-  await expect(thread(page)).toContainText('Written while you were away');
+  await expect(conversation(reader).getByText('Thank you, see you on Friday!')).toHaveCount(1);
+  await expect(conversation(page)).toContainText('Written while you were away');
   await expect(queued(page)).toHaveCount(0);
-  await expect(thread(page).getByText('Thank you, see you on Friday!')).toHaveCount(1);
+  await expect(conversation(page).getByText('Thank you, see you on Friday!')).toHaveCount(1);
   expect(await storedTexts(requestId)).toHaveLength(2);
 });
 
@@ -83,7 +77,7 @@ test('two tabs share one queue, send it once and in order, and sign out together
   for (const tab of tabs) await expect(shown(tab, OFFLINE)).toBeVisible();
   const written = ['Apples', 'Pears', 'Plums', 'Figs'];
   for (const [index, text] of written.entries()) {
-    await say(tabs[index % 2], text);
+    await write(tabs[index % 2], text);
     for (const tab of tabs) await expect(ownBubbles(tab)).toHaveCount(index + 2);
   }
 
@@ -126,7 +120,7 @@ test('launched offline a week later, it shows bookings and chats that were never
   const page = await context.newPage();
   await page.goto('/app/chats');
   await shown(page, 'See you then').click();
-  await expect(thread(page)).toContainText('Bring your questions');
+  await expect(conversation(page)).toContainText('Bring your questions');
 
   await page.goto('/app/bookings');
   await page.getByText('Hinata’s mum').filter({ visible: true }).click();
@@ -143,7 +137,7 @@ test('a queue outlasts its token, is hidden from the next account, and goes when
   await expect(ownBubbles(page)).toHaveCount(1);
   await page.context().setOffline(true);
   await expect(shown(page, OFFLINE)).toBeVisible();
-  await say(page, 'Queued by the first account');
+  await write(page, 'Queued by the first account');
   await expect(queued(page)).toHaveCount(1);
   await succeeds(asker.delete('/auth/session'));
   await page.context().setOffline(false);
@@ -173,7 +167,7 @@ test('a device that cannot store a message says so, and keeps the text', async (
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });
-  await say(page, 'No room for this');
+  await write(page, 'No room for this');
   await expect(page.getByText('This device could not save it.')).toBeVisible();
   await expect(composer(page)).toHaveValue('No room for this');
   await expect(ownBubbles(page)).toHaveCount(1);
@@ -189,7 +183,7 @@ test('with the server away the page still reloads, and its queue goes when the s
   await server.restart(async () => {
     await expect(shown(page, OFFLINE)).toBeVisible();
     await page.reload();
-    await say(page, 'Is anyone there?');
+    await write(page, 'Is anyone there?');
     await expect(queued(page)).toHaveCount(1);
   });
   await expect.poll(() => storedTexts(requestId)).toEqual(['Is anyone there?']);
@@ -210,10 +204,10 @@ test('a password change in one tab leaves both signed in and connected', async (
   await settings.getByRole('button', { name: 'Save' }).click();
   await expect.poll(async () => (await asker.get('/me')).status).toBe(401);
 
-  await say(chat, 'With the new token');
+  await write(chat, 'With the new token');
   await expect.poll(() => storedTexts(requestId)).toEqual(['With the new token']);
   await (await connect(server, sharer)).say(requestId, 'Heard in both tabs');
-  await expect(thread(chat)).toContainText('Heard in both tabs');
+  await expect(conversation(chat)).toContainText('Heard in both tabs');
   await settings.getByRole('tab', { name: /Chats/ }).click();
   await expect(shown(settings, 'Heard in both tabs')).toBeVisible();
 });

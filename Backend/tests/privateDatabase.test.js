@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import mongoose from 'mongoose';
 import { findMongod } from '../Embedded/mongodBinary.js';
 import { startPrivateDatabase } from '../Embedded/privateDatabase.js';
-import { pollUntil, temporaryFolder } from './support/processes.js';
+import { eventually } from './support/clients.js';
+import { temporaryFolder } from './support/processes.js';
 
 test('the private database needs its password, and comes back from kill -9 with its data', async (t) => {
   const database = await startPrivateDatabase({ dataDir: temporaryFolder() });
@@ -22,8 +23,8 @@ test('the private database needs its password, and comes back from kill -9 with 
 
   const killed = database.pid;
   process.kill(killed, 'SIGKILL');
-  await pollUntil('mongod is started again', () => database.pid && database.pid !== killed);
-  await pollUntil('it takes writes', () => notes.insertOne({}).catch(() => null));
+  await eventually(() => database.pid && database.pid !== killed, 60_000);
+  await eventually(() => notes.insertOne({}).catch(() => null), 60_000);
   assert.deepEqual(await notes.findOne({ _id: 'kept' }), { _id: 'kept' });
 });
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { pollUntil } from '../../Backend/tests/support/processes.js';
+import { eventually } from '../../Backend/tests/support/clients.js';
 import { freshSettings, mongodIsRunning, runBin, startInstance } from './instances.js';
 
 const EMAIL = 'parent@example.com';
@@ -41,7 +41,7 @@ test('neither Ctrl-C nor kill -9 leaves a mongod, and accounts outlast both', as
   const second = await startInstance(t, settings);
   assert.equal((await second.call('/me', { token })).status, 200);
   await second.stop('SIGKILL');
-  await pollUntil('mongod has shut down', () => !mongodIsRunning(settings));
+  await eventually(() => !mongodIsRunning(settings), 60_000);
 
   const third = await startInstance(t, settings);
   assert.equal((await third.call('/me', { token })).status, 200);
