@@ -12,9 +12,21 @@ const layer = (files, regex, message) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
 });
 
-const network = '^(axios|socket\\.io-client)$|/Src/apiClient|/utils/socket';
+const network = '^(axios|socket\\.io-client)$|/Src/apiClient|/utils/network/socket';
 const roleFolders = ['Entry', 'Asker', 'Sharer', 'Operator', 'Common'];
 const otherRoles = (role) => roleFolders.filter((other) => ![role, 'Common'].includes(other));
+
+/** The server's service folders, lowest first. Each imports only from the rows above its own. */
+const serviceRows = [
+  ['Accounts'],
+  ['Notices', 'Operator'],
+  ['Listing', 'Threads'],
+  ['Bookings', 'Payouts'],
+  ['Requests', 'Calls', 'Reviews', 'Search'],
+  ['Chat', 'Safety', 'Sharers'],
+  ['Children'],
+];
+const transport = 'Frontend/|/Routes/|/Middleware/|^(express|socket\\.io)$';
 
 export default defineConfig([
   {
@@ -58,9 +70,18 @@ export default defineConfig([
   ),
   layer(
     ['Backend/Services/**', 'Backend/Models/**'],
-    'Frontend/|/Routes/|/Middleware/|^(express|socket\\.io)$',
+    transport,
     'A service never sees a request or a socket.',
   ),
+  layer(['Backend/Services/*/**'], '.', 'Give this folder its place in serviceRows.'),
+  ...serviceRows.flatMap((row, index) => {
+    const allowed = ['\\.\\.', ...serviceRows.slice(0, index).flat()].join('|');
+    return layer(
+      row.map((folder) => `Backend/Services/${folder}/**`),
+      `${transport}|^\\.\\./(?!(${allowed})/)`,
+      'A service uses the folders before its own in serviceRows, and never a request or a socket.',
+    );
+  }),
   layer(['Frontend/**'], 'Backend/', 'The app does not import the server.'),
   ...roleFolders.map((role) =>
     layer(

@@ -3,9 +3,9 @@ import { openApplication } from './application.js';
 import { lockDataFolder } from './Embedded/dataFolder.js';
 import { startPrivateDatabase } from './Embedded/privateDatabase.js';
 import { startRelay } from './Embedded/Relay/relay.js';
-import { systemClock } from './utils/clock.js';
-import { requireUsableDatabase } from './utils/externalDatabase.js';
-import { explainListenError, requireFreePort } from './utils/ports.js';
+import { systemClock } from './utils/time/clock.js';
+import { requireUsableDatabase } from './utils/database/externalDatabase.js';
+import { explainListenError, requireFreePort } from './utils/startup/ports.js';
 
 function addressOf(host, port) {
   if (['0.0.0.0', '::'].includes(host)) return `http://127.0.0.1:${port}`;

@@ -11,13 +11,13 @@ import { keepPinging } from './Services/Calls/pings.js';
 import { createChatState } from './Services/Chat/postMessage.js';
 import { keepSweeping } from './Services/deadlines.js';
 import { openCatalogue } from './Services/Search/catalogue.js';
-import { createHiddenPeople } from './Services/Search/hiddenPeople.js';
+import { createHiddenPeople } from './Services/Listing/hiddenPeople.js';
 import { createSocketServer, realtimeOn, serveSockets } from './socket.js';
-import { connectDatabase, disconnectDatabase } from './utils/database.js';
-import { LocalPushSender } from './utils/PushSender.js';
-import { createRateLimits } from './utils/rateLimits.js';
-import { shareThroughRedis } from './utils/redisAdapter.js';
-import { followSignals } from './utils/signals.js';
+import { connectDatabase, disconnectDatabase } from './utils/database/database.js';
+import { LocalPushSender } from './utils/network/PushSender.js';
+import { createRateLimits } from './utils/network/rateLimits.js';
+import { shareThroughRedis } from './utils/network/redisAdapter.js';
+import { followInvalidations } from './utils/database/invalidations.js';
 
 /** The `context` that every service is given: settings, the clock, and this process's state. */
 async function createContext({ config, clock, log, io }) {
@@ -50,7 +50,7 @@ export async function openApplication({ config, clock, log = console }) {
   try {
     closers.push(disconnectDatabase);
     await connectDatabase(config.mongoUri);
-    closers.push(await followSignals(log));
+    closers.push(await followInvalidations(log));
 
     const io = createSocketServer();
     if (config.redisUrl) closers.push(await shareThroughRedis(io, config.redisUrl, log));

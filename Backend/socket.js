@@ -6,8 +6,8 @@ import { parseInput } from '#shared/fields.js';
 import { MINUTE } from '#shared/time.js';
 import { admit, bearerToken } from './Middleware/access.js';
 import { SOCKET_EVENTS } from './Routes/index.js';
-import { asRefusal } from './utils/asRefusal.js';
-import { onSignal } from './utils/signals.js';
+import { asRefusal } from './utils/network/asRefusal.js';
+import { onInvalidation } from './utils/database/invalidations.js';
 
 /**
  * @typedef {object} SocketEvent
@@ -112,8 +112,8 @@ export function serveSockets(io, context) {
   });
 
   const recheckAll = () => recheck([...io.sockets.sockets.keys()]);
-  onSignal('account', ({ userId }) => recheck(socketsOf(userId)));
-  onSignal('reset', recheckAll);
+  onInvalidation('account', ({ userId }) => recheck(socketsOf(userId)));
+  onInvalidation('reset', recheckAll);
   // Catches tokens that expire on a socket which only listens.
   const timer = setInterval(recheckAll, 10 * MINUTE);
   return () => clearInterval(timer);

@@ -7,8 +7,8 @@ const compiled = [
   '@react-navigation',
   'standard-navigation',
   '@shopify',
-  'linkify-it',
-  'uc.micro',
+  'p-limit',
+  'yocto-queue',
 ];
 
 module.exports = {

@@ -3,7 +3,7 @@ export const EVENTS = {
   // From the app
   messageSend: 'message.send',
   heartbeat: 'heartbeat',
-  callReport: 'call.report',
+  callCheckIn: 'call.report',
 
   // From the server
   messageNew: 'message.new',

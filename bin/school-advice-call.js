@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { StartupError } from '../Backend/utils/StartupError.js';
+import { StartupError } from '../Backend/utils/startup/StartupError.js';
 import { runToEnd } from '../scripts/lib/entryPoint.js';
 import { installMissingLibraries } from '../scripts/lib/install.js';
 import { launch } from '../scripts/lib/launcher.js';

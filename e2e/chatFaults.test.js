@@ -13,7 +13,7 @@ import { createDevice } from './support/device.js';
 
 const server = await serverForTests();
 
-/** Only the test then ends a dead link. */
+/** Only the test then ends a dead connection. */
 const NO_WATCHDOG = { silence: 60_000, answer: 60_000 };
 
 function signal() {
@@ -61,8 +61,8 @@ test('a message sent between catch-up and resubscribing appears', async (t) => {
   await fetched.promise;
   await other.say(requestId, 'in between');
   await new Promise((resolve) => {
-    app.link.onConnected(resolve);
-    app.link.wake();
+    app.connection.onConnected(resolve);
+    app.connection.wake();
   });
   release.resolve();
 
@@ -74,10 +74,10 @@ test('a socket that is open but dead is replaced, and the queue moves without a 
   const { device, app, thread, stored } = await chatScene(t, server, {
     timing: { heartbeat: 60_000, answer: 60_000, silence: 2000 },
   });
-  // The link's first heartbeat is then answered too, and only the slow send can raise a doubt.
-  await app.link.ask('heartbeat');
+  // The connection's first heartbeat is then answered too, and only the slow send can raise a doubt.
+  await app.connection.ask('heartbeat');
   const statuses = [];
-  app.link.status.subscribe(({ status }) => statuses.push(status));
+  app.connection.status.subscribe(({ status }) => statuses.push(status));
   device.network.stall();
   await thread.say('first');
   await thread.say('second');
@@ -92,17 +92,17 @@ test("one account's cache, queue and late reply never reach the next account", a
   await eventually(() => thread.texts().length === 1);
   device.network.stall();
   await thread.say('still queued');
-  const late = app.link.ask('heartbeat');
+  const late = app.connection.ask('heartbeat');
   app.signOut();
   await assert.rejects(late, { code: 'cancelled' });
 
   const next = device.launch(await createPerson(server));
   const sameThread = next.open(requestId);
-  await eventually(() => next.link.isConnected() && sameThread.view().status === 'error');
+  await eventually(() => next.connection.isConnected() && sameThread.view().status === 'error');
   await next.chat.outbox.flush();
   assert.deepEqual([sameThread.view().messages, next.unsent()], [[], []]);
   assert.deepEqual(await stored(), ['for the first account']);
-  assert.equal(app.link.isConnected(), false);
+  assert.equal(app.connection.isConnected(), false);
 });
 
 test('a send that timed out and is delivered after all is shown once, as sent', async (t) => {

@@ -22,7 +22,7 @@ const MAX_BACKLOG = 40;
 const server = await serverForTests({ settings: { RATE_LIMIT_SCALE: 100 } });
 
 const FAULTS = {
-  droppedLink: ({ device }) => device.network.cut(),
+  droppedConnection: ({ device }) => device.network.cut(),
   droppedAcknowledgements: ({ device }) => device.network.loseReplies(),
   lateDelivery: ({ device }) => void sleep(300).then(device.network.stall()),
   tunnel({ device }) {

@@ -57,7 +57,7 @@ test('launched offline, a thread shows its cache, or says that it has none', asy
   const [cached, unknown] = [again.open(requestId), again.open('0'.repeat(24))];
   await eventually(() => cached.view().status === 'ready' && unknown.view().status === 'offline');
   assert.deepEqual(cached.texts(), ['delivered']);
-  assert.equal(again.link.status.getSnapshot().status, 'offline');
+  assert.equal(again.connection.status.getSnapshot().status, 'offline');
 });
 
 test('the cache is bounded, keeps pinned threads, and never trims the outbox', async (t) => {
@@ -118,21 +118,21 @@ test('retries back off with jitter, show as offline, never end, and are skipped 
   const { device, app } = await chatScene(t, server);
   device.network.close();
   await eventually(() => app.sockets > 8);
-  assert.equal(app.link.status.getSnapshot().status, 'offline');
-  await assert.rejects(app.link.ask('heartbeat'), { code: 'offline' });
+  assert.equal(app.connection.status.getSnapshot().status, 'offline');
+  await assert.rejects(app.connection.ask('heartbeat'), { code: 'offline' });
 
   const patient = await chatScene(t, server, { timing: { firstRetry: 1e6, longestRetry: 1e6 } });
   patient.device.network.cut();
-  await eventually(() => !patient.app.link.isConnected());
-  patient.app.link.wake();
-  await eventually(patient.app.link.isConnected);
+  await eventually(() => !patient.app.connection.isConnected());
+  patient.app.connection.wake();
+  await eventually(patient.app.connection.isConnected);
 });
 
 test('a token that ends signs the device out, unless it has a newer one', async (t) => {
   const { app, asker } = await chatScene(t, server);
   const { email, password } = asker;
   app.token = (await succeeds(asker.post('/auth/session', { email, password }))).token;
-  const reconnected = new Promise(app.link.onConnected);
+  const reconnected = new Promise(app.connection.onConnected);
   await succeeds(asker.delete('/auth/session'));
   await reconnected;
   assert.equal(app.expired, false);

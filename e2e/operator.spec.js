@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import {
-  childUnderReview,
+  childAwaitingVerification,
   decide,
   newSharer,
   sampleJpeg,
@@ -31,7 +31,7 @@ test('Acceptance 3: approval puts the sharer in search with the school badge', a
   openApp,
 }) => {
   const sharer = await newSharer(server, { nickname: 'Hinata’s mum' });
-  await childUnderReview(server, { sharer, schoolId: 'tokyo-azabu' });
+  await childAwaitingVerification(server, { sharer, schoolId: 'tokyo-azabu' });
   const desk = await openDesk(server, openApp, 'review');
   await desk.getByRole('button', { name: /麻布中学校 Grade 1 · Hinata’s mum/ }).click();
 
@@ -54,7 +54,7 @@ test('a proof that was replaced while it was shown has to be checked again', asy
   server,
   openApp,
 }) => {
-  const { sharer, child } = await childUnderReview(server);
+  const { sharer, child } = await childAwaitingVerification(server);
   const desk = await openDesk(server, openApp, `review/${child.id}`);
   await tickAll(desk);
   await succeeds(sendProof(sharer, child.id, await sampleJpeg()));
@@ -70,7 +70,7 @@ test('the sidebar stays beside a child’s review, which is legible on a tablet 
   server,
   openApp,
 }) => {
-  await childUnderReview(server, { schoolId: 'tokyo-kaisei' });
+  await childAwaitingVerification(server, { schoolId: 'tokyo-kaisei' });
   const desk = await openDesk(server, openApp, 'review');
   await desk.getByRole('button', { name: /開成中学校/ }).click();
   await expect(desk.getByRole('heading', { name: 'Proof of enrollment' })).toBeVisible();
@@ -86,7 +86,7 @@ test('the sidebar stays beside a child’s review, which is legible on a tablet 
 });
 
 test('the operator asks an approved sharer for new proof', async ({ server, openApp }) => {
-  const { sharer, child } = await childUnderReview(server, { schoolId: 'tokyo-musashi' });
+  const { sharer, child } = await childAwaitingVerification(server, { schoolId: 'tokyo-musashi' });
   await succeeds(decide(await createOperator(server), child, 'approve'));
   const desk = await openDesk(server, openApp, 'review');
   await desk.getByRole('radio', { name: 'Approved' }).click();

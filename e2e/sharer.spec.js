@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import {
-  childUnderReview,
+  childAwaitingVerification,
   decide,
   newSharer,
   sampleJpeg,
@@ -80,7 +80,7 @@ test('Acceptance 4: the sharer sees why the operator rejected the proof, and res
   server,
   openApp,
 }) => {
-  const { sharer, child } = await childUnderReview(server);
+  const { sharer, child } = await childAwaitingVerification(server);
   const page = await openApp(sharer, { path: '/app/profile/children' });
   await expect(page.getByText('Under review')).toBeVisible();
 

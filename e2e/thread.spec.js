@@ -1,6 +1,6 @@
 import { EVENTS } from '#shared/events.js';
-import { appendMessages } from '../Backend/Services/Chat/appendMessage.js';
-import { atomically } from '../Backend/utils/transactions.js';
+import { appendMessages } from '../Backend/Services/Threads/appendMessage.js';
+import { atomically } from '../Backend/utils/database/transactions.js';
 import {
   acceptedThread,
   connect,

@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { webDir } from '../Backend/utils/paths.js';
+import { webDir } from '../Backend/utils/startup/paths.js';
 import { expect, test } from './support/fixtures.js';
 
 const SCRIPT_BUDGET = 900_000;

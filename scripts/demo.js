@@ -1,6 +1,6 @@
 // `npm run demo`: the product on a data folder of its own, with sample people in it.
 import path from 'node:path';
-import { defaultDataDir } from '../Backend/utils/paths.js';
+import { defaultDataDir } from '../Backend/utils/startup/paths.js';
 import { runToEnd } from './lib/entryPoint.js';
 import { launch } from './lib/launcher.js';
 

@@ -1,7 +1,7 @@
 // Draws the images in Frontend/assets: a mortarboard in a speech balloon.
 import path from 'node:path';
 import sharp from 'sharp';
-import { frontendDir } from '../Backend/utils/paths.js';
+import { frontendDir } from '../Backend/utils/startup/paths.js';
 import { palettes } from '../Frontend/Src/Theme/palettes.js';
 
 const { primary, onPrimary } = palettes.light;

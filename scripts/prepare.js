@@ -1,6 +1,6 @@
 // Puts the built web app into the package. It is `prepare`, not `prepack`, because that is the only
 // script that npm runs when it installs from a git address.
-import { projectRoot } from '../Backend/utils/paths.js';
+import { projectRoot } from '../Backend/utils/startup/paths.js';
 import { runToEnd } from './lib/entryPoint.js';
 import { mendGlobalGitInstall } from './lib/globalGitInstall.js';
 import { installMissingLibraries } from './lib/install.js';

@@ -4,7 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { createTestClock } from '../Backend/tests/support/testClock.js';
 import { startTestServer } from '../Backend/tests/support/testServer.js';
-import { projectRoot } from '../Backend/utils/paths.js';
+import { projectRoot } from '../Backend/utils/startup/paths.js';
 import { signedInStorage } from '../e2e/support/signIn.js';
 import { buildWebIfStale } from './buildWeb.js';
 import { seedDemo } from './demo/seedDemo.js';
@@ -52,7 +52,7 @@ const phoneScreens = ({ asker, chatRequestId, bookingSoonId }) =>
     },
   ].map((screen) => ({ ...screen, person: asker, viewport: PHONE, deviceScaleFactor: SCALE }));
 
-const reviewScreen = ({ operator, pendingChildId }) => ({
+const verificationScreen = ({ operator, pendingChildId }) => ({
   person: operator,
   address: `operator/review/${pendingChildId}`,
   locale: 'en-GB',
@@ -119,7 +119,7 @@ await runToEnd(async () => {
     const phones = [];
     for (const screen of phoneScreens(demo)) phones.push(await shoot(screen));
     await save(await strip(phones), 'phones.png');
-    await save(sharp(await shoot(reviewScreen(demo))), 'review.png');
+    await save(sharp(await shoot(verificationScreen(demo))), 'review.png');
   } finally {
     await browser?.close();
     await server.stop();

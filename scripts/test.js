@@ -1,5 +1,5 @@
 // `npm test` runs every step, `npm run test:quick` the quick ones, and `npm test -- NAME...` those named.
-import { StartupError } from '../Backend/utils/StartupError.js';
+import { StartupError } from '../Backend/utils/startup/StartupError.js';
 import { runToEnd } from './lib/entryPoint.js';
 import { installMissingLibraries } from './lib/install.js';
 import { STEPS_AT_ONCE, testSteps } from './lib/testSteps.js';

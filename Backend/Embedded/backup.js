@@ -1,7 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { cp, mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import { StartupError } from '../utils/StartupError.js';
+import { StartupError } from '../utils/startup/StartupError.js';
 import { databaseFolder } from './privateDatabase.js';
 import { withAdmin } from './replicaSet.js';
 

@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import lockfile from 'proper-lockfile';
-import { StartupError } from '../utils/StartupError.js';
+import { StartupError } from '../utils/startup/StartupError.js';
 
 export class FolderInUseError extends StartupError {
   constructor(dataDir) {

@@ -5,8 +5,8 @@ import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import lockfile from 'proper-lockfile';
-import { findOnPath } from '../utils/programs.js';
-import { StartupError } from '../utils/StartupError.js';
+import { findOnPath } from '../utils/startup/programs.js';
+import { StartupError } from '../utils/startup/StartupError.js';
 
 // One series only: 8.0 refuses files that a later series has opened.
 const SERIES = '8.0';

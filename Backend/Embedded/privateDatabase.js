@@ -1,9 +1,9 @@
 import { chmod, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { findFreePort } from '../utils/ports.js';
-import { secretFile, storedSecret } from '../utils/secrets.js';
-import { StartupError } from '../utils/StartupError.js';
+import { findFreePort } from '../utils/startup/ports.js';
+import { secretFile, storedSecret } from '../utils/startup/secrets.js';
+import { StartupError } from '../utils/startup/StartupError.js';
 import { findMongod } from './mongodBinary.js';
 import { runMongod } from './mongodProcess.js';
 import { prepareReplicaSet, privateUri } from './replicaSet.js';

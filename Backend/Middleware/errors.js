@@ -1,6 +1,6 @@
 import morgan from 'morgan';
 import { Refusal } from '#shared/errors.js';
-import { asRefusal } from '../utils/asRefusal.js';
+import { asRefusal } from '../utils/network/asRefusal.js';
 
 export function refuseUnknown() {
   throw new Refusal('not_found');

@@ -32,7 +32,7 @@ export default defineModel(
     settledSeq: { type: Number, default: 0 },
     withdrawnSeqs: [Number],
     readSeq: { asker: { type: Number, default: 0 }, sharer: { type: Number, default: 0 } },
-    // A thread has one of these two: see Services/Chat/threadSummaries.js.
+    // A thread has one of these two: see Services/Threads/threadSummaries.js.
     activeUntil: Date,
     summary: new Schema(
       { activeAt: Date, lastId: String, unread: [{ _id: false, userId: String, count: Number }] },

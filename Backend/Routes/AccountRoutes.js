@@ -1,6 +1,6 @@
 import { passwordChangeSchema } from '#shared/schemas/accounts.js';
 import { notificationsSchema, pushTokenSchema } from '#shared/schemas/settings.js';
-import { deleteAccount } from '../Services/Accounts/deleteAccount.js';
+import { deleteAccount } from '../Services/deleteAccount.js';
 import {
   changeNotifications,
   changePassword,

@@ -1,5 +1,6 @@
 import { accountChangeSchema, signInSchema } from '#shared/schemas/accounts.js';
-import { readAccount, updateAccount } from '../Services/Accounts/account.js';
+import { readAccount } from '../Services/Accounts/account.js';
+import { updateAccount } from '../Services/Listing/updateAccount.js';
 import { closeSession } from '../Services/Accounts/sessions.js';
 import { signIn } from '../Services/Accounts/signIn.js';
 

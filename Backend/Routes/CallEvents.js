@@ -1,13 +1,13 @@
 import { EVENTS } from '#shared/events.js';
-import { callReportSchema, callSignalSchema } from '#shared/schemas/calls.js';
-import { takeReport } from '../Services/Calls/reports.js';
+import { callCheckInSchema, callSignalSchema } from '#shared/schemas/calls.js';
+import { takeCheckIn } from '../Services/Calls/checkIns.js';
 import { passSignal } from '../Services/Calls/signalling.js';
 
 export default [
   {
-    name: EVENTS.callReport,
-    schema: callReportSchema,
-    handle: ({ context, actor, payload }) => takeReport(context, actor, payload),
+    name: EVENTS.callCheckIn,
+    schema: callCheckInSchema,
+    handle: ({ context, actor, payload }) => takeCheckIn(context, actor, payload),
   },
   {
     name: EVENTS.callSignal,

@@ -14,7 +14,7 @@ export default [
     },
   },
   {
-    // Lets the app notice a link that has gone silent, and keep the server's time.
+    // Lets the app notice a connection that has gone silent, and keep the server's time.
     name: EVENTS.heartbeat,
     handle: ({ context }) => ({ now: context.clock.now() }),
   },

@@ -1,5 +1,5 @@
 import { pageQuery } from '#shared/fields.js';
-import { approvalSchema, refusalSchema, reviewListQuery } from '#shared/schemas/operator.js';
+import { approvalSchema, refusalSchema, verificationListQuery } from '#shared/schemas/operator.js';
 import { childChangeSchema, newChildSchema } from '#shared/schemas/sharers.js';
 import { readProofUpload } from '../Middleware/upload.js';
 import { childView } from '../Services/Children/childViews.js';
@@ -10,7 +10,11 @@ import {
   updateChild,
 } from '../Services/Children/ownChildren.js';
 import { readProof, submitProof } from '../Services/Children/proofs.js';
-import { decideOnChild, listForReview, readForReview } from '../Services/Children/review.js';
+import {
+  decideOnChild,
+  listChildrenToVerify,
+  readChildToVerify,
+} from '../Services/Children/verification.js';
 
 /** A parent's route that answers with the child that `act` gives. */
 const giving = (act) => ({ access: 'member', handle: async (call) => childView(await act(call)) });
@@ -70,14 +74,14 @@ export default [
     method: 'get',
     path: '/operator/children',
     access: 'operator',
-    query: reviewListQuery,
-    handle: ({ query }) => listForReview(query),
+    query: verificationListQuery,
+    handle: ({ query }) => listChildrenToVerify(query),
   },
   {
     method: 'get',
     path: '/operator/children/:id',
     access: 'operator',
-    handle: ({ params }) => readForReview(params.id),
+    handle: ({ params }) => readChildToVerify(params.id),
   },
   deciding('approve', approvalSchema),
   deciding('reject', refusalSchema),

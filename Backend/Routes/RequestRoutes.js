@@ -12,7 +12,7 @@ import {
 } from '../Services/Requests/answerRequest.js';
 import { createRequest } from '../Services/Requests/createRequest.js';
 import { listRequests } from '../Services/Requests/listRequests.js';
-import { ownRequest } from '../Services/Requests/ownRequest.js';
+import { ownRequest } from '../Services/Threads/ownRequest.js';
 import { threadView } from '../Services/Requests/threadViews.js';
 
 /** A route that answers with the request that `act` gives, as the actor sees it. */

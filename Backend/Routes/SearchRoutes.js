@@ -1,10 +1,15 @@
 import { schoolId } from '#shared/fields.js';
-import { reviewListQuery, reviewSchema, searchQuery, sharerQuery } from '#shared/schemas/search.js';
+import {
+  verificationListQuery,
+  reviewSchema,
+  searchQuery,
+  sharerQuery,
+} from '#shared/schemas/search.js';
 import { listReviews, reviewView } from '../Services/Reviews/listReviews.js';
 import { writeReview } from '../Services/Reviews/writeReview.js';
 import { listSavedSchools, saveSchool, unsaveSchool } from '../Services/Search/savedSchools.js';
 import { searchSharers } from '../Services/Search/searchSharers.js';
-import { sharerDetail } from '../Services/Search/sharerDetail.js';
+import { sharerDetail } from '../Services/Sharers/sharerDetail.js';
 
 const savedSchool = { path: '/saved-schools/:schoolId', access: 'member', params: { schoolId } };
 
@@ -27,7 +32,7 @@ export default [
     method: 'get',
     path: '/sharers/:id/reviews',
     access: 'member',
-    query: reviewListQuery,
+    query: verificationListQuery,
     handle: ({ actor, params, query }) => listReviews(actor, params.id, query),
   },
   {

@@ -1,14 +1,14 @@
 import { SECOND } from '#shared/time.js';
 import { WRITE_PATIENCE_MS } from '../Models/defineModel.js';
-import { asRefusal } from '../utils/asRefusal.js';
-import { pingDatabase } from '../utils/database.js';
-import { repeat } from '../utils/repeat.js';
-import { atomically } from '../utils/transactions.js';
+import { asRefusal } from '../utils/network/asRefusal.js';
+import { pingDatabase } from '../utils/database/database.js';
+import { repeat } from '../utils/time/repeat.js';
+import { atomically } from '../utils/database/transactions.js';
 import { bookingClosure } from './Bookings/transitionBooking.js';
-import { threadSummary } from './Chat/threadSummaries.js';
+import { threadSummary } from './Threads/threadSummaries.js';
 import { gradeRollover } from './Children/gradeRollover.js';
 import { requestExpiry } from './Requests/answerRequest.js';
-import { arrivalNews } from './Search/arrivals.js';
+import { arrivalNews } from './Listing/arrivals.js';
 
 /**
  * Deadlines are stored, never held in timers, so a restart misses none. Each job is

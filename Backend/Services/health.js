@@ -1,4 +1,4 @@
-import { pingDatabase } from '../utils/database.js';
+import { pingDatabase } from '../utils/database/database.js';
 
 export async function checkHealth() {
   await pingDatabase();

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { EVENTS } from '#shared/events.js';
 import { DAY } from '#shared/time.js';
 import { grantOperator, resetPassword } from '../Services/Accounts/operatorCommands.js';
-import { RATE_LIMITS } from '../utils/rateLimits.js';
+import { RATE_LIMITS } from '../utils/network/rateLimits.js';
 import {
   connect,
   createPerson,

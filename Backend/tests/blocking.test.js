@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { EVENTS } from '#shared/events.js';
 import { MINUTE, toMs } from '#shared/time.js';
-import { onSignal } from '../utils/signals.js';
+import { onInvalidation } from '../utils/database/invalidations.js';
 import { forbidCollectionScans, listed } from './support/safety.js';
 import {
   acceptedThread,
@@ -65,13 +65,16 @@ test('a block closes requests in both directions', async () => {
 
 test('unblocking allows a new request, reopens nothing, and lifts only one’s own block', async () => {
   const { asker, sharer, requestId } = await acceptedThread(server);
-  const signals = [];
-  onSignal('block', ({ userIds }) => userIds.includes(asker.id) && signals.push(userIds));
+  const invalidations = [];
+  onInvalidation(
+    'block',
+    ({ userIds }) => userIds.includes(asker.id) && invalidations.push(userIds),
+  );
   await block(asker, sharer);
-  assert.deepEqual(signals.at(-1), [asker.id, sharer.id]);
+  assert.deepEqual(invalidations.at(-1), [asker.id, sharer.id]);
   await block(sharer, asker);
   await unblock(asker, sharer);
-  assert.deepEqual(signals.at(-1), [asker.id, sharer.id]);
+  assert.deepEqual(invalidations.at(-1), [asker.id, sharer.id]);
   await refused(askSharer(asker, sharer), 409, 'sharer_unavailable');
 
   await unblock(sharer, asker);

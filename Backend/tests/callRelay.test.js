@@ -5,7 +5,7 @@ import test from 'node:test';
 import { Attribute, decodeMessage } from '../Embedded/Relay/stun.js';
 import { pingCallers } from '../Services/Calls/pings.js';
 import { severThreads } from '../Services/Requests/severThreads.js';
-import { atomically } from '../utils/transactions.js';
+import { atomically } from '../utils/database/transactions.js';
 import { dueCall, takeSeat } from './support/calls.js';
 import { serverForTests } from './support/suite.js';
 import { createTurnClient, sendIndication } from './support/turnClient.js';

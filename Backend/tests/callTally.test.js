@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import fc from 'fast-check';
-import { NEW_CALL, newSeat, REPORT_GAP, tallyReport } from '../Services/Calls/tally.js';
+import { NEW_CALL, newSeat, CHECK_IN_GAP, tallyCheckIn } from '../Services/Calls/tally.js';
 
 const SEATED = { ...NEW_CALL, asker: newSeat('a'), sharer: newSeat('s') };
 
@@ -17,7 +17,7 @@ const anyReports = fc.array(
 function play(reports, deadline) {
   let now = 1000;
   const timed = reports.map((report) => ({ ...report, now: (now += report.after), deadline }));
-  return { call: timed.reduce(tallyReport, SEATED), timed };
+  return { call: timed.reduce(tallyCheckIn, SEATED), timed };
 }
 
 /** Whether two reports in a row by `role`, near enough, both say that it heard around `instant`. */
@@ -25,7 +25,7 @@ function vouchesFor(timed, role, instant) {
   const own = timed.filter((report) => report.role === role);
   const next = own.findIndex(({ now }) => now > instant);
   const [before, after] = [own[next - 1], own[next]];
-  return before?.hearing && after.hearing && after.now - before.now <= REPORT_GAP;
+  return before?.hearing && after.hearing && after.now - before.now <= CHECK_IN_GAP;
 }
 
 test('the count is exactly the seconds that both sides vouch for, up to the deadline', () => {

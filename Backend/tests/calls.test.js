@@ -74,7 +74,7 @@ test('signals pass between the two seats, and from nobody else', async () => {
   const signal = { ...theirs, lineId: 'x', signal: OFFER };
   assert.equal((await stranger.ask(EVENTS.callSignal, signal)).error.code, 'not_found');
   assert.equal((await sharer.socket.ask(EVENTS.callSignal, signal)).error.code, 'not_in_call');
-  const report = await stranger.ask(EVENTS.callReport, { ...theirs, hearing: true });
+  const report = await stranger.ask(EVENTS.callCheckIn, { ...theirs, hearing: true });
   assert.equal(report.error.code, 'not_found');
   assert.equal((await asker.signal({ type: 'text', sdp: 'hi' })).error.code, 'invalid_input');
 
@@ -180,7 +180,7 @@ test('a restart keeps the seats and every counted second', async () => {
     [asker, sharer].map(async (person, side) => {
       const socket = await connect(server, person);
       const report = { bookingId: booking.id, seatId: seats[side].seatId, hearing: true };
-      return { report: () => socket.ask(EVENTS.callReport, report) };
+      return { report: () => socket.ask(EVENTS.callCheckIn, report) };
     }),
   );
   await reportFor(server, back, 15);

@@ -4,7 +4,7 @@ import { EVENTS } from '#shared/events.js';
 import { MINUTE } from '#shared/time.js';
 import ChatMessage from '../Models/ChatMessage.js';
 import { severThreads } from '../Services/Requests/severThreads.js';
-import { atomically } from '../utils/transactions.js';
+import { atomically } from '../utils/database/transactions.js';
 import {
   acceptedThread,
   connect,

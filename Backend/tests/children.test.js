@@ -7,11 +7,11 @@ import Notice from '../Models/Notice.js';
 import OperatorAction from '../Models/OperatorAction.js';
 import Proof from '../Models/Proof.js';
 import { forgetSharer } from '../Services/Sharers/forgetSharer.js';
-import { atomically } from '../utils/transactions.js';
+import { atomically } from '../utils/database/transactions.js';
 import {
   ALL_TICKED,
   childDetails,
-  childUnderReview,
+  childAwaitingVerification,
   decide,
   newSharer,
   sampleJpeg,
@@ -38,7 +38,7 @@ const ask = async (child) => askSharer(await createPerson(server), { childId: ch
 const problems = async (call) => (await refused(call, 400, 'invalid_input')).fields;
 
 async function approvedChild(details) {
-  const { sharer, child } = await childUnderReview(server, details);
+  const { sharer, child } = await childAwaitingVerification(server, details);
   return { sharer, child: await succeeds(decide(operator, child, 'approve')) };
 }
 
@@ -127,7 +127,7 @@ test('a child is queued with its proof, and approval needs all three ticks', asy
 });
 
 test('nothing that changed after it was shown is approved, nor is one’s own child', async () => {
-  const { sharer, child } = await childUnderReview(server);
+  const { sharer, child } = await childAwaitingVerification(server);
   const moved = await succeeds(sharer.patch(`/children/${child.id}`, { schoolId: 'tokyo-azabu' }));
   await refused(decide(operator, child, 'approve'), 409, 'changed_since_shown');
   await succeeds(sendProof(sharer, child.id, await sampleJpeg()));
@@ -135,13 +135,13 @@ test('nothing that changed after it was shown is approved, nor is one’s own ch
   assert.equal(await hasProof(child), false);
 
   const both = await newSharer(server, { roles: ['sharer', 'operator'] });
-  const own = (await childUnderReview(server, { sharer: both })).child;
+  const own = (await childAwaitingVerification(server, { sharer: both })).child;
   await refused(decide(both, own, 'approve'), 403, 'own_record');
   await refused(both.get(`/children/${own.id}/proof`), 403, 'own_record');
 });
 
 test('of two decisions at once, one stands and is told once', async () => {
-  const { sharer, child } = await childUnderReview(server);
+  const { sharer, child } = await childAwaitingVerification(server);
   const answers = await Promise.all([
     decide(operator, child, 'approve'),
     decide(operator, child, 'reject', { reason: 'Blurred' }),
@@ -151,7 +151,7 @@ test('of two decisions at once, one stands and is told once', async () => {
 });
 
 test('a rejection needs a reason, and new proof clears it', async () => {
-  const { sharer, child } = await childUnderReview(server);
+  const { sharer, child } = await childAwaitingVerification(server);
   assert.deepEqual(await problems(decide(operator, child, 'reject', { reason: '　' })), {
     reason: 'required',
   });
@@ -193,7 +193,7 @@ test('asking for new proof erases the old one and waits for the next', async () 
 });
 
 test('only its parent changes a child, and removal takes the proof along', async () => {
-  const { sharer, child } = await childUnderReview(server);
+  const { sharer, child } = await childAwaitingVerification(server);
   const other = await newSharer(server);
   await refused(other.patch(`/children/${child.id}`, { grade: 2 }), 404, 'not_found');
   await refused(other.delete(`/children/${child.id}`), 404, 'not_found');
@@ -201,7 +201,7 @@ test('only its parent changes a child, and removal takes the proof along', async
   await succeeds(sharer.delete(`/children/${child.id}`));
   assert.equal(await hasProof(child), false);
 
-  const sibling = (await childUnderReview(server, { sharer })).child;
+  const sibling = (await childAwaitingVerification(server, { sharer })).child;
   await atomically(() => forgetSharer(server.context, sharer.id));
   assert.deepEqual([await hasProof(sibling), await isQueued(sibling)], [false, false]);
   await refused(sharer.get('/profile'), 404, 'not_found');
@@ -209,7 +209,7 @@ test('only its parent changes a child, and removal takes the proof along', async
 
 test('grades roll over once at midnight on April 1 in Japan, however late the sweep', async () => {
   await Child.deleteMany({});
-  const waiting = await childUnderReview(server);
+  const waiting = await childAwaitingVerification(server);
   const leaving = await approvedChild({ grade: 3, entryYear: 2024 });
   const standing = async () =>
     (await Child.find().sort('_id')).map(({ grade, archived }) => [grade, archived]);

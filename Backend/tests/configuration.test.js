@@ -3,7 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
-import { checkSettings, loadConfiguration } from '../utils/configuration.js';
+import { checkSettings, loadConfiguration } from '../utils/startup/configuration.js';
 import { temporaryFolder } from './support/processes.js';
 
 test('with no settings, the server is on loopback and trusts no proxy or other origin', () => {

@@ -8,9 +8,9 @@ import Payout from '../Models/Payout.js';
 import Proof from '../Models/Proof.js';
 import User from '../Models/User.js';
 import { dueCall, reportFor, takeSeat } from './support/calls.js';
-import { startFaultyLink } from './support/faultyLink.js';
+import { startFaultyProxy } from './support/faultyProxy.js';
 import { assertRulesHold } from './support/invariants.js';
-import { childUnderReview } from './support/proofs.js';
+import { childAwaitingVerification } from './support/proofs.js';
 import { said } from './support/safety.js';
 import { startServerProcess } from './support/serverProcess.js';
 import { dumpDatabase } from './support/snapshots.js';
@@ -29,13 +29,13 @@ import {
 
 const server = await serverForTests();
 const uri = new URL(server.database.uri);
-const link = await startFaultyLink(Number(uri.port));
-uri.port = link.port;
+const proxy = await startFaultyProxy(Number(uri.port));
+uri.port = proxy.port;
 const startVictim = () => startServerProcess(server, { MONGO_URI: uri.href });
 let victim = await startVictim();
 after(async () => {
   await victim.kill();
-  link.cut();
+  proxy.cut();
 });
 
 async function completing() {
@@ -65,7 +65,7 @@ async function confirming() {
 
 async function deleting() {
   const { sharer, requestId, booking } = await bookedCall(server);
-  const { child } = await childUnderReview(server, { sharer });
+  const { child } = await childAwaitingVerification(server, { sharer });
   const message = await said(server, sharer, requestId, 'To be erased');
   return {
     act: (via) => via(sharer).delete('/me'),
@@ -84,10 +84,10 @@ async function stopAtCommit({ delivered }) {
   const actions = [await completing(), await confirming(), await deleting()];
   await victim.keepUp();
   const before = await dumpDatabase();
-  const trap = link.trap('commitTransaction', { delivered });
+  const trap = proxy.trap('commitTransaction', { delivered });
   const answers = Promise.allSettled(actions.map(({ act }) => act(victim.as)));
   await eventually(() => trap.caught === actions.length);
-  link.disarm();
+  proxy.disarm();
   return { actions, before, answers };
 }
 

@@ -7,7 +7,7 @@ import { DAY } from '#shared/time.js';
 import { startPrivateDatabase } from '../Embedded/privateDatabase.js';
 import Arrival from '../Models/Arrival.js';
 import Format from '../Models/Format.js';
-import { connectDatabase, FORMAT_VERSION } from '../utils/database.js';
+import { connectDatabase, FORMAT_VERSION } from '../utils/database/database.js';
 import { connect, restClient, succeeds } from './support/clients.js';
 import { assertRulesHold } from './support/invariants.js';
 import { temporaryFolder } from './support/processes.js';
@@ -16,7 +16,7 @@ import { createTestClock } from './support/testClock.js';
 import { startTestServer } from './support/testServer.js';
 
 // The fixture is what the first release stored, and what it answered. If a change breaks this
-// test, it needs a migration in utils/database.js, and the fixture stays as it is.
+// test, it needs a migration in utils/database/database.js, and the fixture stays as it is.
 
 const { BSON, MongoClient } = mongoose.mongo;
 const fixture = BSON.EJSON.parse(

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { startServer } from '../Server.js';
-import { loadConfiguration } from '../utils/configuration.js';
+import { loadConfiguration } from '../utils/startup/configuration.js';
 import { connect } from './support/clients.js';
 import { useUp } from './support/limits.js';
 import { temporaryFolder } from './support/processes.js';

@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { EVENTS } from '#shared/events.js';
 import { PROOF_MAX_BYTES } from '#shared/limits.js';
-import { RATE_LIMITS } from '../utils/rateLimits.js';
+import { RATE_LIMITS } from '../utils/network/rateLimits.js';
 import { useUp } from './support/limits.js';
-import { childUnderReview, sampleJpeg, sendProof } from './support/proofs.js';
+import { childAwaitingVerification, sampleJpeg, sendProof } from './support/proofs.js';
 import { sendRaw } from './support/rawHttp.js';
 import {
   connect,
@@ -128,7 +128,7 @@ test('parents behind one address carry on when a neighbour has used up its limit
 });
 
 test('a body, an upload and an event are taken up to their size, and no further', async () => {
-  const { sharer, child } = await childUnderReview(server);
+  const { sharer, child } = await childAwaitingVerification(server);
   const { token } = sharer;
   const patch = (size) =>
     sendRaw(server, { method: 'patch', path: '/me', token, body: '{}'.padEnd(size) });

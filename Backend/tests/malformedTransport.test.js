@@ -4,12 +4,12 @@ import fc from 'fast-check';
 import jwt from 'jsonwebtoken';
 import { io } from 'socket.io-client';
 import { EVENTS } from '#shared/events.js';
-import { childUnderReview, sampleJpeg, sendProof } from './support/proofs.js';
+import { childAwaitingVerification, sampleJpeg, sendProof } from './support/proofs.js';
 import { sendRaw } from './support/rawHttp.js';
 import { connect, eventually, refused, serverForTests, succeeds } from './support/suite.js';
 
 const server = await serverForTests({ settings: { RATE_LIMIT_SCALE: 10 } });
-const { sharer, child } = await childUnderReview(server);
+const { sharer, child } = await childAwaitingVerification(server);
 const { token } = sharer;
 const jpeg = await sampleJpeg();
 

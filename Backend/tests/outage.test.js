@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { EVENTS } from '#shared/events.js';
 import { startPrivateDatabase } from '../Embedded/privateDatabase.js';
-import { startFaultyLink } from './support/faultyLink.js';
+import { startFaultyProxy } from './support/faultyProxy.js';
 import { temporaryFolder } from './support/processes.js';
 import {
   acceptedThread,
@@ -16,14 +16,14 @@ import {
 
 const database = await startPrivateDatabase({ dataDir: temporaryFolder() });
 const uri = new URL(database.uri);
-const link = await startFaultyLink(Number(uri.port));
-uri.port = link.port;
+const proxy = await startFaultyProxy(Number(uri.port));
+uri.port = proxy.port;
 const server = await serverForTests({ settings: { MONGO_URI: uri.href } });
 
 test('with the database away the API answers 503, and it recovers by itself', async (t) => {
   t.after(async () => {
     await server.stop();
-    link.cut();
+    proxy.cut();
     await database.stop();
   });
   const nobody = restClient(server.url);
@@ -31,7 +31,7 @@ test('with the database away the API answers 503, and it recovers by itself', as
   const [mine, theirs] = [await connect(server, asker), await connect(server, sharer)];
   await mine.say(requestId, 'Before');
 
-  link.cut();
+  proxy.cut();
   const [sent] = await Promise.all([
     mine.say(requestId, 'During', { clientId: 'retried' }),
     refused(nobody.get('/health'), 503, 'unavailable'),
@@ -42,7 +42,7 @@ test('with the database away the API answers 503, and it recovers by itself', as
   assert.equal(sent.error.code, 'unavailable');
   await refused(asker.patch('/me', { nickname: 'Renamed' }), 503, 'unavailable');
 
-  await link.mend();
+  await proxy.mend();
   await eventually(async () => (await nobody.get('/health')).status === 200, 30_000);
   assert.equal((await succeeds(asker.get('/me'))).nickname, 'Test asker');
   assert.equal((await mine.say(requestId, 'During', { clientId: 'retried' })).message.seq, 4);

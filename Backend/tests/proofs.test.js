@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { PROOF_MAX_BYTES } from '#shared/limits.js';
-import { childUnderReview, sampleJpeg, samplePage, sendProof } from './support/proofs.js';
+import { childAwaitingVerification, sampleJpeg, samplePage, sendProof } from './support/proofs.js';
 import {
   createOperator,
   createPerson,
@@ -15,7 +15,7 @@ import {
 
 const server = await serverForTests();
 const operator = await createOperator(server);
-const { sharer, child } = await childUnderReview(server);
+const { sharer, child } = await childAwaitingVerification(server);
 const address = `/children/${child.id}/proof`;
 
 const send = (bytes, options) => sendProof(sharer, child.id, bytes, options);

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { startRelay } from '../Embedded/Relay/relay.js';
 import * as stun from '../Embedded/Relay/stun.js';
-import { relayCredentials } from '../utils/relayCredentials.js';
+import { relayCredentials } from '../utils/network/relayCredentials.js';
 import { skipWithoutCoturn, startCoturn } from './support/externalServices.js';
 import { createRig } from './support/switchboardRig.js';
 import { createTurnClient, peerAttribute, sendIndication } from './support/turnClient.js';

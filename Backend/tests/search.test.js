@@ -6,10 +6,10 @@ import Block from '../Models/Block.js';
 import Child from '../Models/Child.js';
 import Notice from '../Models/Notice.js';
 import SharerProfile from '../Models/SharerProfile.js';
-import Signal from '../Models/Signal.js';
+import Invalidation from '../Models/Invalidation.js';
 import User from '../Models/User.js';
-import { sharerChanged } from '../Services/Search/sharerChanged.js';
-import { announce } from '../utils/signals.js';
+import { sharerChanged } from '../Services/Listing/sharerChanged.js';
+import { announce } from '../utils/database/invalidations.js';
 import { allCards } from './support/searching.js';
 import {
   bookedCall,
@@ -64,11 +64,11 @@ test('each change to eligibility shows on the very next search, and on the detai
   }
 });
 
-test('a change made by another process arrives by its signal', async () => {
+test('a change made by another process arrives by its invalidation', async () => {
   const sharer = await createSharer(server, { schoolId: freshSchool() });
   assert.deepEqual(await found(sharer.schoolId), [sharer.id]);
   await SharerProfile.updateOne({ _id: sharer.id }, { active: false });
-  await Signal.add({ topic: 'sharer', data: { sharerId: sharer.id } });
+  await Invalidation.add({ topic: 'sharer', data: { sharerId: sharer.id } });
   await eventually(async () => (await found(sharer.schoolId)).length === 0);
 });
 

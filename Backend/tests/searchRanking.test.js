@@ -8,8 +8,8 @@ import { TOPICS } from '#shared/topics.js';
 import Child from '../Models/Child.js';
 import SharerProfile from '../Models/SharerProfile.js';
 import { rankingTime } from '../Services/Search/catalogue.js';
-import { sharerChanged } from '../Services/Search/sharerChanged.js';
-import { announce } from '../utils/signals.js';
+import { sharerChanged } from '../Services/Listing/sharerChanged.js';
+import { announce } from '../utils/database/invalidations.js';
 import { allCards, CRAM_SCHOOLS, createSampler, storeSharers } from './support/searching.js';
 import { createPerson, refused, serverForTests, succeeds } from './support/suite.js';
 

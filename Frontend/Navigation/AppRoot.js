@@ -13,7 +13,7 @@ import { useFreshUser, useSession } from '../Src/Hooks/useSession';
 import { i18n } from '../Src/Locales';
 import { usePalette } from '../Src/Theme';
 import { fonts } from '../Src/Theme/fonts';
-import { dressHost } from '../utils/host';
+import { applyThemeToSystem } from '../utils/device/host';
 import AccountNavigator from './AccountNavigator';
 import CrashGuard from './CrashGuard';
 
@@ -26,7 +26,7 @@ export default function AppRoot() {
   const [fontsLoaded, fontError] = useFonts(fonts);
   // A browser redraws text as its font arrives, so only a phone has to wait.
   const ready = Platform.OS === 'web' || fontsLoaded || Boolean(fontError);
-  useEffect(() => dressHost({ theme, palette, language }), [theme, palette, language]);
+  useEffect(() => applyThemeToSystem({ theme, palette, language }), [theme, palette, language]);
 
   return (
     <View style={{ flex: 1, backgroundColor: palette.page }}>

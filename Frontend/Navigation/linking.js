@@ -1,5 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { linkOptions } from '../utils/host';
+import { linkOptions } from '../utils/device/host';
 import { STACK, TABS } from './screens';
 
 /** Params that are lists. In an address they are joined with commas. */

@@ -17,8 +17,8 @@ import Profile from '../Screens/Common/Profile/Profile';
 import Report from '../Screens/Common/Safety/Report';
 import Payouts from '../Screens/Operator/Payouts/Payouts';
 import Reports from '../Screens/Operator/Reports/Reports';
-import ChildReview from '../Screens/Operator/Review/ChildReview';
-import ReviewQueue from '../Screens/Operator/Review/ReviewQueue';
+import ChildVerification from '../Screens/Operator/Verification/ChildVerification';
+import VerificationQueue from '../Screens/Operator/Verification/VerificationQueue';
 import ChildRegistration from '../Screens/Sharer/Children/ChildRegistration';
 import Children from '../Screens/Sharer/Children/Children';
 import Earnings from '../Screens/Sharer/Earnings/Earnings';
@@ -35,8 +35,8 @@ export const TABS = {
   Chats: { getComponent: () => Chats, path: 'chats', icon: 'chatbubbles' },
   Bookings: { getComponent: () => Bookings, path: 'bookings', icon: 'calendar' },
   Earnings: { getComponent: () => Earnings, path: 'earnings', icon: 'wallet' },
-  ReviewQueue: {
-    getComponent: () => ReviewQueue,
+  VerificationQueue: {
+    getComponent: () => VerificationQueue,
     path: 'operator/review',
     icon: 'shield-checkmark',
   },
@@ -48,7 +48,7 @@ export const TABS = {
 export const ROLE_TABS = {
   asker: ['Search', 'Chats', 'Bookings', 'Profile'],
   sharer: ['Requests', 'Chats', 'Bookings', 'Earnings', 'Profile'],
-  operator: ['ReviewQueue', 'Reports', 'Payouts', 'Profile'],
+  operator: ['VerificationQueue', 'Reports', 'Payouts', 'Profile'],
 };
 
 /** Screens above the tabs. `tab` is where Back leads after a reload or a link. */
@@ -64,10 +64,10 @@ export const STACK = {
     path: 'profile/child/:childId?',
     tab: 'Profile',
   },
-  ChildReview: {
-    getComponent: () => ChildReview,
+  ChildVerification: {
+    getComponent: () => ChildVerification,
     path: 'operator/review/:childId',
-    tab: 'ReviewQueue',
+    tab: 'VerificationQueue',
     role: 'operator',
   },
   Thread: { getComponent: () => Thread, path: 'chats/:requestId', tab: 'Chats' },

@@ -1,7 +1,7 @@
 import axios from 'axios';
-import { isOnline, recheckConnection } from '../utils/connectivity';
-import { noteServerTime } from '../utils/serverTime';
-import { SERVER_URL } from '../utils/serverUrl';
+import { isOnline, recheckConnection } from '../utils/network/connectivity';
+import { noteServerTime } from '../utils/network/serverTime';
+import { SERVER_URL } from '../utils/network/serverUrl';
 import { ApiError } from './ApiError';
 
 export { ApiError };

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from '../Src/Hooks/useStore';
 import { i18n } from '../Src/Locales';
 import { radius, useStyles } from '../Src/Theme';
-import { createStore } from '../utils/createStore';
+import { createStore } from '../utils/state/createStore';
 import AppText from './AppText';
 import Button from './Button';
 import Overlay from './Overlay';

@@ -6,7 +6,7 @@ import { useConnection } from '../Src/Hooks/useConnection';
 import { useFormat } from '../Src/Hooks/useFormat';
 import { useServerNow } from '../Src/Hooks/useServerNow';
 import { useMe } from '../Src/Hooks/useSession';
-import { openAppSettings } from '../utils/systemSettings';
+import { openAppSettings } from '../utils/device/systemSettings';
 import AppText from './AppText';
 import Button from './Button';
 import { confirm } from './Dialog';

@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from '../Src/Hooks/useStore';
 import { radius, useStyles } from '../Src/Theme';
-import { createStore } from '../utils/createStore';
+import { createStore } from '../utils/state/createStore';
 import AppText from './AppText';
 
 const SHOWN_MS = 3500;

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { askBeforeUnload } from '../utils/host';
+import { askBeforeUnload } from '../utils/device/host';
 import { confirmDiscard } from './Dialog';
 
 /** Asks before unsaved typing is lost. Call the returned function before leaving after a save. */

@@ -2,7 +2,7 @@ const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
 const SERVICE = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
 
-/** Declares the foreground service of `utils/keepCallAlive` as one that holds the microphone. */
+/** Declares the foreground service of `utils/call/keepCallAlive` as one that holds the microphone. */
 module.exports = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);

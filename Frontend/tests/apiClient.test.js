@@ -2,7 +2,7 @@ import { MINUTE } from '@advice/shared/time.js';
 import { onlineManager } from '@tanstack/react-query';
 import { api } from '../Src/apiClient';
 import { replaceToken, session } from '../Src/Services/session';
-import { loadServerTime, serverClock, serverNow } from '../utils/serverTime';
+import { loadServerTime, serverClock, serverNow } from '../utils/network/serverTime';
 import { answerWith, refusal, TIMED_OUT, UNREACHABLE } from './support/network';
 import { sampleUser, signInAs } from './support/render';
 

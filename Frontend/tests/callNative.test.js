@@ -24,11 +24,12 @@ const { WebRTCModule, InCallManager, RNBackgroundActions } = Object.assign(Nativ
 });
 
 // The libraries read their native halves as they load, so these load after the lines above.
-const { closeMicrophone, openMicrophone } = jest.requireActual('../utils/microphone');
-const { askForHeadsets, routeCallAudio, routeToSpeaker } =
-  jest.requireActual('../utils/audioRoute');
-const { keepCallAlive } = jest.requireActual('../utils/keepCallAlive.android');
-const { openAppSettings } = jest.requireActual('../utils/systemSettings');
+const { closeMicrophone, openMicrophone } = jest.requireActual('../utils/call/microphone');
+const { askForHeadsets, routeCallAudio, routeToSpeaker } = jest.requireActual(
+  '../utils/call/audioRoute',
+);
+const { keepCallAlive } = jest.requireActual('../utils/call/keepCallAlive.android');
+const { openAppSettings } = jest.requireActual('../utils/device/systemSettings');
 
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 const undo = [];

@@ -1,39 +1,39 @@
 import { EVENTS } from '@advice/shared/events.js';
 import { MINUTE } from '@advice/shared/time.js';
 import { Vibration } from 'react-native';
-import { createLine } from '../Src/Services/Call/createLine';
+import { createPeer } from '../Src/Services/Call/createPeer';
 import { runSeat } from '../Src/Services/Call/runSeat';
 
-jest.mock('../Src/Services/Call/createLine');
+jest.mock('../Src/Services/Call/createPeer');
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-/** The asker's seat, a minute into a call, with a link and lines that the test works. */
+/** The asker's seat, a minute into a call, with a connection and peers that the test works. */
 async function seated() {
   const connectedAt = Date.now() - MINUTE;
   const booking = { id: 'b', role: 'asker', status: 'live', startAt: connectedAt, connectedAt };
-  const world = { flowing: true, linked: true, claims: [], lines: [], shown: null, over: null };
-  createLine.mockImplementation(() => {
+  const world = { flowing: true, connected: true, claims: [], peers: [], shown: null, over: null };
+  createPeer.mockImplementation(() => {
     let packets = 0;
     const packetsReceived = async () => (packets += world.flowing ? 25 : 0);
-    world.lines.push({ packetsReceived, offer: jest.fn(), close: jest.fn() });
-    return world.lines.at(-1);
+    world.peers.push({ packetsReceived, offer: jest.fn(), close: jest.fn() });
+    return world.peers.at(-1);
   });
   const listeners = {};
-  const link = {
-    isConnected: () => world.linked,
+  const connection = {
+    isConnected: () => world.connected,
     on: (event, listener) => (listeners[event] = listener) && (() => {}),
     onConnected: () => () => {},
     async ask(_event, { hearing }) {
-      if (!world.linked) throw new Error('offline');
+      if (!world.connected) throw new Error('offline');
       world.claims.push(hearing);
       const other = { seatId: 'theirs', present: true, hearing: true };
       return { now: Date.now(), booking, seated: true, other };
     },
   };
   const stop = runSeat({
-    link,
+    connection,
     seatId: 'mine',
     joined: { booking },
     onChange: (state) => (world.shown = state),
@@ -59,10 +59,10 @@ test('with timers stopped, pings alone report, redial and warn', async () => {
   world.flowing = false;
   await ping();
   await ping();
-  expect([world.shown.phase, world.lines.length]).toEqual(['reconnecting', 1]);
+  expect([world.shown.phase, world.peers.length]).toEqual(['reconnecting', 1]);
   await ping();
-  expect(world.lines).toHaveLength(2);
-  expect(world.lines[0].close).toHaveBeenCalled();
+  expect(world.peers).toHaveLength(2);
+  expect(world.peers[0].close).toHaveBeenCalled();
   world.flowing = true;
   await ping();
   expect(world.claims).toEqual([true, false, false, false, true]);
@@ -76,9 +76,9 @@ test('with timers stopped, pings alone report, redial and warn', async () => {
 
 test('a silence that could not be reported is reported before hearing is claimed again', async () => {
   const { world, ping } = await seated();
-  Object.assign(world, { flowing: false, linked: false });
+  Object.assign(world, { flowing: false, connected: false });
   await jest.advanceTimersByTimeAsync(3000);
-  Object.assign(world, { flowing: true, linked: true });
+  Object.assign(world, { flowing: true, connected: true });
   await ping(0);
   await ping();
   expect(world.claims).toEqual([false, true]);
@@ -86,7 +86,7 @@ test('a silence that could not be reported is reported before hearing is claimed
 
 test('cut off from the server, the app still hangs up at 30 minutes', async () => {
   const { world } = await seated();
-  world.linked = false;
+  world.connected = false;
   await jest.advanceTimersByTimeAsync(28 * MINUTE);
   expect(world.over).toBeNull();
   await jest.advanceTimersByTimeAsync(MINUTE);

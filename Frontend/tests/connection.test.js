@@ -3,7 +3,7 @@ import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import ConnectionStrip from '../components/ConnectionStrip';
-import { linkOf } from '../Src/Services/Connection';
+import { connectionOf } from '../Src/Services/Connection';
 import { refreshQueries } from '../Src/Services/Connection/refreshQueries';
 import { chatOf, startChat } from '../Src/Services/Conversation';
 import { EMPTY, withNewer } from '../Src/Services/Conversation/timeline';
@@ -19,7 +19,7 @@ test('the strip keeps quiet through a launch, and tells of trouble and of its en
   const { account } = await renderScreen(ConnectionStrip);
   jest.useFakeTimers();
   const after = (status, ms) => {
-    act(() => linkOf(account).status.set({ status }));
+    act(() => connectionOf(account).status.set({ status }));
     act(() => jest.advanceTimersByTime(ms));
     return screen.queryByText(/Offline|Reconnecting|Connected/)?.props.children;
   };

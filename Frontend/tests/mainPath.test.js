@@ -10,7 +10,7 @@ import { i18n } from '../Src/Locales';
 import { startConnection } from '../Src/Services/Connection';
 import { startChat } from '../Src/Services/Conversation';
 import { restoreSession, session, whileSignedIn } from '../Src/Services/session';
-import { vault } from '../utils/vault';
+import { vault } from '../utils/storage/vault';
 import { FIXED_USER, tokenOf } from './standIns/accounts';
 import { answerWith } from './support/network';
 import { renderScreen, signInAs } from './support/render';
@@ -21,7 +21,7 @@ jest.mock('expo-document-picker', () => ({
   getDocumentAsync: async () => ({ canceled: false, assets: [{ uri: 'file:///proof.jpg' }] }),
 }));
 // It understates the file's size, so that the app does not shrink it and the server has to refuse.
-jest.mock('../utils/localFile', () => ({
+jest.mock('../utils/files/localFile', () => ({
   openLocalFile: async () => ({ size: 1, head: [0xff, 0xd8, 0xff], asPart: () => mockFile }),
 }));
 

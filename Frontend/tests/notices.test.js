@@ -20,7 +20,7 @@ function startFeed() {
   const world = { unseen: [], marked: [], inFront: true, route: { name: 'Profile' } };
   const listeners = {};
   const feed = createNoticeFeed({
-    link: {
+    connection: {
       on: (event, listener) => (listeners[event] = listener),
       onConnected: (listener) => (listeners.connected = listener),
     },

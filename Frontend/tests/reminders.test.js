@@ -5,7 +5,7 @@ import { i18n } from '../Src/Locales';
 import { queryKeys } from '../Src/Services/queryKeys';
 import { startReminders } from '../Src/Services/reminders';
 import { setUser, signOut, whileSignedIn } from '../Src/Services/session';
-import { serverClock } from '../utils/serverTime';
+import { serverClock } from '../utils/network/serverTime';
 import { answerWith } from './support/network';
 import { sampleUser, signInAs } from './support/render';
 import { sampleBooking } from './support/threads';

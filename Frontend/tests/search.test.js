@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Rating from '../Screens/Asker/Rating/Rating';
 import SearchScreen from '../Screens/Asker/Search/SearchScreen';
-import { serverNow } from '../utils/serverTime';
+import { serverNow } from '../utils/network/serverTime';
 import { answerWith, refusal, TIMED_OUT } from './support/network';
 import { renderScreen } from './support/render';
 

@@ -9,7 +9,7 @@ import {
   switchRole,
   whileSignedIn,
 } from '../Src/Services/session';
-import { vault } from '../utils/vault';
+import { vault } from '../utils/storage/vault';
 import { answerWith, UNREACHABLE } from './support/network';
 import { sampleUser, signInAs } from './support/render';
 import { serveStandIn } from './support/standIn';

@@ -5,7 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { proposalView } from '../Screens/Common/Chats/proposalView';
 import { pickerDays, slotOn } from '../Screens/Common/Slots/pickerDays';
 import SlotPicker from '../Screens/Common/Slots/SlotPicker';
-import { pause } from '../utils/turns';
+import { pause } from '../utils/state/turns';
 import { answerWith } from './support/network';
 import { renderScreen } from './support/render';
 import { NOW, sampleBooking, sampleThread, setServerTime } from './support/threads';

@@ -5,21 +5,21 @@ import { chatOf } from '../Src/Services/Conversation';
 import { lastSearchOf } from '../Src/Services/lastSearch';
 import { threadsQuery } from '../Src/Services/requests';
 import { restoreSession, session } from '../Src/Services/session';
-import { loadPreferences, preferences } from '../utils/preferences';
-import { loadServerTime, serverClock } from '../utils/serverTime';
-import { STORE_FORMAT } from '../utils/storage';
-import { vault } from '../utils/vault';
+import { loadPreferences, preferences } from '../utils/storage/preferences';
+import { loadServerTime, serverClock } from '../utils/network/serverTime';
+import { STORE_FORMAT } from '../utils/storage/storage';
+import { vault } from '../utils/storage/vault';
 import fixture from './fixtures/store-v1.json';
 import { answerWith, UNREACHABLE } from './support/network';
 
 // The fixture is what the first release left in a browser that had gone offline. If a change breaks
-// this test, it needs a migration in utils/storage.js, and the fixture stays as it is.
+// this test, it needs a migration in utils/storage/storage.js, and the fixture stays as it is.
 
 test('a device store in format 1 opens whole, without the network', async () => {
   answerWith(() => UNREACHABLE);
   await AsyncStorage.multiSet(Object.entries(fixture.entries));
   // A phone keeps the same record in its keychain.
-  await vault.write(await jest.requireActual('../utils/vault.web').vault.read());
+  await vault.write(await jest.requireActual('../utils/storage/vault.web').vault.read());
   await Promise.all([loadPreferences(), loadServerTime(), restoreSession()]);
 
   const { account, user, role } = session.getSnapshot();

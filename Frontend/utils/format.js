@@ -3,7 +3,7 @@ import { DAY, HOUR, JAPAN_OFFSET, MINUTE, SECOND, toMs } from '@advice/shared/ti
 import dayjs from 'dayjs';
 import 'dayjs/locale/ja.js';
 import utc from 'dayjs/plugin/utc.js';
-import { serverNow } from './serverTime';
+import { serverNow } from './network/serverTime';
 
 dayjs.extend(utc);
 

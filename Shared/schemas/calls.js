@@ -6,7 +6,7 @@ export const seatSchema = z.object({ seatId: clientId });
 
 const inSeat = seatSchema.extend({ bookingId: recordId });
 
-export const callReportSchema = inSeat.extend({ hearing: z.boolean() });
+export const callCheckInSchema = inSeat.extend({ hearing: z.boolean() });
 
 const description = z.object({ type: z.enum(['offer', 'answer']), sdp: z.string().max(16_000) });
 

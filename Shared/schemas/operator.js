@@ -6,7 +6,7 @@ import { LENGTH } from '../limits.js';
 // More than the slots in a month, so that one sharer's month is always marked at once.
 const MAX_PAYOUTS_AT_ONCE = 1500;
 
-export const reviewListQuery = pageQuery.extend({
+export const verificationListQuery = pageQuery.extend({
   verification: z.enum(['pending', 'approved']).default('pending'),
 });
 

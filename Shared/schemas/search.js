@@ -39,7 +39,10 @@ export const questionSchema = z.object({
 
 export const sharerQuery = z.object({ childId: recordId.optional() });
 
-export const reviewListQuery = z.object({ cursor: wholeNumber().optional(), limit: pageLimit() });
+export const verificationListQuery = z.object({
+  cursor: wholeNumber().optional(),
+  limit: pageLimit(),
+});
 
 export const reviewSchema = z.object({
   stars: wholeNumber(z.int().min(1).max(5)),

@@ -85,7 +85,7 @@ test('no choice of topics scores above the ceiling', () =>
     assert.ok(matchScore(candidate(sharer), { topics }) <= scoreCeiling(candidate(sharer)));
   }));
 
-test('forty reviews at 4.8 outrank a single 5, whatever the smaller signals', () =>
+test('forty reviews at 4.8 outrank a single 5, whatever the smaller factors', () =>
   holds(anySharer, anySharer, anySearch, (one, other, search) => {
     const seasoned = candidate({ ...one, reviews: [...reviewsOf(32, 5), ...reviewsOf(8, 4)] });
     const lucky = candidate({ ...other, reviews: reviewsOf(1, 5, TOPICS) });

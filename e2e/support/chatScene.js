@@ -18,7 +18,7 @@ export async function chatScene(t, server, options) {
   const app = device.launch(asker, options);
   const snapshots = [];
   const thread = app.open(requestId, (snapshot) => snapshots.push(snapshot));
-  await eventually(() => app.link.isConnected() && thread.view().status === 'ready');
+  await eventually(() => app.connection.isConnected() && thread.view().status === 'ready');
   const other = await connect(server, sharer);
   return { ...people, device, app, thread, snapshots, other, stored: () => storedTexts(requestId) };
 }

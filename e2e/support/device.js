@@ -2,9 +2,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { io } from 'socket.io-client';
 import { restClient } from '../../Backend/tests/support/clients.js';
 import { ApiError } from '../../Frontend/Src/ApiError.js';
-import { createLink } from '../../Frontend/Src/Services/Connection/createLink.js';
+import { createConnection } from '../../Frontend/Src/Services/Connection/createConnection.js';
 import { createChat } from '../../Frontend/Src/Services/Conversation/createChat.js';
-import { SOCKET_OPTIONS } from '../../Frontend/utils/socketOptions.js';
+import { SOCKET_OPTIONS } from '../../Frontend/utils/network/socketOptions.js';
 import { startFlakyNetwork } from './flakyNetwork.js';
 
 /** The app's waits, shortened. A wait that runs out too early on a busy machine only costs a retry. */
@@ -44,7 +44,7 @@ function openStorage(device, prefix, isAlive) {
   };
 }
 
-/** The app's own link, outbox and conversations, wired as the app wires them. */
+/** The app's own connection, outbox and conversations, wired as the app wires them. */
 function launch(device, server, person, { timing: changes, afterFetch } = {}) {
   const timing = { ...QUICK, ...changes };
   const app = { token: person.token, expired: false, sockets: 0 };
@@ -60,7 +60,7 @@ function launch(device, server, person, { timing: changes, afterFetch } = {}) {
     return answer.body;
   }
 
-  const link = createLink({
+  const connection = createConnection({
     openSocket(token) {
       app.sockets += 1;
       return io(device.network.url, { ...SOCKET_OPTIONS, auth: { token } });
@@ -75,12 +75,12 @@ function launch(device, server, person, { timing: changes, afterFetch } = {}) {
   });
   const storage = openStorage(device, `account:${person.id}:`, () => alive);
   const { now } = server.clock;
-  const chat = createChat({ userId: person.id, storage, link, readPage, now, timing });
+  const chat = createChat({ userId: person.id, storage, connection, readPage, now, timing });
   const stopChat = chat.start();
-  link.start();
+  connection.start();
 
   return Object.assign(app, {
-    link,
+    connection,
     chat,
     unsent: () => chat.outbox.store.getSnapshot().items,
     /** Opens the thread as its screen does. `onChange` hears each snapshot. */
@@ -100,7 +100,7 @@ function launch(device, server, person, { timing: changes, afterFetch } = {}) {
       };
     },
     signOut() {
-      link.stop();
+      connection.stop();
       stopChat();
     },
     kill() {
@@ -124,7 +124,7 @@ export async function createDevice(server) {
     },
     setOnline(online) {
       device.online = online;
-      for (const app of apps) app.link.wake();
+      for (const app of apps) app.connection.wake();
     },
     stop() {
       for (const app of apps) app.kill();

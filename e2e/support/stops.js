@@ -67,8 +67,8 @@ export function stopsOf(demo) {
       BlockedPeople: { path: 'profile/blocked', shows: 'settings.blocked.empty.title' },
     },
     operator: {
-      ReviewQueue: { path: 'operator/review', shows: SAMPLE },
-      ChildReview: {
+      VerificationQueue: { path: 'operator/review', shows: SAMPLE },
+      ChildVerification: {
         path: `operator/review/${demo.pendingChildId}`,
         shows: SAMPLE,
         sheets: ['operator.decision.reject.action'],

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { MINUTE } from '#shared/time.js';
 import Booking from '../../Backend/Models/Booking.js';
 import { pingCallers } from '../../Backend/Services/Calls/pings.js';
-import { REPORT_GAP } from '../../Backend/Services/Calls/tally.js';
+import { CHECK_IN_GAP } from '../../Backend/Services/Calls/tally.js';
 import { temporaryFolder } from '../../Backend/tests/support/processes.js';
 import { launchBrowser } from '../../scripts/lib/browser.js';
 import { eventually, expect, test as base } from './fixtures.js';
@@ -12,7 +12,7 @@ import { eventually, expect, test as base } from './fixtures.js';
 const TONES = { asker: 440, sharer: 1000 };
 const SAMPLE_RATE = 48_000;
 // Half of the longest gap that counts, which leaves room for the real time that a step takes.
-const STEP = REPORT_GAP / 2;
+const STEP = CHECK_IN_GAP / 2;
 
 /** One second of a tone as a WAV file. It pulses, or noise suppression would take it for a hum. */
 function toneFile(hertz) {

@@ -5,7 +5,7 @@ import { MINUTE } from '#shared/time.js';
 import { confirmProposal } from '../../Backend/Services/Bookings/proposals.js';
 import { sweepDeadlines } from '../../Backend/Services/deadlines.js';
 import { acceptRequest } from '../../Backend/Services/Requests/answerRequest.js';
-import { threadsThatCount } from '../../Backend/Services/Requests/createRequest.js';
+import { threadsLimitingRequest } from '../../Backend/Services/Requests/createRequest.js';
 import { asOf, book, say } from './steps.js';
 
 const STEP = 5 * MINUTE;
@@ -14,7 +14,7 @@ const STEP = 5 * MINUTE;
 export async function ensureCallSoon(context, { asker, sharer }) {
   const now = context.clock.now();
   await sweepDeadlines(asOf(context, now));
-  const threads = await threadsThatCount(asker.id, sharer.id);
+  const threads = await threadsLimitingRequest(asker.id, sharer.id);
   const thread = threads.find((one) => one.sharerId === sharer.id && isUnderWay(one, now));
   if (holdsTime(thread?.booking)) return thread.booking;
 

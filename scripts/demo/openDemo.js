@@ -5,8 +5,8 @@ import { Refusal } from '#shared/errors.js';
 import { MINUTE, toMs } from '#shared/time.js';
 import Format from '../../Backend/Models/Format.js';
 import User from '../../Backend/Models/User.js';
-import { announce } from '../../Backend/utils/signals.js';
-import { StartupError } from '../../Backend/utils/StartupError.js';
+import { announce } from '../../Backend/utils/database/invalidations.js';
+import { StartupError } from '../../Backend/utils/startup/StartupError.js';
 import { ensureCallSoon } from './callSoon.js';
 import { seedDemo } from './seedDemo.js';
 

@@ -7,7 +7,7 @@ import { accountView } from '../../Backend/Services/Accounts/account.js';
 import { hashPassword } from '../../Backend/Services/Accounts/passwords.js';
 import { openSession } from '../../Backend/Services/Accounts/sessions.js';
 import { markRead } from '../../Backend/Services/Chat/history.js';
-import { decideOnChild } from '../../Backend/Services/Children/review.js';
+import { decideOnChild } from '../../Backend/Services/Children/verification.js';
 import { markPaid } from '../../Backend/Services/Payouts/markPaid.js';
 import { ensureCallSoon } from './callSoon.js';
 import { drawBlankProof, drawNewsletter } from './sampleProof.js';

@@ -23,7 +23,7 @@ import { acceptRequest } from '../../Backend/Services/Requests/answerRequest.js'
 import { createRequest } from '../../Backend/Services/Requests/createRequest.js';
 import { writeReview } from '../../Backend/Services/Reviews/writeReview.js';
 import { saveProfile } from '../../Backend/Services/Sharers/ownProfile.js';
-import { atomically } from '../../Backend/utils/transactions.js';
+import { atomically } from '../../Backend/utils/database/transactions.js';
 
 /** The server's context as of another instant. Nobody's phone rings for what happened then. */
 export const asOf = (context, instant) => ({

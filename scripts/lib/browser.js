@@ -1,5 +1,5 @@
 import { chromium } from '@playwright/test';
-import { findOnPath } from '../../Backend/utils/programs.js';
+import { findOnPath } from '../../Backend/utils/startup/programs.js';
 
 const NO_BACKGROUND_NETWORKING = [
   '--disable-background-networking',

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { frontendDir, projectRoot } from '../../Backend/utils/paths.js';
+import { frontendDir, projectRoot } from '../../Backend/utils/startup/paths.js';
 
 const require = createRequire(path.join(frontendDir, 'package.json'));
 

@@ -1,6 +1,6 @@
 import { realpathSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { StartupError } from '../../Backend/utils/StartupError.js';
+import { StartupError } from '../../Backend/utils/startup/StartupError.js';
 
 export const isEntryPoint = (moduleUrl) =>
   Boolean(process.argv[1]) && realpathSync(process.argv[1]) === fileURLToPath(moduleUrl);

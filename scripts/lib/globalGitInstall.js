@@ -1,7 +1,7 @@
 import { existsSync, realpathSync } from 'node:fs';
 import { cp, unlink } from 'node:fs/promises';
 import path from 'node:path';
-import { projectRoot } from '../../Backend/utils/paths.js';
+import { projectRoot } from '../../Backend/utils/startup/paths.js';
 import { installLibraries } from './install.js';
 
 /**

@@ -1,8 +1,8 @@
 // Everything here runs before any library is installed, and so imports none.
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { isCheckout, projectRoot } from '../../Backend/utils/paths.js';
-import { StartupError } from '../../Backend/utils/StartupError.js';
+import { isCheckout, projectRoot } from '../../Backend/utils/startup/paths.js';
+import { StartupError } from '../../Backend/utils/startup/StartupError.js';
 import { runCommand } from './commands.js';
 
 function packagesIn(lockFile) {

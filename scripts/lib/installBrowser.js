@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
-import { StartupError } from '../../Backend/utils/StartupError.js';
+import { StartupError } from '../../Backend/utils/startup/StartupError.js';
 import { findChromium } from './browser.js';
 import { runCommand, toolCommand } from './commands.js';
 

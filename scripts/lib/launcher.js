@@ -1,9 +1,9 @@
 // Modules that need a library are imported only once the libraries are known to be there.
 import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
-import { DEFAULT_HOST, DEFAULT_PORT } from '../../Backend/utils/defaults.js';
-import { isCheckout } from '../../Backend/utils/paths.js';
-import { requireFreePort } from '../../Backend/utils/ports.js';
+import { DEFAULT_HOST, DEFAULT_PORT } from '../../Backend/utils/startup/defaults.js';
+import { isCheckout } from '../../Backend/utils/startup/paths.js';
+import { requireFreePort } from '../../Backend/utils/startup/ports.js';
 import { installMissingLibraries, librariesAreMissing } from './install.js';
 
 export const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
@@ -80,7 +80,7 @@ export async function launch({ settings = {}, afterStart = operatorHint } = {}) 
   await installMissingLibraries({ onProgress, signal });
 
   const { environmentSettings, loadConfiguration } =
-    await import('../../Backend/utils/configuration.js');
+    await import('../../Backend/utils/startup/configuration.js');
   const config = loadConfiguration({ ...environmentSettings(), ...settings });
   const { startServer } = await import('../../Backend/Server.js');
   const { buildWebIfStale } = await import('../buildWeb.js');

@@ -12,10 +12,10 @@ import {
   grantOperator,
   resetPassword,
 } from '../../Backend/Services/Accounts/operatorCommands.js';
-import { checkSettings, environmentSettings } from '../../Backend/utils/configuration.js';
-import { connectDatabase, disconnectDatabase } from '../../Backend/utils/database.js';
-import { requireUsableDatabase } from '../../Backend/utils/externalDatabase.js';
-import { StartupError } from '../../Backend/utils/StartupError.js';
+import { checkSettings, environmentSettings } from '../../Backend/utils/startup/configuration.js';
+import { connectDatabase, disconnectDatabase } from '../../Backend/utils/database/database.js';
+import { requireUsableDatabase } from '../../Backend/utils/database/externalDatabase.js';
+import { StartupError } from '../../Backend/utils/startup/StartupError.js';
 import { OPERATOR_COMMAND, STOP_SIGNALS } from './launcher.js';
 
 /** Lends `work` the database's address: the running server's, or one started for the moment. */

@@ -1,6 +1,6 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { frontendDir } from '../../Backend/utils/paths.js';
+import { frontendDir } from '../../Backend/utils/startup/paths.js';
 
 const NAME = 'shellWorker.js';
 const NEEDED_OFFLINE = /\.(html|js|css|ttf|otf|woff2)$/;
@@ -10,7 +10,7 @@ export async function writeShellWorker(folder, version) {
   const files = (await readdir(folder, { recursive: true }))
     .filter((name) => NEEDED_OFFLINE.test(name))
     .map((name) => encodeURI(`/${name.split(path.sep).join('/')}`));
-  const source = await readFile(path.join(frontendDir, 'utils', NAME), 'utf8');
+  const source = await readFile(path.join(frontendDir, 'utils', 'network', NAME), 'utf8');
   const shell = JSON.stringify({ version, files });
   await writeFile(path.join(folder, NAME), `const SHELL = ${shell};\n${source}`);
 }

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { frontendDir, projectRoot } from '../../Backend/utils/paths.js';
+import { frontendDir, projectRoot } from '../../Backend/utils/startup/paths.js';
 import { expoExport, runCommand, toolCommand } from './commands.js';
 
 export const STEPS_AT_ONCE = Math.min(3, availableParallelism());

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { temporaryFolder } from '../../Backend/tests/support/processes.js';
-import { projectRoot } from '../../Backend/utils/paths.js';
-import { findFreePort } from '../../Backend/utils/ports.js';
+import { projectRoot } from '../../Backend/utils/startup/paths.js';
+import { findFreePort } from '../../Backend/utils/startup/ports.js';
 
 const bin = path.join(projectRoot, 'bin/school-advice-call.js');
 const DEVELOPERS_OWN = /^(HOST|MONGO_URI|REDIS_URL|TOKEN_SECRET|TURN_|RELAY_|NODE_TEST_)/;

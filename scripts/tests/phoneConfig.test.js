@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import test from 'node:test';
 import sharp from 'sharp';
-import { frontendDir, projectRoot } from '../../Backend/utils/paths.js';
+import { frontendDir, projectRoot } from '../../Backend/utils/startup/paths.js';
 import { toolCommand } from '../lib/commands.js';
 
 // What a native build would be given, with every config plugin applied.

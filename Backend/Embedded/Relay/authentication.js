@@ -1,5 +1,5 @@
 import { createHmac, randomBytes } from 'node:crypto';
-import { readRelayUsername, relayPassword } from '../../utils/relayCredentials.js';
+import { readRelayUsername, relayPassword } from '../../utils/network/relayCredentials.js';
 import { Attribute, longTermKey, Refusal } from './stun.js';
 
 const REALM = 'advice';

@@ -1,7 +1,7 @@
 import dgram from 'node:dgram';
 import { lookup } from 'node:dns/promises';
 import { once } from 'node:events';
-import { explainListenError } from '../../utils/ports.js';
+import { explainListenError } from '../../utils/startup/ports.js';
 import { createSwitchboard } from './switchboard.js';
 
 const SWEEP_MS = 60_000;

@@ -1,8 +1,5 @@
 import { NOTICE_SETTINGS } from '#shared/notices.js';
 import User from '../../Models/User.js';
-import { atomically } from '../../utils/transactions.js';
-import { sharerChanged } from '../Search/sharerChanged.js';
-import { changeAccount } from './sessions.js';
 
 /** A person's own record. Nobody else is ever shown it. */
 export const accountView = (user) => ({
@@ -18,14 +15,3 @@ export const accountView = (user) => ({
 });
 
 export const readAccount = async (actor) => accountView(await User.findById(actor.id));
-
-/** Sets the nickname, adds a role, or both. */
-export const updateAccount = (context, actor, { nickname, role }) =>
-  atomically(async () => {
-    const user = await changeAccount(actor.id, {
-      ...(nickname && { nickname }),
-      ...(role && { $addToSet: { roles: role } }),
-    });
-    if (nickname && user.roles.includes('sharer')) await sharerChanged(context, actor.id);
-    return accountView(user);
-  });

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { foldEmail } from '#shared/text.js';
 import User from '../../Models/User.js';
-import { StartupError } from '../../utils/StartupError.js';
+import { StartupError } from '../../utils/startup/StartupError.js';
 import { hashPassword } from './passwords.js';
 import { changeAccount, NO_SESSIONS } from './sessions.js';
 

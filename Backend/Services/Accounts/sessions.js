@@ -4,20 +4,20 @@ import { LRUCache } from 'lru-cache';
 import { Refusal } from '#shared/errors.js';
 import { DAY, SECOND } from '#shared/time.js';
 import User from '../../Models/User.js';
-import { createReadCache } from '../../utils/readCache.js';
-import { announce, onSignal } from '../../utils/signals.js';
-import { atomically } from '../../utils/transactions.js';
+import { createReadCache } from '../../utils/database/readCache.js';
+import { announce, onInvalidation } from '../../utils/database/invalidations.js';
+import { atomically } from '../../utils/database/transactions.js';
 
 const TOKEN_LIFETIME = 180 * DAY;
 const MAX_SESSIONS = 20;
 const CACHED_TOKENS = 20_000;
 
-/** Spares each call a signature check and a read. 'account' signals keep it true. */
+/** Spares each call a signature check and a read. 'account' invalidations keep it true. */
 export function createAccountCache() {
   const { get, read, drop } = createReadCache((userId) =>
     User.findById(userId, 'nickname roles notifications sessionIds').exec(),
   );
-  onSignal('account', ({ userId }) => drop(userId));
+  onInvalidation('account', ({ userId }) => drop(userId));
   return { claims: new LRUCache({ max: CACHED_TOKENS }), get, read };
 }
 

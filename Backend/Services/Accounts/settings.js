@@ -1,6 +1,6 @@
 import { Refusal } from '#shared/errors.js';
 import User from '../../Models/User.js';
-import { afterCommit, atomically } from '../../utils/transactions.js';
+import { afterCommit, atomically } from '../../utils/database/transactions.js';
 import { accountView } from './account.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { changeAccount, NO_SESSIONS, openSession } from './sessions.js';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '#shared/errors.js';
 import User from '../../Models/User.js';
-import { isDuplicate } from '../../utils/database.js';
+import { isDuplicate } from '../../utils/database/database.js';
 import { accountView } from './account.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { openSession } from './sessions.js';

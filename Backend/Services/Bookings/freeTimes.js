@@ -4,12 +4,9 @@ import { isUnderWay } from '#shared/requestLifecycle.js';
 import { availableSlots, isFree, nearestSlots, slotProblem } from '#shared/slots.js';
 import { toIso } from '#shared/time.js';
 import Booking from '../../Models/Booking.js';
-import Child from '../../Models/Child.js';
 import SharerProfile from '../../Models/SharerProfile.js';
-import User from '../../Models/User.js';
-import { isBlockedEitherWay } from '../Accounts/people.js';
-import { ownThread } from '../Requests/ownRequest.js';
-import { isListed } from '../Search/eligibility.js';
+import { ownThread } from '../Threads/ownRequest.js';
+import { visibleSharer } from '../Listing/visibleSharer.js';
 
 // A `thread` here may be `{ sharerId, participants }` alone, where no request exists yet.
 
@@ -53,12 +50,6 @@ export async function freeTimesInThread(context, actor, requestId) {
 
 /** For the picker on the request form. */
 export async function freeTimesWithSharer(context, actor, sharerId) {
-  const user = await User.findById(sharerId, 'deleted suspended');
-  const profile = await SharerProfile.findById(sharerId, 'active');
-  const children = await Child.find({ sharerId });
-  const listed = children.some((child) => isListed({ user, profile, child }));
-  if (!listed || (await isBlockedEitherWay(actor.id, sharerId))) {
-    throw new Refusal('sharer_unavailable');
-  }
+  await visibleSharer(actor, sharerId);
   return freeTimes({ sharerId, participants: [actor.id, sharerId] }, context.clock.now());
 }

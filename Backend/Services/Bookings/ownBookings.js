@@ -1,8 +1,8 @@
 import { HOLDING_STATUSES } from '#shared/bookingLifecycle.js';
 import { Refusal } from '#shared/errors.js';
 import Booking, { BOOKING_STATUSES } from '../../Models/Booking.js';
-import { findPage } from '../../utils/paging.js';
-import { atomically } from '../../utils/transactions.js';
+import { findPage } from '../../utils/database/paging.js';
+import { atomically } from '../../utils/database/transactions.js';
 import { bookingViews } from './bookingViews.js';
 import { transitionBooking } from './transitionBooking.js';
 

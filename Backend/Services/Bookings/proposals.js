@@ -5,9 +5,9 @@ import { arrangingProblem, proposalState } from '#shared/proposalLifecycle.js';
 import Booking from '../../Models/Booking.js';
 import ChatMessage from '../../Models/ChatMessage.js';
 import Request from '../../Models/Request.js';
-import { atomically } from '../../utils/transactions.js';
-import { appendCard, appendMessages } from '../Chat/appendMessage.js';
-import { lockOwnThread } from '../Requests/ownRequest.js';
+import { atomically } from '../../utils/database/transactions.js';
+import { appendCard, appendMessages } from '../Threads/appendMessage.js';
+import { lockOwnThread } from '../Threads/ownRequest.js';
 import { requireFreeSlot } from './freeTimes.js';
 import { publishBooking, tellOfBooking } from './publishBooking.js';
 

@@ -1,8 +1,8 @@
 import { EVENTS } from '#shared/events.js';
 import { counterpartIn } from '#shared/requestLifecycle.js';
-import { afterCommit } from '../../utils/transactions.js';
+import { afterCommit } from '../../utils/database/transactions.js';
 import { notify } from '../Notices/notify.js';
-import { rankingChanged } from '../Search/sharerChanged.js';
+import { rankingChanged } from '../Listing/sharerChanged.js';
 import { bookingView } from './bookingViews.js';
 
 /** Has both people's apps, and search, take in a booking that changed in the open transaction. */

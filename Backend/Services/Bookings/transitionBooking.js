@@ -12,7 +12,7 @@ import Booking from '../../Models/Booking.js';
 import Payout from '../../Models/Payout.js';
 import Request from '../../Models/Request.js';
 import SharerProfile from '../../Models/SharerProfile.js';
-import { appendCard } from '../Chat/appendMessage.js';
+import { appendCard } from '../Threads/appendMessage.js';
 import { publishBooking, tellOfBooking } from './publishBooking.js';
 
 async function grantHonorarium({ id, sharerId, askerId, price, startAt }) {

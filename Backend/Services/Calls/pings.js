@@ -2,16 +2,16 @@ import { EVENTS } from '#shared/events.js';
 import { SLOT_LENGTH } from '#shared/limits.js';
 import { MINUTE, SECOND } from '#shared/time.js';
 import Booking from '../../Models/Booking.js';
-import { repeat } from '../../utils/repeat.js';
+import { repeat } from '../../utils/time/repeat.js';
 
 const PING_INTERVAL = 2 * SECOND;
 
-/** Asks for a report now, because something about the call has changed. */
+/** Asks for a check-in now, because something about the call has changed. */
 export const pingPeople = (context, booking, userIds) =>
   context.realtime.toPeople(userIds, EVENTS.callPing, { bookingId: booking.id });
 
 /**
- * Asks this process's callers to report, since a locked phone's own timers stop. It also renews
+ * Asks this process's callers to check in, since a locked phone's own timers stop. It also renews
  * `context.liveRooms`, the only rooms whose packets the built-in relay passes.
  */
 export async function pingCallers(context) {

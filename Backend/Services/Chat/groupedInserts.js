@@ -1,5 +1,5 @@
 import { WRITE_PATIENCE_MS } from '../../Models/defineModel.js';
-import { ranOutOfTime } from '../../utils/database.js';
+import { ranOutOfTime } from '../../utils/database/database.js';
 
 /** While one group waits for the journal, the next is already being indexed. */
 const WRITES_AT_ONCE = 2;

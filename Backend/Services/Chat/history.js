@@ -1,9 +1,9 @@
 import { roleIn } from '#shared/requestLifecycle.js';
 import ChatMessage from '../../Models/ChatMessage.js';
 import Request from '../../Models/Request.js';
-import { ownRequest } from '../Requests/ownRequest.js';
-import { latestMessages, messageView } from './appendMessage.js';
-import { dropSummary } from './threadSummaries.js';
+import { ownRequest } from '../Threads/ownRequest.js';
+import { latestMessages, messageView } from '../Threads/appendMessage.js';
+import { dropSummary } from '../Threads/threadSummaries.js';
 
 /**
  * Messages in order of number: those just `after` one, those just `before` one, or the latest.

@@ -1,10 +1,10 @@
 import ChatMessage from '../../Models/ChatMessage.js';
 import { withId } from '../../Models/defineModel.js';
 import Request from '../../Models/Request.js';
-import { afterCursor, toPage } from '../../utils/paging.js';
+import { afterCursor, toPage } from '../../utils/database/paging.js';
 import { threadViews } from '../Requests/threadViews.js';
-import { messageView } from './appendMessage.js';
-import { readActivity } from './threadSummaries.js';
+import { messageView } from '../Threads/appendMessage.js';
+import { readActivity } from '../Threads/threadSummaries.js';
 
 const QUIET_SINCE = 'summary.activeAt';
 

@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import { Refusal } from '#shared/errors.js';
 import { EVENTS } from '#shared/events.js';
 import { parseInput } from '#shared/fields.js';
@@ -7,13 +8,13 @@ import { counterpartIn } from '#shared/requestLifecycle.js';
 import { sendIdentitySchema } from '#shared/schemas/arranging.js';
 import ChatMessage from '../../Models/ChatMessage.js';
 import { newId } from '../../Models/defineModel.js';
-import { isDuplicate } from '../../utils/database.js';
+import { isDuplicate } from '../../utils/database/database.js';
 import { requireFreeSlot } from '../Bookings/freeTimes.js';
 import { createMessageAlerts } from '../Notices/messageAlerts.js';
-import { ownThread } from '../Requests/ownRequest.js';
-import { latestMessages, messageView } from './appendMessage.js';
+import { ownThread } from '../Threads/ownRequest.js';
+import { latestMessages, messageView } from '../Threads/appendMessage.js';
 import { createGroupedInserts } from './groupedInserts.js';
-import { keepActive } from './threadSummaries.js';
+import { keepActive } from '../Threads/threadSummaries.js';
 
 // A text is checked against a cached thread and inserted with the next number, with no read. That
 // is safe because whatever closes a thread also takes a number, in any process: the insert then
@@ -27,12 +28,15 @@ export const createChatState = (context) => ({
 });
 
 /** Runs one thread's sends one after another, in the order in which they arrived. */
-function inTurn(turns, requestId, work) {
-  const turn = turns.get(requestId)?.then(work, work) ?? work();
-  const release = () => turns.get(requestId) === turn && turns.delete(requestId);
-  turns.set(requestId, turn);
-  turn.then(release, release);
-  return turn;
+async function inTurn(turns, requestId, work) {
+  if (!turns.has(requestId)) turns.set(requestId, { run: pLimit(1), sends: 0 });
+  const turn = turns.get(requestId);
+  turn.sends += 1;
+  try {
+    return await turn.run(work);
+  } finally {
+    if (--turn.sends === 0) turns.delete(requestId);
+  }
 }
 
 async function readThread(actor, requestId) {

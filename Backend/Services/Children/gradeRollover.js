@@ -1,7 +1,7 @@
 import { rolledOver } from '#shared/childLifecycle.js';
 import { schoolYear } from '#shared/time.js';
 import Child from '../../Models/Child.js';
-import { sharerChanged } from '../Search/sharerChanged.js';
+import { sharerChanged } from '../Listing/sharerChanged.js';
 import { discardProof, reviseChild } from './ownChildren.js';
 
 /** The deadline job for April 1. An archived child's document is of no more use, and is erased. */

@@ -4,7 +4,7 @@ import { MAX_CHILDREN } from '#shared/limits.js';
 import { schoolYear } from '#shared/time.js';
 import Child from '../../Models/Child.js';
 import Proof from '../../Models/Proof.js';
-import { findPage } from '../../utils/paging.js';
+import { findPage } from '../../utils/database/paging.js';
 import { asSharer } from '../Sharers/asSharer.js';
 import { childView } from './childViews.js';
 

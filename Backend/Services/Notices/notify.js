@@ -1,7 +1,7 @@
 import { wantsNotice } from '#shared/notices.js';
 import Notice from '../../Models/Notice.js';
 import User from '../../Models/User.js';
-import { afterCommit } from '../../utils/transactions.js';
+import { afterCommit } from '../../utils/database/transactions.js';
 
 export const noticeView = ({ id, kind, data, seen, createdAt }, about) => ({
   id,

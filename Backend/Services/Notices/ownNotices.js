@@ -1,5 +1,5 @@
 import Notice from '../../Models/Notice.js';
-import { findPage } from '../../utils/paging.js';
+import { findPage } from '../../utils/database/paging.js';
 import { peopleByIds } from '../Accounts/people.js';
 import { noticeView } from './notify.js';
 

@@ -1,5 +1,5 @@
 import Payout from '../../Models/Payout.js';
-import { findPage } from '../../utils/paging.js';
+import { findPage } from '../../utils/database/paging.js';
 import { peopleByIds } from '../Accounts/people.js';
 
 export async function payoutViews(payouts) {

@@ -1,6 +1,6 @@
 import { Refusal } from '#shared/errors.js';
 import Payout from '../../Models/Payout.js';
-import { atomically } from '../../utils/transactions.js';
+import { atomically } from '../../utils/database/transactions.js';
 import { recordOperatorAction } from '../Operator/recordOperatorAction.js';
 
 /**

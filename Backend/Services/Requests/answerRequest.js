@@ -8,12 +8,12 @@ import {
 import ChatMessage from '../../Models/ChatMessage.js';
 import Request from '../../Models/Request.js';
 import SharerProfile from '../../Models/SharerProfile.js';
-import { atomically } from '../../utils/transactions.js';
+import { atomically } from '../../utils/database/transactions.js';
 import { bookProposal } from '../Bookings/proposals.js';
-import { appendCard } from '../Chat/appendMessage.js';
+import { appendCard } from '../Threads/appendMessage.js';
 import { notify } from '../Notices/notify.js';
-import { rankingChanged } from '../Search/sharerChanged.js';
-import { lockOwnThread } from './ownRequest.js';
+import { rankingChanged } from '../Listing/sharerChanged.js';
+import { lockOwnThread } from '../Threads/ownRequest.js';
 
 /** Takes an open request through a transition, leaving a card. `byId` is null for the server. */
 export async function transitionRequest(context, request, action, { byId = null, changes } = {}) {

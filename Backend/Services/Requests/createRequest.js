@@ -5,18 +5,17 @@ import Booking from '../../Models/Booking.js';
 import Child from '../../Models/Child.js';
 import { newId } from '../../Models/defineModel.js';
 import Request from '../../Models/Request.js';
-import SharerProfile from '../../Models/SharerProfile.js';
 import User from '../../Models/User.js';
-import { atomically } from '../../utils/transactions.js';
-import { isBlockedEitherWay, lockPeople } from '../Accounts/people.js';
+import { atomically } from '../../utils/database/transactions.js';
+import { lockPeople } from '../Accounts/people.js';
 import { requireFreeSlot } from '../Bookings/freeTimes.js';
-import { appendMessages } from '../Chat/appendMessage.js';
-import { activeFrom } from '../Chat/threadSummaries.js';
+import { appendMessages } from '../Threads/appendMessage.js';
+import { activeFrom } from '../Threads/threadSummaries.js';
 import { notify } from '../Notices/notify.js';
-import { isListed } from '../Search/eligibility.js';
+import { visibleSharer } from '../Listing/visibleSharer.js';
 
 /** The asker's open requests, and their accepted ones to this sharer, each with its `booking`. */
-export async function threadsThatCount(askerId, sharerId) {
+export async function threadsLimitingRequest(askerId, sharerId) {
   const requests = await Request.find({
     participants: askerId,
     askerId,
@@ -25,20 +24,6 @@ export async function threadsThatCount(askerId, sharerId) {
   });
   const bookings = await Booking.mapByIds(requests.map(({ bookingId }) => bookingId));
   return requests.map((request) => ({ ...request, booking: bookings.get(request.bookingId) }));
-}
-
-/** The price that the sharer asks, if the asker may send a request about this child. */
-async function priceOnOffer(askerId, child) {
-  const people = await User.mapByIds([askerId, child.sharerId], 'deleted suspended');
-  const { deleted, suspended } = people.get(askerId);
-  if (deleted || suspended) throw new Refusal('unauthenticated');
-  const profile = await SharerProfile.findById(child.sharerId);
-  const listed = isListed({ user: people.get(child.sharerId), profile, child });
-  // One answer for every cause, so that a blocked person is not told why.
-  if (!listed || (await isBlockedEitherWay(askerId, child.sharerId))) {
-    throw new Refusal('sharer_unavailable');
-  }
-  return profile.pricePer30;
 }
 
 /** Sends a request. Its first message and slots open the thread. A repeat gives the first one. */
@@ -55,8 +40,11 @@ export const createRequest = (context, actor, input) =>
     const pair = { askerId: actor.id, sharerId, participants: [actor.id, sharerId] };
 
     const now = context.clock.now();
-    const price = await priceOnOffer(actor.id, child);
-    refuseIf(...newRequestProblem(await threadsThatCount(actor.id, sharerId), sharerId, now));
+    if (await User.exists({ _id: actor.id, $or: [{ deleted: true }, { suspended: true }] })) {
+      throw new Refusal('unauthenticated');
+    }
+    const { profile } = await visibleSharer(actor, sharerId, childId);
+    refuseIf(...newRequestProblem(await threadsLimitingRequest(actor.id, sharerId), sharerId, now));
     const slots = proposedSlots.toSorted();
     for (const slotAt of slots) await requireFreeSlot(pair, slotAt, now);
 
@@ -70,7 +58,7 @@ export const createRequest = (context, actor, input) =>
       message,
       topics,
       proposedSlots: slots,
-      price,
+      price: profile.pricePer30,
       createdAt: now,
       expiresAt: now + REQUEST_LIFETIME,
       activeUntil: activeFrom(now),

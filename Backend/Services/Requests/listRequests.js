@@ -1,5 +1,5 @@
 import Request from '../../Models/Request.js';
-import { findPage } from '../../utils/paging.js';
+import { findPage } from '../../utils/database/paging.js';
 import { threadViews } from './threadViews.js';
 
 // Naming every status lets one index serve the list, with a status or without.

@@ -3,9 +3,9 @@ import { isThreadWritable, roleIn } from '#shared/requestLifecycle.js';
 import Request from '../../Models/Request.js';
 import { lockPeople } from '../Accounts/people.js';
 import { transitionBooking } from '../Bookings/transitionBooking.js';
-import { appendCard } from '../Chat/appendMessage.js';
+import { appendCard } from '../Threads/appendMessage.js';
 import { transitionRequest } from './answerRequest.js';
-import { withBooking } from './ownRequest.js';
+import { withBooking } from '../Threads/ownRequest.js';
 
 async function sever(context, request, byId) {
   if (request.status === 'open') {

@@ -1,7 +1,7 @@
 import { japanMonth } from '#shared/time.js';
 import Review from '../../Models/Review.js';
 import { peopleByIds } from '../Accounts/people.js';
-import { visibleSharer } from '../Search/sharerDetail.js';
+import { visibleSharer } from '../Listing/visibleSharer.js';
 
 /** Dated by month only. `nickname` is null once the author has deleted their account. */
 export const reviewView = ({ number, stars, comment, topics, createdAt }, author) => ({

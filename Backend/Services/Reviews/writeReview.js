@@ -4,7 +4,7 @@ import { roleIn } from '#shared/requestLifecycle.js';
 import Booking from '../../Models/Booking.js';
 import Review from '../../Models/Review.js';
 import SharerProfile from '../../Models/SharerProfile.js';
-import { atomically } from '../../utils/transactions.js';
+import { atomically } from '../../utils/database/transactions.js';
 import { lockWithActor } from '../Accounts/people.js';
 import { ownBooking } from '../Bookings/ownBookings.js';
 import { publishBooking } from '../Bookings/publishBooking.js';

@@ -1,9 +1,9 @@
 import { Refusal } from '#shared/errors.js';
 import { MAX_BLOCKS } from '#shared/limits.js';
 import Block from '../../Models/Block.js';
-import { findPage } from '../../utils/paging.js';
-import { announce } from '../../utils/signals.js';
-import { atomically } from '../../utils/transactions.js';
+import { findPage } from '../../utils/database/paging.js';
+import { announce } from '../../utils/database/invalidations.js';
+import { atomically } from '../../utils/database/transactions.js';
 import { lockWithActor, peopleByIds } from '../Accounts/people.js';
 import { severThreads } from '../Requests/severThreads.js';
 import { knownPerson } from './knownPerson.js';

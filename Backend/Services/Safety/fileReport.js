@@ -5,7 +5,7 @@ import ChatMessage from '../../Models/ChatMessage.js';
 import { newId } from '../../Models/defineModel.js';
 import Report from '../../Models/Report.js';
 import Request from '../../Models/Request.js';
-import { atomically } from '../../utils/transactions.js';
+import { atomically } from '../../utils/database/transactions.js';
 import { lockWithActor } from '../Accounts/people.js';
 import { knownPerson } from './knownPerson.js';
 

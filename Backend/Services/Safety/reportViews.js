@@ -2,7 +2,7 @@ import Booking from '../../Models/Booking.js';
 import OperatorAction from '../../Models/OperatorAction.js';
 import Report from '../../Models/Report.js';
 import User from '../../Models/User.js';
-import { findPage } from '../../utils/paging.js';
+import { findPage } from '../../utils/database/paging.js';
 import { personView } from '../Accounts/people.js';
 
 const BOOKING_FACTS = 'askerId sharerId startAt status price actualSeconds joined cancelledBy';

@@ -3,13 +3,13 @@ import { reportActionProblem } from '#shared/reportLifecycle.js';
 import Booking from '../../Models/Booking.js';
 import Report from '../../Models/Report.js';
 import User from '../../Models/User.js';
-import { atomically } from '../../utils/transactions.js';
+import { atomically } from '../../utils/database/transactions.js';
 import { lockPeople } from '../Accounts/people.js';
 import { changeAccount, NO_SESSIONS } from '../Accounts/sessions.js';
 import { transitionBooking } from '../Bookings/transitionBooking.js';
 import { recordOperatorAction } from '../Operator/recordOperatorAction.js';
 import { severThreads } from '../Requests/severThreads.js';
-import { sharerChanged } from '../Search/sharerChanged.js';
+import { sharerChanged } from '../Listing/sharerChanged.js';
 import { reportViews } from './reportViews.js';
 
 const EFFECTS = {

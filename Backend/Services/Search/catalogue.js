@@ -1,7 +1,8 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as yieldToOtherWork } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { SLOT_LENGTH } from '#shared/limits.js';
 import SharerProfile from '../../Models/SharerProfile.js';
-import { onSignal } from '../../utils/signals.js';
+import { onInvalidation } from '../../utils/database/invalidations.js';
 import { Edition } from './Edition.js';
 import { loadListings } from './listings.js';
 
@@ -19,7 +20,7 @@ export const isKept = (at, now) => Math.abs(at - rankingTime(now)) <= SLOT_LENGT
 export const stamp = () => performance.timeOrigin + performance.now();
 
 /**
- * Every listing, in memory. A signal only marks a sharer as stale, and the next search reads them
+ * Every listing, in memory. An invalidation only marks a sharer as stale, and the next search reads them
  * again first. All changes go through one queue, so an older read never overwrites a newer one.
  */
 class Catalogue {
@@ -29,7 +30,7 @@ class Catalogue {
   #stale = new Set();
   #allStale = true;
   #loaded = false;
-  #queue = Promise.resolve();
+  #queue = pLimit(1);
   #reading = null;
 
   markStale(sharerId) {
@@ -58,7 +59,8 @@ class Catalogue {
   /** Gives `read(edition)` for the ranking time `at`, with every change so far taken in. */
   consult(at, now, read) {
     const earlierReading = this.#reading;
-    const result = this.#queue.then(async () => {
+    // The caller hears of a failure. What could not be read stays stale for the next one.
+    return this.#queue(async () => {
       for (const old of this.#editions.keys()) if (!isKept(old, now)) this.#editions.delete(old);
       if (this.#allStale || this.#stale.size > 0) {
         // A reading begun since this call has seen enough, so waiting searches share its outcome.
@@ -67,9 +69,6 @@ class Catalogue {
       }
       return read(this.#editions.get(at) ?? (await this.#buildEdition(at)));
     });
-    // The caller hears of a failure. What could not be read stays stale for the next one.
-    this.#queue = result.catch(() => {});
-    return result;
   }
 
   async #catchUp() {
@@ -113,7 +112,7 @@ class Catalogue {
     for (const listings of this.#listings.values()) {
       for (const listing of listings) edition.add(listing);
       done += 1;
-      if (done % BATCH === 0) await breathe();
+      if (done % BATCH === 0) await yieldToOtherWork();
     }
     this.#editions.set(at, edition);
     return edition;
@@ -123,8 +122,8 @@ class Catalogue {
 /** Starts loading at once, without holding up the start. A search that comes sooner waits for it. */
 export function openCatalogue({ clock }) {
   const catalogue = new Catalogue();
-  onSignal('sharer', ({ sharerId }) => catalogue.markStale(sharerId));
-  onSignal('reset', () => catalogue.markAllStale());
+  onInvalidation('sharer', ({ sharerId }) => catalogue.markStale(sharerId));
+  onInvalidation('reset', () => catalogue.markAllStale());
   const now = clock.now();
   catalogue.consult(rankingTime(now), now, () => {});
   return catalogue;

@@ -6,7 +6,7 @@ import Booking from '../../Models/Booking.js';
 import Child from '../../Models/Child.js';
 import SharerProfile from '../../Models/SharerProfile.js';
 import User from '../../Models/User.js';
-import { isListed } from './eligibility.js';
+import { listedChildren } from '../Listing/eligibility.js';
 
 // Most sharers name one of a few cram schools, and working out a key takes many patterns.
 const cramKeys = new LRUCache({ max: 5000, memoMethod: (text) => cramSchoolKey(text) ?? '' });
@@ -36,14 +36,6 @@ export const toListing = ({ user, profile, child, busy = [] }) => ({
     verified: child.verification === 'approved' && !child.archived,
   },
 });
-
-/** A sharer's listed children, one for each school: of siblings there, the latest to enter. */
-export function listedChildren({ user, profile, children }) {
-  const listed = children
-    .filter((child) => isListed({ user, profile, child }))
-    .sort((one, other) => one.entryYear - other.entryYear || (one.id < other.id ? -1 : 1));
-  return [...new Map(listed.map((child) => [child.schoolId, child])).values()];
-}
 
 /** A Map from each of these people to their listings, which for most people are none. */
 export async function loadListings(ids) {

@@ -1,7 +1,7 @@
 import { Refusal } from '#shared/errors.js';
 import { MAX_SAVED_SCHOOLS } from '#shared/limits.js';
 import SavedSchool from '../../Models/SavedSchool.js';
-import { atomically } from '../../utils/transactions.js';
+import { atomically } from '../../utils/database/transactions.js';
 import { lockWithActor } from '../Accounts/people.js';
 import { rankingTime } from './catalogue.js';
 import { countResults } from './topRanked.js';

@@ -1,6 +1,6 @@
-import { atomically } from '../../utils/transactions.js';
+import { atomically } from '../../utils/database/transactions.js';
 import { lockWithActor } from '../Accounts/people.js';
-import { sharerChanged } from '../Search/sharerChanged.js';
+import { sharerChanged } from '../Listing/sharerChanged.js';
 
 /**
  * Runs a sharer's change to their own profile or children, and tells search. The lock keeps it

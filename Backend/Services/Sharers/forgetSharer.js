@@ -1,7 +1,7 @@
 import Child from '../../Models/Child.js';
 import Proof from '../../Models/Proof.js';
 import SharerProfile from '../../Models/SharerProfile.js';
-import { sharerChanged } from '../Search/sharerChanged.js';
+import { sharerChanged } from '../Listing/sharerChanged.js';
 
 /** Erases the profile, children and proofs, in the open transaction. Payouts stay. */
 export async function forgetSharer(context, userId) {

@@ -1,6 +1,6 @@
 import { Refusal } from '#shared/errors.js';
 import SharerProfile from '../../Models/SharerProfile.js';
-import { updateAccount } from '../Accounts/account.js';
+import { updateAccount } from '../Listing/updateAccount.js';
 import { asSharer } from './asSharer.js';
 
 function profileView(profile, { nickname }) {

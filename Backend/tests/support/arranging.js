@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, japanDayStart, MINUTE, minutesOfDay, toIso } from '#shared/time.js';
 import Booking from '../../Models/Booking.js';
 import { transitionBooking } from '../../Services/Bookings/transitionBooking.js';
-import { atomically } from '../../utils/transactions.js';
+import { atomically } from '../../utils/database/transactions.js';
 import { succeeds } from './clients.js';
 import { createPerson, createSharer } from './people.js';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EVENTS } from '#shared/events.js';
 import { SECOND } from '#shared/time.js';
-import { REPORT_GAP } from '../../Services/Calls/tally.js';
+import { CHECK_IN_GAP } from '../../Services/Calls/tally.js';
 import { bookedCall } from './arranging.js';
 import { connect, succeeds } from './clients.js';
 
@@ -21,7 +21,7 @@ export async function takeSeat(server, person, { id: bookingId }, url) {
     ...joined,
     seatId,
     socket,
-    report: (hearing = true) => socket.ask(EVENTS.callReport, { bookingId, seatId, hearing }),
+    report: (hearing = true) => socket.ask(EVENTS.callCheckIn, { bookingId, seatId, hearing }),
     signal: (signal) => socket.ask(EVENTS.callSignal, { bookingId, seatId, lineId: 'a', signal }),
     leave: () => succeeds(person.post(`/bookings/${bookingId}/leave`, { seatId })),
   };
@@ -31,8 +31,8 @@ export async function takeSeat(server, person, { id: bookingId }, url) {
 export async function reportFor(server, seats, seconds) {
   const reportAll = () => Promise.all(seats.map((seat) => seat.report()));
   await reportAll();
-  for (let left = seconds * SECOND; left > 0; left -= REPORT_GAP) {
-    server.clock.advance(Math.min(left, REPORT_GAP));
+  for (let left = seconds * SECOND; left > 0; left -= CHECK_IN_GAP) {
+    server.clock.advance(Math.min(left, CHECK_IN_GAP));
     await reportAll();
   }
 }

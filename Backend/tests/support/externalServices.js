@@ -6,9 +6,9 @@ import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { projectRoot } from '../../utils/paths.js';
-import { findFreePort } from '../../utils/ports.js';
-import { findOnPath } from '../../utils/programs.js';
+import { projectRoot } from '../../utils/startup/paths.js';
+import { findFreePort } from '../../utils/startup/ports.js';
+import { findOnPath } from '../../utils/startup/programs.js';
 
 /** Why a test cannot run here, or false. In CI nothing is skipped, so a missing program fails. */
 const reasonToSkip = (program, debianPackage) =>

@@ -3,7 +3,7 @@ import { bookedCall, completedCall, openRequest, slotIn } from './arranging.js';
 import { dueCall, takeSeat } from './calls.js';
 import { connect, succeeds } from './clients.js';
 import { createOperator, createPerson, createSharer } from './people.js';
-import { childUnderReview, sampleJpeg } from './proofs.js';
+import { childAwaitingVerification, sampleJpeg } from './proofs.js';
 import { reportPerson } from './safety.js';
 
 /** A suspended sharer, and the report that did it. They could also have acted as an operator. */
@@ -33,7 +33,7 @@ export async function fullScene(server) {
   const socket = await connect(server, asker);
   const { message: proposal } = await socket.propose(booked.requestId, slotIn(server, 3));
   const { message } = await socket.say(booked.requestId, 'A message for the sharer alone');
-  const { child } = await childUnderReview(server, { sharer });
+  const { child } = await childAwaitingVerification(server, { sharer });
   const report = await succeeds(
     reportPerson(asker, sharer, { bookingId: booked.booking.id, messageIds: [message.id] }),
   );

@@ -3,7 +3,7 @@ import Booking from '../../Models/Booking.js';
 import ChatMessage from '../../Models/ChatMessage.js';
 import Payout from '../../Models/Payout.js';
 import Request from '../../Models/Request.js';
-import { atomically } from '../../utils/transactions.js';
+import { atomically } from '../../utils/database/transactions.js';
 
 // The figures are written out here, and not taken from Shared/, so that this is a second opinion.
 const HALF_HOUR = 1_800_000;

@@ -1,4 +1,4 @@
-import { RATE_LIMITS } from '../../utils/rateLimits.js';
+import { RATE_LIMITS } from '../../utils/network/rateLimits.js';
 
 /** Uses up a limit, all but `left`, without the thousands of calls that it would take. */
 export async function useUp(server, name, who, left = 0) {

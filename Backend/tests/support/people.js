@@ -6,8 +6,8 @@ import User from '../../Models/User.js';
 import { accountView } from '../../Services/Accounts/account.js';
 import { hashPassword } from '../../Services/Accounts/passwords.js';
 import { openSession } from '../../Services/Accounts/sessions.js';
-import { sharerChanged } from '../../Services/Search/sharerChanged.js';
-import { atomically } from '../../utils/transactions.js';
+import { sharerChanged } from '../../Services/Listing/sharerChanged.js';
+import { atomically } from '../../utils/database/transactions.js';
 import { restClient } from './clients.js';
 
 const PASSWORD = 'a password for tests';

@@ -49,7 +49,7 @@ export async function newSharer(server, { nickname = 'New sharer', roles = ['sha
 }
 
 /** `{ sharer, child }`, with the child in the review queue. Other options are the child's details. */
-export async function childUnderReview(server, { sharer, ...details } = {}) {
+export async function childAwaitingVerification(server, { sharer, ...details } = {}) {
   sharer ??= await newSharer(server);
   const { id } = await succeeds(sharer.post('/children', childDetails(server, details)));
   return { sharer, child: await succeeds(sendProof(sharer, id, await sampleJpeg())) };

@@ -148,7 +148,7 @@ function arrangingCalls({ server, asker, unasked, open, booked, completed, live,
       onSocket(bothSides(200)),
       { body: { ...message, kind: 'proposal', slotAt } },
     ],
-    [EVENTS.callReport]: [
+    [EVENTS.callCheckIn]: [
       onSocket(bothSides(200)),
       { ...inCall, body: { ...seated, hearing: true } },
     ],

@@ -1,7 +1,7 @@
 // The program that `startServerProcess` runs: the real server, with a clock that its parent moves.
 import { startServer } from '../../Server.js';
 import { sweepDeadlines } from '../../Services/deadlines.js';
-import { loadConfiguration } from '../../utils/configuration.js';
+import { loadConfiguration } from '../../utils/startup/configuration.js';
 import { createTestClock } from './testClock.js';
 
 const { settings, clock: clockOptions } = JSON.parse(process.argv[2]);

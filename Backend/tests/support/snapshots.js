@@ -1,11 +1,11 @@
 import mongoose from 'mongoose';
-import Signal from '../../Models/Signal.js';
-import { announce } from '../../utils/signals.js';
+import Invalidation from '../../Models/Invalidation.js';
+import { announce } from '../../utils/database/invalidations.js';
 
-/** Every collection but the signals, which are passing word between processes. */
+/** Every collection but the invalidations, which are passing word between processes. */
 const lastingCollections = () =>
   Object.values(mongoose.models)
-    .filter((model) => model !== Signal)
+    .filter((model) => model !== Invalidation)
     .map((model) => model.collection.name)
     .sort();
 

@@ -1,6 +1,6 @@
 import * as stun from '../../Embedded/Relay/stun.js';
 import { createSwitchboard } from '../../Embedded/Relay/switchboard.js';
-import { relayCredentials } from '../../utils/relayCredentials.js';
+import { relayCredentials } from '../../utils/network/relayCredentials.js';
 import { createTurnClient, sendIndication } from './turnClient.js';
 
 export const MINUTE = 60_000;

@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { startServer } from '../../Server.js';
 import { sweepDeadlines } from '../../Services/deadlines.js';
-import { loadConfiguration } from '../../utils/configuration.js';
+import { loadConfiguration } from '../../utils/startup/configuration.js';
 import { createTestClock } from './testClock.js';
 
 /**

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { saveFile } from '../../utils/saveFile';
+import { saveFile } from '../../utils/files/saveFile';
 import {
   bookingsQuery,
   cancelBooking,

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { newClientId } from '../../utils/clientId';
+import { newClientId } from '../../utils/state/clientId';
 import {
   changeChild,
   createChild,

@@ -1,6 +1,6 @@
-import { linkOf } from '../Services/Connection';
+import { connectionOf } from '../Services/Connection';
 import { useSession } from './useSession';
 import { useStore } from './useStore';
 
 /** 'offline', 'reconnecting' or 'connected'. */
-export const useConnection = () => useStore(linkOf(useSession().account).status).status;
+export const useConnection = () => useStore(connectionOf(useSession().account).status).status;

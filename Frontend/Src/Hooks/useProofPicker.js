@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { chooseProofFrom, prepareProof } from '../../utils/proofPicker';
+import { chooseProofFrom, prepareProof } from '../../utils/files/proofPicker';
 
 /**
  * `pick(source)` asks for the permission that the source needs, and gives the prepared image to

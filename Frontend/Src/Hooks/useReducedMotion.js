@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import { createStore } from '../../utils/createStore';
+import { createStore } from '../../utils/state/createStore';
 import { useStore } from './useStore';
 
 // Read once for the whole app, so that what opens later knows it from its first frame.

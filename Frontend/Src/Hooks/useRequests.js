@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { newClientId } from '../../utils/clientId';
+import { newClientId } from '../../utils/state/clientId';
 import { queryKeys } from '../Services/queryKeys';
 import {
   answerProposal,

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { NOISE_MS, serverClock, serverNow } from '../../utils/serverTime';
+import { NOISE_MS, serverClock, serverNow } from '../../utils/network/serverTime';
 
 /**
  * The server's time, refreshed every `intervalMs`, and whenever the correction or `deadline`

@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { preferences } from '../../utils/preferences';
+import { preferences } from '../../utils/storage/preferences';
 import * as en from './en';
 import * as ja from './ja';
 

@@ -1,4 +1,4 @@
-import { createStore } from '../../utils/createStore';
+import { createStore } from '../../utils/state/createStore';
 
 const STORAGE_KEY = 'lastSearch';
 const BLANK = { schoolIds: [], topics: [], cramSchool: '', order: 'recommended', question: '' };

@@ -1,7 +1,7 @@
-import { watchConnectivity } from '../../utils/connectivity';
-import { keepShell } from '../../utils/offlineShell';
-import { loadPreferences } from '../../utils/preferences';
-import { loadServerTime } from '../../utils/serverTime';
+import { watchConnectivity } from '../../utils/network/connectivity';
+import { keepShell } from '../../utils/network/offlineShell';
+import { loadPreferences } from '../../utils/storage/preferences';
+import { loadServerTime } from '../../utils/network/serverTime';
 import { hangUpAtSignOut } from './Call';
 import { startConnection } from './Connection';
 import { startChat } from './Conversation';

@@ -1,12 +1,12 @@
-import { saveFile } from '../../utils/saveFile';
+import { saveFile } from '../../utils/files/saveFile';
 import { api } from '../apiClient';
 
 const BYTE_ORDER_MARK = '\ufeff';
 
-export const fetchReviewList = (params, signal) =>
+export const fetchVerificationList = (params, signal) =>
   api.get('/operator/children', { params, signal });
 
-export const fetchChildForReview = (childId, signal) =>
+export const fetchChildToVerify = (childId, signal) =>
   api.get(`/operator/children/${childId}`, { signal });
 
 /** The proof as a data address. An image element could not send the token itself. */

@@ -1,5 +1,5 @@
-import { onStoredElsewhere } from '../../utils/host';
-import { vault } from '../../utils/vault';
+import { onStoredElsewhere } from '../../utils/device/host';
+import { vault } from '../../utils/storage/vault';
 import { replaceToken, signOut } from './session';
 
 /** A browser's tabs share one sign-in: its newer token after a password change, and its end. */

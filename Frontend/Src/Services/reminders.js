@@ -1,9 +1,9 @@
 import { talkOpensAt } from '@advice/shared/bookingLifecycle.js';
 import { wantsNotice } from '@advice/shared/notices.js';
 import { InfiniteQueryObserver } from '@tanstack/react-query';
-import { deviceReminders } from '../../utils/deviceReminders';
-import { serverClock, serverNow } from '../../utils/serverTime';
-import { coalesced } from '../../utils/turns';
+import { deviceReminders } from '../../utils/device/deviceReminders';
+import { serverClock, serverNow } from '../../utils/network/serverTime';
+import { coalesced } from '../../utils/state/turns';
 import { i18n } from '../Locales';
 import { bookingsQuery } from './bookings';
 import { itemsOf } from './pagedQuery';

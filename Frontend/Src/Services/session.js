@@ -1,7 +1,7 @@
-import { createStore } from '../../utils/createStore';
-import { forgetLink } from '../../utils/host';
-import { openAccountStorage } from '../../utils/storage';
-import { vault } from '../../utils/vault';
+import { createStore } from '../../utils/state/createStore';
+import { forgetLink } from '../../utils/device/host';
+import { openAccountStorage } from '../../utils/storage/storage';
+import { vault } from '../../utils/storage/vault';
 import { api, setCaller } from '../apiClient';
 import { openQueryCache } from './queryCache';
 

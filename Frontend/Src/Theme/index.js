@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { preferences } from '../../utils/preferences';
+import { preferences } from '../../utils/storage/preferences';
 import { useStore } from '../Hooks/useStore';
 import { palettes } from './palettes';
 

@@ -8,8 +8,8 @@ import { SessionProvider, useSession } from '../../Src/Hooks/useSession';
 import { i18n } from '../../Src/Locales';
 import { restoreSession, session } from '../../Src/Services/session';
 import { PaletteProvider } from '../../Src/Theme';
-import { openAccountStorage } from '../../utils/storage';
-import { vault } from '../../utils/vault';
+import { openAccountStorage } from '../../utils/storage/storage';
+import { vault } from '../../utils/storage/vault';
 import { FIXED_USER, tokenOf } from '../standIns/accounts';
 
 const Stack = createNativeStackNavigator();

@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { session } from '../../Src/Services/session';
-import { serverClock } from '../../utils/serverTime';
+import { serverClock } from '../../utils/network/serverTime';
 import { answerWith, refusal } from './network';
 
 configure({ asyncUtilTimeout: 30_000 });

@@ -1,5 +1,5 @@
 import { toMs } from '@advice/shared/time.js';
-import { serverClock } from '../../utils/serverTime';
+import { serverClock } from '../../utils/network/serverTime';
 import { sampleUser } from './render';
 
 /** Monday 1 February 2027, 10:00 in Japan. */

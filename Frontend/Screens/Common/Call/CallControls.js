@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Row, Tap, toast } from '../../../components';
 import { usePalette } from '../../../Src/Theme';
-import { canChooseSpeaker } from '../../../utils/audioRoute';
+import { canChooseSpeaker } from '../../../utils/call/audioRoute';
 
 const LOOKS = {
   off: { ink: 'link', fill: 'card', edge: 'border' },

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { confirm } from '../../../components';
 import { dismissDialog } from '../../../components/Dialog';
 import { useFormat } from '../../../Src/Hooks/useFormat';
-import { serverNow } from '../../../utils/serverTime';
+import { serverNow } from '../../../utils/network/serverTime';
 
 /** Every way off the Call screen: End, Back, and the booking's own end. Gives End's handler. */
 export function useHangUp(bookingId, booking, { phase, over, end }) {

@@ -7,7 +7,7 @@ import { AppText, IconButton, Tap } from '../../../components';
 import SpringIn from '../../../components/SpringIn';
 import { useNoticeFeed } from '../../../Src/Hooks/useNotices';
 import { radius, size, useStyles } from '../../../Src/Theme';
-import NoticeLine, { useNoticeWords } from './NoticeLine';
+import NoticeSummary, { useNoticeWords } from './NoticeSummary';
 import { isShownBy, useOpenNotice } from './noticeSubjects';
 
 const SHOWN_MS = 5000;
@@ -50,13 +50,13 @@ function Banner({ notice, others, onGone }) {
   return (
     <SpringIn role="region" aria-label={t('notices.banner')} style={styles.banner}>
       <Tap onPress={open} style={styles.words}>
-        <NoticeLine notice={notice}>
+        <NoticeSummary notice={notice}>
           {others > 0 && (
             <AppText variant="label" color="link">
               {t('notices.others', { count: others })}
             </AppText>
           )}
-        </NoticeLine>
+        </NoticeSummary>
       </Tap>
       <IconButton icon="close" color="secondary" label={t('notices.dismiss')} onPress={onGone} />
     </SpringIn>

@@ -15,7 +15,7 @@ import {
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useNoticeFeed, useNotices } from '../../../Src/Hooks/useNotices';
 import { useServerNow } from '../../../Src/Hooks/useServerNow';
-import NoticeLine from './NoticeLine';
+import NoticeSummary from './NoticeSummary';
 import { useOpenNotice } from './noticeSubjects';
 
 export default function Notices({ navigation }) {
@@ -29,7 +29,7 @@ export default function Notices({ navigation }) {
 
   const renderItem = ({ item }) => (
     <Panel gap={8} style={styles.row} onPress={() => open(item)}>
-      <NoticeLine notice={item} />
+      <NoticeSummary notice={item} />
       <Column gap={4} style={styles.when}>
         <AppText variant="caption" color="secondary">
           {format.stamp(item.createdAt, now)}

@@ -17,7 +17,7 @@ export default function Profile({ navigation }) {
   const contact = useOperatorContact();
   const unsent = useUnsentCount();
 
-  const link = (screen, icon, title, more) => (
+  const rowTo = (screen, icon, title, more) => (
     <ListRow icon={icon} title={t(title)} onPress={() => navigation.navigate(screen)} {...more} />
   );
   const askToSignOut = async () => {
@@ -40,25 +40,25 @@ export default function Profile({ navigation }) {
       <Identity />
       {role === 'sharer' && <SharerSection />}
       <Section>
-        {role === 'asker' && link('SavedSchools', 'bookmark-outline', 'settings.savedSchools')}
-        {link('Notices', 'notifications-outline', 'notices.title', news)}
-        {link('NotificationSettings', 'options-outline', 'settings.notifications.title')}
+        {role === 'asker' && rowTo('SavedSchools', 'bookmark-outline', 'settings.savedSchools')}
+        {rowTo('Notices', 'notifications-outline', 'notices.title', news)}
+        {rowTo('NotificationSettings', 'options-outline', 'settings.notifications.title')}
       </Section>
       <Appearance />
       <Section title={t('settings.sections.safety')}>
-        {link('BlockedPeople', 'ban-outline', 'settings.blocked.title')}
-        {link('Report', 'flag-outline', 'settings.reportUser')}
+        {rowTo('BlockedPeople', 'ban-outline', 'settings.blocked.title')}
+        {rowTo('Report', 'flag-outline', 'settings.reportUser')}
         {contact ? <OperatorContact /> : null}
       </Section>
       <Section title={t('settings.sections.account')}>
-        {link('ChangePassword', 'key-outline', 'settings.password.title')}
+        {rowTo('ChangePassword', 'key-outline', 'settings.password.title')}
         <ListRow
           icon="log-out-outline"
           title={t('settings.signOut.title')}
           end={null}
           onPress={askToSignOut}
         />
-        {link('DeleteAccount', 'trash-outline', 'settings.deletion.title', { danger: true })}
+        {rowTo('DeleteAccount', 'trash-outline', 'settings.deletion.title', { danger: true })}
       </Section>
     </Screen>
   );

@@ -38,7 +38,7 @@ export default {
     Bookings: 'Bookings',
     Earnings: 'Earnings',
     Profile: 'Profile',
-    ReviewQueue: 'Review',
+    VerificationQueue: 'Review',
     Reports: 'Reports',
     Payouts: 'Payouts',
   },

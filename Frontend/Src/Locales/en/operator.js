@@ -1,7 +1,7 @@
 export default {
   refresh: 'Refresh',
   own: 'Your own child',
-  review: {
+  verification: {
     title: 'Enrollment review',
     childTitle: 'Proof of enrollment',
     lists: 'List',

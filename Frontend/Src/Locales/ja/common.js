@@ -38,7 +38,7 @@ export default {
     Bookings: '予約',
     Earnings: '謝礼',
     Profile: 'プロフィール',
-    ReviewQueue: '審査',
+    VerificationQueue: '審査',
     Reports: '報告',
     Payouts: '支払い',
   },

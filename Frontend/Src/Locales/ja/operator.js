@@ -1,7 +1,7 @@
 export default {
   refresh: '更新',
   own: 'ご自身のお子さま',
-  review: {
+  verification: {
     title: '在籍確認の審査',
     childTitle: '在籍確認の書類',
     lists: '一覧',

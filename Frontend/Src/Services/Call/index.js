@@ -1,16 +1,16 @@
-import { newClientId } from '../../../utils/clientId';
+import { newClientId } from '../../../utils/state/clientId';
 import {
   askForHeadsets,
   canChooseSpeaker,
   routeCallAudio,
   routeToSpeaker,
-} from '../../../utils/audioRoute';
-import { createStore } from '../../../utils/createStore';
-import { keepCallAlive } from '../../../utils/keepCallAlive';
-import { closeMicrophone, openMicrophone } from '../../../utils/microphone';
-import { perAccount } from '../../../utils/perAccount';
+} from '../../../utils/call/audioRoute';
+import { createStore } from '../../../utils/state/createStore';
+import { keepCallAlive } from '../../../utils/call/keepCallAlive';
+import { closeMicrophone, openMicrophone } from '../../../utils/call/microphone';
+import { perAccount } from '../../../utils/state/perAccount';
 import { api } from '../../apiClient';
-import { linkOf } from '../Connection';
+import { connectionOf } from '../Connection';
 import { queryKeys } from '../queryKeys';
 import { runSeat } from './runSeat';
 
@@ -22,7 +22,7 @@ const NO_CALL = { booking: null, phase: null, over: null, stuck: false, muted: f
 
 /** The account's one call. It lives outside React, so that it goes on under other screens. */
 export const callOf = perAccount((account) => {
-  const link = linkOf(account);
+  const connection = connectionOf(account);
   const state = createStore(NO_CALL);
   let current = null;
 
@@ -46,7 +46,7 @@ export const callOf = perAccount((account) => {
   function leave(bookingId, seatId) {
     return api.post(`/bookings/${bookingId}/leave`, { seatId }).catch(({ code }) => {
       if (code === 'cancelled') return;
-      const stop = link.onConnected(() => {
+      const stop = connection.onConnected(() => {
         stop();
         leave(bookingId, seatId);
       });
@@ -59,7 +59,7 @@ export const callOf = perAccount((account) => {
     const leaving = leave(bookingId, current.seatId);
     silence();
     state.set({ phase: 'ending' });
-    const booking = link.isConnected() ? await leaving : undefined;
+    const booking = connection.isConnected() ? await leaving : undefined;
     if (!current) finish('left', booking);
   }
 
@@ -80,7 +80,7 @@ export const callOf = perAccount((account) => {
     });
     track.addEventListener('ended', lost);
     const stops = [
-      runSeat({ link, seatId, joined, microphone, onChange: state.set, onOver: finish }),
+      runSeat({ connection, seatId, joined, microphone, onChange: state.set, onOver: finish }),
       () => track.removeEventListener('ended', lost),
       () => closeMicrophone(microphone),
       routeCallAudio(),

@@ -1,7 +1,7 @@
 import { bookingDeadline, holdsTime, isCallClosing } from '@advice/shared/bookingLifecycle.js';
 import { EVENTS } from '@advice/shared/events.js';
 import { Vibration } from 'react-native';
-import { noteServerTime, serverNow } from '../../../utils/serverTime';
+import { noteServerTime, serverNow } from '../../../utils/network/serverTime';
 import { createDialler } from './createDialler';
 
 /** In milliseconds. */
@@ -10,8 +10,8 @@ const STUCK_AFTER = 20_000;
 /** With no word from the server for this long, the app keeps the deadline by itself. */
 const CUT_OFF_AFTER = 5000;
 
-function phaseOf({ hearing, linked, other, booking }) {
-  if (!linked) return 'reconnecting';
+function phaseOf({ hearing, connected, other, booking }) {
+  if (!connected) return 'reconnecting';
   if (other === null) return 'waiting';
   if (hearing) return 'connected';
   if (booking.connectedAt) return 'reconnecting';
@@ -19,34 +19,34 @@ function phaseOf({ hearing, linked, other, booking }) {
 }
 
 /**
- * This device's part in a call that it has joined: it answers the server's pings with reports, and
- * keeps a line open. `onOver(why, booking)` asks to be stopped. Gives the function that stops it.
+ * This device's part in a call that it has joined: it answers the server's pings with check-ins, and
+ * keeps a peer open. `onOver(why, booking)` asks to be stopped. Gives the function that stops it.
  */
-export function runSeat({ link, seatId, joined, microphone, onChange, onOver }) {
+export function runSeat({ connection, seatId, joined, microphone, onChange, onOver }) {
   let { booking } = joined;
   const seat = { bookingId: booking.id, seatId };
   const dialler = createDialler({
     dials: booking.role === 'asker',
     rtcConfiguration: joined.rtcConfiguration,
     microphone,
-    send: (message) => link.ask(EVENTS.callSignal, { ...seat, ...message }),
+    send: (message) => connection.ask(EVENTS.callSignal, { ...seat, ...message }),
   });
   let other;
   let hearing = false;
-  // The server joins up reports that say `hearing`, so it must be told of any silence between them.
+  // The server joins up check-ins that say `hearing`, so it must be told of any silence between them.
   let vouching = false;
-  let owesSilence = false;
+  let gapUntold = false;
   let warned = false;
   let stopped = false;
   let lastFineAt = Date.now();
-  let reportsSent = 0;
+  let checkInsSent = 0;
   let answered = { number: 0, at: Date.now() };
 
   function show() {
-    const linked = link.isConnected();
-    if (hearing || !linked || !other?.present) lastFineAt = Date.now();
+    const connected = connection.isConnected();
+    if (hearing || !connected || !other?.present) lastFineAt = Date.now();
     const stuck = Date.now() - lastFineAt > STUCK_AFTER;
-    onChange({ booking, stuck, phase: phaseOf({ hearing, linked, other, booking }) });
+    onChange({ booking, stuck, phase: phaseOf({ hearing, connected, other, booking }) });
     // The phone is at an ear, where a line on the screen goes unseen.
     if (!warned && isCallClosing(booking, serverNow())) {
       warned = true;
@@ -56,20 +56,22 @@ export function runSeat({ link, seatId, joined, microphone, onChange, onOver }) 
 
   async function listen() {
     hearing = await dialler.listen();
-    owesSilence ||= vouching && !hearing;
+    gapUntold ||= vouching && !hearing;
   }
 
-  async function report() {
+  async function checkIn() {
     await listen();
     if (stopped) return;
-    const number = ++reportsSent;
-    const claim = hearing && !owesSilence;
+    const number = ++checkInsSent;
+    const claim = hearing && !gapUntold;
     vouching ||= claim;
     // The next ping asks again.
-    const answer = await link.ask(EVENTS.callReport, { ...seat, hearing: claim }).catch(() => {});
+    const answer = await connection
+      .ask(EVENTS.callCheckIn, { ...seat, hearing: claim })
+      .catch(() => {});
     if (!answer || stopped || number < answered.number) return;
     answered = { number, at: Date.now() };
-    if (!claim && number === reportsSent) vouching = owesSilence = false;
+    if (!claim && number === checkInsSent) vouching = gapUntold = false;
     noteServerTime(answer.now);
     booking = { ...booking, ...answer.booking };
     if (!answer.seated) return onOver(holdsTime(booking) ? 'moved' : 'ended', booking);
@@ -86,16 +88,19 @@ export function runSeat({ link, seatId, joined, microphone, onChange, onOver }) 
     const cutOff = Date.now() - answered.at > CUT_OFF_AFTER;
     if (cutOff && serverNow() > bookingDeadline(booking)) return onOver('timeUp', booking);
     show();
-    if (hearing !== before) report();
+    if (hearing !== before) checkIn();
   }, LISTEN_EVERY);
 
   const stops = [
-    link.on(EVENTS.callPing, ({ bookingId }) => bookingId === booking.id && report()),
-    link.on(EVENTS.bookingUpdated, ({ id }) => id === booking.id && report()),
-    link.on(EVENTS.callSignal, (message) => message.seatId === seatId && dialler.receive(message)),
-    link.onConnected(report),
+    connection.on(EVENTS.callPing, ({ bookingId }) => bookingId === booking.id && checkIn()),
+    connection.on(EVENTS.bookingUpdated, ({ id }) => id === booking.id && checkIn()),
+    connection.on(
+      EVENTS.callSignal,
+      (message) => message.seatId === seatId && dialler.receive(message),
+    ),
+    connection.onConnected(checkIn),
   ];
-  report();
+  checkIn();
 
   return () => {
     stopped = true;

@@ -1,18 +1,18 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
-import { isOnline, recheckConnection, subscribeOnline } from '../../../utils/connectivity';
-import { perAccount } from '../../../utils/perAccount';
-import { noteServerTime } from '../../../utils/serverTime';
-import { openSocket } from '../../../utils/socket';
-import { createLink } from './createLink';
+import { isOnline, recheckConnection, subscribeOnline } from '../../../utils/network/connectivity';
+import { perAccount } from '../../../utils/state/perAccount';
+import { noteServerTime } from '../../../utils/network/serverTime';
+import { openSocket } from '../../../utils/network/socket';
+import { createConnection } from './createConnection';
 import { refreshQueries } from './refreshQueries';
 
 /**
  * The account's socket: `{ on, onConnected, ask, isConnected, status }`. `status` is a store of
  * `{ status }`. It can be listened to before it has started.
  */
-export const linkOf = perAccount(({ getToken, expire }) =>
-  createLink({
+export const connectionOf = perAccount(({ getToken, expire }) =>
+  createConnection({
     openSocket,
     getToken,
     expire,
@@ -32,14 +32,14 @@ function onNetworkKindChange(listener) {
 }
 
 export function startConnection(account) {
-  const link = linkOf(account);
+  const connection = connectionOf(account);
   const stops = [
-    refreshQueries(link, account.queryClient),
-    subscribeOnline(link.wake),
-    onNetworkKindChange(link.wake),
-    focusManager.subscribe((focused) => focused && link.wake()),
-    link.stop,
+    refreshQueries(connection, account.queryClient),
+    subscribeOnline(connection.wake),
+    onNetworkKindChange(connection.wake),
+    focusManager.subscribe((focused) => focused && connection.wake()),
+    connection.stop,
   ];
-  link.start();
+  connection.start();
   return () => stops.forEach((stop) => stop());
 }

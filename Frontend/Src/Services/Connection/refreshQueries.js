@@ -1,5 +1,5 @@
 import { EVENTS } from '@advice/shared/events.js';
-import { coalesced, pause } from '../../../utils/turns.js';
+import { coalesced, pause } from '../../../utils/state/turns.js';
 import { queryKeys } from '../queryKeys.js';
 
 /** The least time between two refreshes of one query, so that a burst of messages costs few. */
@@ -12,7 +12,7 @@ const isCard = ({ kind }) => kind === 'system' || kind === 'confirm';
  * Keeps the query cache true. An event only says what to fetch again: events can come out of
  * order, so writing their payloads into the cache could put an older state over a newer one.
  */
-export function refreshQueries(link, queryClient) {
+export function refreshQueries(connection, queryClient) {
   const refreshers = new Map();
 
   async function refetch(queryKey) {
@@ -34,12 +34,12 @@ export function refreshQueries(link, queryClient) {
 
   const { booking, bookings, earnings, freeTimes, requests, thread, threads } = queryKeys;
   const stops = [
-    link.onConnected(() => refresh(EVERYTHING)),
-    link.on(EVENTS.bookingUpdated, ({ id, requestId }) =>
+    connection.onConnected(() => refresh(EVERYTHING)),
+    connection.on(EVENTS.bookingUpdated, ({ id, requestId }) =>
       refresh(booking(id), bookings(), thread(requestId), threads(), freeTimes(), earnings()),
     ),
-    link.on(EVENTS.noticeNew, ({ data }) => data?.childId && refresh(queryKeys.children())),
-    link.on(EVENTS.messageNew, (message) => {
+    connection.on(EVENTS.noticeNew, ({ data }) => data?.childId && refresh(queryKeys.children())),
+    connection.on(EVENTS.messageNew, (message) => {
       refresh(threads());
       // A request arrives as its first message, and every change to it leaves a card.
       if (message.seq === 1 || isCard(message)) refresh(thread(message.requestId), requests());

@@ -4,10 +4,10 @@ export const TIMING = {
   longestRetry: 15_000,
   /** How long a handshake, or the answer to an event, may take. */
   answer: 15_000,
-  /** An answer that takes this long has the link checked. */
+  /** An answer that takes this long has the connection checked. */
   slowAnswer: 2000,
   heartbeat: 15_000,
-  /** A heartbeat that goes unanswered for this long means that the link is dead. */
+  /** A heartbeat that goes unanswered for this long means that the connection is dead. */
   silence: 6000,
   /** How long a refused token waits for its replacement, which a password change brings. */
   newToken: 1000,

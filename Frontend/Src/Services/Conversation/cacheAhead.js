@@ -1,5 +1,5 @@
 import { InfiniteQueryObserver } from '@tanstack/react-query';
-import { coalesced } from '../../../utils/turns';
+import { coalesced } from '../../../utils/state/turns';
 import { bookingsQuery } from '../bookings';
 import { queryKeys } from '../queryKeys';
 import { fetchRequest, threadsQuery } from '../requests';
@@ -37,7 +37,7 @@ export function cacheAhead({ queryClient }, chat) {
     ]);
     chat.cache.pin([...ids]);
     await Promise.all(listed.map(chat.noteThread));
-    // One at a time, so that what the person is waiting for goes first on a thin link.
+    // One at a time, so that what the person is waiting for goes first on a thin connection.
     for (const id of ids) {
       if (!running) return;
       // A listed thread's record is its row. One that is not listed has had no recent message.

@@ -6,11 +6,11 @@ import { createHistory } from './createHistory.js';
 import { createThreadCache } from './threadCache.js';
 
 /** An account's outbox and conversations. `readPage(requestId, query)` asks the server for messages. */
-export function createChat({ userId, storage, link, readPage, now, timing = TIMING }) {
+export function createChat({ userId, storage, connection, readPage, now, timing = TIMING }) {
   const conversations = new Map();
   const cache = createThreadCache(storage);
   const receive = (message) => conversationOf(message.requestId).history.receive(message);
-  const outbox = createOutbox({ storage, link, onSent: receive, timing });
+  const outbox = createOutbox({ storage, connection, onSent: receive, timing });
 
   // However a message of one's own gets here, it has been delivered, acknowledged or not.
   const onHeld = (messages) =>
@@ -20,7 +20,7 @@ export function createChat({ userId, storage, link, readPage, now, timing = TIMI
 
   function conversationOf(requestId) {
     if (!conversations.has(requestId)) {
-      const isLive = link.isConnected;
+      const isLive = connection.isConnected;
       const history = createHistory({ requestId, cache, readPage, onHeld, isLive, timing });
       conversations.set(requestId, createConversation({ requestId, userId, history, outbox, now }));
     }
@@ -42,8 +42,8 @@ export function createChat({ userId, storage, link, readPage, now, timing = TIMI
     },
     start() {
       const stops = [
-        link.on(EVENTS.messageNew, receive),
-        link.onConnected(catchUp),
+        connection.on(EVENTS.messageNew, receive),
+        connection.onConnected(catchUp),
         outbox.start(),
       ];
       return () => {

@@ -1,5 +1,5 @@
 import { checkOutgoing, RECENT_MESSAGES } from '@advice/shared/outgoingMessage.js';
-import { createStore } from '../../../utils/createStore.js';
+import { createStore } from '../../../utils/state/createStore.js';
 
 /** Stands in until the thread's record has loaded. The server has the last word anyway. */
 const OPEN_THREAD = { status: 'accepted' };

@@ -1,11 +1,11 @@
 import { MAX_PAGE_SIZE } from '@advice/shared/limits.js';
-import { createStore } from '../../../utils/createStore.js';
-import { coalesced } from '../../../utils/turns.js';
+import { createStore } from '../../../utils/state/createStore.js';
+import { coalesced } from '../../../utils/state/turns.js';
 import { retryDelay } from '../Connection/timing.js';
 import { CACHED_MESSAGES } from './threadCache.js';
-import * as line from './timeline.js';
+import * as timelines from './timeline.js';
 
-const mayPass = ({ code, status }) =>
+const isTemporary = ({ code, status }) =>
   ['offline', 'timeout', 'rate_limited'].includes(code) || status >= 500;
 
 /**
@@ -13,7 +13,7 @@ const mayPass = ({ code, status }) =>
  * once they are on the device. `isLive()` says whether a failed fetch is worth another try.
  */
 export function createHistory({ requestId, cache, readPage, onHeld, isLive, timing }) {
-  const store = createStore({ timeline: line.EMPTY, error: null, loadingEarlier: false });
+  const store = createStore({ timeline: timelines.EMPTY, error: null, loadingEarlier: false });
   const current = () => store.getSnapshot().timeline;
   const save = coalesced(() => cache.save(requestId, current()));
   let saved = null;
@@ -27,8 +27,8 @@ export function createHistory({ requestId, cache, readPage, onHeld, isLive, timi
   });
 
   async function change(next, arrivals = []) {
-    const kept = isOpen ? next : line.latestOnly(next, CACHED_MESSAGES);
-    const timeline = erasedId ? line.withoutTextsOf(kept, erasedId) : kept;
+    const kept = isOpen ? next : timelines.latestOnly(next, CACHED_MESSAGES);
+    const timeline = erasedId ? timelines.withoutTextsOf(kept, erasedId) : kept;
     if (timeline !== current()) {
       store.set({ timeline });
       saved = save();
@@ -50,10 +50,11 @@ export function createHistory({ requestId, cache, readPage, onHeld, isLive, timi
       // From one before the last, to see that the server still has what the device has.
       const query = { after: last.seq - 1, limit: MAX_PAGE_SIZE };
       const { items, more } = await readPage(requestId, query);
-      if (items[0]?.id === last.id && !more) return change(line.withNewer(held(), items), items);
+      if (items[0]?.id === last.id && !more)
+        return change(timelines.withNewer(held(), items), items);
     }
     const { items } = await readPage(requestId, {});
-    return change(line.fromLatest(held(), items), items);
+    return change(timelines.fromLatest(held(), items), items);
   }
 
   function catchUpIn(ms) {
@@ -74,14 +75,14 @@ export function createHistory({ requestId, cache, readPage, onHeld, isLive, timi
       if (store.getSnapshot().error) store.set({ error: null });
     } catch (error) {
       store.set({ error });
-      if (mayPass(error) && isLive()) catchUpIn(retryDelay(failures++, timing));
+      if (isTemporary(error) && isLive()) catchUpIn(retryDelay(failures++, timing));
     }
   });
 
   async function receive(message) {
     await restored;
-    const held = line.contradicts(current(), message) ? line.EMPTY : current();
-    const changed = change(line.withNewer(held, [message]), [message]);
+    const held = timelines.contradicts(current(), message) ? timelines.EMPTY : current();
+    const changed = change(timelines.withNewer(held, [message]), [message]);
     if (current().early.length > 0) catchUpIn(timing.gap);
     else if (failures === 0) rest();
     await changed;
@@ -93,7 +94,7 @@ export function createHistory({ requestId, cache, readPage, onHeld, isLive, timi
     store.set({ loadingEarlier: true });
     try {
       const { items } = await readPage(requestId, { before });
-      const timeline = line.withEarlier(current(), items);
+      const timeline = timelines.withEarlier(current(), items);
       store.set({ timeline, error: null, loadingEarlier: false });
     } catch (error) {
       store.set({ error, loadingEarlier: false });
@@ -114,7 +115,7 @@ export function createHistory({ requestId, cache, readPage, onHeld, isLive, timi
     /** Makes sure that the cache reaches the message with this number. */
     async reach(seq) {
       await restored;
-      if (line.lastSeq(current()) < seq) await catchUp();
+      if (timelines.lastSeq(current()) < seq) await catchUp();
       else if (!(await cache.read(requestId))) await save();
     },
     async eraseTextsOf(senderId) {

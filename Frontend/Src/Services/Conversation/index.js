@@ -1,8 +1,8 @@
-import { onStoredElsewhere } from '../../../utils/host';
-import { perAccount } from '../../../utils/perAccount';
-import { serverNow } from '../../../utils/serverTime';
+import { onStoredElsewhere } from '../../../utils/device/host';
+import { perAccount } from '../../../utils/state/perAccount';
+import { serverNow } from '../../../utils/network/serverTime';
 import { api } from '../../apiClient';
-import { linkOf } from '../Connection';
+import { connectionOf } from '../Connection';
 import { createDrafts } from '../Outbox/drafts';
 import { OUTBOX_PREFIX } from '../Outbox/storedQueue';
 import { session } from '../session';
@@ -16,7 +16,7 @@ export const chatOf = perAccount((account) => {
   const chat = createChat({
     userId,
     storage,
-    link: linkOf(account),
+    connection: connectionOf(account),
     readPage,
     now: serverNow,
   });

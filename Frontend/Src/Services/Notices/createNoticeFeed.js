@@ -1,6 +1,6 @@
 import { bookingDeadline } from '@advice/shared/bookingLifecycle.js';
 import { EVENTS } from '@advice/shared/events.js';
-import { createStore } from '../../../utils/createStore';
+import { createStore } from '../../../utils/state/createStore';
 
 /** A message's notice is only pushed: the unread count is what remains of it. */
 const isStored = ({ kind }) => kind !== 'message';
@@ -10,7 +10,7 @@ const idsOf = (notices) => notices.filter(isStored).map(({ id }) => id);
  * Decides which banner shows. `store` holds `banner`, as `{ notice, others }` or null, and `fresh`,
  * the ids of notices that have been announced and not looked at since.
  */
-export function createNoticeFeed({ link, fetchUnseen, markSeen, onArrival, isInFront, now }) {
+export function createNoticeFeed({ connection, fetchUnseen, markSeen, onArrival, isInFront, now }) {
   const store = createStore({ banner: null, fresh: [] });
   const known = new Set();
   let waiting = [];
@@ -67,8 +67,8 @@ export function createNoticeFeed({ link, fetchUnseen, markSeen, onArrival, isInF
     read: (id) => store.set({ fresh: store.getSnapshot().fresh.filter((one) => id && one !== id) }),
     start() {
       const stops = [
-        link.on(EVENTS.noticeNew, (notice) => receive([notice])),
-        link.onConnected(catchUp),
+        connection.on(EVENTS.noticeNew, (notice) => receive([notice])),
+        connection.onConnected(catchUp),
       ];
       return () => stops.forEach((stop) => stop());
     },

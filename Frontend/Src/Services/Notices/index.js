@@ -1,9 +1,9 @@
 import { MAX_PAGE_SIZE } from '@advice/shared/limits.js';
 import { focusManager } from '@tanstack/react-query';
-import { perAccount } from '../../../utils/perAccount';
-import { serverNow } from '../../../utils/serverTime';
+import { perAccount } from '../../../utils/state/perAccount';
+import { serverNow } from '../../../utils/network/serverTime';
 import { api } from '../../apiClient';
-import { linkOf } from '../Connection';
+import { connectionOf } from '../Connection';
 import { queryKeys } from '../queryKeys';
 import { createNoticeFeed } from './createNoticeFeed';
 
@@ -32,7 +32,7 @@ async function markSeen(ids) {
 
 export const noticesOf = perAccount((account) =>
   createNoticeFeed({
-    link: linkOf(account),
+    connection: connectionOf(account),
     fetchUnseen,
     markSeen,
     onArrival(notices) {

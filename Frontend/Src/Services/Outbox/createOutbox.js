@@ -1,5 +1,5 @@
 import { EVENTS } from '@advice/shared/events.js';
-import { coalesced } from '../../../utils/turns.js';
+import { coalesced } from '../../../utils/state/turns.js';
 import { retryDelay, TIMING } from '../Connection/timing.js';
 import { createStoredQueue } from './storedQueue.js';
 
@@ -20,7 +20,7 @@ const MAX_SERVER_FAULTS = 5;
  * once the one before it is stored or refused. A retry keeps its `clientId`.
  * `onSent(message)` is awaited before the item leaves the queue.
  */
-export function createOutbox({ storage, link, onSent, timing = TIMING }) {
+export function createOutbox({ storage, connection, onSent, timing = TIMING }) {
   const queue = createStoredQueue(storage);
   const lanes = new Map();
   let running = false;
@@ -29,16 +29,16 @@ export function createOutbox({ storage, link, onSent, timing = TIMING }) {
   async function deliver(lane, { requestId, clientId, kind, body, slotAt }) {
     try {
       const payload = { requestId, clientId, kind, body, ...(slotAt && { slotAt }) };
-      const { message } = await link.ask(EVENTS.messageSend, payload);
+      const { message } = await connection.ask(EVENTS.messageSend, payload);
       await onSent(message);
       await queue.settle(clientId);
     } catch (error) {
-      const mayPass = error.code === 'internal' && ++lane.faults < MAX_SERVER_FAULTS;
-      if (mayPass || PASSING.includes(error.code)) {
+      const worthRetrying = error.code === 'internal' && ++lane.faults < MAX_SERVER_FAULTS;
+      if (worthRetrying || PASSING.includes(error.code)) {
         queue.mark(clientId, 'queued');
         const asked = (error.details?.retryAfterSeconds ?? 0) * 1000;
         const delay = asked + retryDelay(lane.failures++, timing);
-        if (running && link.isConnected()) lane.timer = setTimeout(lane.flush, delay);
+        if (running && connection.isConnected()) lane.timer = setTimeout(lane.flush, delay);
         return false;
       }
       await queue.fail(clientId, error);
@@ -51,7 +51,7 @@ export function createOutbox({ storage, link, onSent, timing = TIMING }) {
     const lane = { failures: 0, faults: 0 };
     lane.flush = coalesced(async () => {
       clearTimeout(lane.timer);
-      while (running && link.isConnected()) {
+      while (running && connection.isConnected()) {
         const item = await queue.takeNext(requestId);
         if (!item || !(await deliver(lane, item))) return;
       }
@@ -83,7 +83,7 @@ export function createOutbox({ storage, link, onSent, timing = TIMING }) {
     resend: (clientId) => queue.requeue(clientId).then(flush),
     start() {
       running = true;
-      const stopListening = link.onConnected(flush);
+      const stopListening = connection.onConnected(flush);
       flush();
       return () => {
         running = false;

@@ -1,5 +1,5 @@
-import { createStore } from '../../../utils/createStore.js';
-import { coalesced } from '../../../utils/turns.js';
+import { createStore } from '../../../utils/state/createStore.js';
+import { coalesced } from '../../../utils/state/turns.js';
 
 function openDraft(storage, key) {
   const store = createStore({ text: '' });

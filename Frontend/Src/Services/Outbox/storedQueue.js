@@ -1,6 +1,6 @@
-import { newClientId } from '../../../utils/clientId.js';
-import { createStore } from '../../../utils/createStore.js';
-import { createTurns } from '../../../utils/turns.js';
+import pLimit from 'p-limit';
+import { newClientId } from '../../../utils/state/clientId.js';
+import { createStore } from '../../../utils/state/createStore.js';
 import { ApiError } from '../../ApiError.js';
 
 export const OUTBOX_PREFIX = 'outbox:';
@@ -19,7 +19,7 @@ export function createStoredQueue(storage) {
   const items = new Map();
   /** Removed here, though the storage failed to let go of them. */
   const lingering = new Set();
-  const inTurn = createTurns();
+  const inTurn = pLimit(1);
 
   const publish = () => store.set({ items: [...items.values()].sort(byPlace) });
   // After the last item even if the device's clock has been set back.

@@ -1,0 +1,65 @@
+import { decisionProblem } from '#shared/childLifecycle.js';
+import { Refusal, refuseIf } from '#shared/errors.js';
+import Child from '../../Models/Child.js';
+import { findPage } from '../../utils/database/paging.js';
+import { atomically } from '../../utils/database/transactions.js';
+import { peopleByIds } from '../Accounts/people.js';
+import { notify } from '../Notices/notify.js';
+import { recordOperatorAction } from '../Operator/recordOperatorAction.js';
+import { sharerChanged } from '../Listing/sharerChanged.js';
+import { childView } from './childViews.js';
+import { discardProof } from './ownChildren.js';
+
+async function verificationViews(children) {
+  const people = await peopleByIds(children.map(({ sharerId }) => sharerId));
+  return children.map((child) => ({ ...childView(child), sharer: people.get(child.sharerId) }));
+}
+
+/** The queue, longest wait first; or approved children, oldest approval first. */
+export async function listChildrenToVerify({ verification, cursor, limit }) {
+  const key = verification === 'pending' ? 'submittedAt' : 'reviewedAt';
+  const filter = { verification, archived: false, [key]: { $gte: new Date(0) } };
+  const page = await findPage(Child, filter, { key, order: 1, cursor, limit });
+  return { ...page, items: await verificationViews(page.items) };
+}
+
+async function anyChild(childId) {
+  const child = await Child.findById(childId);
+  if (!child) throw new Refusal('not_found');
+  return child;
+}
+
+export const readChildToVerify = async (childId) =>
+  (await verificationViews([await anyChild(childId)]))[0];
+
+/** Each decision's changes to the child, and the notice that tells its parent. */
+const DECISIONS = {
+  approve: { notice: 'child_approved', changes: () => ({ verification: 'approved' }) },
+  reject: {
+    notice: 'child_rejected',
+    changes: (reason) => ({ verification: 'rejected', rejectReason: reason }),
+  },
+  request_proof: {
+    notice: 'proof_requested',
+    changes: (reason) => ({ verification: 'pending', proofImageRef: null, proofRequest: reason }),
+  },
+};
+
+export const decideOnChild = (context, actor, childId, decision, { revision, reason }) =>
+  atomically(async () => {
+    const child = await anyChild(childId);
+    refuseIf(decisionProblem(child, decision, { operatorId: actor.id, revision }));
+    const { notice, changes } = DECISIONS[decision];
+    const decided = await Child.change(
+      { _id: childId },
+      { ...changes(reason), submittedAt: null, reviewedAt: context.clock.now() },
+    );
+    if (!decided.proofImageRef) await discardProof(child);
+    await recordOperatorAction(context, actor, `child_${decision}`, [childId]);
+    await notify(context, child.sharerId, {
+      kind: notice,
+      data: { childId, schoolId: child.schoolId },
+    });
+    await sharerChanged(context, child.sharerId);
+    return (await verificationViews([decided]))[0];
+  });

@@ -1,0 +1,64 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import mongoose from 'mongoose';
+import pLimit from 'p-limit';
+import { Refusal } from '#shared/errors.js';
+
+// The driver would keep retrying for two minutes, long after the app has given up, and its own
+// `timeoutMS` has no effect.
+const PATIENCE_MS = 12_000;
+
+const pendingEffects = new AsyncLocalStorage();
+
+const retries = pLimit(1);
+
+/**
+ * Transactions that lost a conflict run again one at a time. All at once, a burst on one record
+ * would have a winner a round, and its work would grow with the square of its size.
+ * Resolves to the function that ends the turn.
+ */
+const turnToRetry = () => new Promise((beginTurn) => retries(() => new Promise(beginTurn)));
+
+/**
+ * Runs `work` in one transaction, or inside the one already open. On a conflict it runs again
+ * from the top, so it reads all that it decides on, one query at a time, and leaves whatever the
+ * outside world would notice to `afterCommit`.
+ */
+export async function atomically(work, { patienceMs = PATIENCE_MS } = {}) {
+  if (pendingEffects.getStore()) return work();
+  let effects;
+  let endTurn;
+  const giveUpAt = performance.now() + patienceMs;
+  async function attempt() {
+    endTurn?.();
+    if (effects) endTurn = await turnToRetry();
+    if (performance.now() > giveUpAt) throw new Refusal('unavailable');
+    try {
+      return await pendingEffects.run((effects = []), work);
+    } catch (error) {
+      // Before the driver's pause, which the others need not sit through.
+      endTurn?.();
+      throw error;
+    }
+  }
+  const result = await mongoose.connection
+    .transaction(attempt, { readConcern: { level: 'snapshot' } })
+    .finally(() => endTurn?.());
+  for (const effect of effects) await runEffect(effect);
+  return result;
+}
+
+// The change is stored, so a failure here must not be reported as its failure.
+async function runEffect(effect) {
+  try {
+    await effect();
+  } catch (error) {
+    console.error('After a commit:', error.stack);
+  }
+}
+
+/** Runs `effect` once the open transaction has committed, or now if there is none. */
+export async function afterCommit(effect) {
+  const effects = pendingEffects.getStore();
+  if (effects) effects.push(effect);
+  else await runEffect(effect);
+}

@@ -1,0 +1,48 @@
+import { schoolById } from '@advice/shared/schools.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Column, Icon, Row } from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { tones, usePalette } from '../../../Src/Theme';
+import { SUBJECTS } from './noticeSubjects';
+
+/** A notice in words: what happened, and the time or school that it concerns. */
+export function useNoticeWords({ kind, data }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = data.nickname
+    ? t('notices.person', { name: data.nickname })
+    : t('common.deletedUser');
+  return {
+    title: t(`notices.kinds.${kind}`, { name }),
+    detail: data.startAt ? format.dayTime(data.startAt) : schoolById(data.schoolId)?.name,
+  };
+}
+
+/** What the banner and the list both show. `children` go under the words. */
+export default function NoticeSummary({ notice, children }) {
+  const palette = usePalette();
+  const { title, detail } = useNoticeWords(notice);
+  const { icon, tone } = SUBJECTS[notice.kind];
+  const { ink, fill } = tones[tone];
+  return (
+    <Row grow gap={12}>
+      <View style={[styles.disc, { backgroundColor: palette[fill] }]}>
+        <Icon name={icon} size={20} color={ink} />
+      </View>
+      <Column grow gap={2}>
+        <AppText variant="strong">{title}</AppText>
+        {detail ? (
+          <AppText variant="small" color="secondary">
+            {detail}
+          </AppText>
+        ) : null}
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { width: 40, height: 40, borderRadius: 20, alignItems: 'center', justifyContent: 'center' },
+});

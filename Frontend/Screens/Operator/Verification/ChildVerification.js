@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import {
+  Column,
+  ErrorNote,
+  Note,
+  QueryView,
+  Row,
+  Screen,
+  toast,
+  useGoBack,
+} from '../../../components';
+import { useHasTwoColumns } from '../../../Src/Hooks/useIsWide';
+import { useChildToVerify, useDecision, useProof } from '../../../Src/Hooks/useVerification';
+import { useMe } from '../../../Src/Hooks/useSession';
+import ChildFacts from './ChildFacts';
+import Decision from './Decision';
+import ProofViewer from './ProofViewer';
+
+// The title bar, the page's padding and the viewer's own buttons.
+const AROUND_VIEWER = 160;
+
+export default function ChildVerification({ route }) {
+  const { t } = useTranslation();
+  const { childId } = route.params;
+  const goBack = useGoBack();
+  const me = useMe();
+  const query = useChildToVerify(childId);
+  const mutation = useDecision(childId);
+
+  function draw(child) {
+    if (child.sharerId === me.id || !child.proofImageRef) {
+      const text = t(
+        child.sharerId === me.id ? 'errors.codes.own_record' : 'operator.verification.noProof',
+      );
+      return (
+        <>
+          <Note text={text} />
+          <ChildFacts child={child} />
+        </>
+      );
+    }
+    const onSuccess = (_child, { decision }) => {
+      toast(t(`operator.decision.${decision}.done`));
+      goBack();
+    };
+    const decide = (body) =>
+      mutation.mutateAsync({ ...body, revision: child.revision }, { onSuccess });
+    // A new revision starts afresh, so that no tick carries over to what was not seen.
+    return (
+      <Examination
+        key={child.revision}
+        {...{ child, decide }}
+        busy={mutation.isPending}
+        error={mutation.error}
+      />
+    );
+  }
+
+  return (
+    <Screen wide title={t('operator.verification.childTitle')}>
+      <QueryView query={query}>{draw}</QueryView>
+    </Screen>
+  );
+}
+
+function Examination({ child, decide, busy, error }) {
+  const wide = useHasTwoColumns();
+  const { height } = useWindowDimensions();
+  const proof = useProof(child);
+  const viewer = (
+    <ProofViewer query={proof} height={wide ? Math.max(360, height - AROUND_VIEWER) : 360} />
+  );
+  const facts = <ChildFacts child={child} />;
+  const decision = (
+    <Decision {...{ child, decide, busy }} proofSeen={Boolean(proof.data)}>
+      <ErrorNote error={error} />
+    </Decision>
+  );
+  if (!wide) {
+    return (
+      <>
+        {facts}
+        {viewer}
+        {decision}
+      </>
+    );
+  }
+  return (
+    <Row top gap={16}>
+      <Column grow>{viewer}</Column>
+      <Column gap={12} style={{ width: 360 }}>
+        {facts}
+        {decision}
+      </Column>
+    </Row>
+  );
+}

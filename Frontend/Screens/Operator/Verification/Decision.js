@@ -1,0 +1,71 @@
+import { childState, PROOF_CHECKS } from '@advice/shared/childLifecycle.js';
+import { schoolById } from '@advice/shared/schools.js';
+import { DAY } from '@advice/shared/time.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, CheckRow, Column, Panel } from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { serverNow } from '../../../utils/network/serverTime';
+import ReasonSheet from './ReasonSheet';
+
+/** The decisions on offer for a child. `children` goes above the buttons. */
+export default function Decision({ child, decide, busy, proofSeen, children }) {
+  const { t } = useTranslation();
+  const [checks, setChecks] = useState({});
+  const [explaining, setExplaining] = useState(null);
+  const state = childState(child);
+  const refusal = { pending: 'reject', approved: 'request-proof' }[state];
+  // The caller shows a failure.
+  const approve = () => decide({ decision: 'approve', checks }).catch(() => {});
+  return (
+    <>
+      {state === 'pending' && <Checks {...{ child, checks, setChecks }} disabled={!proofSeen} />}
+      {children}
+      {state === 'pending' && (
+        <Button
+          title={t('operator.decision.approve.action')}
+          disabled={!PROOF_CHECKS.every((check) => checks[check])}
+          busy={busy && !explaining}
+          onPress={approve}
+        />
+      )}
+      {refusal && (
+        <Button
+          kind="danger"
+          title={t(`operator.decision.${refusal}.action`)}
+          onPress={() => setExplaining(refusal)}
+        />
+      )}
+      {explaining && (
+        <ReasonSheet decision={explaining} decide={decide} onClose={() => setExplaining(null)} />
+      )}
+    </>
+  );
+}
+
+function Checks({ child, checks, setChecks, disabled }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const expected = {
+    schoolName: schoolById(child.schoolId)?.name,
+    issueDate: t('operator.checks.since', { date: format.japan.fullDate(serverNow() - 365 * DAY) }),
+    grade: format.grade(child.grade),
+  };
+  return (
+    <Panel gap={4} style={{ paddingBottom: 8 }}>
+      <AppText variant="label">{t('operator.checks.title')}</AppText>
+      <Column gap={0}>
+        {PROOF_CHECKS.map((check) => (
+          <CheckRow
+            key={check}
+            title={t(`sharer.proof.checks.${check}`)}
+            detail={expected[check]}
+            disabled={disabled}
+            value={checks[check]}
+            onChange={(ticked) => setChecks({ ...checks, [check]: ticked })}
+          />
+        ))}
+      </Column>
+    </Panel>
+  );
+}

@@ -1,0 +1,51 @@
+import pLimit from 'p-limit';
+import { playTrack, RTCPeerConnection } from '../../../utils/call/webrtc';
+
+/**
+ * One try at carrying the audio: a peer connection, used once. A step that fails is left at that,
+ * since a peer that stays silent is replaced whatever the cause.
+ */
+export function createPeer({ rtcConfiguration, microphone, send }) {
+  const rtc = new RTCPeerConnection(rtcConfiguration);
+  let stopPlaying = () => {};
+  let closed = false;
+  // Both ways in order, because a candidate means nothing before its description.
+  const steps = pLimit(1);
+  const inTurn = (step) => steps(() => closed || step()).catch(() => {});
+
+  async function describe(description) {
+    await rtc.setLocalDescription(description);
+    await send({ type: description.type, sdp: description.sdp });
+  }
+
+  async function take({ type, ...signal }) {
+    if (type === 'candidate') return rtc.addIceCandidate(signal);
+    await rtc.setRemoteDescription({ type, sdp: signal.sdp });
+    if (type === 'offer') await describe(await rtc.createAnswer());
+  }
+
+  for (const track of microphone.getTracks()) rtc.addTrack(track, microphone);
+  rtc.addEventListener('track', ({ track }) => {
+    stopPlaying = playTrack(track);
+  });
+  rtc.addEventListener('icecandidate', ({ candidate: found }) => {
+    if (!found?.candidate) return;
+    const { candidate, sdpMid, sdpMLineIndex } = found;
+    inTurn(() => send({ type: 'candidate', candidate, sdpMid, sdpMLineIndex }));
+  });
+
+  return {
+    offer: () => inTurn(async () => describe(await rtc.createOffer())),
+    receive: (signal) => inTurn(() => take(signal)),
+    /** Packets, not loudness: they go on arriving while the other side is muted. */
+    async packetsReceived() {
+      const stats = await rtc.getStats().catch(() => new Map());
+      return [...stats.values()].find(({ type }) => type === 'inbound-rtp')?.packetsReceived ?? 0;
+    },
+    close() {
+      closed = true;
+      stopPlaying();
+      rtc.close();
+    },
+  };
+}

@@ -1,0 +1,36 @@
+/** The address bar keeps the link through Sign-in, and the navigator reads it from there. */
+export const linkOptions = {};
+
+export function forgetLink() {
+  window.history.replaceState(null, '', '/app/');
+}
+
+/** The language picks Japanese glyph shapes; the scheme colours scroll bars and focus rings. */
+export function applyThemeToSystem({ palette, language }) {
+  const root = document.documentElement;
+  root.lang = language;
+  // No line starts with a small kana or a long-vowel mark.
+  root.style.lineBreak = 'strict';
+  root.style.colorScheme = palette.scheme;
+  root.style.backgroundColor = palette.page;
+}
+
+/** NetInfo ignores these two events in browsers that have `navigator.connection`. */
+export function onHostNetworkChange(listener) {
+  window.addEventListener('online', listener);
+  window.addEventListener('offline', listener);
+}
+
+/** Calls `listener({ key, newValue })` when another tab writes to this origin's storage. */
+export function onStoredElsewhere(listener) {
+  const relay = ({ key, newValue }) => key && listener({ key, newValue });
+  window.addEventListener('storage', relay);
+  return () => window.removeEventListener('storage', relay);
+}
+
+/** Has the browser ask before a reload or a close, while `wouldLose()`. */
+export function askBeforeUnload(wouldLose) {
+  const ask = (event) => wouldLose() && event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}
