@@ -5,9 +5,10 @@ import mongoose from 'mongoose';
 import sharp from 'sharp';
 import { DAY } from '#shared/time.js';
 import { startPrivateDatabase } from '../Embedded/privateDatabase.js';
+import { FORMAT_VERSION } from '../Migrations/migrate.js';
 import Arrival from '../Models/Arrival.js';
 import Format from '../Models/Format.js';
-import { connectDatabase, FORMAT_VERSION } from '../utils/database/database.js';
+import { connectDatabase } from '../utils/database/database.js';
 import { connect, restClient, succeeds } from './support/clients.js';
 import { assertRulesHold } from './support/invariants.js';
 import { temporaryFolder } from './support/processes.js';
@@ -16,7 +17,7 @@ import { createTestClock } from './support/testClock.js';
 import { startTestServer } from './support/testServer.js';
 
 // The fixture is what the first release stored, and what it answered. If a change breaks this
-// test, it needs a migration in utils/database/database.js, and the fixture stays as it is.
+// test, it needs a migration in Migrations/, and the fixture stays as it is.
 
 const { BSON, MongoClient } = mongoose.mongo;
 const fixture = BSON.EJSON.parse(
@@ -57,6 +58,7 @@ function inShapeOf(model, value) {
 
 test('a database in format 1 opens, and gives every answer that it gave then', async () => {
   assert.equal((await Format.findById('database')).version, FORMAT_VERSION);
+  assert.equal(await mongoose.connection.db.listCollections({ name: 'signals' }).next(), null);
   for (const { who, route, body } of fixture.answers) {
     assert.deepEqual(inShapeOf(body, await succeeds(people[who].get(route))), body);
   }

@@ -7,13 +7,13 @@ import { threadsQuery } from '../Src/Services/requests';
 import { restoreSession, session } from '../Src/Services/session';
 import { loadPreferences, preferences } from '../utils/storage/preferences';
 import { loadServerTime, serverClock } from '../utils/network/serverTime';
-import { STORE_FORMAT } from '../utils/storage/storage';
+import { STORE_FORMAT } from '../utils/storage/migrations';
 import { vault } from '../utils/storage/vault';
 import fixture from './fixtures/store-v1.json';
 import { answerWith, UNREACHABLE } from './support/network';
 
 // The fixture is what the first release left in a browser that had gone offline. If a change breaks
-// this test, it needs a migration in utils/storage/storage.js, and the fixture stays as it is.
+// this test, it needs a migration in utils/storage/migrations.js, and the fixture stays as it is.
 
 test('a device store in format 1 opens whole, without the network', async () => {
   answerWith(() => UNREACHABLE);

@@ -1,31 +1,9 @@
 import mongoose from 'mongoose';
-import Format from '../../Models/Format.js';
-import { StartupError } from '../startup/StartupError.js';
+import { migrate } from '../../Migrations/migrate.js';
 
 // Every query made inside `atomically` joins its transaction, with no session to pass or forget.
 mongoose.set('transactionAsyncLocalStorage', true);
 mongoose.set('bufferCommands', false);
-
-/** `MIGRATIONS[n]` takes the data from format n + 1 to n + 2. Each must be safe to run twice. */
-const MIGRATIONS = [];
-export const FORMAT_VERSION = MIGRATIONS.length + 1;
-
-async function migrate() {
-  const { version } = await Format.findOneAndUpdate(
-    { _id: 'database' },
-    { $setOnInsert: { version: FORMAT_VERSION } },
-    { upsert: true, returnDocument: 'after' },
-  );
-  if (version > FORMAT_VERSION) {
-    throw new StartupError(
-      `The database is in format ${version}, and this release reads up to ${FORMAT_VERSION}. Use a newer release.`,
-    );
-  }
-  for (let from = version; from < FORMAT_VERSION; from += 1) {
-    await MIGRATIONS[from - 1]();
-    await Format.updateOne({ _id: 'database' }, { $max: { version: from + 1 } });
-  }
-}
 
 /** Connects, and brings the format, collections and indexes up to date. */
 export async function connectDatabase(uri) {

@@ -1,9 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
-export const STORE_FORMAT = 1;
-
-/** `MIGRATIONS[n]` takes an account's storage from format n to format n + 1. */
-const MIGRATIONS = {};
+import { migrateStorage } from './migrations';
 
 function parse(text) {
   try {
@@ -40,11 +36,6 @@ export const deviceStorage = createStorage('device:');
 
 export async function openAccountStorage(userId) {
   const storage = createStorage(`account:${userId}:`);
-  const stored = await storage.read('format');
-  if (stored === null) await storage.write('format', STORE_FORMAT);
-  for (let format = stored ?? STORE_FORMAT; format < STORE_FORMAT; format += 1) {
-    await MIGRATIONS[format](storage);
-    await storage.write('format', format + 1);
-  }
+  await migrateStorage(storage);
   return storage;
 }

@@ -1,0 +1,3 @@
+import { dropSignals } from './dropSignals.js';
+
+export default [dropSignals];
