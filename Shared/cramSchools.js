@@ -45,8 +45,22 @@ const WHOLE_ONLY = {
   希: '希学園',
 };
 
-const NONE = /^(|(通?塾|特に)?(なし|無し?)|none|no|na)$/;
-const BRANCH = /\s\S+(校舎?|教室)\s*$|\([^()]*\)\s*$/;
+// Over compact text: なし, 特になし, 通っていません, 自宅学習のみ, none, no cram school.
+const NONE = new RegExp(
+  `^(${[
+    '(通?塾|じゅく)?(に?は|に|へ)?(特に|とくに|どこに?も)?(なし|無し?|な(い|かった)|ありません|(通|かよ|行|い|通塾|利用|通わせ)[っし]?てい?(ません|な(い|かった))|(通い|行き)ません|通わず)(でした|です)?',
+    '(未|不|無)通塾|無塾|(自宅|家庭)学習(のみ|だけ)?|独学|不明|未定|秘密|非公開|nashi',
+    '(no|none|na|nil|nothing|not(attending|any|applicable)|(we)?did(not|nt)(go|attend|use)(one|any)?)(cramschool|juku)?|selfstudy|',
+  ].join('|')})$`,
+);
+const BRANCH = /\s\S+(校舎?|教室)\s*$/;
+const ASIDE = /\([^()]*\)/g;
+const BETWEEN_NAMES = /[→⇒➡>、,/+&]|から|\s(?:and|then)\s/;
+// What is left beside a name when it is no name itself: 自由が丘校, 小4, αクラス.
+const DETAIL = /(校舎?|くらす|こす|まで)$|^新?小?\d|^$/;
+
+/** Each known cram school: its display name, then its other spellings. */
+export const CRAM_SPELLINGS = [...COMMON, ...OTHERS];
 
 /** Display names for suggestion chips. */
 export const CRAM_SCHOOLS = COMMON.map(([name]) => name);
@@ -64,23 +78,37 @@ function patternFor(spelling) {
 
 let known;
 
-/**
- * A key that is equal for every spelling of one cram school, with or without a branch name.
- * Where several are named, the first counts. Null for a blank or "none".
- */
-export function cramSchoolKey(text) {
-  const whole = compact(text ?? '');
-  if (NONE.test(whole)) return null;
-  if (Object.hasOwn(WHOLE_ONLY, whole)) return compact(WHOLE_ONLY[whole]);
-
-  known ??= [...COMMON, ...OTHERS].map((spellings) => ({
+function knownKeys(text) {
+  known ??= CRAM_SPELLINGS.map((spellings) => ({
     key: compact(spellings[0]),
     pattern: new RegExp(spellings.map(patternFor).join('|')),
   }));
   const spaced = wordsOf(text).join(' ').replaceAll('ー', '');
-  const named = known
+  return known
     .map(({ key, pattern }) => ({ key, at: spaced.search(pattern) }))
     .filter(({ at }) => at >= 0)
-    .sort((a, b) => a.at - b.at);
-  return named[0]?.key ?? (compact(foldText(text).replace(BRANCH, '')) || whole);
+    .sort((a, b) => a.at - b.at)
+    .map(({ key }) => key);
 }
+
+function keysOfPart(part) {
+  const named = knownKeys(part);
+  if (named.length > 0) return named;
+  const name = compact(part.trim().replace(BRANCH, ''));
+  if (Object.hasOwn(WHOLE_ONLY, name)) return [compact(WHOLE_ONLY[name])];
+  return NONE.test(name) || NONE.test(compact(part)) || DETAIL.test(name) ? [] : [name];
+}
+
+/**
+ * A key for each cram school that a text names, in the order named. A key is equal for every
+ * spelling, with or without a branch name. A blank, or any way of saying "none", gives no key.
+ */
+export function cramSchoolKeys(text) {
+  const folded = foldText(text ?? '');
+  if (NONE.test(compact(folded))) return [];
+  const parts = folded.replace(ASIDE, '').split(BETWEEN_NAMES);
+  return [...new Set([...parts.flatMap(keysOfPart), ...knownKeys(folded)])];
+}
+
+/** The key of the first cram school named, or null. */
+export const cramSchoolKey = (text) => cramSchoolKeys(text)[0] ?? null;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CRAM_SCHOOLS, cramSchoolKey } from '../cramSchools.js';
+import { CRAM_SCHOOLS, cramSchoolKey, cramSchoolKeys } from '../cramSchools.js';
 
 const SPELLINGS = [
   [
@@ -40,4 +40,29 @@ test('no cram school has no key, so two blanks never match', () => {
   for (const blank of ['', ' 　', '-', 'なし', '塾なし', 'None', null, undefined]) {
     assert.equal(cramSchoolKey(blank), null, blank);
   }
+});
+
+test('every way of saying "none" names no cram school', () => {
+  const nones = [
+    '通っていません',
+    '塾には行ってないです',
+    '特になし',
+    '自宅学習のみ',
+    'N/A',
+    'No cram school',
+  ];
+  for (const none of nones) assert.deepEqual(cramSchoolKeys(none), [], none);
+});
+
+test('each cram school named gives a key, and a branch or a year gives none', () => {
+  const cases = {
+    '日能研→SAPIX': ['日能研', 'SAPIX'],
+    日能研からサピへ転塾: ['日能研', 'SAPIX'],
+    '山田ゼミ、四谷': ['山田ゼミ', '四谷大塚'],
+    'なし→早稲アカ': ['早稲アカ'],
+    'SAPIX（5年まで日能研）': ['SAPIX', '日能研'],
+    '小4からSAPIX、自由が丘校': ['SAPIX'],
+  };
+  for (const [text, names] of Object.entries(cases))
+    assert.deepEqual(cramSchoolKeys(text), names.map(cramSchoolKey), text);
 });

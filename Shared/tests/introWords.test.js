@@ -1,0 +1,26 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { introHasWord, introLines, matchingLine } from '../introWords.js';
+
+const INTRO =
+  '娘は中2です。ﾌﾞﾗｽﾊﾞﾝﾄﾞに夢中！\n帰国子女で、共働きの家庭です。We started late. Ask about C++';
+
+test('a word is found in any width, case or language', () => {
+  for (const word of ['吹奏楽', '吹奏楽部', 'Brass Band', 'returnees', '帰国生', 'ｃ＋＋'])
+    assert.ok(introHasWord(INTRO, word), word);
+});
+
+test('a word that is absent, blank, a pattern or part of another is not found', () => {
+  for (const word of ['野球', ' ', '.*', 'art']) assert.ok(!introHasWord(INTRO, word), word);
+  assert.ok(!introHasWord(undefined, '野球'));
+});
+
+test('the line quoted is the one with the most words, as it was written', () => {
+  assert.equal(matchingLine(INTRO, ['吹奏楽']), 'ﾌﾞﾗｽﾊﾞﾝﾄﾞに夢中！');
+  assert.equal(
+    matchingLine(INTRO, ['吹奏楽', 'returnee', '共働き']),
+    '帰国子女で、共働きの家庭です。',
+  );
+  assert.equal(matchingLine(INTRO, ['野球']), null);
+  assert.deepEqual(introLines(INTRO).slice(-2), ['We started late.', 'Ask about C++']);
+});
