@@ -1,3 +1,4 @@
+import { CARD_TYPES } from '#shared/cards.js';
 import { defineModel, required } from './defineModel.js';
 
 export default defineModel(
@@ -13,7 +14,7 @@ export default defineModel(
     body: String,
     slotAt: Date,
     // What a `confirm` or `system` card says, as data: each reader's app puts it into words.
-    card: Object,
+    card: { type: Object, validate: ({ type }) => CARD_TYPES.includes(type) },
     sentAt: required(Date),
   },
   [

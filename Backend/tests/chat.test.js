@@ -147,3 +147,9 @@ test('threads are listed by latest activity, with what the other side wrote as u
   await older.theirs.say(older.requestId, 'And another');
   assert.equal((await list()).unread, 2);
 });
+
+test('a card is stored only if Shared/ lists its type', async () => {
+  const validate = (type) => ChatMessage.validate({ card: { type } }, ['card']);
+  await validate('thread_closed');
+  await assert.rejects(validate('unlisted'), /card/);
+});

@@ -1,3 +1,4 @@
+import { CARD_TYPES } from '@advice/shared/cards.js';
 import { ERRORS } from '@advice/shared/errors.js';
 import { FIELD_PROBLEMS } from '@advice/shared/fields.js';
 import { TOPICS } from '@advice/shared/topics.js';
@@ -43,4 +44,10 @@ test('every refusal, field problem and topic has its words', () => {
   ];
   const english = keysOf('en');
   expect(needed.filter((key) => !english.includes(key))).toEqual([]);
+});
+
+test('every type of card has its words, and no others have', () => {
+  const { other, ...cards } = sentences.en.chats.cards;
+  expect(Object.keys(cards).sort()).toEqual([...CARD_TYPES].sort());
+  expect(CARD_TYPES.filter((type) => !cards[type].anyone)).toEqual([]);
 });

@@ -1,0 +1,14 @@
+/** Every `card.type` that the server writes. The app has words for each, in `chats.cards`. */
+export const CARD_TYPES = [
+  'request_accepted',
+  'request_declined',
+  'request_withdrawn',
+  'request_expired',
+  'proposal_withdrawn',
+  'booking_confirmed',
+  'booking_moved',
+  'booking_cancelled',
+  'booking_completed',
+  'booking_no_show',
+  'thread_closed',
+];
