@@ -5,6 +5,7 @@ import { startPrivateDatabase } from './Embedded/privateDatabase.js';
 import { startRelay } from './Embedded/Relay/relay.js';
 import { systemClock } from './utils/time/clock.js';
 import { requireUsableDatabase } from './utils/database/externalDatabase.js';
+import { LocalPushSender } from './utils/network/PushSender.js';
 import { explainListenError, requireFreePort } from './utils/startup/ports.js';
 
 function addressOf(host, port) {
@@ -15,11 +16,13 @@ function addressOf(host, port) {
 /**
  * Starts everything that one server needs, and undoes it all if any part fails. `beforeOpen` is for
  * slow work that should wait until the port and the data folder are known to be free.
+ * `pushSender` takes the place of the LocalPushSender.
  */
 export async function startServer({
   config,
   clock = systemClock,
   log = console,
+  pushSender = new LocalPushSender(log),
   onProgress = () => {},
   beforeOpen = () => {},
 }) {
@@ -68,6 +71,7 @@ export async function startServer({
       },
       clock,
       log,
+      pushSender,
     });
     const { port, context, close } = application;
     started.push(async () => close());

@@ -12,18 +12,18 @@ import { createChatState } from './Services/Chat/postMessage.js';
 import { keepSweeping } from './Services/deadlines.js';
 import { openCatalogue } from './Services/Search/catalogue.js';
 import { createHiddenPeople } from './Services/Listing/hiddenPeople.js';
+import { createPush } from './Services/Notices/push.js';
 import { createSocketServer, realtimeOn, serveSockets } from './socket.js';
 import { connectDatabase, disconnectDatabase } from './utils/database/database.js';
-import { LocalPushSender } from './utils/network/PushSender.js';
 import { createRateLimits } from './utils/network/rateLimits.js';
 import { shareThroughRedis } from './utils/network/redisAdapter.js';
 import { followInvalidations } from './utils/database/invalidations.js';
 
 /** The `context` that every service is given: settings, the clock, and this process's state. */
-async function createContext({ config, clock, log, io }) {
+async function createContext({ config, clock, log, io, pushSender }) {
   const context = { config, clock, log, realtime: realtimeOn(io) };
   context.limits = createRateLimits(config.rateLimitScale);
-  context.push = new LocalPushSender(context);
+  context.push = createPush(context, pushSender);
   context.accounts = createAccountCache();
   context.chat = createChatState(context);
   context.liveRooms = new Set();
@@ -41,7 +41,7 @@ function createRestApp(context) {
 }
 
 /** Serves the API, the socket and the web app on one port, from the database in `config`. */
-export async function openApplication({ config, clock, log = console }) {
+export async function openApplication({ config, clock, log, pushSender }) {
   const closers = [];
   async function close() {
     while (closers.length > 0) await closers.pop()();
@@ -54,7 +54,7 @@ export async function openApplication({ config, clock, log = console }) {
 
     const io = createSocketServer();
     if (config.redisUrl) closers.push(await shareThroughRedis(io, config.redisUrl, log));
-    const context = await createContext({ config, clock, log, io });
+    const context = await createContext({ config, clock, log, io, pushSender });
     const server = createServer(createRestApp(context));
     io.attach(server);
     closers.push(serveSockets(io, context), keepSweeping(context), keepPinging(context));

@@ -11,6 +11,7 @@ export const EVENTS = {
   bookingUpdated: 'booking.updated',
   callPing: 'call.ping',
   noticeNew: 'notice.new',
+  noticeSeen: 'notice.seen',
   sessionEnded: 'session.ended',
   refused: 'event.refused',
 

@@ -1,25 +1,46 @@
 /** The switches in notification settings. All are on until they are turned off. */
 export const NOTICE_SETTINGS = ['messages', 'requests', 'bookings', 'savedSchools'];
 
+/** Lightest first. Of several notices, a banner names the gravest. */
+export const GRAVITIES = ['chat', 'news', 'task', 'setback', 'newTime', 'cancellation', 'call'];
+
+// What a notice opens: a `screen` or a `tab`, given these keys of its data.
+const THREAD = { screen: 'Thread', params: ['requestId'] };
+const BOOKING = { screen: 'BookingDetail', params: ['bookingId'] };
+const CHILDREN = { screen: 'Children', params: [] };
+const SCHOOL = { tab: 'Search', params: ['schoolId'] };
+
 /**
- * Each kind of notice, with the setting that silences it. Those with none are always told.
- * A notice is `{ kind, data }`, and `data` holds ids, a nickname and times, never message text.
+ * Each kind of notice. `setting` silences it, and with null it is always told. A notice is
+ * `{ kind, data }`, and `data` holds ids, a nickname and times, never message text.
  */
 export const NOTICE_KINDS = {
-  message: 'messages', // requestId, nickname
-  request_received: 'requests', // requestId, nickname
-  request_accepted: 'requests', // requestId, nickname
-  request_declined: 'requests', // requestId, nickname
-  request_withdrawn: 'requests', // requestId, nickname
-  request_expired: 'requests', // requestId, nickname
-  booking_confirmed: 'bookings', // bookingId, requestId, nickname, startAt
-  booking_moved: 'bookings', // bookingId, requestId, nickname, startAt
-  booking_cancelled: 'bookings', // bookingId, requestId, nickname, startAt
-  call_started: null, // bookingId, requestId, nickname, startAt
-  sharer_joined: 'savedSchools', // schoolId
-  child_approved: null, // childId, schoolId
-  child_rejected: null, // childId, schoolId
-  proof_requested: null, // childId, schoolId
+  // requestId, nickname
+  message: { setting: 'messages', gravity: 'chat', opens: THREAD },
+  request_received: { setting: 'requests', gravity: 'task', opens: THREAD },
+  request_accepted: { setting: 'requests', gravity: 'news', opens: THREAD },
+  request_declined: { setting: 'requests', gravity: 'setback', opens: THREAD },
+  request_withdrawn: { setting: 'requests', gravity: 'setback', opens: THREAD },
+  request_expired: { setting: 'requests', gravity: 'setback', opens: THREAD },
+
+  // bookingId, requestId, nickname, startAt
+  booking_confirmed: { setting: 'bookings', gravity: 'newTime', opens: BOOKING },
+  booking_moved: { setting: 'bookings', gravity: 'newTime', opens: BOOKING },
+  booking_cancelled: { setting: 'bookings', gravity: 'cancellation', opens: BOOKING },
+  call_started: { setting: null, gravity: 'call', opens: BOOKING },
+
+  // schoolId
+  sharer_joined: { setting: 'savedSchools', gravity: 'news', opens: SCHOOL },
+
+  // childId, schoolId
+  child_approved: { setting: null, gravity: 'news', opens: CHILDREN },
+  child_rejected: { setting: null, gravity: 'setback', opens: CHILDREN },
+  proof_requested: { setting: null, gravity: 'task', opens: CHILDREN },
 };
 
-export const wantsNotice = (settings, kind) => settings?.[NOTICE_KINDS[kind]] !== false;
+export const wantsNotice = (settings, kind) => settings?.[NOTICE_KINDS[kind].setting] !== false;
+
+/** A message's notice is only pushed: the unread count is what remains of it. */
+export const isStoredNotice = ({ kind }) => kind !== 'message';
+
+export const isCallNotice = ({ kind }) => NOTICE_KINDS[kind].gravity === 'call';

@@ -14,6 +14,6 @@ export default [
     path: '/notices/seen',
     access: 'account',
     body: seenNoticesSchema,
-    handle: ({ actor, body }) => markSeen(actor, body),
+    handle: ({ context, actor, body }) => markSeen(context, actor, body),
   },
 ];

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { EVENTS } from '#shared/events.js';
 import User from '../Models/User.js';
+import { LocalPushSender } from '../utils/network/PushSender.js';
 import { forbidCollectionScans, listed, said, signInAgain } from './support/safety.js';
 import {
   acceptedThread,
@@ -16,7 +17,12 @@ import {
   succeeds,
 } from './support/suite.js';
 
-const server = await serverForTests({ settings: { OPERATOR_CONTACT: 'help@example.com' } });
+const pushLog = [];
+const pushSender = new LocalPushSender({ info: (line) => pushLog.push(line) });
+const server = await serverForTests({
+  settings: { OPERATOR_CONTACT: 'help@example.com' },
+  pushSender,
+});
 await forbidCollectionScans();
 
 const kinds = (notices) => notices.map(({ kind }) => kind);
@@ -34,6 +40,43 @@ test('notices wait for someone who is away, and stay listed once seen', async ()
   const rest = await listed(asker, `/notices?cursor=${page.nextCursor}`);
   assert.deepEqual(kinds([...page.items, ...rest]), kinds(missed));
 });
+
+test('a notice that is read on one device is cleared on the others', async () => {
+  const { sharer } = await openRequest(server);
+  const elsewhere = await connect(server, await succeeds(signInAgain(sharer)));
+  const ids = (await listed(sharer, '/notices')).map(({ id }) => id);
+  await succeeds(sharer.post('/notices/seen', { ids }));
+  assert.deepEqual(await elsewhere.hears(EVENTS.noticeSeen), { ids });
+});
+
+const BAD_SENDERS = {
+  'never answers': () => new Promise(() => {}),
+  rejects: (secret) => Promise.reject(new Error(secret)),
+  throws(secret) {
+    throw new Error(secret);
+  },
+};
+
+for (const [fault, behave] of Object.entries(BAD_SENDERS)) {
+  test(`a PushSender that ${fault} stops no banner and no answer`, async (t) => {
+    const send = t.mock.method(pushSender, 'send', behave);
+    t.mock.method(pushSender, 'register', behave);
+    const sharer = await createSharer(server);
+    const socket = await connect(server, sharer);
+    await succeeds(sharer.put('/me/push-token', { token: 'device-2' }));
+    const { asker, requestId } = await acceptedThread(server, { sharer });
+    await said(server, asker, requestId, 'A word in private');
+    await socket.hears(EVENTS.noticeNew, ({ kind }) => kind === 'message');
+
+    const pushed = send.mock.calls.map((call) => call.arguments).filter(([id]) => id === sharer.id);
+    assert.deepEqual(kinds(socket.heard(EVENTS.noticeNew)), ['request_received', 'message']);
+    assert.deepEqual(kinds(pushed.map(([, notice]) => notice)).slice(-2), [
+      'request_received',
+      'message',
+    ]);
+    assert.doesNotMatch(JSON.stringify(pushed) + server.logged(), /in private|device-2/);
+  });
+}
 
 test('a switch that is off silences its kind alone, at once', async () => {
   const sharer = await createSharer(server);
@@ -69,8 +112,8 @@ test('a device’s push token belongs to one account, until it signs out there',
     await succeeds(person.put('/me/push-token', { token: 'device-1' }));
   }
   assert.deepEqual([await tokenOf(one), await tokenOf(other)], [null, 'device-1']);
-  assert.match(server.logged(), /a device registered/);
-  assert.doesNotMatch(server.logged(), /device-1/);
+  assert.match(pushLog.join(), /a device registered/);
+  assert.doesNotMatch(pushLog.join() + server.logged(), /device-1/);
 
   const elsewhere = restClient(server.url, (await succeeds(signInAgain(other))).token);
   await succeeds(elsewhere.delete('/auth/session'));

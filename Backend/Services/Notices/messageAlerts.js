@@ -16,7 +16,7 @@ export function createMessageAlerts({ accounts, clock, log, push }) {
     const reader = await accounts.get(readerId);
     if (!wantsNotice(reader.notifications, 'message')) return;
     const notice = { id, kind: 'message', data: { requestId }, seen: false, createdAt: sentAt };
-    await push.send(readerId, noticeView(notice, sender));
+    push.send(readerId, noticeView(notice, sender));
   }
 
   return (message, sender, readerId) => {

@@ -1,9 +1,10 @@
+import { EVENTS } from '#shared/events.js';
 import Notice from '../../Models/Notice.js';
 import { findPage } from '../../utils/database/paging.js';
 import { peopleByIds } from '../Accounts/people.js';
 import { noticeView } from './notify.js';
 
-/** Newest first. `seen: false` leaves those that no device has shown yet. */
+/** Newest first. `seen: false` leaves those that are still new. */
 export async function listNotices(actor, { seen, ...paging }) {
   const filter = { userId: actor.id, ...(seen !== undefined && { seen }) };
   const page = await findPage(Notice, filter, paging);
@@ -12,6 +13,8 @@ export async function listNotices(actor, { seen, ...paging }) {
   return { ...page, items };
 }
 
-export async function markSeen(actor, { ids }) {
+/** The person's other devices are told, so that their badges clear. */
+export async function markSeen(context, actor, { ids }) {
   await Notice.updateMany({ _id: { $in: ids }, userId: actor.id }, { seen: true });
+  context.realtime.toPeople([actor.id], EVENTS.noticeSeen, { ids });
 }

@@ -1,16 +1,14 @@
-import { EVENTS } from '#shared/events.js';
-
 /**
+ * Reaches a person whose app is closed. `startServer` takes one as `pushSender`.
  * @typedef {object} PushSender
  * @property {(token: string) => Promise<void>} register Told of each device token that an app sends.
  * @property {(userId: string, payload: object) => Promise<void>} send `payload` is a notice,
- *   `{ id, kind, data, createdAt }`, and never holds message text.
+ *   `{ id, kind, data, seen, createdAt }`, and never holds message text.
  */
 
-/** The PushSender that needs no vendor: it logs, and raises the banner in any open app. */
+/** The PushSender that needs no vendor: it only logs. */
 export class LocalPushSender {
-  constructor({ realtime, log }) {
-    this.realtime = realtime;
+  constructor(log) {
     this.log = log;
   }
 
@@ -20,6 +18,5 @@ export class LocalPushSender {
 
   async send(userId, payload) {
     this.log.info(`push: ${payload.kind} for ${userId}`);
-    this.realtime.toPeople([userId], EVENTS.noticeNew, payload);
   }
 }
