@@ -52,7 +52,7 @@ async function seated() {
   return { world, ping };
 }
 
-test('with timers stopped, pings alone report, redial and warn', async () => {
+test('with timers stopped, pings alone check in, redial and warn', async () => {
   const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
   const { world, ping } = await seated();
   await ping();
@@ -74,7 +74,7 @@ test('with timers stopped, pings alone report, redial and warn', async () => {
   expect(vibrate).toHaveBeenCalledTimes(1);
 });
 
-test('a silence that could not be reported is reported before hearing is claimed again', async () => {
+test('a silence that could not be told is told before hearing is claimed again', async () => {
   const { world, ping } = await seated();
   Object.assign(world, { flowing: false, connected: false });
   await jest.advanceTimersByTimeAsync(3000);

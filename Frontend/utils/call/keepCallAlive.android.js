@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import ForegroundService from 'react-native-background-actions';
+import { logEvent } from '../state/deviceLog';
 
 const untilStopped = () => new Promise(() => {});
 
@@ -20,7 +21,10 @@ export function keepCallAlive({ title, text }) {
       // The drawable that the expo-notifications plugin makes from our icon.
       taskIcon: { name: 'notification_icon', type: 'drawable' },
       foregroundServiceType: ['microphone'],
-    }).catch(() => (started = null));
+    }).catch((error) => {
+      logEvent('call', 'foreground service failed', error);
+      started = null;
+    });
   }
 
   const subscription = AppState.addEventListener('change', startIfInFront);

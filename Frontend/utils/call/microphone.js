@@ -1,3 +1,4 @@
+import { logEvent } from '../state/deviceLog';
 import { mediaDevices } from './webrtc';
 
 // Browsers refuse with the first, and react-native-webrtc with the second.
@@ -14,6 +15,7 @@ export async function openMicrophone() {
   try {
     return await mediaDevices.getUserMedia({ audio: true });
   } catch ({ name }) {
+    logEvent('call', 'microphone failed', name);
     throw problem(DENIALS.includes(name) ? 'denied' : 'unavailable');
   }
 }

@@ -1,4 +1,5 @@
 import { newClientId } from '../../../utils/state/clientId';
+import { logEvent } from '../../../utils/state/deviceLog';
 import { createPeer } from './createPeer';
 
 /** In milliseconds. ICE itself takes 7 s to notice a dead relay. */
@@ -21,13 +22,14 @@ export function createDialler({ dials, send, ...peerOptions }) {
   }
 
   function open(lineId, seatId) {
+    logEvent('call', peer ? 'peer replaced' : 'peer opened');
     hangUp();
     const made = createPeer({ ...peerOptions, send: (signal) => send({ lineId, signal }) });
     peer = { ...made, lineId, seatId, packets: 0, answered: false, openedAt: Date.now() };
     return peer;
   }
 
-  function isSpent() {
+  function needsRedial() {
     const now = Date.now();
     if (peer.packets === 0) {
       return now - peer.openedAt > (peer.answered ? TIME_TO_CONNECT : REDIAL_AFTER);
@@ -54,7 +56,7 @@ export function createDialler({ dials, send, ...peerOptions }) {
     follow(other) {
       if (!other) return hangUp();
       if (other.hearing || !other.present) wasHeardAt = Date.now();
-      if (dials && other.present && (peer?.seatId !== other.seatId || isSpent())) {
+      if (dials && other.present && (peer?.seatId !== other.seatId || needsRedial())) {
         open(newClientId(), other.seatId).offer();
       }
     },

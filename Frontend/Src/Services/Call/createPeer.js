@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
 import { playTrack, RTCPeerConnection } from '../../../utils/call/webrtc';
+import { logEvent, logFailure } from '../../../utils/state/deviceLog';
 
 /**
- * One try at carrying the audio: a peer connection, used once. A step that fails is left at that,
+ * One try at carrying the audio: a peer connection, used once. A step that fails is only logged,
  * since a peer that stays silent is replaced whatever the cause.
  */
 export function createPeer({ rtcConfiguration, microphone, send }) {
@@ -11,11 +12,12 @@ export function createPeer({ rtcConfiguration, microphone, send }) {
   let closed = false;
   // Both ways in order, because a candidate means nothing before its description.
   const steps = pLimit(1);
-  const inTurn = (step) => steps(() => closed || step()).catch(() => {});
+  const inTurn = (name, step) => steps(() => closed || step()).catch(logFailure('call', name));
 
   async function describe(description) {
     await rtc.setLocalDescription(description);
     await send({ type: description.type, sdp: description.sdp });
+    logEvent('call', 'sent', description.type);
   }
 
   async function take({ type, ...signal }) {
@@ -31,16 +33,23 @@ export function createPeer({ rtcConfiguration, microphone, send }) {
   rtc.addEventListener('icecandidate', ({ candidate: found }) => {
     if (!found?.candidate) return;
     const { candidate, sdpMid, sdpMLineIndex } = found;
-    inTurn(() => send({ type: 'candidate', candidate, sdpMid, sdpMLineIndex }));
+    inTurn('send candidate', () => send({ type: 'candidate', candidate, sdpMid, sdpMLineIndex }));
   });
+  rtc.addEventListener('icecandidateerror', ({ errorCode }) =>
+    logEvent('call', 'ICE error', errorCode),
+  );
+  rtc.addEventListener('iceconnectionstatechange', () =>
+    logEvent('call', 'ICE', rtc.iceConnectionState),
+  );
 
   return {
-    offer: () => inTurn(async () => describe(await rtc.createOffer())),
-    receive: (signal) => inTurn(() => take(signal)),
+    offer: () => inTurn('send offer', async () => describe(await rtc.createOffer())),
+    receive: (signal) => inTurn(`take ${signal.type}`, () => take(signal)),
     /** Packets, not loudness: they go on arriving while the other side is muted. */
     async packetsReceived() {
-      const stats = await rtc.getStats().catch(() => new Map());
-      return [...stats.values()].find(({ type }) => type === 'inbound-rtp')?.packetsReceived ?? 0;
+      const stats = await rtc.getStats().catch(logFailure('call', 'read stats'));
+      const inbound = stats && [...stats.values()].find(({ type }) => type === 'inbound-rtp');
+      return inbound?.packetsReceived ?? 0;
     },
     close() {
       closed = true;

@@ -6,6 +6,7 @@ import {
   routeToSpeaker,
 } from '../../../utils/call/audioRoute';
 import { createStore } from '../../../utils/state/createStore';
+import { logEvent } from '../../../utils/state/deviceLog';
 import { keepCallAlive } from '../../../utils/call/keepCallAlive';
 import { closeMicrophone, openMicrophone } from '../../../utils/call/microphone';
 import { perAccount } from '../../../utils/state/perAccount';
@@ -26,26 +27,34 @@ export const callOf = perAccount((account) => {
   const state = createStore(NO_CALL);
   let current = null;
 
+  function show(patch) {
+    const { phase, stuck } = state.getSnapshot();
+    if (patch.phase !== phase) logEvent('call', patch.phase ?? 'over', patch.over);
+    if (patch.stuck && !stuck) logEvent('call', 'stuck');
+    state.set(patch);
+  }
+
   function remember(booking) {
     account.queryClient.setQueryData(queryKeys.booking(booking.id), booking);
     account.queryClient.invalidateQueries({ queryKey: queryKeys.booking(booking.id) });
   }
 
-  function silence() {
+  function stopAudio() {
     current?.stops.forEach((stop) => stop());
     current = null;
   }
 
   function finish(over, booking = state.getSnapshot().booking) {
-    silence();
+    stopAudio();
     remember(booking);
-    state.set({ booking, over, phase: null });
+    show({ booking, over, phase: null });
   }
 
   /** The server hears of it as soon as it can, so the other side is not left waiting. */
   function leave(bookingId, seatId) {
     return api.post(`/bookings/${bookingId}/leave`, { seatId }).catch(({ code }) => {
       if (code === 'cancelled') return;
+      logEvent('call', 'leave failed', code);
       const stop = connection.onConnected(() => {
         stop();
         leave(bookingId, seatId);
@@ -57,8 +66,8 @@ export const callOf = perAccount((account) => {
   async function end(bookingId) {
     if (current?.bookingId !== bookingId) return;
     const leaving = leave(bookingId, current.seatId);
-    silence();
-    state.set({ phase: 'ending' });
+    stopAudio();
+    show({ phase: 'ending' });
     const booking = connection.isConnected() ? await leaving : undefined;
     if (!current) finish('left', booking);
   }
@@ -70,9 +79,10 @@ export const callOf = perAccount((account) => {
     const joined = await api.post(`/bookings/${bookingId}/join`, { seatId });
     const [track] = microphone.getTracks();
     const lost = () => finish('microphone');
-    silence();
+    stopAudio();
     remember(joined.booking);
-    state.set({
+    logEvent('call', 'joined', bookingId);
+    show({
       ...NO_CALL,
       booking: joined.booking,
       phase: 'waiting',
@@ -80,7 +90,7 @@ export const callOf = perAccount((account) => {
     });
     track.addEventListener('ended', lost);
     const stops = [
-      runSeat({ connection, seatId, joined, microphone, onChange: state.set, onOver: finish }),
+      runSeat({ connection, seatId, joined, microphone, onChange: show, onOver: finish }),
       () => track.removeEventListener('ended', lost),
       () => closeMicrophone(microphone),
       routeCallAudio(),
@@ -92,13 +102,14 @@ export const callOf = perAccount((account) => {
   return {
     state,
     end,
-    silence,
+    stopAudio,
 
     /** The microphone comes first: without it, the booking must not go live. */
     async start(bookingId, notification) {
       if (current?.bookingId === bookingId) return;
       const microphone = await openMicrophone();
       await join(bookingId, microphone, notification).catch((error) => {
+        logEvent('call', 'join failed', error);
         closeMicrophone(microphone);
         throw error;
       });
@@ -119,4 +130,4 @@ export const callOf = perAccount((account) => {
 });
 
 /** An account service: the microphone never stays open past the session. */
-export const hangUpAtSignOut = (account) => callOf(account).silence;
+export const hangUpAtSignOut = (account) => callOf(account).stopAudio;

@@ -2,6 +2,7 @@ import { bookingDeadline, holdsTime, isCallClosing } from '@advice/shared/bookin
 import { EVENTS } from '@advice/shared/events.js';
 import { Vibration } from 'react-native';
 import { noteServerTime, serverNow } from '../../../utils/network/serverTime';
+import { logFailure } from '../../../utils/state/deviceLog';
 import { createDialler } from './createDialler';
 
 /** In milliseconds. */
@@ -34,7 +35,7 @@ export function runSeat({ connection, seatId, joined, microphone, onChange, onOv
   let other;
   let hearing = false;
   // The server joins up check-ins that say `hearing`, so it must be told of any silence between them.
-  let vouching = false;
+  let claimedHearing = false;
   let gapUntold = false;
   let warned = false;
   let stopped = false;
@@ -47,7 +48,7 @@ export function runSeat({ connection, seatId, joined, microphone, onChange, onOv
     if (hearing || !connected || !other?.present) lastFineAt = Date.now();
     const stuck = Date.now() - lastFineAt > STUCK_AFTER;
     onChange({ booking, stuck, phase: phaseOf({ hearing, connected, other, booking }) });
-    // The phone is at an ear, where a line on the screen goes unseen.
+    // The phone is at an ear, where words on the screen go unseen.
     if (!warned && isCallClosing(booking, serverNow())) {
       warned = true;
       Vibration.vibrate();
@@ -56,7 +57,7 @@ export function runSeat({ connection, seatId, joined, microphone, onChange, onOv
 
   async function listen() {
     hearing = await dialler.listen();
-    gapUntold ||= vouching && !hearing;
+    gapUntold ||= claimedHearing && !hearing;
   }
 
   async function checkIn() {
@@ -64,14 +65,14 @@ export function runSeat({ connection, seatId, joined, microphone, onChange, onOv
     if (stopped) return;
     const number = ++checkInsSent;
     const claim = hearing && !gapUntold;
-    vouching ||= claim;
+    claimedHearing ||= claim;
     // The next ping asks again.
     const answer = await connection
       .ask(EVENTS.callCheckIn, { ...seat, hearing: claim })
-      .catch(() => {});
+      .catch(logFailure('call', 'check-in'));
     if (!answer || stopped || number < answered.number) return;
     answered = { number, at: Date.now() };
-    if (!claim && number === checkInsSent) vouching = gapUntold = false;
+    if (!claim && number === checkInsSent) claimedHearing = gapUntold = false;
     noteServerTime(answer.now);
     booking = { ...booking, ...answer.booking };
     if (!answer.seated) return onOver(holdsTime(booking) ? 'moved' : 'ended', booking);

@@ -1,6 +1,7 @@
 import { ERRORS } from '@advice/shared/errors.js';
 import { EVENTS } from '@advice/shared/events.js';
 import { createStore } from '../../../utils/state/createStore.js';
+import { logEvent } from '../../../utils/state/deviceLog.js';
 import { ApiError } from '../../ApiError.js';
 import { retryDelay, TIMING } from './timing.js';
 
@@ -31,8 +32,13 @@ export function createConnection({
   let checking = false;
 
   const isConnected = () => status.getSnapshot().status === 'connected';
-  const show = (next) => next !== status.getSnapshot().status && status.set({ status: next });
   const tell = (event, payload) => [...(listeners.get(event) ?? [])].forEach((fn) => fn(payload));
+
+  function show(next) {
+    if (next === status.getSnapshot().status) return;
+    logEvent('connection', next);
+    status.set({ status: next });
+  }
 
   function on(event, listener) {
     if (!listeners.has(event)) listeners.set(event, new Set());
@@ -55,13 +61,15 @@ export function createConnection({
     old?.off().offAny().disconnect();
   }
 
-  function retry() {
+  function retry(cause) {
+    logEvent('connection', 'lost:', cause);
     hangUp();
     next(connect, retryDelay(failures++, timing));
     onLost();
   }
 
   function refused(token) {
+    logEvent('connection', 'token refused');
     hangUp();
     next(async () => {
       if (getToken() === token) await expire();
@@ -78,7 +86,7 @@ export function createConnection({
   function check() {
     if (checking || !isConnected()) return;
     checking = true;
-    next(retry, timing.silence);
+    next(() => retry('no heartbeat'), timing.silence);
     const asked = socket;
     const askedAt = Date.now();
     asked.emit(EVENTS.heartbeat, (answer) => {
@@ -96,14 +104,14 @@ export function createConnection({
     if (!running || !isOnline()) return;
     const token = getToken();
     socket = openSocket(token);
-    next(retry, timing.answer);
+    next(() => retry('no handshake'), timing.answer);
     socket.on('connect', () => {
       show('connected');
       check();
       tell(CONNECTED);
     });
     socket.on('connect_error', ({ data }) =>
-      data?.code === 'unauthenticated' ? refused(token) : retry(),
+      data?.code === 'unauthenticated' ? refused(token) : retry(data?.code ?? 'unreachable'),
     );
     socket.on('disconnect', retry);
     socket.on(EVENTS.sessionEnded, () => refused(token));

@@ -1,4 +1,5 @@
 import { EVENTS } from '@advice/shared/events.js';
+import { logEvent } from '../../../utils/state/deviceLog.js';
 import { coalesced } from '../../../utils/state/turns.js';
 import { retryDelay, TIMING } from '../Connection/timing.js';
 import { createStoredQueue } from './storedQueue.js';
@@ -30,17 +31,20 @@ export function createOutbox({ storage, connection, onSent, timing = TIMING }) {
     try {
       const payload = { requestId, clientId, kind, body, ...(slotAt && { slotAt }) };
       const { message } = await connection.ask(EVENTS.messageSend, payload);
+      logEvent('outbox', 'sent', clientId);
       await onSent(message);
       await queue.settle(clientId);
     } catch (error) {
       const worthRetrying = error.code === 'internal' && ++lane.faults < MAX_SERVER_FAULTS;
       if (worthRetrying || PASSING.includes(error.code)) {
+        logEvent('outbox', 'will retry', clientId, error);
         queue.mark(clientId, 'queued');
         const asked = (error.details?.retryAfterSeconds ?? 0) * 1000;
         const delay = asked + retryDelay(lane.failures++, timing);
         if (running && connection.isConnected()) lane.timer = setTimeout(lane.flush, delay);
         return false;
       }
+      logEvent('outbox', 'refused', clientId, error);
       await queue.fail(clientId, error);
     }
     Object.assign(lane, { failures: 0, faults: 0 });
@@ -77,6 +81,7 @@ export function createOutbox({ storage, connection, onSent, timing = TIMING }) {
     discard: queue.discard,
     async add(requestId, compose) {
       const item = await queue.add(requestId, compose);
+      logEvent('outbox', 'queued', item.clientId);
       flushThread(requestId);
       return item;
     },

@@ -1,3 +1,4 @@
+import { logFailure } from '../../../utils/state/deviceLog.js';
 import { createStore } from '../../../utils/state/createStore.js';
 import { coalesced } from '../../../utils/state/turns.js';
 
@@ -8,7 +9,9 @@ function openDraft(storage, key) {
   // A draft that cannot be stored is still in the composer, and Send reports the full device.
   const save = coalesced(() => {
     const { text } = store.getSnapshot();
-    return (text ? storage.write(key, text) : storage.removeItem(key)).catch(() => {});
+    return (text ? storage.write(key, text) : storage.removeItem(key)).catch(
+      logFailure('storage', 'save draft'),
+    );
   });
   storage.read(key).then(
     (text) => text && !touched && store.set({ text }),

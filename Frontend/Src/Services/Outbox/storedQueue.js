@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { newClientId } from '../../../utils/state/clientId.js';
 import { createStore } from '../../../utils/state/createStore.js';
+import { logEvent, logFailure } from '../../../utils/state/deviceLog.js';
 import { ApiError } from '../../ApiError.js';
 
 export const OUTBOX_PREFIX = 'outbox:';
@@ -9,6 +10,11 @@ export const MAX_UNSENT = 200;
 const keyOf = (clientId) => OUTBOX_PREFIX + clientId;
 const byPlace = (a, b) => a.place - b.place || (a.clientId < b.clientId ? -1 : 1);
 const stateOf = ({ error }) => (error ? 'failed' : 'queued');
+
+function storageFailed(error) {
+  logEvent('outbox', 'storage failed', error);
+  throw new ApiError('storage_failed');
+}
 
 /**
  * The unsent messages, mirrored from storage. Each has a key of its own, so that two tabs never
@@ -33,7 +39,7 @@ export function createStoredQueue(storage) {
   }
 
   async function keep(item) {
-    await write(item).catch(() => Promise.reject(new ApiError('storage_failed')));
+    await write(item).catch(storageFailed);
     return show(item);
   }
 
@@ -53,7 +59,7 @@ export function createStoredQueue(storage) {
     if (gone.length + changed.length > 0) publish();
   }
 
-  const refresh = (thorough) => read(thorough).catch(() => {});
+  const refresh = (thorough) => read(thorough).catch(logFailure('outbox', 'read'));
 
   return {
     store,
@@ -97,7 +103,10 @@ export function createStoredQueue(storage) {
     settle: (clientId) =>
       inTurn(async () => {
         if (!items.has(clientId)) return;
-        await storage.removeItem(keyOf(clientId)).catch(() => lingering.add(clientId));
+        await storage.removeItem(keyOf(clientId)).catch((error) => {
+          logEvent('outbox', 'remove failed', clientId, error);
+          lingering.add(clientId);
+        });
         items.delete(clientId);
         publish();
       }),
@@ -106,9 +115,7 @@ export function createStoredQueue(storage) {
     discard: (clientId) =>
       inTurn(async () => {
         if (items.get(clientId)?.state === 'sending') return false;
-        await storage
-          .removeItem(keyOf(clientId))
-          .catch(() => Promise.reject(new ApiError('storage_failed')));
+        await storage.removeItem(keyOf(clientId)).catch(storageFailed);
         items.delete(clientId);
         publish();
         return true;

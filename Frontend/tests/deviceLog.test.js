@@ -1,0 +1,48 @@
+import { RTCPeerConnection } from 'react-native-webrtc';
+import { createPeer } from '../Src/Services/Call/createPeer';
+import { clearLog, LOG_ENTRIES, logEvent, logFailure, readLog } from '../utils/state/deviceLog';
+
+beforeEach(clearLog);
+
+const entries = () => readLog().replace(/^\S+ /gm, '').split('\n');
+
+test('the log keeps its newest entries, each of bounded length, and counts repeats', () => {
+  for (let n = 0; n < 2 * LOG_ENTRIES; n += 1) logEvent('outbox', 'sent', n, 'x'.repeat(10_000));
+  for (let n = 0; n < 2 * LOG_ENTRIES; n += 1) logEvent('connection', 'offline');
+  expect(entries()).toHaveLength(LOG_ENTRIES);
+  expect(entries().at(-2)).toMatch(/^outbox sent 599 x{60}$/);
+  expect(entries().at(-1)).toBe('connection offline ×600');
+});
+
+test('of a failure the log keeps the code or name, and never the message', () => {
+  const failures = [new TypeError('secret'), { code: 'timeout', details: 'secret' }, 'secret'];
+  failures.forEach(logFailure('call', 'leave'));
+  expect(entries().map((entry) => entry.split(' ').at(-1))).toEqual([
+    'TypeError',
+    'timeout',
+    'Error',
+  ]);
+});
+
+test('a peer logs its SDP and ICE errors, and none of the SDP', async () => {
+  const listeners = {};
+  const refuse = (given) =>
+    Promise.reject({ name: 'OperationError', code: 0, message: JSON.stringify(given) });
+  RTCPeerConnection.mockImplementation(() => ({
+    addEventListener: (event, listener) => (listeners[event] = listener),
+    setRemoteDescription: refuse,
+    addIceCandidate: refuse,
+    iceConnectionState: 'failed',
+  }));
+  const peer = createPeer({ microphone: { getTracks: () => [] } });
+  await peer.receive({ type: 'offer', sdp: 'a=ice-pwd:secret' });
+  await peer.receive({ type: 'candidate', candidate: 'candidate:1 1 udp 1 127.0.0.1 9 typ relay' });
+  listeners.icecandidateerror({ errorCode: 701 });
+  listeners.iceconnectionstatechange();
+  expect(entries()).toEqual([
+    'call take offer failed OperationError',
+    'call take candidate failed OperationError',
+    'call ICE error 701',
+    'call ICE failed',
+  ]);
+});
