@@ -3,7 +3,7 @@ import { findContactDetails } from './contactFilter.js';
 import { Refusal } from './errors.js';
 import { MAX_PAGE_SIZE, PAGE_SIZE } from './limits.js';
 import { schoolById } from './schools.js';
-import { countCharacters, tidyLine, tidyText } from './text.js';
+import { countCharacters, hasOverlongCharacter, tidyLine, tidyText } from './text.js';
 import { MINUTE, toIso, toMs } from './time.js';
 import { TOPICS } from './topics.js';
 
@@ -14,6 +14,7 @@ export const FIELD_PROBLEMS = [
   'too_short',
   'too_long',
   'too_many',
+  'overlong_character',
   'invalid_email',
   'invalid_price',
   'invalid_time',
@@ -43,21 +44,34 @@ function lengthProblem(text, { min, max }) {
   return count > max ? 'too_long' : null;
 }
 
-function contactProblem(text) {
+const characterProblem = (text) => (hasOverlongCharacter(text) ? 'overlong_character' : null);
+
+/** Reads no more of a text than could fit. */
+const sizeProblem = (text, units) =>
+  text.length > units ? (characterProblem(tidyText(text.slice(0, units))) ?? 'too_long') : null;
+
+export function contactProblem(text) {
   const [found] = findContactDetails(text);
   return found ? `contact_${found.kind}` : null;
 }
+
+/** A check that ends with the first problem, so that no later step reads a refused text. */
+const refusing = (problemOf) => (value, context) => {
+  const message = problemOf(value);
+  if (message) context.addIssue({ code: 'custom', message, continue: false });
+};
 
 /** `length` is an entry of LENGTH. A text that may be empty may also be left out. */
 export function text(length, { tidy = tidyText, problemOf = () => null } = {}) {
   const field = z
     .string()
-    .max(length.max * UNITS_PER_CHARACTER, { error: 'too_long', abort: true })
+    .superRefine(refusing((typed) => sizeProblem(typed, length.max * UNITS_PER_CHARACTER)))
     .overwrite(tidy)
-    .superRefine((value, context) => {
-      const message = lengthProblem(value, length) ?? problemOf(value);
-      if (message) context.addIssue({ code: 'custom', message });
-    });
+    .superRefine(
+      refusing(
+        (value) => characterProblem(value) ?? lengthProblem(value, length) ?? problemOf(value),
+      ),
+    );
   return length.min > 0 ? field : field.nullish().transform((value) => value ?? '');
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { publicLine, text } from '../fields.js';
 import { LENGTH } from '../limits.js';
-import { foldEmail } from '../text.js';
+import { foldEmail, normaliseSafely } from '../text.js';
 
 export const email = z
   .string()
@@ -12,7 +12,9 @@ export const email = z
   .regex(z.regexes.html5Email, { error: 'invalid_email', abort: true })
   .regex(/@.+\./, 'invalid_email');
 
-export const password = text(LENGTH.password, { tidy: (typed) => typed.normalize('NFKC').trim() });
+export const password = text(LENGTH.password, {
+  tidy: (typed) => normaliseSafely(typed, 'NFKC').trim(),
+});
 
 export const nickname = publicLine(LENGTH.nickname);
 

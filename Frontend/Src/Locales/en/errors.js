@@ -51,6 +51,7 @@ export default {
     too_short: 'This is too short.',
     too_long: 'This is too long.',
     too_many: 'Too many are chosen.',
+    overlong_character: 'One character has too many marks or emoji piled on it. Please remove it.',
     invalid_email: 'Enter an address like name@example.com.',
     invalid_price: 'Choose ¥0 to ¥10,000, in steps of ¥500.',
     invalid_time: 'Please check the time.',

@@ -52,6 +52,7 @@ export default {
     too_short: '文字数が足りません。',
     too_long: '文字数が多すぎます。',
     too_many: '選択できる数を超えています。',
+    overlong_character: '記号や絵文字を重ねすぎた文字があります。その文字を削除してください。',
     invalid_email: 'name@example.com の形式で入力してください。',
     invalid_price: '0円〜10,000円の範囲で、500円単位で設定してください。',
     invalid_time: '日時をご確認ください。',
