@@ -116,6 +116,10 @@ export default defineConfig([
           message: 'Colours live in Theme/.',
         },
         { selector: 'JSXText[value=/[a-z\\u3040-\\u9fff]/i]', message: 'Words live in Locales/.' },
+        {
+          selector: 'CallExpression[callee.property.name="catch"] > :function[body.body.length=0]',
+          message: 'Show the failure, or give it to logFailure.',
+        },
       ],
     },
   },

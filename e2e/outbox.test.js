@@ -11,6 +11,7 @@ import {
   succeeds,
 } from '../Backend/tests/support/suite.js';
 import { MAX_UNSENT } from '../Frontend/Src/Services/Outbox/storedQueue.js';
+import { clearLog, readLog } from '../Frontend/utils/state/deviceLog.js';
 import { chatScene, drained, statesShown, storedTexts } from './support/chatScene.js';
 
 const server = await serverForTests();
@@ -139,4 +140,18 @@ test('a rate limit delays messages and fails none', async (t) => {
   await drained(app);
   assert.deepEqual(await stored(), ['first', 'second']);
   assert.ok(refusals > 2 && !statesShown(snapshots).has('failed'));
+});
+
+test('the device log follows a message through a tunnel, without its text or the token', async (t) => {
+  const { device, app, thread, asker } = await chatScene(t, server);
+  clearLog();
+  device.setOnline(false);
+  await thread.say('A word in private');
+  device.setOnline(true);
+  await drained(app);
+  assert.match(readLog(), /connection offline.*outbox queued.*connection connected.*outbox sent/s);
+  assert.deepEqual(
+    ['in private', asker.token].filter((secret) => readLog().includes(secret)),
+    [],
+  );
 });

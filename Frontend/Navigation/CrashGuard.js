@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyView } from '../components';
 import { useOnline } from '../Src/Hooks/useOnline';
 import { useSession } from '../Src/Hooks/useSession';
+import { logEvent } from '../utils/state/deviceLog';
 
 /** Puts a message and Retry in place of what failed to draw. `frame(title, message)` wraps them. */
 export default class CrashGuard extends Component {
@@ -13,6 +14,7 @@ export default class CrashGuard extends Component {
   }
 
   componentDidCatch(error) {
+    logEvent('screen', 'crashed', error);
     // A browser then treats it as uncaught, so that tests and error consoles still see it.
     globalThis.reportError?.(error);
   }

@@ -12,6 +12,7 @@ import Notices from '../Screens/Common/Notices/Notices';
 import BlockedPeople from '../Screens/Common/Profile/BlockedPeople';
 import ChangePassword from '../Screens/Common/Profile/ChangePassword';
 import DeleteAccount from '../Screens/Common/Profile/DeleteAccount';
+import DeviceLog from '../Screens/Common/Profile/DeviceLog';
 import NotificationSettings from '../Screens/Common/Profile/NotificationSettings';
 import Profile from '../Screens/Common/Profile/Profile';
 import Report from '../Screens/Common/Safety/Report';
@@ -90,6 +91,7 @@ export const STACK = {
   ChangePassword: { getComponent: () => ChangePassword, path: 'profile/password', tab: 'Profile' },
   BlockedPeople: { getComponent: () => BlockedPeople, path: 'profile/blocked', tab: 'Profile' },
   DeleteAccount: { getComponent: () => DeleteAccount, path: 'profile/delete', tab: 'Profile' },
+  DeviceLog: { getComponent: () => DeviceLog, path: 'profile/log', tab: 'Profile' },
   Report: { getComponent: () => Report, path: 'report' },
   Notices: { getComponent: () => Notices, path: 'notices' },
 };

@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { useId } from 'react';
 import { Platform, Pressable } from 'react-native';
+import { logFailure } from '../utils/state/deviceLog';
 import { isStrayTap } from './doubleTap';
 
 const onWeb = Platform.OS === 'web';
@@ -10,7 +11,8 @@ export default function Tap({ role = 'button', haptic, disabled, onPress, style,
   const id = useId();
   const press = (event) => {
     if (isStrayTap(id, event?.nativeEvent)) return;
-    if (haptic && !onWeb) Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(() => {});
+    if (haptic && !onWeb)
+      Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(logFailure('device', 'haptic'));
     onPress?.(event);
   };
   // react-native-web answers the space bar on buttons only.

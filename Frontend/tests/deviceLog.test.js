@@ -1,6 +1,13 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { RTCPeerConnection } from 'react-native-webrtc';
+import DeviceLog from '../Screens/Common/Profile/DeviceLog';
 import { createPeer } from '../Src/Services/Call/createPeer';
+import { signOut } from '../Src/Services/session';
 import { clearLog, LOG_ENTRIES, logEvent, logFailure, readLog } from '../utils/state/deviceLog';
+import { renderScreen } from './support/render';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 beforeEach(clearLog);
 
@@ -45,4 +52,18 @@ test('a peer logs its SDP and ICE errors, and none of the SDP', async () => {
     'call ICE error 701',
     'call ICE failed',
   ]);
+});
+
+test('Settings copies the log, says so if it cannot, and signing out clears it', async () => {
+  logEvent('connection', 'offline');
+  await renderScreen(DeviceLog);
+  setStringAsync.mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+  fireEvent.press(screen.getByRole('button', { name: 'Copy log' }));
+  await screen.findByText(/could not be copied/);
+  fireEvent.press(screen.getByRole('button', { name: 'Copy log' }));
+  await waitFor(() => expect(screen.queryByText(/could not be copied/)).toBeNull());
+  expect(setStringAsync).toHaveBeenLastCalledWith(expect.stringContaining('connection offline'));
+
+  await act(signOut);
+  expect(readLog()).toBe('');
 });

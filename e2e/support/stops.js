@@ -63,6 +63,7 @@ export function stopsOf(demo) {
         local: true,
       },
       Notices: { path: 'notices', shows: SAMPLE },
+      DeviceLog: { path: 'profile/log', shows: 'settings.log.about', local: true },
       Report: { path: 'report', shows: SAMPLE },
       BlockedPeople: { path: 'profile/blocked', shows: 'settings.blocked.empty.title' },
     },

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { logFailure } from '../../utils/state/deviceLog';
 import { queryKeys } from '../Services/queryKeys';
 import { markThreadRead } from '../Services/requests';
 import { useOnline } from './useOnline';
@@ -33,7 +34,7 @@ export function useReadMark({ id, readSeq }, seq) {
       await queryClient.invalidateQueries({ queryKey: queryKeys.threads() });
     }
     // If it fails, the thread stays unread until its next message or visit.
-    const timer = setTimeout(() => mark().catch(() => {}), SETTLE_MS);
+    const timer = setTimeout(() => mark().catch(logFailure('chat', 'mark read')), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [due, id, seq, queryClient]);
 }

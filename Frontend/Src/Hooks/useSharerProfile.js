@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { logFailure } from '../../utils/state/deviceLog';
 import { queryKeys } from '../Services/queryKeys';
 import { refreshUser } from '../Services/session';
 import { fetchProfile, putProfile } from '../Services/sharerProfile';
@@ -25,6 +26,6 @@ export function useSaveProfile() {
   return async (values) => {
     saved(await putProfile(values));
     // The nickname and roles may have changed. If this fails, they are read on the next return.
-    refreshUser().catch(() => {});
+    refreshUser().catch(logFailure('session', 'refresh user'));
   };
 }

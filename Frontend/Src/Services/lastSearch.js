@@ -1,3 +1,4 @@
+import { logFailure } from '../../utils/state/deviceLog';
 import { createStore } from '../../utils/state/createStore';
 
 const STORAGE_KEY = 'lastSearch';
@@ -8,13 +9,13 @@ const stores = new WeakMap();
 function openLastSearch(storage) {
   const store = createStore({ ...BLANK, restored: false });
   // Search works without its memory, so a storage failure is not worth a message.
-  const nothing = () => null;
+  const failed = logFailure('storage', 'last search');
   storage
     .read(STORAGE_KEY)
-    .catch(nothing)
+    .catch(failed)
     .then((stored) => {
       store.set({ ...stored, restored: true });
-      store.subscribe((search) => storage.write(STORAGE_KEY, search).catch(nothing));
+      store.subscribe((search) => storage.write(STORAGE_KEY, search).catch(failed));
     });
   return store;
 }

@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { logFailure } from '../../utils/state/deviceLog';
 
 // Android reads at most about 2 MB in a row, and a Japanese character takes three bytes.
 export const CACHE_CHARACTERS = 600_000;
@@ -56,7 +57,7 @@ export async function openQueryCache(storage) {
     },
   });
   // The persister discards a cache that it cannot read; the app then starts with an empty one.
-  await restored.catch(() => {});
+  await restored.catch(logFailure('storage', 'restore cache'));
   const close = () => {
     stopStoring();
     queryClient.clear();

@@ -1,6 +1,7 @@
 import { talkOpensAt } from '@advice/shared/bookingLifecycle.js';
 import { wantsNotice } from '@advice/shared/notices.js';
 import { InfiniteQueryObserver } from '@tanstack/react-query';
+import { logFailure } from '../../utils/state/deviceLog';
 import { deviceReminders } from '../../utils/device/deviceReminders';
 import { serverClock, serverNow } from '../../utils/network/serverTime';
 import { coalesced } from '../../utils/state/turns';
@@ -41,7 +42,7 @@ const apply = coalesced(async () => {
 function want(reminders) {
   wanted = reminders;
   // After a failure, the next change or refresh tries again.
-  apply().catch(() => {});
+  apply().catch(logFailure('device', 'set reminders'));
 }
 
 /** Keeps one reminder on the phone for each upcoming call, at the moment Start talk opens. */

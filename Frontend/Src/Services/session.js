@@ -1,3 +1,4 @@
+import { clearLog, logFailure } from '../../utils/state/deviceLog';
 import { createStore } from '../../utils/state/createStore';
 import { forgetLink } from '../../utils/device/host';
 import { openAccountStorage } from '../../utils/storage/storage';
@@ -65,6 +66,7 @@ async function expire(account) {
 async function forget(account) {
   await close();
   forgetLink();
+  clearLog();
   await account.storage.wipe();
 }
 
@@ -93,7 +95,7 @@ export async function signIn(credentials) {
 export async function signOut() {
   const { account } = session.getSnapshot();
   if (!account) return;
-  await api.delete('/auth/session', { timeout: 3000 }).catch(() => {});
+  await api.delete('/auth/session', { timeout: 3000 }).catch(logFailure('session', 'sign-out'));
   await forget(account);
 }
 

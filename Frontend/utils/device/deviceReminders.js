@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
+import { logFailure } from '../state/deviceLog';
 
 const CHANNEL = 'calls';
 
@@ -18,7 +19,7 @@ function openLinkOf(response) {
   const url = response?.notification.request.content.data?.url;
   if (!url) return;
   Notifications.clearLastNotificationResponse();
-  Linking.openURL(url).catch(() => {});
+  Linking.openURL(url).catch(logFailure('device', 'open reminder'));
 }
 
 /** The phone's scheduled notifications. They are local: no push service is involved. */

@@ -1,3 +1,4 @@
+import { logFailure } from '../state/deviceLog';
 import { createStore } from '../state/createStore';
 import { deviceStorage } from '../storage/storage';
 
@@ -14,7 +15,7 @@ export function noteServerTime(ms) {
   const offset = ms - Date.now();
   serverClock.set({ offset });
   // Losing this write only costs the correction until the next reply.
-  deviceStorage.write('clockOffset', offset).catch(() => {});
+  deviceStorage.write('clockOffset', offset).catch(logFailure('storage', 'save clock offset'));
 }
 
 export async function loadServerTime() {

@@ -3,7 +3,7 @@
 /* global SHELL */
 
 const PAGE = '/index.html';
-/** A train's signal can be there and carry nothing. */
+/** On a train the network can be there and carry nothing. */
 const PAGE_PATIENCE = 3000;
 
 const kept = (path) => caches.match(path, { cacheName: SHELL.version, ignoreVary: true });
@@ -12,7 +12,7 @@ const kept = (path) => caches.match(path, { cacheName: SHELL.version, ignoreVary
 async function page(request) {
   const fresh = fetch(request);
   const late = new Promise((resolve) => setTimeout(resolve, PAGE_PATIENCE));
-  const answer = await Promise.race([fresh.catch(() => {}), late]);
+  const answer = await Promise.race([fresh.catch(() => null), late]);
   return answer?.ok ? answer : ((await kept(PAGE)) ?? fresh);
 }
 

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { logEvent } from '../state/deviceLog';
 import { migrateStorage } from './migrations';
 
 function parse(text) {
   try {
     return JSON.parse(text);
-  } catch {
+  } catch (error) {
+    logEvent('storage', 'damaged value', error);
     return null;
   }
 }

@@ -49,6 +49,7 @@ export default function Profile({ navigation }) {
         {rowTo('BlockedPeople', 'ban-outline', 'settings.blocked.title')}
         {rowTo('Report', 'flag-outline', 'settings.reportUser')}
         {contact ? <OperatorContact /> : null}
+        {rowTo('DeviceLog', 'pulse-outline', 'settings.log.title')}
       </Section>
       <Section title={t('settings.sections.account')}>
         {rowTo('ChangePassword', 'key-outline', 'settings.password.title')}

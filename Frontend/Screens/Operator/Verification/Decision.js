@@ -3,6 +3,7 @@ import { schoolById } from '@advice/shared/schools.js';
 import { DAY } from '@advice/shared/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { logFailure } from '../../../utils/state/deviceLog';
 import { AppText, Button, CheckRow, Column, Panel } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { serverNow } from '../../../utils/network/serverTime';
@@ -16,7 +17,8 @@ export default function Decision({ child, decide, busy, proofSeen, children }) {
   const state = childState(child);
   const refusal = { pending: 'reject', approved: 'request-proof' }[state];
   // The caller shows a failure.
-  const approve = () => decide({ decision: 'approve', checks }).catch(() => {});
+  const approve = () =>
+    decide({ decision: 'approve', checks }).catch(logFailure('operator', 'approve'));
   return (
     <>
       {state === 'pending' && <Checks {...{ child, checks, setChecks }} disabled={!proofSeen} />}

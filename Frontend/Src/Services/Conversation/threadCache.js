@@ -1,3 +1,5 @@
+import { logFailure } from '../../../utils/state/deviceLog.js';
+
 export const CACHED_THREADS = 24;
 export const CACHED_MESSAGES = 100;
 /** With the query cache and a full outbox, this stays under Android's 6 MB for all storage. */
@@ -37,7 +39,8 @@ export function createThreadCache(storage) {
     pin(requestIds) {
       pinned = new Set(requestIds.map((id) => PREFIX + id));
     },
-    read: (requestId) => storage.read(PREFIX + requestId).catch(() => null),
+    read: (requestId) =>
+      storage.read(PREFIX + requestId).catch(logFailure('storage', 'read thread')),
     save: (requestId, { messages, early }) =>
       storage
         .write(PREFIX + requestId, {
@@ -46,6 +49,6 @@ export function createThreadCache(storage) {
           savedAt: Date.now(),
         })
         .then(trim)
-        .catch(() => {}),
+        .catch(logFailure('storage', 'cache thread')),
   };
 }
