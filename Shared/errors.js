@@ -44,7 +44,7 @@ export const ERRORS = {
   too_many_pixels: [413, 'The image is too wide or too tall.'],
   rate_limited: [429, 'Too many attempts; see details.retryAfterSeconds.'],
   internal: [500, 'Something went wrong on the server.'],
-  unavailable: [503, 'The server cannot reach its database. Try again.'],
+  unavailable: [503, 'The server is too busy, or cannot reach its database. Try again.'],
 };
 
 /** A refusal that people are told about. Anything else that is thrown is a fault. */

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import bcrypt from 'bcryptjs';
+import { bcrypt } from './hashing.js';
 
 const COST = 10;
 
