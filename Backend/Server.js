@@ -41,7 +41,6 @@ export async function startServer({
     await requireFreePort(config);
     started.push(await lockDataFolder(config.dataDir));
 
-    let application = null;
     let relay = null;
     if (!config.turnUrls?.length) {
       relay = await startRelay({
@@ -49,7 +48,6 @@ export async function startServer({
         port: config.relayPort ?? config.port,
         secret: config.turnSecret,
         clock,
-        isLive: (room) => application?.context.liveRooms.has(room),
       });
       started.push(relay.stop);
     }
@@ -63,7 +61,7 @@ export async function startServer({
     }
 
     await beforeOpen();
-    application = await openApplication({
+    const application = await openApplication({
       config: {
         ...config,
         mongoUri: database?.uri ?? config.mongoUri,
@@ -71,6 +69,7 @@ export async function startServer({
       },
       clock,
       log,
+      relay,
       pushSender,
     });
     const { port, context, close } = application;

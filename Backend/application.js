@@ -7,6 +7,7 @@ import { mountRoute } from './Middleware/mountRoute.js';
 import { webApp } from './Middleware/webApp.js';
 import { ROUTES } from './Routes/index.js';
 import { createAccountCache } from './Services/Accounts/sessions.js';
+import { createLiveCalls } from './Services/Calls/liveCalls.js';
 import { keepPinging } from './Services/Calls/pings.js';
 import { createChatState } from './Services/Chat/postMessage.js';
 import { keepSweeping } from './Services/deadlines.js';
@@ -15,18 +16,19 @@ import { createHiddenPeople } from './Services/Listing/hiddenPeople.js';
 import { createPush } from './Services/Notices/push.js';
 import { createSocketServer, realtimeOn, serveSockets } from './socket.js';
 import { connectDatabase, disconnectDatabase } from './utils/database/database.js';
+import { watchDatabase } from './utils/database/databaseWatch.js';
 import { createRateLimits } from './utils/network/rateLimits.js';
 import { shareThroughRedis } from './utils/network/redisAdapter.js';
 import { followInvalidations } from './utils/database/invalidations.js';
 
 /** The `context` that every service is given: settings, the clock, and this process's state. */
-async function createContext({ config, clock, log, io, pushSender }) {
-  const context = { config, clock, log, realtime: realtimeOn(io) };
+async function createContext({ config, clock, log, io, relay, databaseWatch, pushSender }) {
+  const context = { config, clock, log, databaseWatch, realtime: realtimeOn(io) };
   context.limits = createRateLimits(config.rateLimitScale);
   context.push = createPush(context, pushSender);
   context.accounts = createAccountCache();
   context.chat = createChatState(context);
-  context.liveRooms = new Set();
+  context.liveCalls = createLiveCalls(relay);
   context.catalogue = openCatalogue(context);
   context.hiddenFrom = createHiddenPeople();
   return context;
@@ -41,7 +43,7 @@ function createRestApp(context) {
 }
 
 /** Serves the API, the socket and the web app on one port, from the database in `config`. */
-export async function openApplication({ config, clock, log, pushSender }) {
+export async function openApplication({ config, clock, log, pushSender, relay }) {
   const closers = [];
   async function close() {
     while (closers.length > 0) await closers.pop()();
@@ -52,9 +54,20 @@ export async function openApplication({ config, clock, log, pushSender }) {
     await connectDatabase(config.mongoUri);
     closers.push(await followInvalidations(log));
 
+    const databaseWatch = watchDatabase();
+    closers.push(databaseWatch.stop);
+
     const io = createSocketServer();
     if (config.redisUrl) closers.push(await shareThroughRedis(io, config.redisUrl, log));
-    const context = await createContext({ config, clock, log, io, pushSender });
+    const context = await createContext({
+      config,
+      clock,
+      log,
+      io,
+      relay,
+      databaseWatch,
+      pushSender,
+    });
     const server = createServer(createRestApp(context));
     io.attach(server);
     closers.push(serveSockets(io, context), keepSweeping(context), keepPinging(context));

@@ -13,6 +13,7 @@ import { onInvalidation } from './utils/database/invalidations.js';
  * @typedef {object} SocketEvent
  * @property {string} name
  * @property {string} [limit] A rate limit by account, in place of the usual one.
+ * @property {boolean} [duringOutage] It is handled even while the database is known to be away.
  * @property {object} [schema] A zod schema for the payload.
  * @property {Function} handle Takes `{ context, actor, payload }`. What it gives is acknowledged as
  *   `{ ok: true, ...result }`, and a refusal as `{ ok: false, error }`.
@@ -54,13 +55,18 @@ async function readmit(context, socket) {
   }
 }
 
+async function handle(context, socket, event, payload) {
+  if (!event?.duringOutage) context.databaseWatch.refuseIfAway();
+  const actor = await readmit(context, socket);
+  await context.limits.spend(event?.limit ?? 'eventsByAccount', actor.id);
+  if (!event) throw new Refusal('not_found');
+  const parsed = event.schema ? parseInput(event.schema, payload) : payload;
+  return event.handle({ context, actor, payload: parsed });
+}
+
 async function dispatch(context, socket, event, payload, acknowledge) {
   try {
-    const actor = await readmit(context, socket);
-    await context.limits.spend(event?.limit ?? 'eventsByAccount', actor.id);
-    if (!event) throw new Refusal('not_found');
-    const parsed = event.schema ? parseInput(event.schema, payload) : payload;
-    const result = await event.handle({ context, actor, payload: parsed });
+    const result = await context.databaseWatch.waitFor(handle(context, socket, event, payload));
     acknowledge?.({ ok: true, ...result });
   } catch (fault) {
     const error = asRefusal(fault, context.log);
@@ -86,7 +92,7 @@ export function serveSockets(io, context) {
       address: proxyAddress(socket.request, (_address, hop) => hop < context.config.trustProxy),
     };
     try {
-      const { id } = await admit(context, credentials);
+      const { id } = await context.databaseWatch.waitFor(admit(context, credentials));
       await context.limits.spend('socketsByAccount', id);
       socket.data = { userId: id, credentials };
       next();

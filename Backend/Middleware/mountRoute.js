@@ -23,10 +23,17 @@ const readJson = express.json({ limit: '128kb' });
 
 /** Adds a route: sign-in and limits first, so that a stranger's body is never read. */
 export function mountRoute(app, context, route) {
+  const { waitFor, refuseIfAway } = context.databaseWatch;
+  // Reads wait for no disk, and an upload has a queue of its own to wait in.
+  const patient = route.method === 'get' || Boolean(route.upload);
+
   async function guard(request, response, next) {
+    refuseIfAway();
     if (route.access !== 'public') {
       const token = bearerToken(request.headers);
-      const actor = await admit(context, { token, level: route.access, address: request.ip });
+      const actor = await waitFor(
+        admit(context, { token, level: route.access, address: request.ip }),
+      );
       await context.limits.spend('callsByAccount', actor.id);
       if (route.limit) await context.limits.spend(route.limit, actor.id);
       response.locals.actor = actor;
@@ -38,8 +45,8 @@ export function mountRoute(app, context, route) {
     next();
   }
 
-  async function answer(request, response) {
-    const result = await route.handle({
+  const handle = async (request, response) =>
+    route.handle({
       context,
       actor: response.locals.actor,
       params: request.params,
@@ -53,6 +60,9 @@ export function mountRoute(app, context, route) {
         return request.hostname;
       },
     });
+
+  async function answer(request, response) {
+    const result = await waitFor(handle(request, response), { patient });
     if (route.send) route.send(response, result);
     else if (result === undefined) response.status(204).end();
     else response.status(route.status ?? 200).json(result);

@@ -16,6 +16,7 @@ export default [
   {
     // Lets the app notice a connection that has gone silent, and keep the server's time.
     name: EVENTS.heartbeat,
+    duringOutage: true,
     handle: ({ context }) => ({ now: context.clock.now() }),
   },
 ];

@@ -3,7 +3,7 @@ import dgram from 'node:dgram';
 import { once } from 'node:events';
 import test from 'node:test';
 import { Attribute, decodeMessage } from '../Embedded/Relay/stun.js';
-import { pingCallers } from '../Services/Calls/pings.js';
+import { readLiveCalls } from '../Services/Calls/pings.js';
 import { severThreads } from '../Services/Requests/severThreads.js';
 import { atomically } from '../utils/database/transactions.js';
 import { dueCall, takeSeat } from './support/calls.js';
@@ -45,11 +45,11 @@ test('the built-in relay stops passing a room’s packets when its booking ends'
   const seats = [await takeSeat(server, asker, booking), await takeSeat(server, sharer, booking)];
   const devices = () => Promise.all(seats.map((seat) => onRelay(t, seat)));
   const [one, two] = await devices();
-  await pingCallers(server.context);
+  await readLiveCalls(server.context);
   await say(one, two, 'while live');
 
   await atomically(() => severThreads(server.context, sharer.id, asker.id));
-  await pingCallers(server.context);
+  await readLiveCalls(server.context);
   await say(one, two, 'after a block');
   assert.deepEqual(two.heard, ['while live']);
 

@@ -101,9 +101,9 @@ test('the built-in relay carries a packet over UDP', { timeout: 30_000 }, async 
     port: 0,
     secret,
     clock: Date,
-    isLive: () => true,
   });
   t.after(relay.stop);
+  await relay.passOnly([encodeURIComponent('room:1')]);
   await assertRelays(t, { port: relay.port, secret });
   await assert.rejects(
     startRelay({ host: '127.0.0.1', port: relay.port, secret, clock: Date }),

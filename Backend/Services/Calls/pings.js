@@ -10,23 +10,22 @@ const PING_INTERVAL = 2 * SECOND;
 export const pingPeople = (context, booking, userIds) =>
   context.realtime.toPeople(userIds, EVENTS.callPing, { bookingId: booking.id });
 
-/**
- * Asks this process's callers to check in, since a locked phone's own timers stop. It also renews
- * `context.liveRooms`, the only rooms whose packets the built-in relay passes.
- */
-export async function pingCallers(context) {
+export async function readLiveCalls(context) {
   // Every live booking's deadline is this near, which lets the query use that index.
   const deadlineAt = { $lte: context.clock.now() + SLOT_LENGTH + MINUTE };
-  const live = await Booking.find(
-    { deadlineAt, status: 'live' },
-    'askerId sharerId callRoomName call',
-  );
-  context.liveRooms = new Set(live.map(({ callRoomName }) => callRoomName));
-  for (const { id, askerId, sharerId, call } of live) {
-    const seated = [call?.asker && askerId, call?.sharer && sharerId].filter(Boolean);
-    if (seated.length > 0)
-      context.realtime.toPeopleHere(seated, EVENTS.callPing, { bookingId: id });
+  const fields = 'askerId sharerId callRoomName call.asker call.sharer';
+  await context.liveCalls.replace(await Booking.find({ deadlineAt, status: 'live' }, fields));
+}
+
+/** Asks this process's callers to check in, since a locked phone's own timers stop. */
+export async function pingCallers({ liveCalls, realtime }) {
+  for (const { id, seated } of liveCalls.all()) {
+    if (seated.length > 0) realtime.toPeopleHere(seated, EVENTS.callPing, { bookingId: id });
   }
 }
 
-export const keepPinging = (context) => repeat(context, pingCallers, PING_INTERVAL);
+/** The two run apart, so that the pings go on while a read waits for the database. */
+export function keepPinging(context) {
+  const stops = [readLiveCalls, pingCallers].map((job) => repeat(context, job, PING_INTERVAL));
+  return () => Promise.all(stops.map((stop) => stop()));
+}

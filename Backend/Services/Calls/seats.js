@@ -49,7 +49,7 @@ export async function joinCall(context, actor, { bookingId, seatId, hostname }) 
     }
     return live;
   });
-  context.liveRooms.add(booking.callRoomName);
+  await context.liveCalls.add(booking);
   pingPeople(context, booking, [actor.id]);
   return {
     booking: await bookingView(actor.id, booking),

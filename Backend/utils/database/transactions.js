@@ -2,6 +2,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import mongoose from 'mongoose';
 import pLimit from 'p-limit';
 import { Refusal } from '#shared/errors.js';
+import { refuserAfterOutage } from './databaseWatch.js';
 
 // The driver would keep retrying for two minutes, long after the app has given up, and its own
 // `timeoutMS` has no effect.
@@ -28,12 +29,16 @@ export async function atomically(work, { patienceMs = PATIENCE_MS } = {}) {
   let effects;
   let endTurn;
   const giveUpAt = performance.now() + patienceMs;
+  const refuseIfGivenUp = refuserAfterOutage();
   async function attempt() {
     endTurn?.();
     if (effects) endTurn = await turnToRetry();
     if (performance.now() > giveUpAt) throw new Refusal('unavailable');
     try {
-      return await pendingEffects.run((effects = []), work);
+      const result = await pendingEffects.run((effects = []), work);
+      // The caller has been told that it failed, so it must not take effect.
+      refuseIfGivenUp();
+      return result;
     } catch (error) {
       // Before the driver's pause, which the others need not sit through.
       endTurn?.();
