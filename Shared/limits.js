@@ -36,6 +36,11 @@ export const SLOT_LENGTH = SLOT_MINUTES * MINUTE;
 export const SLOT_MIN_AHEAD = 2 * HOUR;
 export const SLOT_MAX_AHEAD = 30 * DAY;
 
+/** What a sharer may set: ranges of days off, calls in a day, and minutes between calls. */
+export const MAX_DAYS_OFF = 60;
+export const CALLS_PER_DAY = { min: 1, max: 10 };
+export const GAP_MINUTES = { min: 0, max: 90 };
+
 export const CANCEL_CUTOFF = HOUR;
 export const TALK_OPENS_BEFORE = 10 * MINUTE;
 export const TALK_CLOSES_AFTER = 15 * MINUTE;

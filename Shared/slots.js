@@ -8,8 +8,9 @@ export function slotProblem(slotAt, now) {
   return ahead > SLOT_MAX_AHEAD ? 'slot_too_far' : null;
 }
 
-/** Back-to-back slots do not overlap. */
-export const slotsOverlap = (one, other) => Math.abs(toMs(one) - toMs(other)) < SLOT_LENGTH;
+/** Back-to-back slots do not overlap, unless a `gap` is wanted between them. */
+export const slotsOverlap = (one, other, gap = 0) =>
+  Math.abs(toMs(one) - toMs(other)) < SLOT_LENGTH + gap;
 
 /** One weekday's windows as sorted [start, end] minutes, with those that touch joined. */
 export function windowsOn(availability, weekday) {
@@ -37,20 +38,41 @@ export function isInAvailability(availability, slotAt) {
   return covers(day, from, DAY / MINUTE) && covers(day + DAY, 0, pastMidnight);
 }
 
-/** Each slot inside weekly availability that can be proposed now, earliest first, in epoch ms. */
-export function* availableSlots(availability, now) {
-  for (let day = japanDayStart(now); day <= now + SLOT_MAX_AHEAD; day += DAY) {
-    for (const [start, end] of windowsOn(availability, japanWeekday(day))) {
+/** The minutes after Sunday 00:00 at which the slots of weekly availability start, in order. */
+export function weeklyStarts(availability) {
+  const starts = [];
+  for (let weekday = 0; weekday < 7; weekday += 1) {
+    for (const [start, end] of windowsOn(availability, weekday)) {
       for (let minute = start; minute + SLOT_MINUTES <= end; minute += SLOT_MINUTES) {
-        const slotAt = day + minute * MINUTE;
-        if (!slotProblem(slotAt, now)) yield slotAt;
+        starts.push((weekday * DAY) / MINUTE + minute);
       }
     }
   }
+  return starts;
 }
 
-/** Whether a slot is clear of every booking that starts at one of `busy`. */
-export const isFree = (slotAt, busy) => !busy.some((startAt) => slotsOverlap(slotAt, startAt));
+/** Of the slots at these `weeklyStarts` that can be proposed now, the first that `suits`, or null. */
+export function findSlot(starts, now, suits) {
+  const thisSunday = japanDayStart(now) - japanWeekday(now) * DAY;
+  for (let sunday = thisSunday; sunday <= now + SLOT_MAX_AHEAD; sunday += 7 * DAY) {
+    for (const minute of starts) {
+      const slotAt = sunday + minute * MINUTE;
+      if (!slotProblem(slotAt, now) && suits(slotAt)) return slotAt;
+    }
+  }
+  return null;
+}
+
+/** Each slot inside weekly availability that can be proposed now, earliest first, in epoch ms. */
+export function availableSlots(availability, now) {
+  const slots = [];
+  findSlot(weeklyStarts(availability), now, (slotAt) => void slots.push(slotAt));
+  return slots;
+}
+
+/** Whether a slot is at least `gap` clear of every booking that starts at one of `busy`. */
+export const isFree = (slotAt, busy, gap = 0) =>
+  !busy.some((startAt) => slotsOverlap(slotAt, startAt, gap));
 
 /** The free times closest to a wanted one, in time order. */
 export function nearestSlots(free, wanted, count = 3) {

@@ -7,7 +7,8 @@ export const DAY = 24 * HOUR;
 export const JAPAN_OFFSET = 9 * HOUR;
 
 /** Epoch milliseconds of a Date, an ISO string or a number. */
-export const toMs = (instant) => new Date(instant).getTime();
+export const toMs = (instant) =>
+  typeof instant === 'number' ? instant : new Date(instant).getTime();
 
 export const toIso = (instant) => new Date(instant).toISOString();
 
@@ -18,8 +19,8 @@ const japanWall = (instant) => new Date(toMs(instant) + JAPAN_OFFSET);
 export const japanDayStart = (instant) =>
   Math.floor((toMs(instant) + JAPAN_OFFSET) / DAY) * DAY - JAPAN_OFFSET;
 
-/** 0 is Sunday. */
-export const japanWeekday = (instant) => japanWall(instant).getUTCDay();
+/** 0 is Sunday. The epoch began on a Thursday. */
+export const japanWeekday = (instant) => (Math.floor((toMs(instant) + JAPAN_OFFSET) / DAY) + 4) % 7;
 
 /** "2027-02" */
 export const japanMonth = (instant) => japanWall(instant).toISOString().slice(0, 7);

@@ -1,6 +1,15 @@
 import { z } from 'zod';
-import { clientId, publicLine, publicText, schoolId, topicList, wholeNumber } from '../fields.js';
-import { GRADES, LENGTH, PRICE } from '../limits.js';
+import { joinDaysOff } from '../daysOff.js';
+import {
+  clientId,
+  publicLine,
+  publicText,
+  schoolId,
+  setOf,
+  topicList,
+  wholeNumber,
+} from '../fields.js';
+import { CALLS_PER_DAY, GAP_MINUTES, GRADES, LENGTH, MAX_DAYS_OFF, PRICE } from '../limits.js';
 import { nickname } from './accounts.js';
 
 // Every other half hour of every day: no week has more separate slots.
@@ -25,6 +34,14 @@ const weeklyWindow = z
   .object({ weekday: wholeNumber(z.int().min(0).max(6)), start: clockTime, end: clockTime })
   .refine(({ start, end }) => start < end, { error: 'invalid_time', path: ['end'] });
 
+/** One date needs no `to`. */
+const dayRange = z
+  .object({ from: z.iso.date(), to: z.iso.date().optional() })
+  .transform(({ from, to = from }) => ({ from, to }))
+  .refine(({ from, to }) => from <= to, { path: ['to'] });
+
+const between = ({ min, max }) => wholeNumber(z.int().min(min).max(max));
+
 const isPrice = (yen) => yen >= PRICE.min && yen <= PRICE.max && yen % PRICE.step === 0;
 
 const profileFields = {
@@ -35,6 +52,9 @@ const profileFields = {
   availability: z
     .custom((list) => !Array.isArray(list) || list.length <= MAX_WINDOWS, 'too_many')
     .pipe(z.array(weeklyWindow)),
+  daysOff: setOf(dayRange, MAX_DAYS_OFF).transform(joinDaysOff).optional(),
+  maxCallsPerDay: between(CALLS_PER_DAY).nullish(),
+  gapMinutes: between(GAP_MINUTES).optional(),
   active: z.boolean(),
 };
 

@@ -1,43 +1,58 @@
-import { HOLDING_STATUSES } from '#shared/bookingLifecycle.js';
 import { Refusal } from '#shared/errors.js';
+import { freeSlots, freeTimesView } from '#shared/freeTime.js';
 import { isUnderWay } from '#shared/requestLifecycle.js';
-import { availableSlots, isFree, nearestSlots, slotProblem } from '#shared/slots.js';
+import { isFree, nearestSlots, slotProblem } from '#shared/slots.js';
 import { toIso } from '#shared/time.js';
-import Booking from '../../Models/Booking.js';
 import SharerProfile from '../../Models/SharerProfile.js';
-import { ownThread } from '../Threads/ownRequest.js';
+import User from '../../Models/User.js';
+import { bookingsFromToday, busyTimesIn, sharerDiary } from '../Listing/diaries.js';
 import { visibleSharer } from '../Listing/visibleSharer.js';
+import { ownThread } from '../Threads/ownRequest.js';
 
 // A `thread` here may be `{ sharerId, participants }` alone, where no request exists yet.
 
-/** When either person is booked, in either role. The thread's own booking is the one that moves. */
-async function busyTimes({ participants, id }) {
-  const bookings = await Booking.find(
-    { participants: { $in: participants }, status: { $in: HOLDING_STATUSES } },
-    'startAt requestId',
+/** The thread's own booking is left out, since it is the one that moves. */
+const otherBookings = async ({ participants, id }, now) =>
+  (await bookingsFromToday(participants, now)).filter(({ requestId }) => requestId !== id);
+
+/** The two people's diary. The sharer's clock is told only in a thread. */
+export async function readDiary(thread, now) {
+  const { id, sharerId, participants } = thread;
+  const bookings = await otherBookings(thread, now);
+  const profile = await SharerProfile.findById(
+    sharerId,
+    'availability daysOff maxCallsPerDay gapMinutes',
   );
-  return bookings.filter(({ requestId }) => requestId !== id).map(({ startAt }) => startAt);
+  const people = await User.mapByIds(participants, 'usualHours utcOffset');
+  const asker = people.get(participants.find((userId) => userId !== sharerId));
+  return {
+    ...sharerDiary(profile, bookings),
+    usualHours: asker?.usualHours,
+    askerUtcOffset: asker?.utcOffset,
+    sharerUtcOffset: id && people.get(sharerId).utcOffset,
+  };
 }
 
-/** The sharer's available slots, as free for both people or taken, never saying by whom. */
-export async function freeTimes(thread, now) {
-  const busy = await busyTimes(thread);
-  const { availability = [] } =
-    (await SharerProfile.findById(thread.sharerId, 'availability')) ?? {};
-  const times = { availability, free: [], taken: [] };
-  for (const slotAt of availableSlots(availability, now)) {
-    times[isFree(slotAt, busy) ? 'free' : 'taken'].push(toIso(slotAt));
-  }
-  return times;
+export const freeTimes = async (thread, now) => freeTimesView(await readDiary(thread, now), now);
+
+/** Up to three free times close to `slotAt`: in the asker's usual hours, if any is. */
+export async function nearestFreeTimes(thread, slotAt, now) {
+  const free = freeSlots(await readDiary(thread, now), now);
+  const best = free.some(({ usual }) => usual) ? free.filter(({ usual }) => usual) : free;
+  return nearestSlots(
+    best.map((slot) => slot.slotAt),
+    slotAt,
+  );
 }
 
 /** Refuses a slot that is too soon, too far or taken, and offers the nearest free times. */
 export async function requireFreeSlot(thread, slotAt, now) {
   const problem =
-    slotProblem(slotAt, now) ?? (isFree(slotAt, await busyTimes(thread)) ? null : 'slot_taken');
+    slotProblem(slotAt, now) ??
+    (isFree(slotAt, busyTimesIn(await otherBookings(thread, now))) ? null : 'slot_taken');
   if (!problem) return;
-  const { free } = await freeTimes(thread, now);
-  throw new Refusal(problem, { slotAt: toIso(slotAt), nearest: nearestSlots(free, slotAt) });
+  const nearest = await nearestFreeTimes(thread, slotAt, now);
+  throw new Refusal(problem, { slotAt: toIso(slotAt), nearest });
 }
 
 /** For the picker in a thread. Once the thread is read-only, neither sees the other's times. */

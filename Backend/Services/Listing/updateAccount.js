@@ -3,10 +3,11 @@ import { accountView } from '../Accounts/account.js';
 import { changeAccount } from '../Accounts/sessions.js';
 import { sharerChanged } from './sharerChanged.js';
 
-/** Sets the nickname, adds a role, or both. A sharer's nickname is part of their listing. */
-export const updateAccount = (context, actor, { nickname, role }) =>
+/** Sets the fields that are given, and adds a role. A sharer's nickname is part of their listing. */
+export const updateAccount = (context, actor, { nickname, role, ...hours }) =>
   atomically(async () => {
     const user = await changeAccount(actor.id, {
+      ...hours,
       ...(nickname && { nickname }),
       ...(role && { $addToSet: { roles: role } }),
     });

@@ -7,8 +7,10 @@ function profileView(profile, { nickname }) {
   if (!profile) throw new Refusal('not_found');
   const { id, intro, tags, pricePer30, availability, active } = profile;
   const { ratingAvg, ratingCount, callCount } = profile;
+  const { daysOff = [], maxCallsPerDay = null, gapMinutes = 0 } = profile;
+  const time = { availability, daysOff, maxCallsPerDay, gapMinutes };
   const record = { ratingAvg, ratingCount, callCount };
-  return { userId: id, nickname, intro, tags, pricePer30, availability, active, ...record };
+  return { userId: id, nickname, intro, tags, pricePer30, ...time, active, ...record };
 }
 
 export const readProfile = async (actor) =>

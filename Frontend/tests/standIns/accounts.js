@@ -11,6 +11,8 @@ export const FIXED_USER = {
   nickname: 'Sample parent',
   roles: ['asker'],
   notifications: Object.fromEntries(NOTICE_SETTINGS.map((setting) => [setting, true])),
+  usualHours: [],
+  utcOffset: null,
   createdAt: '2027-01-01T00:00:00.000Z',
 };
 
@@ -38,9 +40,9 @@ export function createAccounts({ users, newId }, fixed) {
     },
 
     change(user, input) {
-      const { nickname = user.nickname, role } = parseInput(accountChangeSchema, input);
+      const { nickname = user.nickname, role, ...hours } = parseInput(accountChangeSchema, input);
       const roles = [...new Set([...user.roles, role].filter(Boolean))];
-      return Object.assign(user, { nickname, roles });
+      return Object.assign(user, { nickname, roles, ...hours });
     },
   };
 }

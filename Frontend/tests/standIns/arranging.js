@@ -2,6 +2,7 @@ import { holdsTime } from '@advice/shared/bookingLifecycle.js';
 import { Refusal, refuseIf } from '@advice/shared/errors.js';
 import { EVENTS } from '@advice/shared/events.js';
 import { parseInput } from '@advice/shared/fields.js';
+import { freeTimesView } from '@advice/shared/freeTime.js';
 import { REQUEST_LIFETIME, SLOT_MINUTES } from '@advice/shared/limits.js';
 import { checkOutgoing } from '@advice/shared/outgoingMessage.js';
 import { arrangingProblem, proposalState } from '@advice/shared/proposalLifecycle.js';
@@ -11,7 +12,7 @@ import {
   roleIn,
 } from '@advice/shared/requestLifecycle.js';
 import { acceptSchema, newRequestSchema } from '@advice/shared/schemas/arranging.js';
-import { availableSlots, isFree, nearestSlots, slotProblem } from '@advice/shared/slots.js';
+import { isFree, nearestSlots, slotProblem } from '@advice/shared/slots.js';
 import { toIso } from '@advice/shared/time.js';
 import { createViews } from './views.js';
 
@@ -38,23 +39,29 @@ export function createArranging(world) {
     return message;
   }
 
-  const busyTimes = (thread) =>
+  const bookedTimes = (thread, people) =>
     bookings
       .filter((one) => holdsTime(one) && one.requestId !== thread.id)
-      .filter((one) => peopleIn(thread).some((userId) => roleIn(one, userId)))
+      .filter((one) => people.some((userId) => roleIn(one, userId)))
       .map(({ startAt }) => startAt);
 
   function freeTimes(thread) {
-    const { availability } = profiles.find(({ userId }) => userId === thread.sharerId);
-    const slots = [...availableSlots(availability, now())].map(toIso);
-    const free = slots.filter((slotAt) => isFree(slotAt, busyTimes(thread)));
-    return { availability, free, taken: slots.filter((slotAt) => !free.includes(slotAt)) };
+    const [asker, sharer] = peopleIn(thread).map((id) => world.users.find((one) => one.id === id));
+    const diary = {
+      ...profiles.find(({ userId }) => userId === sharer.id),
+      calls: bookedTimes(thread, [sharer.id]),
+      busy: bookedTimes(thread, peopleIn(thread)),
+      usualHours: asker.usualHours,
+      askerUtcOffset: asker.utcOffset,
+      sharerUtcOffset: thread.id && sharer.utcOffset,
+    };
+    return freeTimesView(diary, now());
   }
 
   function requireFree(thread, slotAt) {
-    const taken = !isFree(slotAt, busyTimes(thread)) && 'slot_taken';
-    const nearest = nearestSlots(freeTimes(thread).free, slotAt);
-    refuseIf(slotProblem(slotAt, now()) ?? taken, { slotAt, nearest });
+    const { busy, free } = freeTimes(thread);
+    const taken = !isFree(slotAt, busy) && 'slot_taken';
+    refuseIf(slotProblem(slotAt, now()) ?? taken, { slotAt, nearest: nearestSlots(free, slotAt) });
   }
 
   function ask(user, input) {
