@@ -1,8 +1,11 @@
 /* global setTimeout -- Node, browsers and React Native all have it. */
+import { topicsInQuestion } from './questionTopics.js';
 import { SCHOOLS } from './schools.js';
-import { addToIndex } from './schoolSearch/nameIndex.js';
-import { buildPlaces, placeAmongWords, placeAtEdge } from './schoolSearch/places.js';
+import { indexMore, wholeIndex } from './schoolSearch/nameIndex.js';
+import { placeAmongWords, placeAtEdge } from './schoolSearch/places.js';
+import { namesPublicSchool } from './schoolSearch/publicSchools.js';
 import { PLAUSIBLE, scoreSchools, SURE } from './schoolSearch/ranking.js';
+import { typeOfWord } from './schoolSearch/schoolTypes.js';
 import { wordsOf } from './schoolSearch/spelling.js';
 
 /** Well above the longest name spelled out in romaji. Anything longer finds nothing. */
@@ -16,30 +19,34 @@ const SWAPPED_WORDS_COST = 120;
 const PLACE_COST = { word: 20, edge: 70, ignored: 450 };
 const SCHOOLS_PER_SLICE = 20;
 
-const index = new Map();
-const entries = [];
-let places;
-
-function indexMore(count) {
-  places ??= buildPlaces();
-  for (const school of SCHOOLS.slice(entries.length, entries.length + count)) {
-    entries.push(addToIndex(index, school, entries.length));
-  }
-}
-
 /**
  * Builds the index in short slices, so that taps are answered meanwhile. Call it when the app is
  * idle. There is no need to wait for it: a search finishes whatever is left.
  */
 export async function prepareSchoolSearch() {
-  while (entries.length < SCHOOLS.length) {
-    indexMore(SCHOOLS_PER_SLICE);
+  while (indexMore(SCHOOLS_PER_SLICE).entries.length < SCHOOLS.length) {
     await new Promise((resolve) => setTimeout(resolve));
   }
 }
 
-function scoreQuery(words) {
+const schoolsIn = (prefecture) =>
+  wholeIndex()
+    .entries.filter(({ school }) => school.prefecture === prefecture)
+    .map((entry) => [entry, IN_PREFECTURE]);
+
+// 秀明大学学校教師学部附属… holds a cue for teachers, and is a name all the same.
+const isTopic = (word) =>
+  topicsInQuestion(word).length > 0 && scoreSchools(wholeIndex(), [word]).best < SURE;
+
+function scoreName(words) {
+  const index = wholeIndex();
   const { scores, best } = scoreSchools(index, words);
+  if (best < SURE) {
+    // No guess is made at a word that means something else: 校風 is no slip for 清風.
+    if (namesPublicSchool(words.join(''))) return [];
+    const others = words.filter((word) => !isTopic(word));
+    if (others.length < words.length) return others.length > 0 ? scoreName(others) : [];
+  }
   const merge = (others, cost) => {
     for (const [entry, score] of others) {
       if (score - cost > (scores.get(entry) ?? 0)) scores.set(entry, score - cost);
@@ -50,16 +57,12 @@ function scoreQuery(words) {
     merge(scoreSchools(index, [words[1], words[0]]).scores, SWAPPED_WORDS_COST);
   }
 
-  const spaced = placeAmongWords(places, words);
-  const place = spaced ?? (best < SURE ? placeAtEdge(places, words) : null);
+  const spaced = placeAmongWords(words);
+  const place = spaced ?? (best < SURE ? placeAtEdge(words) : null);
   if (!place) return scores;
 
   if (place.words.length === 0) {
-    const local = entries.filter(({ school }) => school.prefecture === place.prefecture);
-    merge(
-      local.map((entry) => [entry, IN_PREFECTURE]),
-      0,
-    );
+    merge(schoolsIn(place.prefecture), 0);
     return scores;
   }
   const local = scoreSchools(index, place.words, place.prefecture);
@@ -70,12 +73,22 @@ function scoreQuery(words) {
   return scores;
 }
 
+/** A type among the words keeps only schools of that type, and with a place alone lists them. */
+function scoreQuery(words) {
+  const types = words.map(typeOfWord).filter(Boolean);
+  if (types.length === 0) return scoreName(words);
+  const others = words.filter((word) => !typeOfWord(word));
+  if (others.length === 0) return [];
+  const place = placeAmongWords(others);
+  const scores = place?.words.length === 0 ? schoolsIn(place.prefecture) : scoreName(others);
+  return [...scores].filter(([{ school }]) => types.includes(school.type));
+}
+
 /** The schools that a parent may mean by `query`, best first. */
 export function searchSchools(query, limit = 10) {
   if (typeof query !== 'string' || query.length > MAX_SCHOOL_QUERY) return [];
   const words = wordsOf(query);
   if (words.length === 0) return [];
-  indexMore(SCHOOLS.length);
 
   const exact = query.trim();
   return [...scoreQuery(words)]

@@ -1,4 +1,4 @@
-import { shortSchoolName } from '../schools.js';
+import { SCHOOLS, shortSchoolName } from '../schools.js';
 import { looseForms } from './looseForms.js';
 import { KANJI, spokenForm, wordsOf, writtenForm } from './spelling.js';
 
@@ -22,19 +22,31 @@ function formsOf(school) {
   return levels;
 }
 
-/** Files each form of a school under every character that it contains. Returns its entry. */
-export function addToIndex(index, school, order) {
-  const forms = formsOf(school);
-  const entry = { school, order, allForms: [...forms.keys()].join(' ') };
-  for (const [text, level] of forms) {
-    const form = { text, level, entry };
-    for (const character of new Set(text)) {
-      if (!index.has(character)) index.set(character, []);
-      index.get(character).push(form);
+function fileUnder(map, key, form) {
+  if (!map.has(key)) map.set(key, []);
+  map.get(key).push(form);
+}
+
+const index = { entries: [], byCharacter: new Map(), byText: new Map() };
+
+/** Files `count` more schools: each form under its text, and under every character in it. */
+export function indexMore(count) {
+  const { entries, byCharacter, byText } = index;
+  for (const school of SCHOOLS.slice(entries.length, entries.length + count)) {
+    const forms = formsOf(school);
+    const entry = { school, order: entries.length, allForms: [...forms.keys()].join(' ') };
+    entries.push(entry);
+    for (const [text, level] of forms) {
+      const form = { text, level, entry };
+      fileUnder(byText, text, form);
+      for (const character of new Set(text)) fileUnder(byCharacter, character, form);
     }
   }
-  return entry;
+  return index;
 }
+
+/** The index of every school, finished first if need be. */
+export const wholeIndex = () => indexMore(SCHOOLS.length);
 
 /**
  * The forms under each character of `text`, shortest list first. A form that holds the text is
@@ -42,6 +54,6 @@ export function addToIndex(index, school, order) {
  */
 export function candidateLists(index, text) {
   return [...new Set(text)]
-    .map((character) => index.get(character) ?? [])
+    .map((character) => index.byCharacter.get(character) ?? [])
     .sort((a, b) => a.length - b.length);
 }

@@ -14,8 +14,7 @@ const PLACES = `北海道 ほっかいどう 札幌, 青森県 あおもり, 岩
 const SUFFIX_READING = { 都: 'と', 府: 'ふ', 県: 'けん' };
 const LONGEST_NAME = 12;
 
-/** Every spelling of a place, mapped to its prefecture. */
-export function buildPlaces() {
+function buildPlaces() {
   const places = new Map();
   for (const row of PLACES.split(',')) {
     const [prefecture, reading, ...cities] = row.trim().split(' ');
@@ -35,8 +34,14 @@ export function buildPlaces() {
   return places;
 }
 
+let spellings;
+
+/** Every spelling of a place, mapped to its prefecture. */
+export const allPlaces = () => (spellings ??= buildPlaces());
+
 /** A word of its own that names a place: `{ prefecture, words }` with the other words, or null. */
-export function placeAmongWords(places, words) {
+export function placeAmongWords(words) {
+  const places = allPlaces();
   for (const word of words) {
     const prefecture = places.get(/^[a-z]+$/.test(word) ? spokenForm(word) : word);
     if (prefecture) return { prefecture, words: words.filter((other) => other !== word) };
@@ -45,7 +50,8 @@ export function placeAmongWords(places, words) {
 }
 
 /** The same for a place typed against the name, as in 三重県海星 or 埼玉の開智. */
-export function placeAtEdge(places, words) {
+export function placeAtEdge(words) {
+  const places = allPlaces();
   const text = writtenForm(words);
   for (let size = Math.min(text.length - 1, LONGEST_NAME); size >= 2; size -= 1) {
     const before = places.get(text.slice(0, size));

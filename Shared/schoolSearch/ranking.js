@@ -3,7 +3,7 @@ import { candidateLists } from './nameIndex.js';
 import { findSlip } from './slips.js';
 import { KANJI, spokenForm, writtenForm } from './spelling.js';
 
-const POINTS = {
+export const POINTS = {
   equal: 900,
   prefix: 700,
   alikeSlip: 620,

@@ -13,6 +13,7 @@ const VARIANT = new RegExp(`[${[...VARIANTS.keys()].join('')}]`, 'g');
 
 const RESPELLINGS = {
   university: 'daigaku',
+  international: 'kokusai',
   girls: 'joshi',
   ゔぁ: 'ば',
   ゔぃ: 'び',
@@ -68,4 +69,10 @@ const ROMAJI_RULES = [
 export function spokenForm(written) {
   const romaji = /[ぁ-ゖ]/.test(written) ? toRomaji(written) : written;
   return ROMAJI_RULES.reduce((text, [from, to]) => text.replace(from, to), romaji);
+}
+
+/** The keys under which a name is looked up: as written and, if it has no kanji, by ear. */
+export function keysOf(name) {
+  const written = writtenForm(wordsOf(name));
+  return KANJI.test(written) ? [written] : [written, spokenForm(written)];
 }
