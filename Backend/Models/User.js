@@ -5,6 +5,10 @@ export default defineModel(
   {
     email: String,
     passwordHash: String,
+    // Absent until the password first changes. A token names the version that it was issued under.
+    passwordVersion: Number,
+    // Set while the password is one that the operator's command issued: see `resetMarkOf`.
+    resetMark: String,
     authSubject: String,
     // A token works only while its session is listed here.
     sessionIds: [String],

@@ -1,6 +1,8 @@
+import { deviceKeysSchema } from '#shared/deviceKeys.js';
 import { accountChangeSchema, signInSchema } from '#shared/schemas/accounts.js';
 import { readAccount } from '../Services/Accounts/account.js';
 import { updateAccount } from '../Services/Listing/updateAccount.js';
+import { findDeletedAccounts } from '../Services/Accounts/knownDevices.js';
 import { closeSession } from '../Services/Accounts/sessions.js';
 import { signIn } from '../Services/Accounts/signIn.js';
 
@@ -9,7 +11,7 @@ export default [
     method: 'post',
     path: '/auth/session',
     access: 'public',
-    body: signInSchema,
+    body: signInSchema.extend(deviceKeysSchema.shape),
     handle: ({ context, body, address }) => signIn(context, body, address),
   },
   {
@@ -17,6 +19,13 @@ export default [
     path: '/auth/session',
     access: 'account',
     handle: ({ actor }) => closeSession(actor),
+  },
+  {
+    method: 'post',
+    path: '/auth/deleted',
+    access: 'public',
+    body: deviceKeysSchema,
+    handle: ({ context, body, address }) => findDeletedAccounts(context, body, address),
   },
   { method: 'get', path: '/me', access: 'account', handle: ({ actor }) => readAccount(actor) },
   {

@@ -16,7 +16,14 @@ const ERASED = {
   nickname: null,
   roles: [],
   notifications: {},
-  $unset: { email: 1, passwordHash: 1, authSubject: 1, pushSessionId: 1 },
+  $unset: {
+    email: 1,
+    passwordHash: 1,
+    passwordVersion: 1,
+    resetMark: 1,
+    authSubject: 1,
+    pushSessionId: 1,
+  },
 };
 
 async function eraseTexts(userId) {

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { deviceKeyOf } from '#shared/deviceKeys.js';
 import { EVENTS } from '#shared/events.js';
 import { PROOF_MAX_BYTES } from '#shared/limits.js';
+import { resetPassword } from '../Services/Accounts/operatorCommands.js';
 import { RATE_LIMITS } from '../utils/network/rateLimits.js';
 import { useUp } from './support/limits.js';
 import { childAwaitingVerification, sampleJpeg, sendProof } from './support/proofs.js';
@@ -12,6 +14,7 @@ import {
   createPerson,
   eventually,
   refused,
+  restClient,
   serverForTests,
   succeeds,
 } from './support/suite.js';
@@ -25,10 +28,10 @@ async function from(address, call) {
   return (await sendRaw(server, { ...call, headers })).status;
 }
 
-const signIn = ({ email, password = 'correct horse' }) => ({
+const signIn = ({ email, password = 'correct horse', deviceKeys }) => ({
   method: 'post',
   path: '/auth/session',
-  body: JSON.stringify({ email, password }),
+  body: JSON.stringify({ email, password, deviceKeys }),
 });
 const BAD_TOKEN = { path: '/me', token: 'bad' };
 
@@ -36,8 +39,8 @@ test('the documented rates are the server’s', () => {
   const docs = readFileSync(new URL('../../docs/api/README.md', import.meta.url), 'utf8');
   const spans = { 60: 'a minute', 600: '10 minutes', 900: '15 minutes', 3600: 'an hour' };
   for (const [name, [points, seconds]] of Object.entries(RATE_LIMITS)) {
-    const counted = name.endsWith('ByAddress') ? 'address' : 'account';
-    const row = `\\b${points.toLocaleString('en')}\\b.* an ${counted} in ${spans[seconds]}`;
+    const counted = name.split('By')[1].toLowerCase();
+    const row = `\\b${points.toLocaleString('en')}\\b.* an? ${counted} in ${spans[seconds]}`;
     assert.match(docs, new RegExp(row), name);
   }
 });
@@ -83,14 +86,84 @@ test('behind a proxy each address is counted apart, whatever its caller claims',
   assert.equal(await from('192.0.2.3', signIn(parent)), 429);
 });
 
-test('changing address gives a guesser no more guesses', async () => {
+/** Statuses of sign-ins to one account, made one after another from each address. */
+async function tries(addresses, credentials) {
+  const statuses = [];
+  for (const address of addresses) statuses.push(await from(address, signIn(credentials)));
+  return statuses;
+}
+const HOME = '203.0.113.1';
+const keysOf = ({ token }) => [deviceKeyOf(token)];
+const guessAt = ({ email }, deviceKeys) => ({ email, password: 'a guess at it', deviceKeys });
+const EIGHT_THEN_REFUSED = [...Array(8).fill(401), 429];
+
+test('one address is stopped after eight guesses, and shuts out no other', async () => {
   const person = await createPerson(server);
+  const statuses = await tries(Array(30).fill('192.0.2.9'), guessAt(person));
+  assert.deepEqual(statuses, [...Array(8).fill(401), ...Array(22).fill(429)]);
+  assert.deepEqual(await tries(['192.0.2.9', HOME], person), [429, 200]);
+  assert.deepEqual(await tries(['192.0.2.9'], parent), [200]);
+});
+
+test('changing address gives no more guesses, and the owner’s devices still get in', async () => {
+  const person = await createPerson(server);
+  const signedOut = await succeeds(person.post('/auth/session', person));
+  await succeeds(restClient(server.url, signedOut.token).delete('/auth/session'));
   await useUp(server, 'wrongPasswordsByAccount', person.id, 1);
-  const guess = signIn({ email: person.email.toUpperCase() });
-  assert.deepEqual([await from('192.0.2.4', guess), await from('192.0.2.5', guess)], [401, 429]);
+  assert.deepEqual(await tries(['192.0.2.4', '192.0.2.5'], guessAt(person)), [401, 429]);
+  await useUp(server, 'signInsByAddress', '192.0.2.5');
+
+  const deviceKeys = [...keysOf(parent), ...keysOf(signedOut)];
+  assert.deepEqual(await tries(['192.0.2.5', HOME], { ...person, deviceKeys }), [200, 200]);
+  const [key] = keysOf(person);
+  const altered = key.slice(0, -1) + (key.endsWith('A') ? 'B' : 'A');
+  for (const other of [[], keysOf(parent), [altered, key.slice(0, -1), '', '.', 'あ.い']]) {
+    assert.deepEqual(await tries([HOME], { ...person, deviceKeys: other }), [429]);
+  }
+  await refused(restClient(server.url, key).get('/me'), 401, 'unauthenticated');
+  const change = { currentPassword: person.password, newPassword: 'a new password' };
+  await succeeds(person.post('/me/password', change));
+});
+
+test('a stolen device guesses slowly, and shuts out no other device', async () => {
+  const person = await createPerson(server);
+  const other = await succeeds(person.post('/auth/session', person));
+  const stolen = guessAt(person, keysOf(person));
+  assert.deepEqual(await tries(Array(9).fill(HOME), stolen), EIGHT_THEN_REFUSED);
   const change = { currentPassword: 'a guess at it', newPassword: 'a new password' };
   await refused(person.post('/me/password', change), 429, 'rate_limited');
-  await succeeds(person.get('/me'));
+  assert.deepEqual(await tries([HOME], { ...person, deviceKeys: keysOf(other) }), [200]);
+});
+
+test('keys gathered with an earlier password share one allowance', async () => {
+  const person = await createPerson(server);
+  const gathered = [person, await succeeds(person.post('/auth/session', person))];
+  const change = { currentPassword: person.password, newPassword: 'a new password' };
+  const renewed = await succeeds(person.post('/me/password', change));
+  const statuses = [];
+  for (let guess = 0; guess < 9; guess += 1) {
+    statuses.push(await from(HOME, signIn(guessAt(person, keysOf(gathered[guess % 2])))));
+  }
+  assert.deepEqual(statuses, EIGHT_THEN_REFUSED);
+  const owner = { ...person, password: change.newPassword, deviceKeys: keysOf(renewed) };
+  assert.deepEqual(await tries([HOME], owner), [200]);
+});
+
+test('a password just reset gets in on a new device while the guessing goes on', async () => {
+  const person = await createPerson(server);
+  const password = await resetPassword(person.email);
+  await useUp(server, 'wrongPasswordsByAccount', person.id);
+  await useUp(server, 'signInsByAddress', '192.0.2.10');
+  assert.deepEqual(await tries(['192.0.2.10', HOME], { ...person, password }), [200, 200]);
+  assert.deepEqual(await tries([HOME], guessAt(person)), [429]);
+});
+
+test('a device’s key tells it of its own account’s deletion, and of nobody else’s', async () => {
+  const [gone, other] = [await createPerson(server), await createPerson(server)];
+  for (const person of [gone, other]) await succeeds(person.delete('/me'));
+  const deviceKeys = [...keysOf(gone), ...keysOf(parent), other.id, keysOf(other)[0].slice(0, -1)];
+  const answer = await succeeds(restClient(server.url).post('/auth/deleted', { deviceKeys }));
+  assert.deepEqual(answer, { userIds: [gone.id] });
 });
 
 test('IPv6 callers are counted by prefix, and IPv4 callers however they are written', async () => {

@@ -2,8 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { foldEmail } from '#shared/text.js';
 import User from '../../Models/User.js';
 import { StartupError } from '../../utils/startup/StartupError.js';
+import { resetMarkOf } from './guessing.js';
 import { hashPassword } from './passwords.js';
-import { changeAccount, NO_SESSIONS } from './sessions.js';
+import { changeAccount, newPasswordUpdate } from './sessions.js';
 
 async function changeByEmail(email, update) {
   const user = await User.findOne({ email: foldEmail(email) });
@@ -16,7 +17,8 @@ export const grantOperator = (email) => changeByEmail(email, { $addToSet: { role
 /** Gives the account a new random password, and signs it out everywhere. */
 export async function resetPassword(email) {
   const password = randomBytes(8).toString('hex');
-  await changeByEmail(email, { passwordHash: await hashPassword(password), ...NO_SESSIONS });
+  const update = newPasswordUpdate(await hashPassword(password), resetMarkOf(password));
+  await changeByEmail(email, update);
   return password;
 }
 

@@ -8,10 +8,5 @@ const digest = (password) => createHash('sha256').update(password).digest('base6
 
 export const hashPassword = (password) => bcrypt.hash(digest(password), COST);
 
-/** Refuses further guesses at an account once too many in a row have been wrong. */
-export async function passwordMatches({ limits }, user, password) {
-  await limits.spend('wrongPasswordsByAccount', user.id);
-  const matches = await bcrypt.compare(digest(password), user.passwordHash);
-  if (matches) await limits.forgive('wrongPasswordsByAccount', user.id);
-  return matches;
-}
+export const passwordMatches = (user, password) =>
+  bcrypt.compare(digest(password), user.passwordHash);

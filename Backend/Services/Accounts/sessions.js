@@ -34,6 +34,14 @@ export const changeAccount = (userId, update) =>
 /** The update that signs an account out everywhere. Suspension and deletion must include it. */
 export const NO_SESSIONS = { sessionIds: [], pushToken: null };
 
+/** The update that gives an account another password. */
+export const newPasswordUpdate = (passwordHash, resetMark = null) => ({
+  ...NO_SESSIONS,
+  passwordHash,
+  resetMark,
+  $inc: { passwordVersion: 1 },
+});
+
 /** A new token for the user, or null if the password or standing changed since it was read. */
 export async function openSession({ config, clock }, user) {
   const sid = randomUUID();
@@ -45,7 +53,8 @@ export async function openSession({ config, clock }, user) {
     if (user.sessionIds.length >= MAX_SESSIONS) await announce('account', { userId: user.id });
     return matchedCount > 0;
   });
-  const claims = { sub: user.id, sid, iat: Math.floor(clock.now() / SECOND) };
+  const iat = Math.floor(clock.now() / SECOND);
+  const claims = { sub: user.id, sid, pwv: user.passwordVersion, iat };
   return opened
     ? jwt.sign(claims, config.tokenSecret, { expiresIn: TOKEN_LIFETIME / SECOND })
     : null;

@@ -2,8 +2,9 @@ import { Refusal } from '#shared/errors.js';
 import User from '../../Models/User.js';
 import { afterCommit, atomically } from '../../utils/database/transactions.js';
 import { accountView } from './account.js';
-import { hashPassword, passwordMatches } from './passwords.js';
-import { changeAccount, NO_SESSIONS, openSession } from './sessions.js';
+import { requirePassword } from './guessing.js';
+import { hashPassword } from './passwords.js';
+import { changeAccount, newPasswordUpdate, openSession } from './sessions.js';
 
 /** The actor's record, unless their session ended while the call was on its way. */
 async function signedInUser({ id, sessionId }) {
@@ -29,14 +30,13 @@ export const registerDevice = (context, actor, { token }) =>
 
 /** Ends every token, and gives a new one for the device that asked. */
 export async function changePassword(context, actor, { currentPassword, newPassword }) {
-  if (!(await passwordMatches(context, await signedInUser(actor), currentPassword))) {
-    throw new Refusal('wrong_password');
-  }
+  const guesser = { device: actor.sessionId };
+  await requirePassword(context, await signedInUser(actor), currentPassword, guesser);
   const passwordHash = await hashPassword(newPassword);
   return atomically(async () => {
     // Another change of password, or a suspension, may have come while hashing.
     await signedInUser(actor);
-    const user = await changeAccount(actor.id, { passwordHash, ...NO_SESSIONS });
+    const user = await changeAccount(actor.id, newPasswordUpdate(passwordHash));
     return { token: await openSession(context, user) };
   });
 }

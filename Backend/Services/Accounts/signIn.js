@@ -3,7 +3,9 @@ import { Refusal } from '#shared/errors.js';
 import User from '../../Models/User.js';
 import { isDuplicate } from '../../utils/database/database.js';
 import { accountView } from './account.js';
-import { hashPassword, passwordMatches } from './passwords.js';
+import { identifyGuesser, requirePassword } from './guessing.js';
+import { readDeviceKeys } from './knownDevices.js';
+import { hashPassword } from './passwords.js';
 import { openSession } from './sessions.js';
 
 /** The new account, or null if a second tap on the button made it first. */
@@ -24,11 +26,14 @@ async function createAccount(context, { email, password }, address) {
 
 /** Signs in, creating the account if the address is new. */
 export async function signIn(context, credentials, address) {
-  await context.limits.spend('signInsByAddress', address);
-  const known = await User.findOne({ email: credentials.email });
-  if (known && !(await passwordMatches(context, known, credentials.password))) {
-    throw new Refusal('wrong_password');
-  }
+  const { email, password, deviceKeys } = credentials;
+  const known = await User.findOne({ email });
+  const keyClaims = readDeviceKeys(context, deviceKeys);
+  const guesser = known && identifyGuesser(known, { password, keyClaims, address });
+  // The owner may share an address with the guesser, as a mobile carrier's customers do.
+  if (guesser?.sign) await context.limits.spend('signInsByAccount', `${known.id}:${guesser.sign}`);
+  else await context.limits.spend('signInsByAddress', address);
+  if (known) await requirePassword(context, known, password, guesser);
   if (known?.suspended) throw new Refusal('account_suspended');
 
   const user = known ?? (await createAccount(context, credentials, address));

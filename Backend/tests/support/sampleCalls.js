@@ -27,8 +27,12 @@ function accountCalls({ asker, sharer, booked, message, notice }) {
   return {
     'get /health': [anyone(200)],
     'get /contact': [anyone(200)],
-    'post /auth/session': [anyone(200), { body: { email: 'new@example.com', password } }],
+    'post /auth/session': [
+      anyone(200),
+      { body: { email: 'new@example.com', password, deviceKeys: ['a key'] } },
+    ],
     'delete /auth/session': [anyAccount(204)],
+    'post /auth/deleted': [anyone(200), { body: { deviceKeys: ['a key'] } }],
     'get /me': [anyAccount(200)],
     'patch /me': [anyAccount(200), { body: { nickname: 'Renamed', role: 'sharer' } }],
     'delete /me': [anyAccount(204)],

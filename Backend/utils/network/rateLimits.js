@@ -8,6 +8,9 @@ import { Refusal } from '#shared/errors.js';
  */
 export const RATE_LIMITS = {
   wrongPasswordsByAccount: [20, 900],
+  wrongPasswordsByAddress: [8, 900],
+  wrongPasswordsByDevice: [8, 900],
+  signInsByAccount: [120, 600],
   signInsByAddress: [1200, 600],
   newAccountsByAddress: [600, 3600],
   refusedTokensByAddress: [3000, 60],
@@ -29,7 +32,8 @@ function networkOf(address) {
   return ipaddr.process(address).toByteArray().slice(0, IPV6_PREFIX_BYTES).join('.');
 }
 
-const keyFor = (name, who) => (name.endsWith('ByAddress') ? networkOf(who) : who);
+const keyFor = (name, who, subject = '') =>
+  `${name.endsWith('ByAddress') ? networkOf(who) : who}/${subject}`;
 
 /** @param scale Multiplies every limit: the RATE_LIMIT_SCALE setting. */
 export function createRateLimits(scale = 1) {
@@ -40,11 +44,11 @@ export function createRateLimits(scale = 1) {
     ]),
   );
   return {
-    /** Counts one use, and refuses the one that goes over. */
-    spend: (name, who) =>
-      limiters[name].consume(keyFor(name, who)).catch(({ msBeforeNext }) => {
+    /** Counts one use, and refuses the one that goes over. Each `subject` is counted apart. */
+    spend: (name, who, subject) =>
+      limiters[name].consume(keyFor(name, who, subject)).catch(({ msBeforeNext }) => {
         throw new Refusal('rate_limited', { retryAfterSeconds: Math.ceil(msBeforeNext / 1000) });
       }),
-    forgive: (name, who) => limiters[name].delete(keyFor(name, who)),
+    forgive: (name, who, subject) => limiters[name].delete(keyFor(name, who, subject)),
   };
 }
