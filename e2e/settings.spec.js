@@ -81,13 +81,23 @@ test('a banner opens its thread, keeps quiet there, and obeys the settings', asy
   await expect(page.getByRole('switch', { name: /^Requests/ })).not.toBeChecked();
 });
 
-test('what was missed shows once on return, and stays in Notices', async ({ server, openApp }) => {
+test('what was missed shows once, and badges every device until Notices is opened', async ({
+  server,
+  openApp,
+}) => {
   const { asker, booking } = await bookedCall(server);
+  const badge = (device) => device.getByRole('tab', { name: 'Profile' }).getByText('2');
+  const other = await openApp(asker, { missedNotices: true });
+  await button(other, 'Dismiss notice').click();
+  await untilCaughtUp(other, () => other.reload());
+  await expect(badge(other)).toBeVisible();
+  expect(await bannerOf(other).count()).toBe(0);
+
   const page = await openApp(asker, { missedNotices: true, reducedMotion: 'reduce' });
   await expect(bannerOf(page)).toContainText('Your call with Test sharer is booked');
   await bannerOf(page).getByText('and 1 more notice').click();
+  await expect(badge(other)).toBeHidden();
   await expect(page.getByRole('button', { name: /accepted your request/ })).toContainText('New');
-  await eventually(async () => (await listed(asker, '/notices?seen=false')).length === 0);
 
   await untilCaughtUp(page, () => page.reload());
   await expect(page.getByRole('button', { name: /accepted your request/ })).not.toContainText(

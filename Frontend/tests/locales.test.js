@@ -1,8 +1,13 @@
 import { CARD_TYPES } from '@advice/shared/cards.js';
 import { ERRORS } from '@advice/shared/errors.js';
 import { FIELD_PROBLEMS } from '@advice/shared/fields.js';
+import { GRAVITIES, NOTICE_KINDS, NOTICE_SETTINGS } from '@advice/shared/notices.js';
 import { TOPICS } from '@advice/shared/topics.js';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { STACK, TABS } from '../Navigation/screens';
+import { NOTICE_ICONS } from '../Screens/Common/Notices/noticeIcons';
 import { sentences } from '../Src/Locales';
+import { tones } from '../Src/Theme';
 
 const PLURAL = /_(one|other)$/;
 
@@ -50,4 +55,15 @@ test('every type of card has its words, and no others have', () => {
   const { other, ...cards } = sentences.en.chats.cards;
   expect(Object.keys(cards).sort()).toEqual([...CARD_TYPES].sort());
   expect(CARD_TYPES.filter((type) => !cards[type].anyone)).toEqual([]);
+});
+
+test.each(Object.entries(NOTICE_KINDS))('the notice %s is declared whole', (kind, declared) => {
+  const { setting, gravity, opens } = declared;
+  expect([null, ...NOTICE_SETTINGS]).toContain(setting);
+  expect(GRAVITIES).toContain(gravity);
+  expect(Object.keys(opens.tab ? TABS : STACK)).toContain(opens.tab ?? opens.screen);
+  expect(sentences.en.notices.kinds).toHaveProperty(kind);
+  expect(NOTICE_ICONS).toHaveProperty(kind);
+  expect(glyphs[NOTICE_ICONS[kind].icon]).toBeDefined();
+  expect(tones).toHaveProperty(NOTICE_ICONS[kind].tone);
 });

@@ -1,3 +1,4 @@
+import { useFreshNotices } from './useNotices';
 import { itemsOf } from './usePagedQuery';
 import { useOpenRequests } from './useRequests';
 import { useSession } from './useSession';
@@ -8,5 +9,10 @@ export function useTabBadges() {
   const { role } = useSession();
   const threads = useThreads({ enabled: role !== 'operator' });
   const requests = useOpenRequests('sharer', { enabled: role === 'sharer' });
-  return { Chats: threads.data?.pages[0].unread ?? 0, Requests: itemsOf(requests).length };
+  const { fresh } = useFreshNotices();
+  return {
+    Chats: threads.data?.pages[0].unread ?? 0,
+    Requests: itemsOf(requests).length,
+    Profile: fresh.length,
+  };
 }

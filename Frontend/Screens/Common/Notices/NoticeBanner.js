@@ -1,3 +1,4 @@
+import { isCallNotice } from '@advice/shared/notices.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import SpringIn from '../../../components/SpringIn';
 import { useNoticeFeed } from '../../../Src/Hooks/useNotices';
 import { radius, size, useStyles } from '../../../Src/Theme';
 import NoticeSummary, { useNoticeWords } from './NoticeSummary';
-import { isShownBy, useOpenNotice } from './noticeSubjects';
+import { useOpenNotice } from './useOpenNotice';
 
 const SHOWN_MS = 5000;
 
@@ -17,11 +18,10 @@ export default function NoticeBanner() {
   const styles = useStyles(build);
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const { banner, attach, dismiss } = useNoticeFeed();
-  useEffect(
-    () => attach((notice) => isShownBy(navigation.getCurrentRoute(), notice)),
-    [attach, navigation],
-  );
+  const { banner, attach, present, dismiss } = useNoticeFeed();
+  useEffect(() => attach(() => navigation.getCurrentRoute()), [attach, navigation]);
+  // Reaching a notice's subject by any other way reads it too.
+  useEffect(() => navigation.addListener('state', present), [present, navigation]);
   return (
     <View aria-live="polite" style={[styles.place, { top: top + size.bar + 8 }]}>
       {banner && <Banner key={banner.notice.id} {...banner} onGone={dismiss} />}
@@ -43,7 +43,7 @@ function Banner({ notice, others, onGone }) {
 
   const open = () => {
     // A caller is waiting, so the way to them never leads through the list.
-    if (others === 0 || notice.kind === 'call_started') openNotice(notice);
+    if (others === 0 || isCallNotice(notice)) openNotice(notice);
     else navigation.navigate('Notices');
     onGone();
   };

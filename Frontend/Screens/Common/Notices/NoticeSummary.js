@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Column, Icon, Row } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { tones, usePalette } from '../../../Src/Theme';
-import { SUBJECTS } from './noticeSubjects';
+import { NOTICE_ICONS } from './noticeIcons';
 
 /** A notice in words: what happened, and the time or school that it concerns. */
 export function useNoticeWords({ kind, data }) {
@@ -23,7 +23,7 @@ export function useNoticeWords({ kind, data }) {
 export default function NoticeSummary({ notice, children }) {
   const palette = usePalette();
   const { title, detail } = useNoticeWords(notice);
-  const { icon, tone } = SUBJECTS[notice.kind];
+  const { icon, tone } = NOTICE_ICONS[notice.kind];
   const { ink, fill } = tones[tone];
   return (
     <Row grow gap={12}>

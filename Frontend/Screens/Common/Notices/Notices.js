@@ -1,5 +1,4 @@
 import { MINUTE } from '@advice/shared/time.js';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -13,19 +12,17 @@ import {
   Tag,
 } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
-import { useNoticeFeed, useNotices } from '../../../Src/Hooks/useNotices';
+import { useNoticeList } from '../../../Src/Hooks/useNotices';
 import { useServerNow } from '../../../Src/Hooks/useServerNow';
 import NoticeSummary from './NoticeSummary';
-import { useOpenNotice } from './noticeSubjects';
+import { useOpenNotice } from './useOpenNotice';
 
 export default function Notices({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useServerNow(MINUTE);
-  const query = useNotices();
+  const { query, newIds } = useNoticeList();
   const open = useOpenNotice();
-  const { fresh, read } = useNoticeFeed();
-  useEffect(() => () => read(), [read]);
 
   const renderItem = ({ item }) => (
     <Panel gap={8} style={styles.row} onPress={() => open(item)}>
@@ -34,7 +31,7 @@ export default function Notices({ navigation }) {
         <AppText variant="caption" color="secondary">
           {format.stamp(item.createdAt, now)}
         </AppText>
-        {fresh.includes(item.id) && <Tag title={t('notices.new')} style={styles.tag} />}
+        {newIds.has(item.id) && <Tag title={t('notices.new')} style={styles.tag} />}
       </Column>
     </Panel>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { confirm, ListRow, Screen, Tag } from '../../../components';
 import OperatorContact from '../../../components/OperatorContact';
-import { useNoticeFeed } from '../../../Src/Hooks/useNotices';
+import { useFreshNotices } from '../../../Src/Hooks/useNotices';
 import { signOut, useSession } from '../../../Src/Hooks/useSession';
 import { useOperatorContact } from '../../../Src/Hooks/useSettings';
 import { useUnsentCount } from '../../../Src/Hooks/useUnsentCount';
@@ -13,7 +13,7 @@ import SharerSection from './SharerSection';
 export default function Profile({ navigation }) {
   const { t } = useTranslation();
   const { role } = useSession();
-  const { fresh } = useNoticeFeed();
+  const { fresh } = useFreshNotices();
   const contact = useOperatorContact();
   const unsent = useUnsentCount();
 

@@ -1,74 +1,83 @@
 import { bookingDeadline } from '@advice/shared/bookingLifecycle.js';
 import { EVENTS } from '@advice/shared/events.js';
+import { GRAVITIES, isCallNotice, isStoredNotice, NOTICE_KINDS } from '@advice/shared/notices.js';
 import { createStore } from '../../../utils/state/createStore';
 
-/** A message's notice is only pushed: the unread count is what remains of it. */
-const isStored = ({ kind }) => kind !== 'message';
-const idsOf = (notices) => notices.filter(isStored).map(({ id }) => id);
+/** An installed app can be older than its server. */
+export const isKnownNotice = ({ kind }) => kind in NOTICE_KINDS;
+
+/** Whether the screen in front shows what the notice would say. A thread has no card for a call. */
+function isShownBy(route, notice) {
+  const { requestId, bookingId } = route?.params ?? {};
+  if (route?.name === 'Call') return bookingId === notice.data.bookingId;
+  return route?.name === 'Thread' && requestId === notice.data.requestId && !isCallNotice(notice);
+}
 
 /**
- * Decides which banner shows. `store` holds `banner`, as `{ notice, others }` or null, and `fresh`,
- * the ids of notices that have been announced and not looked at since.
+ * Decides which banner shows. `store` holds `banner`, as `{ notice, others }` or null.
+ * `freshNotices` is a `createFreshNotices`: showing a banner leaves its notices there.
  */
-export function createNoticeFeed({ connection, fetchUnseen, markSeen, onArrival, isInFront, now }) {
-  const store = createStore({ banner: null, fresh: [] });
-  const known = new Set();
-  let waiting = [];
-  let isOnScreen = null;
+export function createNoticeFeed({ connection, freshNotices, isInFront, now }) {
+  const store = createStore({ banner: null });
+  let messageNotices = [];
+  let currentRoute = null;
 
-  const isRinging = (notice) =>
-    notice?.kind === 'call_started' && now() <= bookingDeadline(notice.data);
+  const isRinging = (notice) => isCallNotice(notice) && now() <= bookingDeadline(notice.data);
 
-  // If this fails, the server lists them again at the next connection, and they are marked then.
-  const settle = (notices) => markSeen(idsOf(notices)).catch(() => {});
+  function gravityOf(notice) {
+    const isOver = isCallNotice(notice) && !isRinging(notice);
+    return GRAVITIES.indexOf(isOver ? 'news' : NOTICE_KINDS[notice.kind].gravity);
+  }
 
-  /** Shows all that is waiting as one banner. Nothing replaces a call, or shows to nobody. */
+  /** The later of two equals. */
+  const graver = (one, later) => (gravityOf(one) > gravityOf(later) ? one : later);
+
+  /** Shows all that is waiting as one banner, once somebody is looking and no graver one is up. */
   function present() {
-    const { banner, fresh } = store.getSnapshot();
-    if (waiting.length === 0 || !isOnScreen || !isInFront() || isRinging(banner?.notice)) return;
-    const news = waiting.filter((notice) => !isOnScreen(notice));
-    settle(waiting);
-    waiting = [];
-    if (news.length === 0) return;
-    const notice = news.findLast(isRinging) ?? news.findLast(isStored) ?? news.at(-1);
-    const others = idsOf(news).filter((id) => id !== notice.id).length;
-    store.set({ banner: { notice, others }, fresh: [...fresh, ...idsOf(news)] });
+    if (!currentRoute || !isInFront()) return;
+    const route = currentRoute();
+    freshNotices.read((notice) => isShownBy(route, notice));
+    messageNotices = messageNotices.filter((notice) => !isShownBy(route, notice));
+
+    // The list shows its own news, but a caller cannot wait to be found there.
+    const needsBanner = (notice) =>
+      !notice.announced && (route?.name !== 'Notices' || isRinging(notice));
+    const stored = freshNotices.store.getSnapshot().fresh.filter(needsBanner);
+    if (stored.length + messageNotices.length === 0) return;
+
+    const notice = [...messageNotices, ...stored].reduce(graver);
+    const shown = store.getSnapshot().banner?.notice;
+    if (shown && graver(shown, notice) === shown) return;
+    messageNotices = [];
+    freshNotices.markAnnounced();
+    store.set({ banner: { notice, others: stored.filter((one) => one !== notice).length } });
   }
 
-  function receive(notices) {
-    const arrived = notices.filter(({ id }) => !known.has(id));
-    for (const { id } of arrived) known.add(id);
-    onArrival(arrived.filter(isStored));
-    waiting = [...waiting, ...arrived].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+  function receive(notice) {
+    if (!isKnownNotice(notice)) return;
+    if (isStoredNotice(notice)) freshNotices.add([notice]);
+    else messageNotices.push(notice);
     present();
-  }
-
-  async function catchUp() {
-    const unseen = await fetchUnseen().catch(() => []);
-    const isWaiting = (id) => waiting.some((notice) => notice.id === id);
-    settle(unseen.filter(({ id }) => known.has(id) && !isWaiting(id)));
-    receive(unseen.reverse());
   }
 
   return {
     store,
     present,
-    /** Banners show from now on. `test(notice)` says whether its subject is in view already. */
-    attach(test) {
-      isOnScreen = test;
+    /** Banners show until the result is called. `getRoute()` gives the screen in front. */
+    attach(getRoute) {
+      currentRoute = getRoute;
       present();
-      return () => (isOnScreen = null);
+      return () => (currentRoute = null);
     },
     dismiss() {
       store.set({ banner: null });
       present();
     },
-    /** One notice has been looked at, or without `id` all of them. */
-    read: (id) => store.set({ fresh: store.getSnapshot().fresh.filter((one) => id && one !== id) }),
     start() {
       const stops = [
-        connection.on(EVENTS.noticeNew, (notice) => receive([notice])),
-        connection.onConnected(catchUp),
+        connection.on(EVENTS.noticeNew, receive),
+        connection.on(EVENTS.noticeSeen, ({ ids }) => freshNotices.drop(ids)),
+        connection.onConnected(() => freshNotices.catchUp().then(present)),
       ];
       return () => stops.forEach((stop) => stop());
     },

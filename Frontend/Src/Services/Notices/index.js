@@ -1,11 +1,15 @@
+import { EVENTS } from '@advice/shared/events.js';
 import { MAX_PAGE_SIZE } from '@advice/shared/limits.js';
-import { focusManager } from '@tanstack/react-query';
+import { isStoredNotice } from '@advice/shared/notices.js';
+import { focusManager, InfiniteQueryObserver } from '@tanstack/react-query';
 import { perAccount } from '../../../utils/state/perAccount';
 import { serverNow } from '../../../utils/network/serverTime';
 import { api } from '../../apiClient';
 import { connectionOf } from '../Connection';
+import { pagedQuery } from '../pagedQuery';
 import { queryKeys } from '../queryKeys';
-import { createNoticeFeed } from './createNoticeFeed';
+import { createFreshNotices } from './createFreshNotices';
+import { createNoticeFeed, isKnownNotice } from './createNoticeFeed';
 
 const OWN_CHILDREN = ['children', 'profile', 'sharer'];
 
@@ -17,37 +21,57 @@ const CONCERNS = {
   proof_requested: OWN_CHILDREN,
 };
 
-export const fetchNotices = (cursor, signal) => api.get('/notices', { params: { cursor }, signal });
+async function fetchPage(params, signal) {
+  const page = await api.get('/notices', { params, signal });
+  return { ...page, items: page.items.filter(isKnownNotice) };
+}
 
 async function fetchUnseen(cursor) {
-  const page = await api.get('/notices', { params: { seen: false, limit: MAX_PAGE_SIZE, cursor } });
+  const page = await fetchPage({ seen: false, limit: MAX_PAGE_SIZE, cursor });
   return page.nextCursor ? [...page.items, ...(await fetchUnseen(page.nextCursor))] : page.items;
 }
 
-async function markSeen(ids) {
-  for (let from = 0; from < ids.length; from += MAX_PAGE_SIZE) {
-    await api.post('/notices/seen', { ids: ids.slice(from, from + MAX_PAGE_SIZE) });
-  }
-}
+export const noticesQuery = () =>
+  pagedQuery({
+    queryKey: queryKeys.notices(),
+    fetchPage: (cursor, signal) => fetchPage({ cursor }, signal),
+    meta: { persist: true },
+  });
 
-export const noticesOf = perAccount((account) =>
+export const freshNoticesOf = perAccount(({ storage }) =>
+  createFreshNotices({
+    storage,
+    fetchUnseen,
+    markSeen: (ids) => api.post('/notices/seen', { ids }),
+  }),
+);
+
+export const noticeFeedOf = perAccount((account) =>
   createNoticeFeed({
     connection: connectionOf(account),
-    fetchUnseen,
-    markSeen,
-    onArrival(notices) {
-      const stale = new Set(notices.flatMap(({ kind }) => ['notices', ...(CONCERNS[kind] ?? [])]));
-      for (const name of stale) {
-        account.queryClient.invalidateQueries({ queryKey: queryKeys[name]() });
-      }
-    },
+    freshNotices: freshNoticesOf(account),
     isInFront: () => focusManager.isFocused(),
     now: serverNow,
   }),
 );
 
+function refreshFor({ queryClient }, { kind }) {
+  for (const name of ['notices', ...(CONCERNS[kind] ?? [])]) {
+    queryClient.invalidateQueries({ queryKey: queryKeys[name]() });
+  }
+}
+
 export function startNotices(account) {
-  const feed = noticesOf(account);
-  const stops = [feed.start(), focusManager.subscribe(feed.present)];
+  const feed = noticeFeedOf(account);
+  const stops = [
+    feed.start(),
+    connectionOf(account).on(
+      EVENTS.noticeNew,
+      (one) => isStoredNotice(one) && refreshFor(account, one),
+    ),
+    focusManager.subscribe(feed.present),
+    // Keeps the list on the device, whether or not it is opened.
+    new InfiniteQueryObserver(account.queryClient, noticesQuery()).subscribe(() => {}),
+  ];
   return () => stops.forEach((stop) => stop());
 }
