@@ -7,6 +7,7 @@ export default [
   {
     name: EVENTS.callCheckIn,
     schema: callCheckInSchema,
+    duringOutage: true,
     handle: ({ context, actor, payload }) => takeCheckIn(context, actor, payload),
   },
   {

@@ -1,13 +1,16 @@
-import { seatSchema } from '#shared/schemas/calls.js';
+import { leaveSchema, seatSchema } from '#shared/schemas/calls.js';
 import { joinCall, leaveCall } from '../Services/Calls/seats.js';
 
-const onSeat = (path, act) => ({
+const onSeat = (path, body, act) => ({
   method: 'post',
   path,
   access: 'member',
-  body: seatSchema,
-  handle: ({ context, actor, params, body, hostname }) =>
-    act(context, actor, { bookingId: params.id, seatId: body.seatId, hostname }),
+  body,
+  handle: ({ context, actor, params, body: seat, hostname }) =>
+    act(context, actor, { ...seat, bookingId: params.id, hostname }),
 });
 
-export default [onSeat('/bookings/:id/join', joinCall), onSeat('/bookings/:id/leave', leaveCall)];
+export default [
+  onSeat('/bookings/:id/join', seatSchema, joinCall),
+  onSeat('/bookings/:id/leave', leaveSchema, leaveCall),
+];

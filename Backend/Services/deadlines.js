@@ -4,7 +4,7 @@ import { asRefusal } from '../utils/network/asRefusal.js';
 import { pingDatabase } from '../utils/database/database.js';
 import { repeat } from '../utils/time/repeat.js';
 import { atomically } from '../utils/database/transactions.js';
-import { bookingClosure } from './Bookings/transitionBooking.js';
+import { callClosure } from './Calls/callClosure.js';
 import { threadSummary } from './Threads/threadSummaries.js';
 import { gradeRollover } from './Children/gradeRollover.js';
 import { requestExpiry } from './Requests/answerRequest.js';
@@ -15,7 +15,7 @@ import { arrivalNews } from './Listing/arrivals.js';
  * `{ model, due(now) → filter, act(context, record) }`, and acting makes the record no longer due.
  * `perSweep` keeps a job with many records due at once from holding up the others.
  */
-const JOBS = [requestExpiry, bookingClosure, gradeRollover, arrivalNews, threadSummary];
+const JOBS = [requestExpiry, callClosure, gradeRollover, arrivalNews, threadSummary];
 
 async function runJob(context, { model, due, act, perSweep = 0 }) {
   const records = model.find(due(context.clock.now()), '_id').limit(perSweep);

@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { EVENTS } from '#shared/events.js';
 import { MINUTE, SECOND, toMs } from '#shared/time.js';
+import { reshapeCalls } from '../Migrations/format2/reshapeCalls.js';
+import Booking from '../Models/Booking.js';
 import Notice from '../Models/Notice.js';
 import Payout from '../Models/Payout.js';
 import { pingCallers } from '../Services/Calls/pings.js';
-import { dueCall, reportFor, takeSeat } from './support/calls.js';
+import { dueCall, checkInFor, takeSeat } from './support/calls.js';
 import { startServerProcess } from './support/serverProcess.js';
 import {
   bookedCall,
@@ -74,8 +76,8 @@ test('signals pass between the two seats, and from nobody else', async () => {
   const signal = { ...theirs, lineId: 'x', signal: OFFER };
   assert.equal((await stranger.ask(EVENTS.callSignal, signal)).error.code, 'not_found');
   assert.equal((await sharer.socket.ask(EVENTS.callSignal, signal)).error.code, 'not_in_call');
-  const report = await stranger.ask(EVENTS.callCheckIn, { ...theirs, hearing: true });
-  assert.equal(report.error.code, 'not_found');
+  const checkIn = await stranger.ask(EVENTS.callCheckIn, { ...theirs, hearing: true });
+  assert.equal(checkIn.error.code, 'not_found');
   assert.equal((await asker.signal({ type: 'text', sdp: 'hi' })).error.code, 'invalid_input');
 
   await asker.signal(OFFER);
@@ -92,15 +94,15 @@ test('signals pass between the two seats, and from nobody else', async () => {
 
 test('299 seconds leave the call live; a rejoin adds the last one, and it pays once', async () => {
   const { asker, booking, seats, read, payouts } = await seatedPair();
-  await reportFor(server, seats, 299);
+  await checkInFor(server, seats, 299);
   const left = await seats[0].leave();
   assert.deepEqual([left.status, left.actualSeconds], ['live', 299]);
-  assert.equal((await seats[1].report(false)).other, null);
+  assert.equal((await seats[1].checkIn(false)).other, null);
 
   // Past the window for starting, and inside the 30 minutes.
   await server.travel({ by: 15 * MINUTE });
   const again = [await takeSeat(server, asker, booking), seats[1]];
-  await reportFor(server, again, 1);
+  await checkInFor(server, again, 1);
   await Promise.all([...again, ...again].map((seat) => seat.leave()));
 
   const ended = await read();
@@ -116,8 +118,8 @@ test('299 seconds leave the call live; a rejoin adds the last one, and it pays o
 test('one side alone counts nothing, even from two devices', async () => {
   const { sharer, booking, seats, read, payouts } = await seatedPair();
   const secondDevice = await takeSeat(server, sharer, booking);
-  await seats[0].report();
-  await reportFor(server, [seats[1], secondDevice], 310);
+  await seats[0].checkIn();
+  await checkInFor(server, [seats[1], secondDevice], 310);
   assert.equal((await secondDevice.leave()).status, 'live');
   await server.travel(toMs(booking.startAt) + 15 * MINUTE + 1);
   const { status, actualSeconds, connectedAt } = await read();
@@ -127,12 +129,12 @@ test('one side alone counts nothing, even from two devices', async () => {
 
 test('a second device takes the seat over, and the first can neither count nor end', async () => {
   const { asker, booking, seats, read } = await seatedPair();
-  await reportFor(server, seats, 300);
+  await checkInFor(server, seats, 300);
   const tablet = await takeSeat(server, asker, booking);
-  await reportFor(server, [...seats, tablet], 20);
-  assert.equal((await seats[0].report(false)).seated, false);
+  await checkInFor(server, [...seats, tablet], 20);
+  assert.equal((await seats[0].checkIn(false)).seated, false);
   assert.equal((await seats[0].leave()).status, 'live');
-  assert.equal((await seats[1].report()).other.seatId, tablet.seatId);
+  assert.equal((await seats[1].checkIn()).other.seatId, tablet.seatId);
   assert.equal((await read()).actualSeconds, 320);
 });
 
@@ -143,12 +145,12 @@ test('the 30 minutes run from first connecting, and then the seconds decide', as
   ]) {
     const { booking, seats, read } = await seatedPair();
     await server.travel({ by: 14 * MINUTE });
-    await reportFor(server, seats, seconds);
+    await checkInFor(server, seats, seconds);
     await server.travel(toMs(booking.startAt) + 44 * MINUTE);
     assert.equal((await read()).status, 'live');
     await server.travel({ by: 1 });
     await seats[1].socket.hears(EVENTS.bookingUpdated, ({ status }) => status === outcome);
-    assert.equal((await seats[0].report()).booking.actualSeconds, seconds);
+    assert.equal((await seats[0].checkIn()).booking.actualSeconds, seconds);
   }
 });
 
@@ -163,7 +165,7 @@ test('with each side on its own server process, the count and the payout are the
   ]);
   for (let step = 0; step <= 30; step += 1) {
     await second.keepUp();
-    await Promise.all([...seats, ...seats].map((seat) => seat.report()));
+    await Promise.all([...seats, ...seats].map((seat) => seat.checkIn()));
     server.clock.advance(10 * SECOND);
   }
   for (const left of await Promise.all(seats.map((seat) => seat.leave()))) {
@@ -172,17 +174,53 @@ test('with each side on its own server process, the count and the payout are the
   assert.equal(await Payout.countDocuments({ bookingId: booking.id }), 1);
 });
 
+test('talk that the server missed counts once both have told of it, even on leaving', async () => {
+  const { booking, seats, read, payouts } = await seatedPair();
+  const start = toMs(booking.startAt);
+  await checkInFor(server, seats, 280);
+  server.clock.advance(25 * SECOND);
+  const everything = [[0, start + 30 * MINUTE]];
+  await seats[0].checkIn(true, everything);
+  assert.equal((await seats[0].leave(everything)).actualSeconds, 280);
+
+  server.clock.advance(MINUTE);
+  await seats[1].leave([[start + 285 * SECOND, start + 400 * SECOND]]);
+  const { status, actualSeconds, connectedAt } = await read();
+  assert.deepEqual([status, actualSeconds, connectedAt], ['completed', 300, booking.startAt]);
+  assert.equal((await payouts()).length, 1);
+});
+
+test('a call that was live in format 1 goes on, and none of it is counted again', async () => {
+  const { booking, seats, read } = await seatedPair();
+  const start = toMs(booking.startAt);
+  const at = (seconds) => start + seconds * SECOND;
+  const [asker, sharer] = seats.map(({ seatId }, side) => ({
+    id: seatId,
+    reportedAt: at(100 + side),
+    hearing: true,
+    heard: [[at(60), at(100 + side)]],
+  }));
+  const call = { asker, sharer, connectedMs: 90 * SECOND, connectedAt: start, version: 9 };
+  await Booking.updateOne({ _id: booking.id }, { call, connectedAt: start, actualSeconds: 90 });
+  await reshapeCalls(Booking.db.db);
+  await reshapeCalls(Booking.db.db);
+
+  server.clock.set(at(105));
+  for (const seat of seats) await seat.checkIn(true, [[start, at(105)]]);
+  assert.equal((await read()).actualSeconds, 95);
+});
+
 test('a restart keeps the seats and every counted second', async () => {
   const { asker, sharer, booking, seats, read } = await seatedPair();
-  await reportFor(server, seats, 45);
+  await checkInFor(server, seats, 45);
   await server.restart(() => server.clock.advance(60 * SECOND));
   const back = await Promise.all(
     [asker, sharer].map(async (person, side) => {
       const socket = await connect(server, person);
-      const report = { bookingId: booking.id, seatId: seats[side].seatId, hearing: true };
-      return { report: () => socket.ask(EVENTS.callCheckIn, report) };
+      const checkIn = { bookingId: booking.id, seatId: seats[side].seatId, hearing: true };
+      return { checkIn: () => socket.ask(EVENTS.callCheckIn, checkIn) };
     }),
   );
-  await reportFor(server, back, 15);
+  await checkInFor(server, back, 15);
   assert.equal((await read()).actualSeconds, 60);
 });

@@ -7,7 +7,7 @@ import Child from '../Models/Child.js';
 import Payout from '../Models/Payout.js';
 import Proof from '../Models/Proof.js';
 import User from '../Models/User.js';
-import { dueCall, reportFor, takeSeat } from './support/calls.js';
+import { dueCall, checkInFor, takeSeat } from './support/calls.js';
 import { startFaultyProxy } from './support/faultyProxy.js';
 import { assertRulesHold } from './support/invariants.js';
 import { childAwaitingVerification } from './support/proofs.js';
@@ -41,7 +41,7 @@ after(async () => {
 async function completing() {
   const { asker, sharer, booking } = await dueCall(server);
   const seats = [await takeSeat(server, asker, booking), await takeSeat(server, sharer, booking)];
-  await reportFor(server, seats, 300);
+  await checkInFor(server, seats, 300);
   return {
     act: (via) => via(asker).post(`/bookings/${booking.id}/leave`, { seatId: seats[0].seatId }),
     parts: async () => [

@@ -96,7 +96,7 @@ describe('two processes with MONGO_URI and REDIS_URL', { skip: skipWithoutRedis 
     assert.deepEqual((await mine.socket.hears(EVENTS.callSignal)).signal, answer);
 
     for (let seconds = 0; seconds <= 300; seconds += 10) {
-      await Promise.all([mine.report(), theirs.report()]);
+      await Promise.all([mine.checkIn(), theirs.checkIn()]);
       server.clock.advance(10 * SECOND);
       await second.keepUp();
     }

@@ -1,6 +1,7 @@
 import { EVENTS } from '@advice/shared/events.js';
 import { MINUTE } from '@advice/shared/time.js';
 import { Vibration } from 'react-native';
+import { createHearingRecord } from '../Src/Services/Call/createHearingRecord';
 import { createPeer } from '../Src/Services/Call/createPeer';
 import { runSeat } from '../Src/Services/Call/runSeat';
 
@@ -16,7 +17,12 @@ async function seated() {
   const world = { flowing: true, connected: true, claims: [], peers: [], shown: null, over: null };
   createPeer.mockImplementation(() => {
     let packets = 0;
-    const packetsReceived = async () => (packets += world.flowing ? 25 : 0);
+    let lookedAt = Date.now();
+    async function packetsReceived() {
+      if (world.flowing) packets += Math.max(1, (Date.now() - lookedAt) / 20);
+      lookedAt = Date.now();
+      return packets;
+    }
     world.peers.push({ packetsReceived, offer: jest.fn(), close: jest.fn() });
     return world.peers.at(-1);
   });
@@ -25,9 +31,10 @@ async function seated() {
     isConnected: () => world.connected,
     on: (event, listener) => (listeners[event] = listener) && (() => {}),
     onConnected: () => () => {},
-    async ask(_event, { hearing }) {
+    async ask(_event, { hearing, heard }) {
       if (!world.connected) throw new Error('offline');
       world.claims.push(hearing);
+      world.heard = heard;
       const other = { seatId: 'theirs', present: true, hearing: true };
       return { now: Date.now(), booking, seated: true, other };
     },
@@ -36,6 +43,7 @@ async function seated() {
     connection,
     seatId: 'mine',
     joined: { booking },
+    record: createHearingRecord(),
     onChange: (state) => (world.shown = state),
     onOver(why) {
       world.over = why;
@@ -82,6 +90,25 @@ test('a silence that could not be told is told before hearing is claimed again',
   await ping(0);
   await ping();
   expect(world.claims).toEqual([false, true]);
+});
+
+test('what was heard while the server was away is told afterwards, without the silence', async () => {
+  const { world, ping } = await seated();
+  await ping(0);
+  const start = Date.now();
+  world.connected = false;
+  await jest.advanceTimersByTimeAsync(20_000);
+  world.flowing = false;
+  await jest.advanceTimersByTimeAsync(5000);
+  // The last 30 s pass behind a locked screen.
+  Object.assign(world, { flowing: true, connected: true });
+  await ping(30_000);
+  expect(world.heard).toEqual([
+    [start, start + 20_000],
+    [start + 25_000, start + 55_000],
+  ]);
+  await ping();
+  expect(world.heard).toEqual([[start + 55_000, start + 57_000]]);
 });
 
 test('cut off from the server, the app still hangs up at 30 minutes', async () => {

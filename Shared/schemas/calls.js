@@ -1,12 +1,18 @@
 import { z } from 'zod';
-import { clientId, recordId } from '../fields.js';
+import { clientId, recordId, setOf } from '../fields.js';
+import { MAX_STRETCHES } from '../stretches.js';
 
 /** The app makes a new `seatId` at each press of Start talk. */
 export const seatSchema = z.object({ seatId: clientId });
 
+const instant = z.int().min(0);
+const heard = setOf(z.tuple([instant, instant]), MAX_STRETCHES).default([]);
+
+export const leaveSchema = seatSchema.extend({ heard });
+
 const inSeat = seatSchema.extend({ bookingId: recordId });
 
-export const callCheckInSchema = inSeat.extend({ hearing: z.boolean() });
+export const callCheckInSchema = inSeat.extend({ hearing: z.boolean(), heard });
 
 const description = z.object({ type: z.enum(['offer', 'answer']), sdp: z.string().max(16_000) });
 

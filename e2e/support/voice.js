@@ -96,7 +96,7 @@ export const openMicrophones = (page) =>
 
 /**
  * Moves the server's clock through a connected call until it has counted `minutes` more. Each step
- * waits for both apps' real reports, so without audio this fails.
+ * waits for both apps' real check-ins, so without audio this fails.
  */
 export async function talkFor(server, bookingId, minutes) {
   const read = async () => (await Booking.findOne({ _id: bookingId })).call;
@@ -112,7 +112,7 @@ export async function talkFor(server, bookingId, minutes) {
     await pingCallers(server.context);
     call = await eventually(async () => {
       const latest = await read();
-      return [latest.asker, latest.sharer].every((seat) => seat.reportedAt >= steppedAt) && latest;
+      return [latest.asker, latest.sharer].every((seat) => seat.checkedInAt >= steppedAt) && latest;
     });
   }
 }

@@ -1,3 +1,4 @@
 import { dropSignals } from './dropSignals.js';
+import { reshapeCalls } from './reshapeCalls.js';
 
-export default [dropSignals];
+export default [dropSignals, reshapeCalls];

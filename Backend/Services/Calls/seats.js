@@ -1,4 +1,4 @@
-import { countsAsCall } from '#shared/bookingLifecycle.js';
+import { bookingDeadline, countsAsCall } from '#shared/bookingLifecycle.js';
 import { SLOT_LENGTH, TALK_CLOSES_AFTER } from '#shared/limits.js';
 import { roleIn } from '#shared/requestLifecycle.js';
 import { toMs } from '#shared/time.js';
@@ -10,7 +10,8 @@ import { ownBooking } from '../Bookings/ownBookings.js';
 import { tellOfBooking } from '../Bookings/publishBooking.js';
 import { transitionBooking } from '../Bookings/transitionBooking.js';
 import { pingPeople } from './pings.js';
-import { NEW_CALL, newSeat } from './tally.js';
+import { fullyCounted, storeCall } from './storeCall.js';
+import { NEW_CALL, newSeat, tallyHeard } from './tally.js';
 
 /** Whether the call is on, and this device is the one that its person is taking it on. */
 export const holdsSeat = (booking, userId, seatId) =>
@@ -35,8 +36,8 @@ function iceServers({ turnUrls, turnSecret, relayPort }, booking, userId, hostna
 /** Start talk. The seat goes to the device that pressed last, and the one before hangs up. */
 export async function joinCall(context, actor, { bookingId, seatId, hostname }) {
   const booking = await atomically(async () => {
-    const before = await ownBooking(actor, bookingId);
-    const call = withSeat(before, actor.id, newSeat(seatId));
+    const before = await fullyCounted(context, await ownBooking(actor, bookingId));
+    const call = withSeat(before, actor.id, newSeat(seatId, context.clock.now()));
     const seated = await Booking.change(
       { _id: bookingId },
       { call, actualSeconds: before.actualSeconds ?? 0, $addToSet: { joined: actor.id } },
@@ -62,12 +63,19 @@ export async function joinCall(context, actor, { bookingId, seatId, hostname }) 
 }
 
 /** End. A call that is long enough completes; a shorter one stays live, with this seat free. */
-export async function leaveCall(context, actor, { bookingId, seatId }) {
+export async function leaveCall(context, actor, { bookingId, seatId, heard }) {
   const booking = await atomically(async () => {
     const before = await ownBooking(actor, bookingId);
     if (!holdsSeat(before, actor.id, seatId)) return before;
-    if (countsAsCall(before.actualSeconds)) return transitionBooking(context, before, 'complete');
-    return Booking.change({ _id: bookingId }, { call: withSeat(before, actor.id, null) });
+    const call = tallyHeard(before.call, {
+      role: roleIn(before, actor.id),
+      heard,
+      now: context.clock.now(),
+      deadline: bookingDeadline(before),
+    });
+    const counted = await storeCall(context, before, call);
+    if (countsAsCall(counted.actualSeconds)) return transitionBooking(context, counted, 'complete');
+    return Booking.change({ _id: bookingId }, { call: withSeat(counted, actor.id, null) });
   });
   pingPeople(context, booking, booking.participants);
   return bookingView(actor.id, booking);

@@ -1,51 +1,59 @@
+import { lengthOf, MAX_STRETCHES, overlap, unite } from '#shared/stretches.js';
 import { SECOND } from '#shared/time.js';
 
 /** Check-ins further apart than this say nothing about the time between them. */
 export const CHECK_IN_GAP = 10 * SECOND;
 
-// A booking's `call` is `{ asker, sharer, connectedMs, connectedAt }`, in epoch milliseconds. Each
-// side has one seat, whatever its devices: `{ id, reportedAt, hearing, heard }`, where `heard`
-// lists the latest `[from, to]` stretches in which it heard the other.
+// A booking's `call`, in epoch milliseconds. Each side has one seat, whatever its devices, and a
+// list in `heard` of the latest stretches in which it heard the other. The list outlasts the seat,
+// since the other side may vouch for the same time later.
 
 export const NEW_CALL = {
   asker: null,
   sharer: null,
+  heard: { asker: [], sharer: [] },
   connectedMs: 0,
   connectedAt: null,
   version: 0,
 };
 
-export const newSeat = (id) => ({ id, reportedAt: null, hearing: false, heard: [] });
+export const newSeat = (id, now) => ({ id, vouchesFrom: now, checkedInAt: null, hearing: false });
 
 export const otherRole = (role) => (role === 'asker' ? 'sharer' : 'asker');
 
 export const isPresent = (seat, now) =>
-  Boolean(seat?.reportedAt) && now - seat.reportedAt <= CHECK_IN_GAP;
+  Boolean(seat?.checkedInAt) && now - seat.checkedInAt <= CHECK_IN_GAP;
 
-/** Stretches that touch become one, and those that no later check-in can overlap are dropped. */
-function withStretch(heard, [from, to]) {
-  const start = heard.at(-1)?.[1] === from ? heard.at(-1)[0] : from;
-  return [...heard.filter(([, end]) => end < start && end > to - CHECK_IN_GAP), [start, to]];
-}
+/** Two check-ins in a row that say `hearing` vouch for the time between them. */
+export const heardSince = (before, { hearing, now }) =>
+  hearing && before?.hearing && isPresent(before, now) ? [[before.checkedInAt, now]] : [];
 
 /**
- * The call after one side's check-in. Two check-ins in a row that say `hearing` vouch for the time
- * between them, and time is counted when the second side vouches for it.
+ * The call after one seat vouches for the stretches in `heard`. Time is counted when the second side
+ * vouches for it, and once only, however often either repeats it.
  */
-export function tallyCheckIn(call, { role, hearing, now, deadline }) {
-  const before = call[role];
-  // Two processes' clocks may disagree a little, and a seat's time never runs backwards.
-  const seat = { ...before, hearing, reportedAt: Math.max(now, before.reportedAt) };
-  if (!hearing || !before.hearing || !isPresent(before, now)) return { ...call, [role]: seat };
-
-  const [from, to] = [before.reportedAt, seat.reportedAt];
-  const shared = (call[otherRole(role)]?.heard ?? [])
-    .map(([start, end]) => [Math.max(start, from), Math.min(end, to, deadline)])
-    .filter(([start, end]) => start < end);
+export function tallyHeard(call, { role, heard, now, deadline }) {
+  const seat = call[role];
+  const [before, theirs] = [call.heard[role], call.heard[otherRole(role)]];
+  const credible = overlap(unite(heard), [[seat.vouchesFrom, Math.min(now, deadline)]]);
+  const after = unite([...before, ...credible]);
+  const shared = overlap(after, theirs);
+  // What is dropped from the list may have been counted, so it can never be vouched for again.
+  const droppedUntil = after.at(-MAX_STRETCHES - 1)?.[1] ?? 0;
   return {
     ...call,
-    [role]: { ...seat, heard: withStretch(seat.heard, [from, to]) },
-    connectedMs: shared.reduce((sum, [start, end]) => sum + end - start, call.connectedMs),
+    [role]: { ...seat, vouchesFrom: Math.max(seat.vouchesFrom, droppedUntil) },
+    heard: { ...call.heard, [role]: after.slice(-MAX_STRETCHES) },
+    connectedMs: call.connectedMs + lengthOf(shared) - lengthOf(overlap(before, theirs)),
     connectedAt: call.connectedAt ?? shared[0]?.[0] ?? null,
   };
+}
+
+/** The call after a check-in that arrived at `now`. */
+export function tallyCheckIn(call, { role, hearing, heard = [], now, deadline }) {
+  const before = call[role];
+  // One that waited for the database may have been overtaken.
+  const seat = now < before.checkedInAt ? before : { ...before, hearing, checkedInAt: now };
+  const vouched = [...heard, ...heardSince(before, { hearing, now })];
+  return tallyHeard({ ...call, [role]: seat }, { role, heard: vouched, now, deadline });
 }

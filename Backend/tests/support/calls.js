@@ -21,18 +21,19 @@ export async function takeSeat(server, person, { id: bookingId }, url) {
     ...joined,
     seatId,
     socket,
-    report: (hearing = true) => socket.ask(EVENTS.callCheckIn, { bookingId, seatId, hearing }),
+    checkIn: (hearing = true, heard) =>
+      socket.ask(EVENTS.callCheckIn, { bookingId, seatId, hearing, heard }),
     signal: (signal) => socket.ask(EVENTS.callSignal, { bookingId, seatId, lineId: 'a', signal }),
-    leave: () => succeeds(person.post(`/bookings/${bookingId}/leave`, { seatId })),
+    leave: (heard) => succeeds(person.post(`/bookings/${bookingId}/leave`, { seatId, heard })),
   };
 }
 
-/** Passes `seconds` on the server's clock, while each of `seats` reports that it hears. */
-export async function reportFor(server, seats, seconds) {
-  const reportAll = () => Promise.all(seats.map((seat) => seat.report()));
-  await reportAll();
+/** Passes `seconds` on the server's clock, while each of `seats` checks in as hearing. */
+export async function checkInFor(server, seats, seconds) {
+  const checkInAll = () => Promise.all(seats.map((seat) => seat.checkIn()));
+  await checkInAll();
   for (let left = seconds * SECOND; left > 0; left -= CHECK_IN_GAP) {
     server.clock.advance(Math.min(left, CHECK_IN_GAP));
-    await reportAll();
+    await checkInAll();
   }
 }

@@ -3,7 +3,7 @@ import { logEvent } from '../../../utils/state/deviceLog';
 import { createPeer } from './createPeer';
 
 /** In milliseconds. ICE itself takes 7 s to notice a dead relay. */
-const SILENCE = 2000;
+export const SILENCE = 2000;
 const REDIAL_AFTER = 4000;
 const TIME_TO_CONNECT = 10_000;
 
@@ -11,7 +11,7 @@ const TIME_TO_CONNECT = 10_000;
  * Keeps one peer open to the other seat. The asker alone dials, so offers never cross, and a new
  * peer answers every mishap: a drop, a change of network, a reload, a restarted relay.
  */
-export function createDialler({ dials, send, ...peerOptions }) {
+export function createDialler({ dials, send, onPackets, ...peerOptions }) {
   let peer = null;
   let heardAt = -Infinity;
   let wasHeardAt = 0;
@@ -46,6 +46,7 @@ export function createDialler({ dials, send, ...peerOptions }) {
       const asked = peer;
       const packets = (await asked?.packetsReceived()) ?? 0;
       if (packets > asked?.packets) {
+        onPackets(packets - asked.packets);
         asked.packets = packets;
         heardAt = Date.now();
       }

@@ -13,6 +13,7 @@ import { perAccount } from '../../../utils/state/perAccount';
 import { api } from '../../apiClient';
 import { connectionOf } from '../Connection';
 import { queryKeys } from '../queryKeys';
+import { createHearingRecord } from './createHearingRecord';
 import { runSeat } from './runSeat';
 
 /**
@@ -20,6 +21,9 @@ import { runSeat } from './runSeat';
  * `over` says why: left, ended, timeUp, moved (to another device) or microphone (it went away).
  */
 const NO_CALL = { booking: null, phase: null, over: null, stuck: false, muted: false };
+
+/** In milliseconds. A server whose database is away keeps the connection, so none comes anew. */
+const LEAVE_AGAIN_AFTER = 3000;
 
 /** The account's one call. It lives outside React, so that it goes on under other screens. */
 export const callOf = perAccount((account) => {
@@ -51,21 +55,26 @@ export const callOf = perAccount((account) => {
   }
 
   /** The server hears of it as soon as it can, so the other side is not left waiting. */
-  function leave(bookingId, seatId) {
-    return api.post(`/bookings/${bookingId}/leave`, { seatId }).catch(({ code }) => {
+  function leave(seat) {
+    const { bookingId, seatId, record } = seat;
+    const body = { seatId, heard: record.untold() };
+    return api.post(`/bookings/${bookingId}/leave`, body).catch(({ code }) => {
       if (code === 'cancelled') return;
       logEvent('call', 'leave failed', code);
-      const stop = connection.onConnected(() => {
+      const timer = code === 'unavailable' && setTimeout(again, LEAVE_AGAIN_AFTER);
+      const stop = connection.onConnected(again);
+      function again() {
+        clearTimeout(timer);
         stop();
-        leave(bookingId, seatId);
-      });
+        leave(seat);
+      }
     });
   }
 
   /** The audio stops at once, whatever the server then says. */
   async function end(bookingId) {
     if (current?.bookingId !== bookingId) return;
-    const leaving = leave(bookingId, current.seatId);
+    const leaving = leave(current);
     stopAudio();
     show({ phase: 'ending' });
     const booking = connection.isConnected() ? await leaving : undefined;
@@ -89,14 +98,15 @@ export const callOf = perAccount((account) => {
       speaker: !canChooseSpeaker,
     });
     track.addEventListener('ended', lost);
+    const record = createHearingRecord();
     const stops = [
-      runSeat({ connection, seatId, joined, microphone, onChange: show, onOver: finish }),
+      runSeat({ connection, seatId, joined, microphone, record, onChange: show, onOver: finish }),
       () => track.removeEventListener('ended', lost),
       () => closeMicrophone(microphone),
       routeCallAudio(),
       keepCallAlive(notification),
     ];
-    current = { bookingId, seatId, track, stops };
+    current = { bookingId, seatId, track, record, stops };
   }
 
   return {

@@ -23,13 +23,14 @@ function phaseOf({ hearing, connected, other, booking }) {
  * This device's part in a call that it has joined: it answers the server's pings with check-ins, and
  * keeps a peer open. `onOver(why, booking)` asks to be stopped. Gives the function that stops it.
  */
-export function runSeat({ connection, seatId, joined, microphone, onChange, onOver }) {
+export function runSeat({ connection, seatId, joined, microphone, record, onChange, onOver }) {
   let { booking } = joined;
   const seat = { bookingId: booking.id, seatId };
   const dialler = createDialler({
     dials: booking.role === 'asker',
     rtcConfiguration: joined.rtcConfiguration,
     microphone,
+    onPackets: record.notePackets,
     send: (message) => connection.ask(EVENTS.callSignal, { ...seat, ...message }),
   });
   let other;
@@ -66,13 +67,15 @@ export function runSeat({ connection, seatId, joined, microphone, onChange, onOv
     const number = ++checkInsSent;
     const claim = hearing && !gapUntold;
     claimedHearing ||= claim;
+    const heard = record.untold();
     // The next ping asks again.
     const answer = await connection
-      .ask(EVENTS.callCheckIn, { ...seat, hearing: claim })
+      .ask(EVENTS.callCheckIn, { ...seat, hearing: claim, heard })
       .catch(logFailure('call', 'check-in'));
     if (!answer || stopped || number < answered.number) return;
     answered = { number, at: Date.now() };
     if (!claim && number === checkInsSent) claimedHearing = gapUntold = false;
+    record.forget(heard);
     noteServerTime(answer.now);
     booking = { ...booking, ...answer.booking };
     if (!answer.seated) return onOver(holdsTime(booking) ? 'moved' : 'ended', booking);
