@@ -1,31 +1,63 @@
-import sharp from 'sharp';
-import { Refusal } from '#shared/errors.js';
-import { PROOF_MAX_PIXELS, PROOF_MAX_SIDE } from '#shared/limits.js';
-import { imageKind, proofWidth } from '#shared/proofImage.js';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Refusal, refuseIf } from '#shared/errors.js';
+import { imageKind } from '#shared/proofImage.js';
+import { SECOND } from '#shared/time.js';
+import { createBoundedQueue } from '../../utils/work/boundedQueue.js';
 
-// Its cache would keep people's documents in memory, and no image is read twice.
-sharp.cache(false);
+// Images are decoded one at a time, in a process of their own. A decoder cannot be interrupted, and
+// a small JPEG can hold minutes of work, but a process can be ended, which also frees its memory.
 
-function refuseAsDamaged() {
-  throw new Refusal('damaged_image');
+const TIME_FOR_ONE = 20 * SECOND;
+const KEPT_IDLE = 30 * SECOND;
+/** Each holds its upload of up to 10 MB. */
+export const MAX_IMAGES_WAITING = 12;
+
+const inTurn = createBoundedQueue({ running: 1, waiting: MAX_IMAGES_WAITING });
+let decoder = null;
+let idleTimer;
+
+function startDecoder() {
+  const program = new URL('imageProcess.js', import.meta.url);
+  const child = fork(program, { execArgv: [], serialization: 'advanced' });
+  child.unref();
+  child.channel?.unref();
+  return child;
+}
+
+function endDecoder() {
+  decoder.kill('SIGKILL');
+  decoder = null;
+}
+
+async function decode(bytes, patienceMs) {
+  clearTimeout(idleTimer);
+  if (!decoder?.connected) decoder = startDecoder();
+  const abandoned = new AbortController();
+  const { signal } = abandoned;
+  try {
+    decoder.send(bytes);
+    const [answer] = await Promise.race([
+      once(decoder, 'message', { signal }),
+      once(decoder, 'exit', { signal }).then(() => refuseIf('unavailable')),
+      sleep(patienceMs, null, { signal }).then(() => refuseIf('too_many_pixels')),
+    ]);
+    idleTimer = setTimeout(endDecoder, KEPT_IDLE).unref();
+    return answer;
+  } catch (error) {
+    endDecoder();
+    throw error;
+  } finally {
+    abandoned.abort();
+  }
 }
 
 /** An upload as an upright sRGB JPEG on white, with none of its metadata. */
-export async function cleanImage(bytes) {
+export async function cleanImage(bytes, { patienceMs = TIME_FOR_ONE } = {}) {
   // Checked first, so that none of sharp's other decoders (SVG, TIFF, HEIF) ever sees an upload.
   if (!imageKind(bytes)) throw new Refusal('unsupported_image');
-
-  // Some phones write JPEGs that draw warnings, so only missing data is a failure.
-  const image = sharp(bytes, { failOn: 'truncated', limitInputPixels: false });
-  const { width, height } = (await image.metadata().catch(refuseAsDamaged)).autoOrient;
-  if (width * height > PROOF_MAX_PIXELS || Math.max(width, height) > PROOF_MAX_SIDE) {
-    throw new Refusal('too_many_pixels');
-  }
-  return image
-    .autoOrient()
-    .resize({ width: proofWidth({ width, height }) })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
-    .toBuffer()
-    .catch(refuseAsDamaged);
+  const { jpeg, problem } = await inTurn(() => decode(bytes, patienceMs));
+  refuseIf(problem);
+  return jpeg;
 }

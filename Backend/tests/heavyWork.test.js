@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { stat } from 'node:fs/promises';
+import { test } from 'node:test';
+import { crc32 } from 'node:zlib';
+import bcryptHere from 'bcryptjs';
+import sharp from 'sharp';
+import { startRelay } from '../Embedded/Relay/relay.js';
+import { decodeMessage, encodeMessage, Kind, Method } from '../Embedded/Relay/stun.js';
+import { bcrypt, MAX_HASHES } from '../Services/Accounts/hashing.js';
+import { cleanImage, MAX_IMAGES_WAITING } from '../Services/Children/cleanImage.js';
+
+const CHEAPEST = 4;
+
+const blank = (width, height, channels = 3) =>
+  sharp({ create: { width, height, channels, background: 'white' } });
+
+/** What became of each: `done`, or its refusal's code. */
+const outcomes = async (tries) =>
+  (await Promise.allSettled(tries)).map(({ reason }) => reason?.code ?? 'done');
+
+test('hashing leaves the event loop idle, and reads the hashes that bcryptjs made', async () => {
+  const stored = bcryptHere.hashSync('right', 10);
+  const before = performance.eventLoopUtilization();
+  const guesses = ['right', 'wrong', 'right', ''].map((guess) => bcrypt.compare(guess, stored));
+  assert.deepEqual(await Promise.all(guesses), [true, false, true, false]);
+  assert.ok(performance.eventLoopUtilization(before).utilization < 0.5);
+});
+
+test('one hash more than can wait is refused, and a fault ends no thread', async () => {
+  const tries = Array.from({ length: MAX_HASHES + 1 }, () => bcrypt.hash('text', CHEAPEST));
+  assert.deepEqual(await outcomes(tries), [...Array(MAX_HASHES).fill('done'), 'unavailable']);
+  await assert.rejects(bcrypt.compare('text', null), /Illegal arguments/);
+  assert.ok(await bcrypt.compare('text', await tries[0]));
+});
+
+test('a 48-megapixel photo passes, and files are read meanwhile', async () => {
+  const photo = await blank(8064, 6048).jpeg({ optimiseCoding: false }).toBuffer();
+  const order = [];
+  const photos = [1, 2, 3, 4].map(() => cleanImage(photo).finally(() => order.push('photo')));
+  // Node has four threads for files, which decoding in this process would fill.
+  for (let reads = 0; reads < 20; reads += 1) await stat('.');
+  order.push('files');
+  const [cleaned] = await Promise.all(photos);
+  assert.equal(order[0], 'files');
+  assert.equal((await sharp(cleaned).metadata()).width, 3464);
+});
+
+test('49 megapixels at 16 bits are refused from the header alone', async () => {
+  const png = await blank(8, 8).toColourspace('rgb16').png({ progressive: true }).toBuffer();
+  png.writeUInt32BE(7000, 16);
+  png.writeUInt32BE(7000, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  await assert.rejects(cleanImage(png), { code: 'too_many_pixels' });
+});
+
+test('an image that takes too long is given up, and so is one more than can wait', async () => {
+  const [slow, small] = await Promise.all(
+    [4000, 8].map((side) => blank(side, side).jpeg().toBuffer()),
+  );
+  const waiting = () => Array.from({ length: MAX_IMAGES_WAITING + 1 }, () => cleanImage(small));
+  assert.deepEqual(await outcomes([cleanImage(slow, { patienceMs: 1 }), ...waiting()]), [
+    'too_many_pixels',
+    ...Array(MAX_IMAGES_WAITING).fill('done'),
+    'unavailable',
+  ]);
+});
+
+test('the relay answers while the event loop is blocked', async (t) => {
+  const relay = await startRelay({ host: '127.0.0.1', port: 0, secret: 'secret', clock: Date });
+  t.after(relay.stop);
+  const input = encodeMessage({ method: Method.binding, kind: Kind.request, id: Buffer.alloc(12) });
+  const device = `
+    const socket = require('node:dgram').createSocket('udp4');
+    socket.on('message', (answer) => process.stdout.write(answer, () => socket.close()));
+    socket.send(require('node:fs').readFileSync(0), ${relay.port}, '127.0.0.1');`;
+  const answer = execFileSync(process.execPath, ['-e', device], { input, timeout: 15_000 });
+  assert.equal(decodeMessage(answer).kind, Kind.success);
+});
