@@ -1,0 +1,81 @@
+// Reads the times that a chat message offers. docs/arranging.md says what is read.
+import { DAY, JAPAN_OFFSET, MINUTE, toMs } from './time.js';
+import { mentionsIn } from './typedTimes/mentions.js';
+import { offersIn } from './typedTimes/offers.js';
+import { respell } from './typedTimes/spelling.js';
+import { judgeMentions } from './typedTimes/stance.js';
+import { tokenize } from './typedTimes/tokens.js';
+import { takeZone } from './typedTimes/zones.js';
+
+const HALF_HOUR = 30 * MINUTE;
+
+/** In order, with none overlapping and none begun. */
+function tidy(windows, now) {
+  const nextStart = Math.ceil(now / HALF_HOUR) * HALF_HOUR;
+  const coming = windows
+    .map(({ from, to }) => ({ from: from < now ? nextStart : from, to }))
+    .filter(({ from, to }) => from <= to)
+    .sort((one, other) => one.from - other.from);
+  const merged = [];
+  for (const window of coming) {
+    const last = merged.at(-1);
+    if (last && window.from <= last.to) last.to = Math.max(last.to, window.to);
+    else merged.push(window);
+  }
+  return merged;
+}
+
+/** `earlier` are the windows last offered. One without a `to` only names a day. */
+function read(typed, now, writerOffset, earlier) {
+  const { text, offset = writerOffset ?? JAPAN_OFFSET / MINUTE } = takeZone(respell(typed));
+  const mentions = mentionsIn(text, tokenize(text));
+  judgeMentions(mentions);
+  if (!mentions.some(({ stance }) => stance === 'offer')) return [];
+
+  const dayOf = (instant) => Math.floor((instant + offset * MINUTE) / DAY);
+  const instantOf = (day, minutes) => day * DAY + (minutes - offset) * MINUTE;
+  const minutesInto = (day, instant) => (instant - instantOf(day, 0)) / MINUTE;
+  const today = dayOf(now);
+  const offers = offersIn(mentions, {
+    today,
+    minute: minutesInto(today, now),
+    earlier: earlier
+      .map(({ from, to }) => {
+        const day = dayOf(from);
+        return { day, span: to && [minutesInto(day, from), minutesInto(day, to)] };
+      })
+      .filter(({ day }) => day >= today),
+  });
+  const windows = offers.map(({ day, span }) => ({
+    from: instantOf(day, span[0]),
+    to: instantOf(day, span[1]),
+  }));
+  return tidy(windows, now);
+}
+
+/**
+ * The windows in which the writer offers to start a call: `[{ from, to }]` in epoch milliseconds,
+ * in order, with both ends included.
+ *
+ * `now` is when the text was written. `offset` is the writer's minutes ahead of UTC, Japan's by
+ * default; a zone named in the text wins. `day` is any instant on the day just spoken of.
+ */
+export function timesInText(text, { now = Date.now(), offset, day } = {}) {
+  return read(text, toMs(now), offset, day == null ? [] : [{ from: toMs(day) }]);
+}
+
+/**
+ * The windows of each of `[{ text, sentAt, offset }]`, oldest first. Each is read in the light of
+ * the last offer before it, so 「では21時で」 takes that day and 「では木曜で」 that time.
+ */
+export function timesInMessages(messages) {
+  let earlier = [];
+  return messages.map(({ text, sentAt, offset }) => {
+    const windows = read(text, toMs(sentAt), offset, earlier);
+    if (windows.length > 0) earlier = windows;
+    return windows;
+  });
+}
+
+/** Whether a window is one time, such as 「17日の10時」, and not a stretch such as 「21時以降」. */
+export const isSpecificTime = ({ from, to }) => from === to;

@@ -1,0 +1,144 @@
+// Turns the words for a day into days, counted from 1 January 1970 on the writer's calendar.
+import holidays from 'japanese-holidays';
+import { DAY } from '../time.js';
+import { HOLIDAY } from './dayWords.js';
+
+/** How far 平日 or "Mondays" reaches: as far as a call can be booked. */
+const HORIZON = 30;
+/** A date without a year that would be further off than this has just gone by. */
+const FURTHEST_DATE = 270;
+const WEEK_PORTIONS = { early: [0, 2], middle: [1, 3], late: [3, 4] };
+const MONTH_PORTIONS = { early: [0, 9], middle: [10, 19], late: [20, 30] };
+
+const weekdayOf = (day) => (day + 4) % 7;
+const mondayOf = (day) => day - ((weekdayOf(day) + 6) % 7);
+const dayOf = (year, month, date) => Date.UTC(year, month - 1, date) / DAY;
+const between = (first, last) => Array.from({ length: last - first + 1 }, (_, at) => first + at);
+
+function calendarOf(day) {
+  const wall = new Date(day * DAY);
+  return { year: wall.getUTCFullYear(), month: wall.getUTCMonth() + 1, date: wall.getUTCDate() };
+}
+
+function isHoliday(day) {
+  const { year, month, date } = calendarOf(day);
+  return Boolean(holidays.isHoliday(new Date(year, month - 1, date)));
+}
+
+const fallsOn = (weekdays) => (day) =>
+  weekdays.includes(weekdayOf(day)) || (weekdays.includes(HOLIDAY) && isHoliday(day));
+
+export const comingDays = (today) => between(today, today + HORIZON);
+
+function daysOfDate({ year, month, inMonths, date, weekdays }, { today, anchor }) {
+  const now = calendarOf(today);
+  const from = calendarOf(Math.max(anchor ?? today, today));
+  let candidates = [0, 1, 2].map((ahead) => dayOf(from.year, from.month + ahead, date));
+  if (inMonths !== undefined) candidates = [dayOf(now.year, now.month + inMonths, date)];
+  if (month !== undefined) {
+    if (month < 1 || month > 12) return [];
+    candidates = (year ? [year] : [now.year, now.year + 1]).map((one) => dayOf(one, month, date));
+  }
+  const real = candidates.filter(
+    (day) => calendarOf(day).date === date && day >= today && day <= today + FURTHEST_DATE,
+  );
+  // Where the weekday and the date disagree, the date is believed.
+  return [(weekdays && real.slice(0, 2).find(fallsOn(weekdays))) ?? real[0]].filter(Boolean);
+}
+
+function daysOfMonth({ month, inMonths = 0, portion }, today) {
+  const now = calendarOf(today);
+  const number = now.month + (month === undefined ? inMonths : (month - now.month + 12) % 12);
+  const days = between(dayOf(now.year, number, 1), dayOf(now.year, number + 1, 0));
+  const [first, last] = MONTH_PORTIONS[portion] ?? [0, 30];
+  return days.slice(first, last + 1);
+}
+
+function daysOfWeek(monday, { portion, weekdays }) {
+  const [first, last] = (!weekdays && WEEK_PORTIONS[portion]) || [0, 6];
+  return between(monday + first, monday + last);
+}
+
+function nextWeekdays({ weekdays, repeats, broad }, { today, monday, offered, isHabit }) {
+  const coming = comingDays(today).filter(fallsOn(weekdays));
+  if (monday !== undefined && !repeats) {
+    const inWeek = coming.filter((day) => mondayOf(day) === monday);
+    if (inWeek.length > 0) return inWeek;
+  }
+  if (repeats || isHabit) return coming;
+  const known = !broad && weekdays.length === 1 && offered.find(fallsOn(weekdays));
+  if (known) return [known];
+  // Someone who means today says so, except of a weekend that has just begun.
+  const first = weekdays.length > 1 && weekdayOf(today) === 6 ? today : today + 1;
+  const inSevenDays = coming.filter((day) => day >= first && day < first + 7);
+  return inSevenDays.length > 0 ? inSevenDays : coming.slice(0, 1);
+}
+
+function daysOfTerm(term, scene) {
+  const { today, spoken } = scene;
+  const { weekdays, week, inDays, fromSpoken } = term;
+  const only = (days) => (weekdays ? days.filter(fallsOn(weekdays)) : days);
+  if (term.past) return [];
+  if (term.date !== undefined) return daysOfDate(term, scene);
+  if (inDays !== undefined) return [today + inDays];
+  if (fromSpoken === 7) {
+    const day = (spoken.at(-1) ?? today) + 7;
+    return weekdays || spoken.length !== 1 ? only(daysOfWeek(mondayOf(day), term)) : [day];
+  }
+  if (fromSpoken !== undefined) return spoken.map((day) => day + fromSpoken);
+  if (week !== undefined) {
+    // On a Sunday, "this week" is the one that is about to begin.
+    const monday = mondayOf(week === 0 && !weekdays?.includes(0) ? today + 1 : today) + 7 * week;
+    return only(daysOfWeek(monday, term));
+  }
+  if (term.month !== undefined || term.inMonths !== undefined)
+    return only(daysOfMonth(term, today));
+  if (weekdays) return nextWeekdays(term, scene);
+  return term.portion && scene.monday ? daysOfWeek(scene.monday, term) : [];
+}
+
+function daysOfRange(term, scene) {
+  const { until } = term;
+  if (term.weekdays && until.weekdays && term.date === undefined && until.date === undefined) {
+    const [first, last] = [term.weekdays[0], until.weekdays.at(-1)];
+    const weekdays = between(first, first + ((last - first + 7) % 7)).map((one) => one % 7);
+    const week = term.week ?? until.week;
+    const isGeneral = week === undefined && scene.monday === undefined;
+    if (until.week === undefined || term.week === undefined) {
+      return daysOfTerm({ weekdays, week, repeats: isGeneral }, scene);
+    }
+  }
+  const [first] = daysOfTerm(term, scene);
+  if (first === undefined) return [];
+  const last = daysOfTerm(until, { ...scene, anchor: first }).at(-1) ?? first;
+  return between(first, Math.min(Math.max(first, last), first + HORIZON));
+}
+
+function daysOfBounded(term, scene) {
+  if (term.until) return daysOfRange(term, scene);
+  const days = daysOfTerm(term, scene);
+  if (days.length === 0) return days;
+  if (term.before) return between(scene.today, Math.min(days.at(-1), scene.today + HORIZON));
+  return term.after && days.length === 1 ? between(days[0], days[0] + 6) : days;
+}
+
+/**
+ * The days that listed terms name. `scene` has `today`, the days just `spoken` of, those `offered`
+ * in the message before, the `monday` of a week under discussion, and `isHabit`.
+ * A term passes its week and month along the list, and "…or Friday next week" passes them back.
+ */
+export function daysOf(terms, scene) {
+  const closing = terms.at(-1);
+  let { monday, anchor } = scene;
+  if (closing?.week !== undefined && closing.weekdays && closing.weekLast) {
+    monday = mondayOf(scene.today) + 7 * closing.week;
+  }
+  const days = new Set();
+  for (const term of terms) {
+    const found = daysOfBounded(term, { ...scene, monday, anchor });
+    if (found.length > 0 && term.week !== undefined) monday = mondayOf(found[0]);
+    if (found.length > 0 && (term.month ?? term.inMonths) !== undefined) [anchor] = found;
+    found.filter((day) => day >= scene.today).forEach((day) => days.add(day));
+  }
+  return { days: [...days], monday, anchor };
+}

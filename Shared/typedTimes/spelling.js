@@ -1,0 +1,42 @@
+// Brings the many ways to type one thing down to one. Katakana stays, since it marks a noun.
+
+const KANJI_DIGITS = '〇一二三四五六七八九';
+const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const MINUTE_WORDS = { fifteen: 15, thirty: 30, 'forty-five': 45, 'forty five': 45 };
+
+function kanjiNumber(numeral) {
+  const digits = (kanji) => Number([...kanji].map((one) => KANJI_DIGITS.indexOf(one)).join(''));
+  const [tens, ones] = numeral.split('十');
+  return ones === undefined ? digits(tens) : (digits(tens) || 1) * 10 + digits(ones);
+}
+
+const RESPELLINGS = [
+  [/[〜∼⁓→]/g, '~'],
+  [/[‐‑–—―−]/g, '-'],
+  [/[‘’`]/g, "'"],
+  [/[◯◎⭕✅]|🙆|👌|👍|🆗/gu, '○'],
+  [/[✕✖✗✘❌]|🙅|🆖/gu, '×'],
+  [/[\u2600-\u27bf\u23e9-\u23fa\u{1f000}-\u{1faff}]/gu, '。'],
+  [/\ufe0f|\u200d|\r/g, ''],
+  [/[ \t]+/g, ' '],
+  [/(?<![a-z])([ap])\.m\b\.?(?= ?[^ ]|$)/g, '$1m'],
+  [/(?<!月)一日|(?<![\d月])1日(?=中|じゅう|空|あい)/g, '終日'],
+  [/[〇一二三四五六七八九十]{1,3}(?=[時日月分週])/g, kanjiNumber],
+  [/〇/g, '○'],
+  [
+    new RegExp(`\\b(${NUMBER_WORDS.join('|')})\\b`, 'g'),
+    (word) => NUMBER_WORDS.indexOf(word) + 1, //
+  ],
+  [/(\d)[ -](fifteen|thirty|forty[ -]five)\b/g, (_, hour, word) => `${hour}:${MINUTE_WORDS[word]}`],
+  // A number that only marks a line of a list.
+  [/(^|\n) ?\(?\d[.)](?: |(?=\d+[/月]|[^\d]))/g, '$1・'],
+];
+
+export function respell(text) {
+  // NFKC would join ① to the date after it.
+  const folded = text
+    .replace(/[①-⑳❶-❿]/g, '\n・')
+    .normalize('NFKC')
+    .toLowerCase();
+  return RESPELLINGS.reduce((result, [from, to]) => result.replace(from, to), folded);
+}

@@ -1,0 +1,74 @@
+// Decides what each mention is: an `offer`, a `refusal`, a time that is being `replaced`, an `aside`
+// about something else, or none of these. Nothing is an offer without a word that makes it one.
+import { judgeEnglish, judgeEnglishHeading } from './englishCues.js';
+import { judgeJapanese, judgeJapaneseHeading } from './japaneseCues.js';
+
+const MARK_AFTER = /^[\s:→~=…\-.)はも(]*(?:終日 ?)?([○△×]|x(?![a-z]))/;
+const MARK_BEFORE = /([○△×])[\s:]*$/;
+const MARKS = { '○': 'offer', '△': 'offer', '×': 'refusal', x: 'refusal' };
+
+const judgeHeading = (sentence = '') =>
+  /[ぁ-ヶ一-鿿]/.test(sentence) ? judgeJapaneseHeading(sentence) : judgeEnglishHeading(sentence);
+
+function factsOf({ tokens }) {
+  const hasClock = tokens.some(({ hour }) => hour !== undefined);
+  const hasDay = tokens.some(({ type }) => type === 'day');
+  const hasTime = tokens.some(({ type }) => type === 'time');
+  // 今日, 夜 and 4月 turn up in all kinds of talk, so they need the plainest words around them.
+  const isCommon = ({ inDays, month, date, portion }) =>
+    inDays === 0 || ((month ?? portion) && !date);
+  const isVague = !hasClock && (!hasDay || (!hasTime && tokens.every(isCommon)));
+  return { hasClock, hasDay, hasTime, isVague };
+}
+
+function judge(mention, previous, marksLead) {
+  const { tokens, before, after } = mention;
+  if (tokens.some(({ past, deadline, type }) => past || (deadline && type === 'day')))
+    return 'aside';
+  if (tokens.at(-1).replaced) return 'replaced';
+  if (mention.isException) return 'refusal';
+  const mark = marksLead ? MARK_BEFORE.exec(before) : MARK_AFTER.exec(after);
+  if (mark) return MARKS[mark[1]];
+  return (mention.isJapanese ? judgeJapanese : judgeEnglish)(mention, factsOf(mention), previous);
+}
+
+/** Bare mentions in a row take their stance from the rest of the sentence, or the lines around. */
+function stanceOfList(list, previous, next) {
+  const [first, last] = [list[0], list.at(-1)];
+  if (!first.isJapanese && !first.opensSentence && previous.stance) return previous.stance;
+  if (!last.endsSentence) return next.stance;
+  const above = first.above.at(-1);
+  const heading = judgeHeading(first.before) ?? judgeHeading(above);
+  const closing = judgeHeading(last.below[0]);
+  if (heading && !(heading === 'aside' && closing === 'offer')) return heading;
+  if (closing === 'offer') return closing;
+  if (!above && previous?.stance === 'aside' && !last.isQuestion) return 'aside';
+  if (!above && previous?.stance === 'offer' && !factsOf(first).isVague) return 'offer';
+  if (next?.stance === 'offer' && last.below.length === 0 && list.length > 1) return 'offer';
+  const facts = factsOf({ tokens: list.flatMap(({ tokens }) => tokens) });
+  const isAlone = !/[一-鿿ァ-ヶ]/.test(first.before.replace(/第\d|希望|候補/g, ''));
+  const isWhole =
+    facts.hasDay &&
+    facts.hasTime &&
+    (!/です/.test(last.after) || list.length > 1 || first.tokens[0].date);
+  const isAsked = last.isQuestion && !facts.isVague && !/です/.test(last.after);
+  return isAlone && closing === undefined && (isWhole || isAsked) ? 'offer' : undefined;
+}
+
+/** Gives each mention its `stance`. */
+export function judgeMentions(mentions) {
+  const marksLead = mentions.some(
+    ({ before, opensSentence }) => opensSentence && /^[\s・]*[○△×][\s:]*$/.test(before),
+  );
+  mentions.forEach((mention, at) => {
+    mention.stance = judge(mention, mentions[at - 1], marksLead);
+  });
+  for (let start = 0; start < mentions.length; start += 1) {
+    if (mentions[start].stance !== 'listed') continue;
+    let end = start + 1;
+    while (mentions[end]?.stance === 'listed' && mentions[end].above.length === 0) end += 1;
+    const list = mentions.slice(start, end);
+    const stance = stanceOfList(list, mentions[start - 1], mentions[end]);
+    for (const mention of list) mention.stance = stance === 'listed' ? undefined : stance;
+  }
+}
