@@ -116,6 +116,15 @@ test('what another device reads is cleared here, at once or on connecting', asyn
   expect([fresh(), shown()]).toEqual([[], null]);
 });
 
+test('a banner leaves once its notice is read, and none covers the list', () => {
+  const { world, push, read, shown } = startFeed();
+  push(notice(1, 'booking_cancelled'));
+  world.route = { name: 'Notices' };
+  read(() => true);
+  push(notice(2, 'request_accepted'));
+  expect(shown()).toBeNull();
+});
+
 test('in the background a notice waits, even over its own thread', () => {
   const { world, feed, shown, push, fresh } = startFeed();
   Object.assign(world, { inFront: false, route: { name: 'Thread', params: { requestId: 'r' } } });

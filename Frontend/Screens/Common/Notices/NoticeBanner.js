@@ -42,10 +42,10 @@ function Banner({ notice, others, onGone }) {
   }, [onGone]);
 
   const open = () => {
+    onGone();
     // A caller is waiting, so the way to them never leads through the list.
     if (others === 0 || isCallNotice(notice)) openNotice(notice);
     else navigation.navigate('Notices');
-    onGone();
   };
   return (
     <SpringIn role="region" aria-label={t('notices.banner')} style={styles.banner}>

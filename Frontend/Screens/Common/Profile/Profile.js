@@ -38,12 +38,12 @@ export default function Profile({ navigation }) {
   return (
     <Screen title={t('common.tabs.Profile')} gap={20}>
       <Identity />
-      {role === 'sharer' && <SharerSection />}
       <Section>
         {role === 'asker' && rowTo('SavedSchools', 'bookmark-outline', 'settings.savedSchools')}
         {rowTo('Notices', 'notifications-outline', 'notices.title', news)}
         {rowTo('NotificationSettings', 'options-outline', 'settings.notifications.title')}
       </Section>
+      {role === 'sharer' && <SharerSection />}
       <Appearance />
       <Section title={t('settings.sections.safety')}>
         {rowTo('BlockedPeople', 'ban-outline', 'settings.blocked.title')}

@@ -53,6 +53,17 @@ export function createNoticeFeed({ connection, freshNotices, isInFront, now }) {
     store.set({ banner: { notice, others: stored.filter((one) => one !== notice).length } });
   }
 
+  function dismiss() {
+    store.set({ banner: null });
+    present();
+  }
+
+  function dismissIfRead({ fresh }) {
+    const shown = store.getSnapshot().banner?.notice;
+    if (!shown || !isStoredNotice(shown) || isRinging(shown)) return;
+    if (!fresh.some(({ id }) => id === shown.id)) dismiss();
+  }
+
   function receive(notice) {
     if (!isKnownNotice(notice)) return;
     if (isStoredNotice(notice)) freshNotices.add([notice]);
@@ -69,12 +80,10 @@ export function createNoticeFeed({ connection, freshNotices, isInFront, now }) {
       present();
       return () => (currentRoute = null);
     },
-    dismiss() {
-      store.set({ banner: null });
-      present();
-    },
+    dismiss,
     start() {
       const stops = [
+        freshNotices.store.subscribe(dismissIfRead),
         connection.on(EVENTS.noticeNew, receive),
         connection.on(EVENTS.noticeSeen, ({ ids }) => freshNotices.drop(ids)),
         connection.onConnected(() => freshNotices.catchUp().then(present)),
