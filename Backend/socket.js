@@ -41,7 +41,7 @@ export const realtimeOn = (io) => ({
 });
 
 /** Checks the socket's token, as on each HTTP call. A socket whose token has stopped working ends. */
-async function readmit(context, socket) {
+async function recheckToken(context, socket) {
   try {
     return await admit(context, socket.data.credentials);
   } catch (error) {
@@ -57,7 +57,7 @@ async function readmit(context, socket) {
 
 async function handle(context, socket, event, payload) {
   if (!event?.duringOutage) context.databaseWatch.refuseIfAway();
-  const actor = await readmit(context, socket);
+  const actor = await recheckToken(context, socket);
   await context.limits.spend(event?.limit ?? 'eventsByAccount', actor.id);
   if (!event) throw new Refusal('not_found');
   const parsed = event.schema ? parseInput(event.schema, payload) : payload;
@@ -81,7 +81,7 @@ export function serveSockets(io, context) {
   const events = new Map(SOCKET_EVENTS.map((event) => [event.name, event]));
   const socketsOf = (userId) => [...(io.sockets.adapter.rooms.get(roomOf(userId)) ?? [])];
   const recheck = (ids) =>
-    Promise.allSettled(ids.map((id) => readmit(context, io.sockets.sockets.get(id))));
+    Promise.allSettled(ids.map((id) => recheckToken(context, io.sockets.sockets.get(id))));
 
   io.use(async (socket, next) => {
     const { auth, headers } = socket.handshake;

@@ -3,9 +3,9 @@ import { bookingActionProblem } from './bookingLifecycle.js';
 /** `suspended` is a resolved report whose suspension is still in force. */
 export const REPORT_STATUSES = ['open', 'suspended', 'resolved'];
 
-const decidedIf = (decided) => (decided ? 'already_decided' : null);
+const problemIfDecided = (decided) => (decided ? 'already_decided' : null);
 
-const settling =
+const bookingProblemFor =
   (action) =>
   ({ booking }, now) =>
     booking ? bookingActionProblem(booking, action, now) : 'not_found';
@@ -15,11 +15,11 @@ const settling =
  * call for both a suspension and a settlement, so only Dismiss needs it to be open.
  */
 const PROBLEMS = {
-  dismiss: ({ status }) => decidedIf(status !== 'open'),
-  suspend: ({ target }) => decidedIf(target.suspended || target.deleted),
-  restore: ({ target }) => decidedIf(!target.suspended),
-  annul: settling('annul'),
-  award: settling('award'),
+  dismiss: ({ status }) => problemIfDecided(status !== 'open'),
+  suspend: ({ target }) => problemIfDecided(target.suspended || target.deleted),
+  restore: ({ target }) => problemIfDecided(!target.suspended),
+  annul: bookingProblemFor('annul'),
+  award: bookingProblemFor('award'),
 };
 
 export const REPORT_ACTIONS = Object.keys(PROBLEMS);

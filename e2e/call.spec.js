@@ -100,7 +100,7 @@ test('a call comes back after a drop and a server restart, with its seconds', as
   const after = (await read()).actualSeconds;
   expect(after).toBeGreaterThanOrEqual(before);
   expect(after).toBeLessThan(before + 60);
-  // Well past 5 minutes, since an app knows the count only as of its last report.
+  // Well past 5 minutes, since an app knows the count only as of its last check-in.
   await talkFor(server, booking.id, 4.5);
 
   // End works in a tunnel too, and the server hears of it afterwards.

@@ -16,7 +16,7 @@ const server = await serverForTests();
 /** Only the test then ends a dead connection. */
 const NO_WATCHDOG = { silence: 60_000, answer: 60_000 };
 
-function signal() {
+function deferred() {
   let resolve;
   return { promise: new Promise((settle) => (resolve = settle)), resolve };
 }
@@ -49,8 +49,8 @@ test('a message sent between catch-up and resubscribing appears', async (t) => {
   await other.say(requestId, 'while away');
 
   // This fetch is answered before the second message, which is sent before the socket is back.
-  const fetched = signal();
-  const release = signal();
+  const fetched = deferred();
+  const release = deferred();
   duringFetch = () => {
     duringFetch = null;
     fetched.resolve();

@@ -66,7 +66,7 @@ test('a proof that was replaced while it was shown has to be checked again', asy
   await expect(desk.getByText('The child is approved')).toBeVisible();
 });
 
-test('the sidebar stays beside a child’s review, which is legible on a tablet too', async ({
+test('the sidebar stays beside a child’s proof, which is legible on a tablet too', async ({
   server,
   openApp,
 }) => {

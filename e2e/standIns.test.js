@@ -106,7 +106,7 @@ async function play(side) {
     await call(asker, 'GET /sharers', undefined, { schoolIds });
   }
 
-  const [askerLine, sharerLine] = [await connect(asker), await connect(sharer)];
+  const [askerSocket, sharerSocket] = [await connect(asker), await connect(sharer)];
   const [first, second] = [slotIn(server, 2), slotIn(server, 3)];
   const ask = ({ childId }, fields) =>
     call(asker, 'POST /requests', { childId, message: 'How was the interview?', ...fields });
@@ -119,16 +119,16 @@ async function play(side) {
   await call(sharer, 'GET /requests', undefined, { role: 'sharer', status: 'open' });
 
   const at = `/requests/${thread.id}`;
-  const send = (line, clientId, fields) =>
-    line.ask(EVENTS.messageSend, { requestId: thread.id, clientId, kind: 'text', ...fields });
-  await send(askerLine, 'early', { body: 'Hello' });
+  const send = (socket, clientId, fields) =>
+    socket.ask(EVENTS.messageSend, { requestId: thread.id, clientId, kind: 'text', ...fields });
+  await send(askerSocket, 'early', { body: 'Hello' });
   await call(other, `GET ${at}`);
   await call(asker, `POST ${at}/accept`, {});
   await call(sharer, `POST ${at}/accept`, { slotAt: first });
-  await send(askerLine, 'text', { body: 'Thank you' });
-  await send(askerLine, 'text', { body: 'Thank you' });
-  await send(askerLine, 'phone', { body: 'Call 090-0000-0000' });
-  const proposal = await send(sharerLine, 'move', { kind: 'proposal', slotAt: second });
+  await send(askerSocket, 'text', { body: 'Thank you' });
+  await send(askerSocket, 'text', { body: 'Thank you' });
+  await send(askerSocket, 'phone', { body: 'Call 090-0000-0000' });
+  const proposal = await send(sharerSocket, 'move', { kind: 'proposal', slotAt: second });
   await call(sharer, `POST ${at}/proposals/${proposal.id}/confirm`);
   await call(asker, `POST ${at}/proposals/${proposal.id}/confirm`);
   await call(other, `POST /requests/${rival.id}/accept`, { slotAt: second });
@@ -140,7 +140,7 @@ async function play(side) {
   await call(asker, `GET ${at}`);
   for (const when of ['upcoming', 'past']) await call(asker, 'GET /bookings', undefined, { when });
 
-  for (const { heard, ask: askOn } of [askerLine, sharerLine]) {
+  for (const { heard, ask: askOn } of [askerSocket, sharerSocket]) {
     await askOn(EVENTS.heartbeat);
     await eventually(() => heard.filter(([event]) => event === EVENTS.bookingUpdated).length === 2);
     for (const [event, payload] of heard) note('heard', event, payload);

@@ -18,7 +18,7 @@ export default defineModel(
     archived: { type: Boolean, default: false },
     // Why the operator asked for new proof, until it arrives.
     proofRequest: { type: String, default: null },
-    // When the child entered the review queue; null while it is not there.
+    // When the child entered the verification queue; null while it is not there.
     submittedAt: { type: Date, default: null },
     // Rises with each change of details or proof, so that a decision names what it is about.
     revision: { type: Number, default: 0 },

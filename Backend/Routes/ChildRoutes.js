@@ -17,9 +17,12 @@ import {
 } from '../Services/Children/verification.js';
 
 /** A parent's route that answers with the child that `act` gives. */
-const giving = (act) => ({ access: 'member', handle: async (call) => childView(await act(call)) });
+const childRoute = (act) => ({
+  access: 'member',
+  handle: async (call) => childView(await act(call)),
+});
 
-const deciding = (decision, body) => ({
+const decisionRoute = (decision, body) => ({
   method: 'post',
   path: `/operator/children/:id/${decision.replace('_', '-')}`,
   access: 'operator',
@@ -40,13 +43,15 @@ export default [
     path: '/children',
     body: newChildSchema,
     status: 201,
-    ...giving(({ context, actor, body }) => registerChild(context, actor, body)),
+    ...childRoute(({ context, actor, body }) => registerChild(context, actor, body)),
   },
   {
     method: 'patch',
     path: '/children/:id',
     body: childChangeSchema,
-    ...giving(({ context, actor, params, body }) => updateChild(context, actor, params.id, body)),
+    ...childRoute(({ context, actor, params, body }) =>
+      updateChild(context, actor, params.id, body),
+    ),
   },
   {
     method: 'delete',
@@ -59,7 +64,7 @@ export default [
     path: '/children/:id/proof',
     limit: 'uploadsByAccount',
     upload: readProofUpload,
-    ...giving(({ context, actor, params, file }) =>
+    ...childRoute(({ context, actor, params, file }) =>
       submitProof(context, actor, params.id, file.buffer),
     ),
   },
@@ -83,7 +88,7 @@ export default [
     access: 'operator',
     handle: ({ params }) => readChildToVerify(params.id),
   },
-  deciding('approve', approvalSchema),
-  deciding('reject', refusalSchema),
-  deciding('request_proof', refusalSchema),
+  decisionRoute('approve', approvalSchema),
+  decisionRoute('reject', refusalSchema),
+  decisionRoute('request_proof', refusalSchema),
 ];

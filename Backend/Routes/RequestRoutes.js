@@ -16,7 +16,7 @@ import { ownRequest } from '../Services/Threads/ownRequest.js';
 import { threadView } from '../Services/Requests/threadViews.js';
 
 /** A route that answers with the request that `act` gives, as the actor sees it. */
-const giving = (act) => ({
+const threadRoute = (act) => ({
   access: 'member',
   handle: async (call) => threadView(call.context, call.actor.id, await act(call)),
 });
@@ -35,36 +35,38 @@ export default [
     limit: 'requestsByAccount',
     body: newRequestSchema,
     status: 201,
-    ...giving(({ context, actor, body }) => createRequest(context, actor, body)),
+    ...threadRoute(({ context, actor, body }) => createRequest(context, actor, body)),
   },
   {
     method: 'get',
     path: '/requests/:id',
-    ...giving(({ actor, params }) => ownRequest(actor, params.id)),
+    ...threadRoute(({ actor, params }) => ownRequest(actor, params.id)),
   },
   {
     method: 'post',
     path: '/requests/:id/accept',
     body: acceptSchema,
-    ...giving(({ context, actor, params, body }) => acceptRequest(context, actor, params.id, body)),
+    ...threadRoute(({ context, actor, params, body }) =>
+      acceptRequest(context, actor, params.id, body),
+    ),
   },
   {
     method: 'post',
     path: '/requests/:id/decline',
     body: declineSchema,
-    ...giving(({ context, actor, params, body }) =>
+    ...threadRoute(({ context, actor, params, body }) =>
       declineRequest(context, actor, params.id, body),
     ),
   },
   {
     method: 'post',
     path: '/requests/:id/withdraw',
-    ...giving(({ context, actor, params }) => withdrawRequest(context, actor, params.id)),
+    ...threadRoute(({ context, actor, params }) => withdrawRequest(context, actor, params.id)),
   },
   {
     method: 'post',
     path: '/requests/:id/proposals/:proposalId/withdraw',
-    ...giving(({ context, actor, params }) =>
+    ...threadRoute(({ context, actor, params }) =>
       withdrawProposal(context, actor, params.id, params.proposalId),
     ),
   },

@@ -6,33 +6,33 @@ import net from 'node:net';
  * connections that are open at that moment, and new ones are sound.
  */
 export async function startFlakyNetwork(port) {
-  const lines = new Set();
+  const pipes = new Set();
   const proxy = net.createServer({ noDelay: true }, (phone) => {
     const server = net.connect({ port, host: '127.0.0.1', noDelay: true });
-    const line = { phone, server, held: null, deaf: false };
-    lines.add(line);
-    phone.on('data', (bytes) => (line.held ? line.held.push(bytes) : server.write(bytes)));
-    server.on('data', (bytes) => line.deaf || phone.write(bytes));
-    // What a stalled line holds outlives the phone's hanging up.
-    phone.on('error', () => {}).on('close', () => line.held || server.destroy());
+    const pipe = { phone, server, held: null, deaf: false };
+    pipes.add(pipe);
+    phone.on('data', (bytes) => (pipe.held ? pipe.held.push(bytes) : server.write(bytes)));
+    server.on('data', (bytes) => pipe.deaf || phone.write(bytes));
+    // What a stalled pipe holds outlives the phone's hanging up.
+    phone.on('error', () => {}).on('close', () => pipe.held || server.destroy());
     server.on('error', () => {});
     server.on('close', () => {
-      lines.delete(line);
+      pipes.delete(pipe);
       phone.destroy();
     });
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
 
-  const cut = () => lines.forEach(({ server }) => server.destroy());
+  const cut = () => pipes.forEach(({ server }) => server.destroy());
   return {
     url: `http://127.0.0.1:${proxy.address().port}`,
     cut,
     /** The server still hears the phone, and the phone hears nothing. */
-    loseReplies: () => lines.forEach((line) => (line.deaf = true)),
+    loseReplies: () => pipes.forEach((pipe) => (pipe.deaf = true)),
     /** Nothing passes, and nothing closes. What it gives delivers the phone's bytes after all. */
     stall() {
-      const stalled = [...lines].filter((line) => !line.held);
-      for (const line of stalled) Object.assign(line, { held: [], deaf: true });
+      const stalled = [...pipes].filter((pipe) => !pipe.held);
+      for (const pipe of stalled) Object.assign(pipe, { held: [], deaf: true });
       return () =>
         stalled.forEach(({ server, held }) => server.write(Buffer.concat(held.splice(0))));
     },

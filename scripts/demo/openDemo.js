@@ -18,7 +18,7 @@ async function emptyDatabase() {
 }
 
 /** The sample people, made on the first start. Their file is empty until all of them are there. */
-async function castOf(context, onProgress) {
+async function samplePeople(context, onProgress) {
   const { dataDir } = context.config;
   const file = path.join(dataDir, 'demo.json');
   if (existsSync(file)) {
@@ -35,14 +35,14 @@ async function castOf(context, onProgress) {
   writeFileSync(file, '', { mode: 0o600 });
   const { password, asker, sharer, operator } = await seedDemo(context);
   const keep = ({ id, email, childId }) => ({ id, email, childId });
-  const cast = { password, asker: keep(asker), sharer: keep(sharer), operator: keep(operator) };
-  writeFileSync(file, JSON.stringify(cast));
-  return cast;
+  const people = { password, asker: keep(asker), sharer: keep(sharer), operator: keep(operator) };
+  writeFileSync(file, JSON.stringify(people));
+  return people;
 }
 
-async function describeCall(context, cast) {
+async function describeCall(context, people) {
   try {
-    const { startAt } = await ensureCallSoon(context, cast);
+    const { startAt } = await ensureCallSoon(context, people);
     const minutes = Math.ceil((toMs(startAt) - context.clock.now()) / MINUTE);
     const when = minutes > 0 ? `in ${minutes} min` : 'now';
     return `The asker and the sharer have a call ${when}. Use a private window for the second one.`;
@@ -55,15 +55,15 @@ async function describeCall(context, cast) {
 
 /** Readies the demo in the server's data folder, and gives the lines that say how to sign in. */
 export async function openDemo(context, onProgress = () => {}) {
-  const cast = await castOf(context, onProgress);
+  const people = await samplePeople(context, onProgress);
   return [
     'Everyone here is a made-up sample. Sign in as:',
-    `  Asker     ${cast.asker.email}`,
-    `  Sharer    ${cast.sharer.email}`,
-    `  Operator  ${cast.operator.email}`,
-    `  Password  ${cast.password}`,
+    `  Asker     ${people.asker.email}`,
+    `  Sharer    ${people.sharer.email}`,
+    `  Operator  ${people.operator.email}`,
+    `  Password  ${people.password}`,
     '',
-    await describeCall(context, cast),
+    await describeCall(context, people),
     'To start afresh, stop the demo and delete its data folder.',
   ];
 }

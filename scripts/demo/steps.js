@@ -47,7 +47,7 @@ export const addPerson = (context, { mailbox, name, role, passwordHash }) =>
     createdAt: context.clock.now(),
   });
 
-/** Saves the profile, and gives the child, waiting in the review queue. */
+/** Saves the profile, and gives the child, waiting in the verification queue. */
 export async function setUpSharer(context, person, { profile, child }, proof) {
   const intro = `【見本・Sample】${profile.intro}`;
   const fields = parseInput(profileSchema, { ...profile, intro });

@@ -23,7 +23,7 @@ export function createAllocations(elapsed) {
     if (siblings.size === 0) byCaller.delete(allocation.caller);
   }
 
-  function ifLive(allocation) {
+  function unlessExpired(allocation) {
     if (!allocation || allocation.expiresAt > elapsed()) return allocation;
     remove(allocation);
     return undefined;
@@ -65,8 +65,8 @@ export function createAllocations(elapsed) {
   return {
     add,
     remove,
-    ofClient: (client) => ifLive(byClient.get(clientKey(client))),
-    atPort: (port) => ifLive(byPort.get(port)),
-    sweep: () => byPort.forEach(ifLive),
+    ofClient: (client) => unlessExpired(byClient.get(clientKey(client))),
+    atPort: (port) => unlessExpired(byPort.get(port)),
+    sweep: () => byPort.forEach(unlessExpired),
   };
 }

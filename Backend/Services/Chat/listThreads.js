@@ -14,7 +14,9 @@ const pageBy = (key, { cursor, limit }) => [
   { $limit: limit + 1 },
 ];
 
-const withQuiet = (...pipeline) => ({ $unionWith: { coll: Request.collection.name, pipeline } });
+const unionWithRequests = (...pipeline) => ({
+  $unionWith: { coll: Request.collection.name, pipeline },
+});
 
 /**
  * Three kinds of row: every active thread, a page of quiet ones, and what is unread in all the
@@ -24,10 +26,10 @@ const rowsFor = (userId, query) => [
   { $match: { participants: userId, [QUIET_SINCE]: null } },
   ...readActivity(userId),
   { $set: { counted: '$unread' } },
-  withQuiet({ $match: { participants: userId } }, ...pageBy(QUIET_SINCE, query), {
+  unionWithRequests({ $match: { participants: userId } }, ...pageBy(QUIET_SINCE, query), {
     $set: { activeAt: `$${QUIET_SINCE}`, lastId: '$summary.lastId' },
   }),
-  withQuiet(
+  unionWithRequests(
     { $match: { 'summary.unread.userId': userId } },
     { $unwind: '$summary.unread' },
     { $match: { 'summary.unread.userId': userId } },

@@ -5,7 +5,7 @@ import { asSharer } from '../Sharers/asSharer.js';
 import { cleanImage } from './cleanImage.js';
 import { changeableChild, discardProof, intoQueue, reviseChild } from './ownChildren.js';
 
-/** Replaces the child's proof and puts the child in the review queue. */
+/** Replaces the child's proof and puts the child in the verification queue. */
 export async function submitProof(context, actor, childId, bytes) {
   // Decoding is slow, so it is done outside the transaction, and only for the child's parent.
   await changeableChild(actor, childId);

@@ -9,7 +9,7 @@ const TOLD_AT_ONCE = 20;
 const TOLD_A_SWEEP = 250;
 
 /** Goes through the next `count` who saved the school. Gives the last one, if more may follow. */
-async function tellNext(context, { sharerId, schoolId, reachedId = '' }, count) {
+async function notifyNextBatch(context, { sharerId, schoolId, reachedId = '' }, count) {
   const hidden = await readHiddenPeople(sharerId);
   const untold = { schoolId, userId: { $gt: reachedId }, toldOf: { $ne: sharerId } };
   const saved = await SavedSchool.find(untold, 'userId').sort('userId').limit(count);
@@ -24,7 +24,7 @@ async function tellNext(context, { sharerId, schoolId, reachedId = '' }, count) 
 
 /** Tells those who saved the school, and have not been told of this sharer before. */
 export async function tellOfArrival(context, sharerId, schoolId) {
-  const reachedId = await tellNext(context, { sharerId, schoolId }, TOLD_AT_ONCE);
+  const reachedId = await notifyNextBatch(context, { sharerId, schoolId }, TOLD_AT_ONCE);
   if (reachedId) {
     await Arrival.add({ sharerId, schoolId, reachedId, createdAt: context.clock.now() });
   }
@@ -38,7 +38,8 @@ export const arrivalNews = {
   async act(context, arrival) {
     const listed = { _id: arrival.sharerId, listedSchoolIds: arrival.schoolId };
     const reachedId =
-      (await SharerProfile.exists(listed)) && (await tellNext(context, arrival, TOLD_A_SWEEP));
+      (await SharerProfile.exists(listed)) &&
+      (await notifyNextBatch(context, arrival, TOLD_A_SWEEP));
     if (reachedId) await Arrival.updateOne({ _id: arrival.id }, { reachedId });
     else await Arrival.deleteOne({ _id: arrival.id });
   },

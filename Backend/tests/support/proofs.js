@@ -48,7 +48,7 @@ export async function newSharer(server, { nickname = 'New sharer', roles = ['sha
   return sharer;
 }
 
-/** `{ sharer, child }`, with the child in the review queue. Other options are the child's details. */
+/** `{ sharer, child }`, with the child in the verification queue. Other options are the child's details. */
 export async function childAwaitingVerification(server, { sharer, ...details } = {}) {
   sharer ??= await newSharer(server);
   const { id } = await succeeds(sharer.post('/children', childDetails(server, details)));

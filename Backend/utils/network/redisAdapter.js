@@ -3,7 +3,7 @@ import { Redis } from 'ioredis';
 import { StartupError } from '../startup/StartupError.js';
 
 /** The adapter does not catch these commands' failures, which would end the process. */
-function letFail(client, commands) {
+function ignoreFailures(client, commands) {
   for (const name of commands) {
     const command = client[name].bind(client);
     client[name] = (...parts) => command(...parts).catch(() => {});
@@ -15,8 +15,8 @@ export async function shareThroughRedis(io, redisUrl, log) {
   // Subscribing waits for Redis. Events are dropped after some retries, or they would fill the memory.
   const subscriber = new Redis(redisUrl, { lazyConnect: true, maxRetriesPerRequest: null });
   const publisher = new Redis(redisUrl, { lazyConnect: true });
-  letFail(publisher, ['publish']);
-  letFail(subscriber, ['unsubscribe', 'punsubscribe']);
+  ignoreFailures(publisher, ['publish']);
+  ignoreFailures(subscriber, ['unsubscribe', 'punsubscribe']);
   const clients = [publisher, subscriber];
   const disconnect = () => clients.forEach((client) => client.disconnect());
   for (const client of clients) client.on('error', (error) => log.error(`Redis: ${error.message}`));

@@ -4,7 +4,7 @@ import { logFailure } from '../state/deviceLog';
 
 const CHANNEL = 'calls';
 
-async function mayNotify(channelName) {
+async function askToNotify(channelName) {
   // Android shows its permission prompt only once a channel exists.
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: channelName,
@@ -27,7 +27,7 @@ export const deviceReminders = {
   /** Leaves exactly these set: `[{ id, at, title, body, url }]`, `at` on the device's clock. */
   async replaceAll(reminders, channelName) {
     await Notifications.cancelAllScheduledNotificationsAsync();
-    if (reminders.length === 0 || !(await mayNotify(channelName))) return;
+    if (reminders.length === 0 || !(await askToNotify(channelName))) return;
     for (const { id, at, title, body, url } of reminders) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,

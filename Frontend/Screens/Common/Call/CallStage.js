@@ -19,7 +19,7 @@ const INDICATORS = {
 };
 
 /** The key of the line under the timer. */
-function situation({ connectedAt }, { phase, over, stuck }) {
+function hintKey({ connectedAt }, { phase, over, stuck }) {
   if (!phase) return ['moved', 'microphone'].includes(over) ? over : 'out';
   if (stuck) return 'stuck';
   if (phase === 'waiting') return connectedAt ? 'otherLeft' : 'waiting';
@@ -27,7 +27,7 @@ function situation({ connectedAt }, { phase, over, stuck }) {
   return connectedAt ? 'endsAt' : 'starting';
 }
 
-/** Who the call is with, how the line is, and how much of the 30 minutes has gone. */
+/** Who the call is with, how the audio is, and how much of the 30 minutes has gone. */
 export default function CallStage({ booking, call }) {
   const { t } = useTranslation();
   const styles = useStyles(build);
@@ -81,7 +81,7 @@ export default function CallStage({ booking, call }) {
         </View>
         <AppText center variant="small" color="secondary" style={styles.line}>
           {now >= talkOpensAt(booking) &&
-            t(`call.situation.${situation(booking, call)}`, { name, time: format.time(deadline) })}
+            t(`call.hintKey.${hintKey(booking, call)}`, { name, time: format.time(deadline) })}
         </AppText>
       </Column>
 

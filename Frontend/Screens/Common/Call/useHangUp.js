@@ -20,7 +20,7 @@ export function useHangUp(bookingId, booking, { phase, over, end }) {
   const navigation = useNavigation();
   const focused = useIsFocused();
 
-  function agreesToEnd(byBack) {
+  function confirmEnding(byBack) {
     if (countsAsCall(booking.actualSeconds) && !byBack) return true;
     const cases = [
       countsAsCall(booking.actualSeconds) && 'complete',
@@ -38,7 +38,7 @@ export function useHangUp(bookingId, booking, { phase, over, end }) {
   }
 
   async function hangUp(byBack) {
-    if (phase !== 'ending' && (await agreesToEnd(byBack))) await end(bookingId);
+    if (phase !== 'ending' && (await confirmEnding(byBack))) await end(bookingId);
   }
   usePreventRemove(Boolean(phase), () => hangUp(true));
   // However this screen goes, the microphone must not stay open with no way to close it.

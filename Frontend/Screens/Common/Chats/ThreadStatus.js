@@ -47,21 +47,21 @@ export default function ThreadStatus({ thread, now, onPropose }) {
     return { icon: 'calendar-outline', color: 'link', words, onPress: () => onPropose() };
   }
 
-  const line = describe();
-  if (!line) return null;
-  const Frame = line.onPress ? Tap : View;
+  const summary = describe();
+  if (!summary) return null;
+  const Frame = summary.onPress ? Tap : View;
   return (
-    <Frame onPress={line.onPress} style={styles.strip}>
-      <Icon name={line.icon} size={17} color={line.color} />
+    <Frame onPress={summary.onPress} style={styles.strip}>
+      <Icon name={summary.icon} size={17} color={summary.color} />
       <Column grow gap={0}>
-        <AppText variant="strong">{line.words.join(' · ')}</AppText>
-        {line.detail ? (
+        <AppText variant="strong">{summary.words.join(' · ')}</AppText>
+        {summary.detail ? (
           <AppText variant="caption" color="secondary">
-            {line.detail}
+            {summary.detail}
           </AppText>
         ) : null}
       </Column>
-      {line.onPress && <Icon name="chevron-forward" size={16} color="text" />}
+      {summary.onPress && <Icon name="chevron-forward" size={16} color="text" />}
     </Frame>
   );
 }

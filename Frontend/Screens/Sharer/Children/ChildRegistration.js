@@ -6,7 +6,7 @@ import { useSettled } from '../../../Src/Hooks/useSettled';
 import ChildCard from './ChildCard';
 import ChildForm from './ChildForm';
 
-/** Registers a child, or with `childId` changes one, and then shows where the review stands. */
+/** Registers a child, or with `childId` changes one, and then shows where its verification stands. */
 export default function ChildRegistration({ route }) {
   const { t } = useTranslation();
   const goBack = useGoBack();

@@ -2,7 +2,7 @@ import { childState } from '@advice/shared/childLifecycle.js';
 import { useTranslation } from 'react-i18next';
 import { Note } from '../../../components';
 
-/** The banner that says where a child's review stands. An approved child needs none. */
+/** The banner that says where a child's verification stands. An approved child needs none. */
 export default function ChildStateNote({ child }) {
   const { t } = useTranslation();
   const note = {

@@ -8,11 +8,11 @@ const bySeq = (a, b) => a.seq - b.seq;
 
 export const lastSeq = ({ messages }) => messages.at(-1)?.seq ?? 0;
 
-const heldAt = ({ messages }, seq) => messages[seq - messages[0]?.seq];
+const messageAt = ({ messages }, seq) => messages[seq - messages[0]?.seq];
 
 /** Another message under a number that is held: the server was restored from a backup. */
 export const contradicts = (timeline, message) =>
-  (heldAt(timeline, message.seq) ?? message).id !== message.id;
+  (messageAt(timeline, message.seq) ?? message).id !== message.id;
 
 /** Adds messages that come in any order and any number of times. */
 export function withNewer(timeline, arrivals) {
@@ -28,7 +28,8 @@ export function withNewer(timeline, arrivals) {
 
 /** Starts afresh from the thread's latest page, and keeps what has arrived since it was read. */
 export function fromLatest(timeline, page) {
-  const held = (message) => (contradicts(timeline, message) ? null : heldAt(timeline, message.seq));
+  const held = (message) =>
+    contradicts(timeline, message) ? null : messageAt(timeline, message.seq);
   const messages = page.map((message) => held(message) ?? message);
   const since = held(page.at(-1)) ? timeline.messages : [];
   return withNewer({ messages, early: [] }, [...since, ...timeline.early]);
