@@ -30,7 +30,7 @@ test('a launch signs in from the device, without the network', async () => {
   const { storage } = await signInAs(first, 'secret');
   expect(session.getSnapshot()).toMatchObject({ status: 'signedIn', user: first, role: 'asker' });
   expect(requests).toEqual([]);
-  expect(await storage.read('format')).toBe(1);
+  expect(await storage.read('format')).toBe(2);
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(stored)).not.toContain('secret');
 });
