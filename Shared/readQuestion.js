@@ -7,7 +7,7 @@ import { findNames } from './readQuestion/names.js';
 import { blankOut, toPassage } from './readQuestion/passage.js';
 import { findPhrases } from './readQuestion/phrases.js';
 import { isDestination, isHome } from './readQuestion/placeUse.js';
-import { dismissedSpans, isRuledOut } from './readQuestion/ruledOut.js';
+import { dismissedSpans, isRelatives, isRuledOut } from './readQuestion/ruledOut.js';
 import { judgeNames } from './readQuestion/schoolMentions.js';
 import { readWords } from './readQuestion/words.js';
 import { schoolById } from './schools.js';
@@ -81,7 +81,10 @@ export function readQuestion(text) {
   const topics = topicsInQuestion(blankOut(nameless, [...backgroundSpans(nameless), ...dismissed]));
   if (cram.isAskedAbout) topics.push('cram_school');
 
-  const schoolIds = valuesOf(wanted('school'), 'ids');
+  const schoolIds = valuesOf(
+    wanted('school').filter((list) => !isRelatives(passage, list)),
+    'ids',
+  );
   return {
     schoolIds,
     prefectures: distinct(readPrefectures(passage, standing('place'))),
@@ -90,7 +93,9 @@ export function readQuestion(text) {
     cramSchool: cram.own,
     words: readWords(blankOut(passage.typed, [...mentions, ...dismissed])),
     hours: distinct(readHours(passage)),
-    unsureSchoolIds: valuesOf(wanted('offer'), 'ids').filter((id) => !schoolIds.includes(id)),
+    unsureSchoolIds: valuesOf([...wanted('offer'), ...wanted('school')], 'ids').filter(
+      (id) => !schoolIds.includes(id),
+    ),
     publicSchools: valuesOf(wanted('public'), 'name'),
   };
 }

@@ -1,3 +1,4 @@
+import { toRomaji } from 'wanakana';
 import schools from './schools.json' with { type: 'json' };
 
 /** Japan's private junior high schools. Ids are stored on children and never change. */
@@ -20,3 +21,55 @@ export function schoolById(id) {
 export function shortSchoolName(school) {
   return school.name.normalize('NFKC').replace(ENDING, '').replace(LEGAL_PREFIX, '');
 }
+
+const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
+const withoutLongVowels = (romaji) =>
+  romaji.replace(/[^a-z]/g, '').replace(/(o)[ou]|(u)u/g, '$1$2');
+
+// Words of an id that are English underneath.
+const TRANSLATED = {
+  dai: 'University',
+  daigaku: 'University',
+  sei: 'St.',
+  sento: 'St.',
+  arupusu: 'Alps',
+  dominiko: 'Dominic',
+  karitasu: 'Caritas',
+  katorikku: 'Catholic',
+  marisuto: 'Marist',
+  merinoru: 'Maryknoll',
+  riberaru: 'Liberal',
+  ruteru: 'Luther',
+  sarejian: 'Salesian',
+  sarejio: 'Salesio',
+  seshiria: 'Cecilia',
+  sutepano: 'Stephen',
+  urusura: 'Ursula',
+  yozefu: 'Joseph',
+  zaberio: 'Xaverio',
+};
+
+/**
+ * The name for English readers, without "Junior High": Kaisei, Meiji University Nakano. An id is
+ * the reading cut into words, after the prefecture, which also starts some names: Osaka Toin.
+ */
+export function englishSchoolName({ id, reading, englishName }) {
+  if (englishName) return englishName;
+  const [prefecture, ...words] = id.split('-');
+  const startsWithPrefecture =
+    words[0] !== prefecture &&
+    withoutLongVowels(toRomaji(reading)).startsWith(prefecture + words[0][0]);
+  return (startsWithPrefecture ? [prefecture, ...words] : words)
+    .map((word) => TRANSLATED[word] ?? capitalised(word))
+    .join(' ');
+}
+
+// Every id starts with its prefecture in romaji. Yamagata alone has no school.
+const ENGLISH_PREFECTURES = new Map([
+  ...SCHOOLS.map(({ id, prefecture }) => [prefecture, id.slice(0, id.indexOf('-'))]),
+  ['山形県', 'yamagata'],
+]);
+
+/** Tokyo for 東京都. */
+export const englishPrefectureName = (prefecture) =>
+  capitalised(ENGLISH_PREFECTURES.get(prefecture));

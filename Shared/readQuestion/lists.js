@@ -1,4 +1,4 @@
-import { anyOf } from './passage.js';
+import { anyOf, before } from './passage.js';
 
 const BETWEEN_ITEMS = new RegExp(
   `^[ 、,]*${anyOf(
@@ -13,15 +13,20 @@ export function isListed({ folded }, one, other) {
   return gap.length < 10 && BETWEEN_ITEMS.test(gap);
 }
 
+// A space may as well end a thought, and so may a comma: 「志望は開成、麻布は受けません」.
+function continues(passage, list, mention) {
+  if (!isListed(passage, list, mention)) return false;
+  const gap = passage.folded.slice(list.end, mention.start);
+  if (/[^ 、,]/.test(gap) || list.kind === 'cram') return true;
+  return gap !== ' ' && !/[はが]$/.test(before(passage, list));
+}
+
 /** Mentions of one kind that are listed together, as `{ kind, start, end, items }`. */
 export function intoLists(passage, mentions) {
   const lists = [];
   for (const mention of mentions) {
     const list = lists.at(-1);
-    const gap = list ? passage.folded.slice(list.end, mention.start) : '';
-    // A bare space or comma may as well end a thought: 「志望は開成、麻布は受けません」.
-    const isJoined = /[^ 、,]/.test(gap) && isListed(passage, list, mention);
-    if (isJoined && list.kind === mention.kind) {
+    if (list?.kind === mention.kind && continues(passage, list, mention)) {
       list.items.push(mention);
       list.end = mention.end;
     } else

@@ -21,8 +21,18 @@ const TYPES = [
   [['boys', 'girls'], anyOf('(男女)?別学', 'single[ -](sex|gender)')],
   [['boys'], `男子(?=[・か、/]女子校)|\\bboys'?(?= (or|and) (girls'?|co-?ed) school)`],
   [['girls'], `女子(?=[・か、/]男子校)|\\bgirls'?(?= (or|and) (boys'?|co-?ed) school)`],
-  [['girls'], anyOf('(?<![一-鿿])女子中(学校?|高)?(?![学1-3]|生) 女(子|の子)(だけ|のみ)の')],
-  [['boys'], anyOf('(?<![一-鿿])男子中(学校?|高)?(?![学1-3]|生) 男(子|の子)(だけ|のみ)の')],
+  [
+    ['girls'],
+    anyOf(
+      '(?<![^\\s、。のはでかやとないる])女子中(学校?|高)?(?![学1-3]|生) 女(子|の子)(だけ|のみ)の',
+    ),
+  ],
+  [
+    ['boys'],
+    anyOf(
+      '(?<![^\\s、。のはでかやとないる])男子中(学校?|高)?(?![学1-3]|生) 男(子|の子)(だけ|のみ)の',
+    ),
+  ],
   ...Object.entries(TYPE_PATTERNS).map(([type, pattern]) => [[type], pattern]),
 ].map(([types, pattern]) => ({ types, pattern: everywhere(pattern) }));
 

@@ -1,4 +1,4 @@
-import { after, anyOf, before, endingWith, spansOf, startingWith } from './passage.js';
+import { after, anyOf, before, endingWith, holding, spansOf, startingWith } from './passage.js';
 
 /* What the writer names only to set it aside. */
 
@@ -33,3 +33,22 @@ const DISMISSED = new RegExp(
 
 /** The stretches that wave a subject away: 学費はいいので, "I don't care about clubs". */
 export const dismissedSpans = ({ folded }) => spansOf(folded, DISMISSED);
+
+const RELATIVE = endingWith(
+  '(兄|姉|上の(子|娘|息子)|長[男女]|夫|主人|妻|私|自分|父|母|友人|知人|いとこ|甥|姪)(さん|ちゃん)?(の子|自身)?[はがも](今|現在)?、? 母校[はがの]',
+  '(older|elder|eldest|oldest) (\\w+ )?(goes to|attends|is at), (i|husband|wife) (went to|attended|graduated from)',
+);
+const ATTENDED = startingWith(
+  'に(通|在[学籍]|い[まるて]) の?(出身|卒|o[bg]|在校生|生(?!活)|[中高][1-3]) を卒業 でした',
+);
+const FOLLOWS_THEM = holding(
+  '(妹|弟|下の子|娘|息子|次[男女])に?も 同じ(学校|ところ)',
+  'same school, too, also',
+);
+
+/** Whether a school is only where a relative goes or went: 兄は海城に通っています. */
+export function isRelatives(passage, span) {
+  const left = before(passage, span);
+  const attends = /[a-z] $|母校.$/.test(left) || ATTENDED.test(after(passage, span));
+  return RELATIVE.test(left) && attends && !FOLLOWS_THEM.test(after(passage, span));
+}

@@ -8,15 +8,16 @@ import { isUsedAsPlace } from './placeUse.js';
 
 // Far more often a word, a surname or a place than the school.
 const EVERYDAY = new Set(
-  `中村 川村 武田 池田 岩田 安田 山田 野田 大西 大谷 星野 細田 古川 片山 津田 園田 新島 森村 神村 高川 藤村 国本 藤 暁 橘
-  平安 建国 愛国 大成 育英 親和 昭和 平成 自由 国際 女子 女 男子 文化 清心 純心 敬愛 相愛 聡明 共栄 成立 実践 文理 創価 天理 山陽 山手
-  日本 日本大 日本大学 日本女子 普通 本女 明明 四天 神大 学付 大女 日一 日二 日三 名中 同中 一 帝京大学 法政大学 関西大学 日大
+  `中村 川村 武田 池田 岩田 安田 山田 野田 大西 大谷 星野 細田 古川 片山 津田 園田 新島 神村 高川 藤村 国本 藤 暁 橘
+  平安 建国 愛国 大成 育英 昭和 平成 文化 清心 純心 敬愛 相愛 聡明 共栄 成立 実践 文理 創価 天理 山陽 山手
+  日本大 日本大学 日本女子 学付 帝京大学 法政大学 関西大学 日大
   鈴鹿 尾道 花園 霞浦 大牟田 玉川 須磨 三田 桃山 甲子園 銀河 百合 駿台 日出 報徳 精華 啓明 清明 明星 向陽 東雲 秀峰 なぎさ
-  附設 聖 聖母 聖和 女学 湘南 共立女子大 日本航空 美術 音楽 学芸 体育 工学 公文 東洋 中央 中央大 文教 関東 東北 九州`
+  聖 聖母 聖和 女学 湘南 共立女子大 日本航空 美術 音楽 学芸 体育 工学 公文 東洋 中央 中央大 文教 関東 東北 九州`
     .split(/\s+/)
     .flatMap((word) => keysOf(word)),
 );
 
+const NEVER_ALONE = /^([男女]子?|普通|自由|国際|日本|一)$/;
 const UNIVERSITY = startingWith(
   '大学?(?![附付変好])(?<!大(?=学[附付])) 小学校 初等 幼稚',
   'university, univ',
@@ -59,30 +60,47 @@ function bestForms(forms, prefectures) {
   return forms.filter((form) => rank(form) === best);
 }
 
+// Cutting the ending off どうちゅう leaves どう, which is no name.
+const isScrap = ({ key, isLatin }, { level, entry: { school } }) =>
+  !isLatin &&
+  !KANJI.test(key) &&
+  level > 0 &&
+  key.length < 5 &&
+  !school.reading.startsWith(key.length < 4 ? `${key}ちゅう` : key);
+
+/** For a name that is also a town, a city or a prefecture. */
+function certaintyOfPlace({ meaning }, form, saysSchool) {
+  if (renownOf(form) === 0 || (!meaning.isTown && form.level > 2)) return null;
+  return meaning.isTown && (saysSchool || form.level === 0) ? 'sure' : 'weak';
+}
+
+/** For a short name of a little-known school, which only the way it is written can vouch for. */
+function certaintyOfObscure({ typed }, { key, start }, form) {
+  if (form.level > 2) return 'weak';
+  return KANJI.test(key) || /[A-Zァ-ヶ]/.test(typed[start]) ? 'sure' : 'weak';
+}
+
 /** 'sure', 'unsure', 'weak' for a name that needs other schools beside it, or null. */
 function certainty(passage, name, form, neighbours) {
   const { key, hasEnding, meaning, isLatin } = name;
   const right = after(passage, name);
   const isShort = key.length <= (KANJI.test(key) ? 2 : isLatin ? 6 : 4);
-  if (meaning && meaning.kind !== 'place') return null;
+  if ((meaning && meaning.kind !== 'place') || isScrap(name, form)) return null;
   if (isShort && KANJI.test(key) && !isWholeWord(passage, name, neighbours)) {
-    return renownOf(form) > 1 && key.length > 1 && !isUsedAsPlace(passage, name) ? 'unsure' : null;
+    const mayBeMeant = renownOf(form) > 1 && key.length > 1 && !meaning && !EVERYDAY.has(key);
+    return mayBeMeant && !isUsedAsPlace(passage, name) ? 'unsure' : null;
   }
   if (hasEnding) return form.level > 2 && (meaning || key.length < 2) ? 'unsure' : 'sure';
-  if (/(学園|学院|中学校?|中等部)$/.test(key)) return UNIVERSITY.test(right) ? null : 'sure';
-  if (isUsedAsPlace(passage, name) || UNIVERSITY.test(right) || /[^付属]大学$/.test(key))
-    return null;
-  if (meaning)
-    return renownOf(form) > 0 && (meaning.isTown || form.level < 3)
-      ? saidOfTown(meaning, right)
-      : null;
-  if (SAYS_SCHOOL.test(right) && !/^(女子?|普通|自由|国際|日本|一)$/.test(key)) return 'sure';
+  if (UNIVERSITY.test(right) || /^.{2,4}(?<!.日本)大学$/.test(key)) return null;
+  if (/(学園|学院|中学校?|中等部)$/.test(key)) return 'sure';
+  if (isUsedAsPlace(passage, name)) return null;
+  if (meaning) return certaintyOfPlace(name, form, SAYS_SCHOOL.test(right));
+  if (NEVER_ALONE.test(key) || (key.length === 1 && /^(生|のよう)/.test(right))) return null;
+  if (SAYS_SCHOOL.test(right)) return 'sure';
   if (EVERYDAY.has(key)) return renownOf(form) > 0 && form.level < 3 ? 'unsure' : 'weak';
-  if (!isShort || renownOf(form) > 0) return form.level > 3 && isShort ? 'unsure' : 'sure';
-  return form.level < 3 && KANJI.test(key) ? 'sure' : 'weak';
+  if (isShort && renownOf(form) === 0) return certaintyOfObscure(passage, name, form);
+  return isShort && form.level > 3 ? 'unsure' : 'sure';
 }
-
-const saidOfTown = ({ isTown }, right) => (isTown && SAYS_SCHOOL.test(right) ? 'sure' : 'weak');
 
 /** Each name as a mention of a school, of schools to offer, or of its other meaning. */
 export function judgeNames(passage, names) {

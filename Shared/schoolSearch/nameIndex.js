@@ -1,4 +1,4 @@
-import { SCHOOLS, shortSchoolName } from '../schools.js';
+import { SCHOOLS, englishSchoolName, shortSchoolName } from '../schools.js';
 import { looseForms } from './looseForms.js';
 import { KANJI, spokenForm, wordsOf, writtenForm } from './spelling.js';
 
@@ -13,7 +13,12 @@ function formsOf(school) {
     }
   };
   const official = [school.name, school.reading];
-  const others = [shortSchoolName(school), ...school.shortNames, ...(school.searchTerms ?? [])];
+  const others = [
+    shortSchoolName(school),
+    englishSchoolName(school),
+    ...school.shortNames,
+    ...(school.searchTerms ?? []),
+  ];
   for (const term of [...official, ...others]) {
     const written = writtenForm(wordsOf(term));
     add(written, official.includes(term));

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { toKatakana, toRomaji } from 'wanakana';
-import { SCHOOLS } from '../schools.js';
+import { englishSchoolName, SCHOOLS } from '../schools.js';
 import { MAX_SCHOOL_QUERY, prepareSchoolSearch, searchSchools } from '../schoolSearch.js';
 import QUERIES from './schoolQueries.json' with { type: 'json' };
 
@@ -78,4 +78,33 @@ test('any text gives distinct schools, and a smaller limit gives the first of th
     assert.deepEqual(idsFor(query, 3), ids.slice(0, 3));
   });
   fc.assert(property, { seed: 805, numRuns: 500 });
+});
+
+test('a topic, a type or a public school is not taken for a school', () => {
+  for (const query of [
+    '校風',
+    '学費',
+    'めんせつ',
+    '女子校',
+    '共学',
+    '筑駒',
+    'つくこま',
+    '都立武蔵',
+  ])
+    assert.deepEqual(idsFor(query), [], query);
+  assert.deepEqual(idsFor('開成 校風', 1), ['tokyo-kaisei']);
+});
+
+test('a type and a place list the schools that are both, best known first', () => {
+  const found = searchSchools('共学 東京', 30);
+  assert.equal(found[0].id, 'tokyo-shibuya-shibuya');
+  assert.deepEqual(
+    [...new Set(found.map(({ type, prefecture }) => type + prefecture))],
+    ['coed東京都'],
+  );
+});
+
+test('every school is in the top five for its English name', () => {
+  for (const school of SCHOOLS)
+    assert.ok(idsFor(englishSchoolName(school), 5).includes(school.id), school.id);
 });

@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SCHOOLS, schoolById, shortSchoolName } from '../schools.js';
+import {
+  englishPrefectureName,
+  englishSchoolName,
+  SCHOOLS,
+  schoolById,
+  shortSchoolName,
+} from '../schools.js';
 
 test('every record is well formed', () => {
   assert.ok(SCHOOLS.length >= 800);
@@ -36,4 +42,25 @@ test('a chip drops the ending and the legal prefix', () => {
   };
   for (const [id, chip] of Object.entries(chips))
     assert.equal(shortSchoolName(schoolById(id)), chip);
+});
+
+test('every school has an English name that is its own within the prefecture', () => {
+  for (const school of SCHOOLS)
+    assert.match(englishSchoolName(school), /^[A-Z][A-Za-z.' -]+$/, school.id);
+  const names = SCHOOLS.map((school) => school.prefecture + englishSchoolName(school));
+  assert.equal(new Set(names).size, SCHOOLS.length);
+});
+
+test('an English name keeps a prefecture that is part of it, and translates what is English', () => {
+  const names = {
+    'tokyo-kaisei': 'Kaisei',
+    'osaka-toin': 'Osaka Toin',
+    'shizuoka-futaba': 'Shizuoka Futaba',
+    'tokyo-meiji-dai-nakano': 'Meiji University Nakano',
+    'kanagawa-sei-seshiria-joshi': 'St. Cecilia Joshi',
+    'kanagawa-keio-sfc': 'Keio SFC',
+  };
+  for (const [id, name] of Object.entries(names))
+    assert.equal(englishSchoolName(schoolById(id)), name);
+  assert.deepEqual(['神奈川県', '山形県'].map(englishPrefectureName), ['Kanagawa', 'Yamagata']);
 });
