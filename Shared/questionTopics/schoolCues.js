@@ -14,7 +14,7 @@ export const SCHOOL_CUES = {
     ja: `校風 こうふう (?<!先生方の|先生の|部活の|面接の|塾の)(雰囲気|ふんいき) 学校生活 校則 (髪型|髪の毛|メイク|化粧|スマホ|携帯).{0,6}(ルール|禁止|持ち?込|自由|厳し)
       いじめ 虐め [も揉]め(ごと|事) (sns|line|友達|子ども)の?トラブル グループ(が|に入) カースト 仲間(外|はず)れ 人間関係 上下関係 仲[がは](いい|良|よ|悪) (男女|女子|男子|生徒|保護者|親)同士 ママ友 保護者の付き合い
       (友達|友だち|友人|ともだち)(.{0,6}(でき|出来|作)|関係|付き合|づ[きく]) [内外]部生 [内高]進生 帰国(生|子女).{0,2}多 お嬢様 お坊ちゃ
-      ${WHAT_SORT}(タイプの|感じの)?${CHILD} ${CHILD}は${WHAT_SORT} (?<![女男様調])${CHILD}が多 生徒(の様子|層|たち)
+      ${WHAT_SORT}(タイプの|感じの)?${CHILD} ${CHILD}は${WHAT_SORT} (?<![女男様調])${CHILD}が多 生徒(さん)?(たち)?の(様子|タイプ|印象|特徴|気質) 生徒(層|たち) 在校生の(様子|印象) の子同士 先輩.?後輩
       (おとな|大人)しい 内気 引っ込み思案 マイペース オタク 個性的 活発な 派手 [馴な][染じ][めむみん] 居場所 浮[きかい](ま|な|て) 楽しく通
       文化祭 学園祭 体育祭 運動会 行事 のびのび 伸び伸び のんびり おっとり 穏やか アットホーム ギスギス 体育会系の(学校|ノリ) 気風 カラー
       (どっち|どちら)が自由 自由(な(学校|[男女]子校|共学|感じ|ところ|の)|すぎ|過ぎ|です|って|度|と聞) 管理型 規律 しつけ 躾 (礼儀|生活指導|服装|頭髪).{0,4}厳し 礼拝 宗教(色|教育)
@@ -26,7 +26,7 @@ export const SCHOOL_CUES = {
       (make|made|making) friends, friendships?, classmates?, cliques?, shy, fit in, get along,
       (kinds?|types?|sorts?) of (students?|kids?|child(ren)?|girls?|boys?|famil(y|ies)),
       (students|kids|girls|boys|families|parents) (like(?! to| the)|(\\w+ )?(friendly|nice|kind|competitive)),
-      welcoming, happy (there|at school), about the (students|kids), school (rules|life|spirit|events?), festivals?`,
+      welcoming, friendl(y|ier|iest) (school|place|students|kids), is (\\w+ )?friendl(y|ier), happy (there|at school), about the (students|kids), school (rules|life|spirit|events?), festivals?`,
   },
   teachers: {
     ja: `(?<!塾の|塾|じゅくの)(先生|せんせい|講師) (?<!家庭)教師 教員 教職員 職員室 担任 校長 教え方 教師陣 授業の質 (熱心|丁寧)[なに](指導|教え)
@@ -36,7 +36,7 @@ export const SCHOOL_CUES = {
   },
   study_pace: {
     ja: `進度 進み(方|具合|は|が) (?<!ス|マイ)ペース 先取り カリキュラム 詰め込 (高校|中学|全)の?(内容|範囲|課程) 習熟度
-      土曜.{0,3}授業 しんど(?![いくか]) 課題(?![図曲]) 勉強(漬け|づけ|ばかり) スパルタ 進む(の|スピード|速) (テスト|試験)(が|は|の)(多|頻度|回数) 授業の(速|早) 授業(時間|時?数)
+      土曜.{0,3}授業 机に向か しんど(?![いくか]) 課題(?![図曲]) 勉強(漬け|づけ|ばかり) スパルタ 進む(の|スピード|速) (テスト|試験)(が|は|の)(多|頻度|回数) 授業の(速|早) 授業(時間|時?数)
       宿題 しゅくだい 課題(の量|[はがも]?(多|どの|どれ|大変)) 提出物 レポート 予習(?!シリーズ) 家庭学習 自宅学習
       (小|朝|単語|確認)テスト 定期(テスト|試験|考査) (中間|期末)(テスト|試験) (テスト|試験)前
       (?<!受験)(勉強|学習)(量|時間|の量) [0-9]時間.{0,3}勉強 (何時間|どの[くぐ]らい|どれ[くぐ]らい).{0,3}勉強 (勉強|学業).{0,6}両立
@@ -51,7 +51,7 @@ export const SCHOOL_CUES = {
       (勉強|授業|学習).{0,3}遅れ 苦手.{0,8}(対応|指導)  補習 補講 ほしゅう 追試 再試 居残り チューター 面倒[見み] めんどうみ 支援(?!金) 手厚 配慮 放置
       (見て|みて|助けて)(くれ|もらえ) [つ付]いて[い行](け|く|か) 落ちこぼれ 深海魚 赤点 つまず 躓 (遅れ|できない)た?(子|生徒)
       合格最低点.{0,3}近 (ギリギリ|ボーダー|下位|最低点).{0,6}(合格|入|受か) ([繰く]り?[上あ]げ?|補欠|追加)(合格|で)
-      成績.{0,4}(下|不振|悪|低|落ち) 留年 肩[た叩] 不登校 保健室登校 起立性 発達(障|特性) への理解 カウンセ 進路指導`,
+      成績.{0,7}(下|不振|振るわ|ふるわ|伸び悩|悪|低|落ち) 留年 肩[た叩] 不登校 保健室登校 起立性 発達(障|特性) への理解 カウンセ 進路指導`,
     en: `(?<!financial )support\\w*, remedial, hoshuu?, sapou?to, dyslexi\\w+, adhd, special needs, learning (difficult|disabilit|differenc)\\w+, look after, help (for|students|kids|them|if|with), (get|gets|receive) (\\w+ )?help, weaker, (keep|catch)(s|es|ing)? up,
       (extra|academic) (help|lessons?|class(es)?), (fall(s|ing|en)?|fell|left) behind, struggl\\w+,
       (barely|only just|narrowly) (pass|got|get|made|make)\\w*, scraped? (in|through),
@@ -60,7 +60,7 @@ export const SCHOOL_CUES = {
   clubs: {
     ja: `(?<![全一内外学等])部活 ぶかつ クラブ 同好会 研究会 サークル 課外活動 (?<![導輸])[入兼退]部 朝練 部員 部費 顧問
       ${PASTIME} (運動|文化|帰宅|ボール|美術|[科化]学|生物|物理|天文|鉄道|写真|研究|ロボット|パソコン|数学|地学|放送|文芸|漫画|料理|音楽|弦楽|箏曲|馬術|空手|スキー|ヨット|ボート|英語|ディベート|ー)部 (運動|文化|体育会)系
-      (?<=[るなの])部[はがにも] 試合 (全国|[都県]|関東)大会 遠征 (?<!勉強|塾の)合宿 レギュラー`,
+      (?<=[るなの])部[はがにも] [一-鿿](?<![全一内外学等子通動化本支西東南北心間央幹南細大])部(?![一-鿿]) (土日|週末|休日|毎日|週[1-7何]).{0,4}練習 練習(は|が|量|日|時間) 試合 (全国|[都県]|関東)大会 遠征 (?<!勉強|塾の)合宿 レギュラー`,
     en: `clubs?, extra[ -]?curriculars?, after[ -]school activit(y|ies), sports(?! festival| day), teams? practi[cs]e\\w*,
       bukatsu, yakyuu?, sakkaa?, suisou?gaku, badminton, judo, lacrosse, cheerleading, (dance|track|debate|robotics) teams?, orchestra, band, choir, baseball, soccer, football, rugby, tennis, basketball,
       volleyball, kendo, swim(ming)? team`,
@@ -69,7 +69,7 @@ export const SCHOOL_CUES = {
     ja: `費用 ひよう(?!に) [学出経会部食]費 がくひ (施設|交通|設備|教育)費 授業料 受験料 入学金 月謝 寄[付附] 積み?立
       お金 おかね 金額 金銭 料金 値段 総額 有料 無料 値上 学校債 支払 [を金は]払 (?<![起お])コスト 小遣い こづかい
       (${PURCHASE}|塾|定期)[代費] ${PURCHASE}.{0,6}(高[いくか額]|かかり) いくら(?!い|でも|なんでも|[頑勉]) 年間.{0,8}かか 何[十百]?万 万円
-      奨学金 支援金 助成 補助金 特待 無償化 家計 年収 経済的 (サラリーマン|一般)家庭 庶民 減免 免除 学納金 納入金 初年度 諸経費 [0-9]万(で|くらい|ぐらい|以[上内下]) (安い|高い)(学校|私立) 懐 ローン`,
+      奨学金 スカラ 支援金 助成 補助金 特待 無償化 家計 年収 経済的 (サラリーマン|一般)家庭 庶民 減免 免除 学納金 納入金 初年度 諸経費 [0-9]万(で|くらい|ぐらい|以[上内下]) (安い|高い)(学校|私立) 懐 ローン`,
     en: `cost(s|ly)?, gakuhi, hiyou?, okane, jugyou?ryou?, cheap\\w*, fees?, tuition, expens(es?|ive), pric(es?|ey), donat\\w+, afford\\w*, money, yen,
       scholarships?, financial\\w*, budget, (pay|paid|paying)(?! attention| off),
       how much .{0,15}spend (a|per|each) (year|month), how much (is|are|was|were) (it|the (uniform|trip)s?)`,

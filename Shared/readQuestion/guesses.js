@@ -2,7 +2,7 @@ import { foldText } from '../foldText.js';
 import { topicsInQuestion } from '../questionTopics.js';
 import { wholeIndex } from '../schoolSearch/nameIndex.js';
 import { POINTS, scoreSchools } from '../schoolSearch/ranking.js';
-import { wordsOf } from '../schoolSearch/spelling.js';
+import { KANJI, wordsOf } from '../schoolSearch/spelling.js';
 import { isFiller } from './filler.js';
 import { spansOf } from './passage.js';
 import { isUsedAsPlace } from './placeUse.js';
@@ -13,6 +13,7 @@ const MOST_GUESSES = 12;
 const MOST_OFFERED = 3;
 const RUN = /[一-鿿々ァ-ヶー]{2,14}/g;
 const SAYS_SCHOOL = /.{2}(中学校?|中等部|学園|学院|女子|[附付]属)$|.大./;
+const KIND_OF_SCHOOL = /.(中学校?|私立中?)$/;
 const TAIL = /(志望|受験|合格|以外|在住|生)$/;
 
 function guess(word) {
@@ -34,6 +35,11 @@ function guess(word) {
     : null;
 }
 
+// A loanword in a sentence is one slip from some school: キャンプ, フェリー.
+const isWorthOffering = ({ typed }, { start, end, word, pieces }) =>
+  pieces.every(({ isTown }) => isTown) &&
+  (KANJI.test(word) || !/[^ 、]/.test((typed[start - 1] ?? '') + (typed[end] ?? '')));
+
 /** `mentions`, with a guess in place of any that are only pieces of one longer name. */
 export function withGuesses(passage, mentions) {
   let result = mentions;
@@ -48,14 +54,12 @@ export function withGuesses(passage, mentions) {
       word.length < 2 || isFiller(foldText(word)) || /^(私立|公立|中学|中高|大学)/.test(word);
     return isKnown || isPlain || isUsedAsPlace(passage, run) ? [] : { ...run, pieces };
   });
-  for (const { start, end, word, pieces } of runs.slice(0, MOST_GUESSES)) {
-    if (
-      topicsInQuestion(word).length > 0 ||
-      /大学$|.(中学校?|私立中?)$/.test(pieces.length > 0 || /大学$/.test(word) ? word : '')
-    )
-      continue;
+  for (const run of runs.slice(0, MOST_GUESSES)) {
+    const { start, end, word, pieces } = run;
+    const isOtherwise = word.endsWith('大学') || (pieces.length > 0 && KIND_OF_SCHOOL.test(word));
+    if (isOtherwise || topicsInQuestion(word).length > 0) continue;
     const guessed = guess(word);
-    if (!guessed || (guessed.kind === 'offer' && pieces.length > 0)) continue;
+    if (!guessed || (guessed.kind === 'offer' && !isWorthOffering(passage, run))) continue;
     result = [...result.filter((each) => !pieces.includes(each)), { start, end, ...guessed }];
   }
   return result;

@@ -26,12 +26,13 @@ const WEEKDAY = new RegExp(DAYS.weekday);
 
 const CLAUSE_END =
   /[。!?;]|\.(?: |$)|(?<=ので|から|ため|ですが|ますが|けど)、?|(?<=[でりてく])、|,? (?:but|so) /;
-const TALKS = holding(
-  '話[せしを] お話 相談 通話 電話 空いて あいて 都合 時間が(取|と|あ) 希望 だと(助か|ありがた|嬉し|うれし) がいい しか なら(大丈夫|可|ok)',
-  'talk, speak, call, chat, free, available, works? (best|for)',
+const TALKS_AT = new RegExp(
+  `§(以降|[0-9時〜~、 -]|[ぁ-ゖ]){0,8}${anyOf('話[せしす] お話 相談 通話 電話 空いて あいて 都合 時間が(取|と|あ) 希望 助か ありがた 嬉し がいい 大丈夫 可能? ok')}`,
 );
+const ENGLISH_TALKS = holding('', 'talk, speak, call, chat, free, available, works? (best|for)');
+const MOST_KEYWORDS = 4;
 const BUSY = holding(
-  '仕事(?!の後|終わり|帰り) 無理 難し 忙し 以外 ng (?<!しか.{0,8})(話せ|でき|取れ|空いて)(ない|ません)',
+  '仕事(?!の後|終わり|帰り) 無理 難し 忙し 以外 \\bng\\b (?<!しか.{0,8})(話せ|でき|取れ|空いて)(ない|ません)',
   "can't, cannot, busy, not, i work",
 );
 const LEFT_OVER = /^[\sのはかとや、,・/]*(以降|or|and|only|のみ)?[\sのはかとや、,・/]*$/;
@@ -53,21 +54,32 @@ function hoursOf(clause) {
 const isOnlyTimes = (text) =>
   text.search(ANY_DAY) >= 0 && LEFT_OVER.test(text.replace(ANY_TIME, ''));
 
+/** Whether a phrase ties its times to talking, with no other subject between the two. */
+function isAboutTalking(phrase) {
+  const marked = phrase.replace(ANY_TIME, '§');
+  return (
+    TALKS_AT.test(marked) ||
+    (/§/.test(marked) && ENGLISH_TALKS.test(marked) && topicsInQuestion(phrase).length === 0)
+  );
+}
+
 /** When the writer says that they can talk. The times of a club or an exam are not theirs. */
 export function readHours({ folded }) {
-  return folded.split(CLAUSE_END).flatMap((clause) => {
-    if (isOnlyTimes(clause)) return hoursOf(clause);
-    return clause.split(/、(?=[^、]{8})|, (?=[^,]{16})/).flatMap((phrase) => {
-      if (BUSY.test(phrase)) return [];
-      const rest = phrase.slice(Math.max(0, phrase.search(ANY_TIME)));
-      const upToTalk = rest.slice(0, Math.max(0, rest.search(TALKS)));
-      if (TALKS.test(phrase) && topicsInQuestion(upToTalk).length === 0) return hoursOf(phrase);
-      return hoursOf(
-        phrase
-          .split(' ')
-          .filter((word) => !/[a-z]/.test(word) && isOnlyTimes(word))
-          .join(' '),
+  return folded
+    .split(CLAUSE_END)
+    .flatMap((clause) =>
+      isOnlyTimes(clause) ? clause : clause.split(/、(?=[^、]{8})|, (?=[^,]{16})/),
+    )
+    .filter((phrase) => !BUSY.test(phrase))
+    .flatMap((phrase) => {
+      if (isAboutTalking(phrase)) return hoursOf(phrase);
+      // Among a few keywords, the times at the end need no verb.
+      const words = phrase.split(' ');
+      const first = words.findIndex(
+        (_, at) => at < MOST_KEYWORDS && isOnlyTimes(words.slice(at).join(' ')),
       );
+      return first < 0 || /^(on|at|the)$/.test(words[first - 1])
+        ? []
+        : hoursOf(words.slice(first).join(' '));
     });
-  });
 }

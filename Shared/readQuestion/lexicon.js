@@ -62,7 +62,7 @@ const FAMILIES = rows(`早慶: ${WASEDA} ${KEIO};
 function build() {
   const lexicon = new Map();
   const add = (names, meaning) => {
-    for (const key of names.flatMap(keysOf)) lexicon.set(key, meaning);
+    for (const key of [...names, ...names.flatMap(keysOf)]) lexicon.set(key, meaning);
   };
   for (const [names, prefectures] of TOWNS)
     add(names, { kind: 'place', prefectures, isTown: true });

@@ -17,7 +17,7 @@ const KATAKANA = /[ァ-ヶー]/;
 const PARTICLE = /^(の|は|が|を|に|と|も|で|か|や|へ|って|だ|なら|より|じゃ|いがい|しぼう|ちゅう)/;
 
 const ENDING = startingWith(
-  `(学園|学院|女学院|女子)?(高等学校|高校)?([附付]属)?(中等教育学校|中学校|中学部|中等[部科]|中学(?!受験|入試|生)|中高(?!一貫)|中(?![一-鿿]))
+  `(学園|学院|女学院|女子)?(高等学校|高校)?([附付]属)?(中等教育学校|中学校|中学部|中等[部科]?|中学(?!受験|入試|生)|中高(?!一貫)|中(?![一-鿿]))
    学園(?!祭) 学院 女学[院園] [男女]子部 ちゅうがく ちゅうがっこう`,
   `((gakuen|gakuin) )?(junior (and senior )?high|middle school|jhs|chuu?gaku|chuu?gakkou?|chuu?tou?bu)( school)?, gakuen, gakuin, academy`,
 );

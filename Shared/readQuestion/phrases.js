@@ -9,7 +9,7 @@ import { anyOf, blankOut, holding, spansOf } from './passage.js';
 const everywhere = (pattern) => new RegExp(pattern, 'g');
 
 const BIG_THREE = everywhere(
-  `(?:(?:東京|都内|神奈川|横浜|千葉|埼玉|関西|愛知|県|[男女]子校?|新)[の ]?){0,4}(?:御三家|ごさんけ|ご三家)(?:の?[男女]子校?)?|(?:(?:boys|girls|joshi|danshi|kanagawa|chiba)'? ){0,2}(?:gosanke|big three)`,
+  `(?:(?:東京|都内|神奈川|横浜|千葉|埼玉|関西|愛知|県|[男女]子校?|新)[の ]?){0,4}(?:御三家|ごさんけ|ご三家)(?:の?[男女]子(?!校))?|(?:(?:boys|girls|joshi|danshi|kanagawa|chiba)'? ){0,2}(?:gosanke|big three)`,
 );
 const PUBLIC_NAME = everywhere(
   `(?:[一-鿿]{2,3}(?=[道府県市区]立))?${PUBLIC_BODY}(?:(?!志望|本命|第一|受[検験]|併願|対策|適性)[一-鿿]){0,8}`,

@@ -17,14 +17,14 @@ const HOME_BEFORE = endingWith(
 );
 const LOCALITY = startingWith(
   `[市区町駅線県](?![立進]) 地[区方域] 方面 エリア 周辺 近辺 沿[線い] 界隈 [一二三四五六1-9]丁目 十番 台(?![風本]) ゲートウェイ 道 公園
-   の?(近く|あたり|辺り) (の|で|にある)(私立|[男女]子校|共学|中高一貫|学校(?!生活|説明|行事|見学|の)) さん(?!の|って|は) 様 先生(?![\\s]|$)`,
+   の?近く (あたり|辺り)?(の|で|にある)(私立|[男女]子校|共学|中高一貫|学校(?!生活|説明|行事|見学|の)) さん(?!の|って|は) 様 先生(?![\\s]|$)`,
   'area, station, ward, city, line',
 );
 const HYPHENATED = /^[- ](juban|ku|shi|dai|kosugi|koyama)\b/;
 const NEAR = endingWith('', 'near, around, schools? in');
 
 const NOT_A_DESTINATION = startingWith(
-  '大(?![好変]) 弁 駅 タワー ドーム (へ|に|へ?の)?(修学|研修)?旅行 さん (です|と申し|といい) 前 [慣落遅違疲]',
+  '大(?![好変]) 駅?まで 線(?!の) 入試 会場 弁 駅 タワー ドーム (へ|に|へ?の)?(修学|研修)?旅行 さん (です|と申し|といい) 前 [慣落遅違疲]',
   'university, station',
 );
 const TRIP = endingWith('(旅行|研修|合宿)先?[はがで]', 'trips? to, university of');

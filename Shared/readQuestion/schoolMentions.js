@@ -98,7 +98,12 @@ function certainty(passage, name, form, neighbours) {
   if (NEVER_ALONE.test(key) || (key.length === 1 && /^(生|のよう)/.test(right))) return null;
   if (SAYS_SCHOOL.test(right)) return 'sure';
   if (EVERYDAY.has(key)) return renownOf(form) > 0 && form.level < 3 ? 'unsure' : 'weak';
-  if (isShort && renownOf(form) === 0) return certaintyOfObscure(passage, name, form);
+  if (
+    (isShort ||
+      (isLatin && form.level > 2 && !/ /.test(passage.folded.slice(name.start, name.end)))) &&
+    renownOf(form) === 0
+  )
+    return certaintyOfObscure(passage, name, form);
   return isShort && form.level > 3 ? 'unsure' : 'sure';
 }
 
