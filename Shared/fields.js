@@ -20,6 +20,8 @@ export const FIELD_PROBLEMS = [
   'invalid_time',
   'unknown_school',
   'choose_topic',
+  'nickname_blank',
+  'nickname_reserved',
   'contact_phone',
   'contact_email',
   'contact_link',

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { publicLine, text } from '../fields.js';
+import { contactProblem, text } from '../fields.js';
 import { LENGTH } from '../limits.js';
-import { foldEmail, normaliseSafely } from '../text.js';
+import { nicknameProblem } from '../nicknameRules.js';
+import { foldEmail, normaliseSafely, tidyLine } from '../text.js';
 
 export const email = z
   .string()
@@ -16,7 +17,10 @@ export const password = text(LENGTH.password, {
   tidy: (typed) => normaliseSafely(typed, 'NFKC').trim(),
 });
 
-export const nickname = publicLine(LENGTH.nickname);
+export const nickname = text(LENGTH.nickname, {
+  tidy: tidyLine,
+  problemOf: (name) => nicknameProblem(name) ?? contactProblem(name),
+});
 
 /** The roles that people give themselves. Only a server command makes an operator. */
 const parentRole = z.enum(['asker', 'sharer']);

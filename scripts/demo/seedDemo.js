@@ -95,7 +95,7 @@ export async function seedDemo(serverContext) {
   const join = (mailbox, name, role) =>
     addPerson(asOf(context, now - 90 * DAY), { mailbox, name, role, passwordHash });
 
-  const operator = await join('operator', '運営', 'operator');
+  const operator = await join('operator', 'あおば', 'operator');
   const asker = await join('asker', 'はるか', 'asker');
   const sharers = await listSharers(context, join, operator);
   const [sharer, chatPartner, talkedTo] = sharers;

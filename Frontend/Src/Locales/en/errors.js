@@ -57,6 +57,9 @@ export default {
     invalid_time: 'Please check the time.',
     unknown_school: 'Choose a school from the list.',
     choose_topic: 'Choose at least one topic.',
+    nickname_blank: 'Use letters that others can read.',
+    nickname_reserved:
+      'This could be taken for the operator or a former member. Choose another nickname.',
     contact_phone: 'Phone numbers can’t be shared.',
     contact_email: 'E-mail addresses can’t be shared.',
     contact_link: 'Links can’t be shared.',

@@ -58,6 +58,8 @@ export default {
     invalid_time: '日時をご確認ください。',
     unknown_school: '一覧から学校を選んでください。',
     choose_topic: 'トピックを1つ以上選んでください。',
+    nickname_blank: 'ほかの方が読める文字を入れてください。',
+    nickname_reserved: '運営や退会したユーザーと紛らわしいため、別のニックネームにしてください。',
     contact_phone: '電話番号は記載できません。',
     contact_email: 'メールアドレスは記載できません。',
     contact_link: 'リンクは記載できません。',
