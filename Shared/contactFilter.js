@@ -5,16 +5,19 @@ import { findLinks } from './contactFilter/link.js';
 import { normalise } from './contactFilter/normalise.js';
 import { findPhones } from './contactFilter/phone.js';
 
-/** How many of a sender's preceding messages are read for a split phone number. */
+/** How many of a sender's preceding messages are read for a label or the start of a number. */
 export const SPLIT_LOOKBACK = 4;
+/** And how much of their end, in code units: no number or label reaches further. */
+const LONGEST_REACH = 400;
 
 /** Where two kinds claim exactly the same text, the earlier one here names it. */
-const DETECTORS = [
-  ['phone', findPhones],
-  ['email', findEmails],
-  ['link', findLinks],
-  ['handle', findHandles],
-];
+const DETECTORS = { phone: findPhones, email: findEmails, link: findLinks, handle: findHandles };
+
+function detect(text, kinds = Object.keys(DETECTORS)) {
+  const found = [];
+  for (const kind of kinds) for (const one of DETECTORS[kind](text)) found.push({ ...one, kind });
+  return found;
+}
 
 /**
  * The contact details in `text`, as `{ kind, start, end }` with UTF-16 positions in `text`,
@@ -25,28 +28,25 @@ export function findContactDetails(text) {
 }
 
 /**
- * All that `findContactDetails(text)` finds, plus the part in `text` of a phone number begun in
- * `earlierTexts`: the same sender's preceding consecutive messages, oldest first.
+ * All that `findContactDetails(text)` finds, plus the part in `text` of a phone number or handle that
+ * was begun or labelled in `earlierTexts`: the same sender's latest messages, oldest first.
  */
 export function findSplitContactDetails(earlierTexts, text) {
   const { plain, toOriginal } = normalise(text);
-  const found = [];
-  for (const [kind, find] of DETECTORS) {
-    for (const { start, end } of find(plain)) found.push({ kind, start, end });
-  }
-  found.push(...findCompletedPhones(earlierTexts, plain));
+  const found = [...detect(plain), ...findContinued(earlierTexts, plain)];
   return mergeOverlaps(found.map(toOriginal));
 }
 
-function findCompletedPhones(earlierTexts, plain) {
-  if (earlierTexts.length === 0 || !hasDigits(plain)) return [];
-  const before = normalise(`${earlierTexts.slice(-SPLIT_LOOKBACK).join(' ')} `).plain;
+function findContinued(earlierTexts, plain) {
+  if (earlierTexts.length === 0 || !(/[a-z]/i.test(plain) || hasDigits(plain))) return [];
+  const earlier = earlierTexts.slice(-SPLIT_LOOKBACK).join(' ').slice(-LONGEST_REACH);
+  const before = normalise(`${earlier} `).plain;
   const offset = before.length;
-  return findPhones(before + plain)
-    .filter(({ start, end }) => start < offset && end > offset)
-    .map(({ end, parts }) => ({
-      kind: 'phone',
-      start: Math.max(parts.find((part) => part.end > offset).start - offset, 0),
+  return detect(before + plain, ['phone', 'handle'])
+    .filter(({ end }) => end > offset)
+    .map(({ kind, start, end, parts }) => ({
+      kind,
+      start: Math.max((parts?.find((part) => part.end > offset).start ?? start) - offset, 0),
       end: end - offset,
     }));
 }

@@ -6,7 +6,7 @@ import { isThreadWritable } from './requestLifecycle.js';
 import { outgoingMessageSchema } from './schemas/arranging.js';
 import { slotProblem } from './slots.js';
 
-/** How many of a thread's latest messages are searched for the start of a split phone number. */
+/** How many of a thread's latest messages are searched for a label or the start of a phone number. */
 export const RECENT_MESSAGES = SPLIT_LOOKBACK * 2;
 
 /** The contact details in `body`, read after the sender's own texts among `recent` (oldest first). */

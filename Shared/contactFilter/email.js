@@ -1,4 +1,4 @@
-import { readAccountNames, standsAlone } from './accountNames.js';
+import { readAccountNames } from './accountNames.js';
 import {
   beginsSentence,
   CLOSE,
@@ -70,12 +70,12 @@ const INTRODUCES_MAILBOX = pattern`
 const INTRODUCES_USER = pattern`(?:ユーザー?名|アカウント名|名前|前半)(?:の?部分)?[はが:]\s?$ | (?:user\s?name|address)\sis\s$`;
 
 /** The mailbox alone, with the provider told in words: "ジーメールで、アットの前は hanako0000". */
-function isMailbox({ name, hasLetters, coined, dotted, before, after }) {
-  if (!hasLetters) return false;
+function isMailbox({ name, hasLetters, everyday, coined, dotted, alone, before, after }) {
+  if (!hasLetters || everyday) return false;
   const nearProvider = [before, after].some((near) => NAMES_PROVIDER.test(near));
   if (nearProvider && (coined || dotted)) return true;
-  if (nearProvider && INTRODUCES_USER.test(before) && standsAlone(after)) return true;
-  return /^[a-z]/.test(name) && INTRODUCES_MAILBOX.test(before) && standsAlone(after);
+  if (nearProvider && INTRODUCES_USER.test(before) && alone) return true;
+  return /^[a-z]/.test(name) && INTRODUCES_MAILBOX.test(before) && alone;
 }
 
 export function findEmails(text) {

@@ -1,4 +1,4 @@
-import { anyOf, pattern, scanner } from './patterns.js';
+import { anyOf, pattern, scanner, WILL_SEND } from './patterns.js';
 
 const MONTH = '(?:0?[1-9]|1[0-2])';
 const DAY = String.raw`(?:0?[1-9]|[12]\d|3[01])`;
@@ -22,11 +22,13 @@ export const hideMarkedNumbers = (text) =>
 export const isTime = (digits) => /^(?!0000)(?:[01]\d|2[0-4]|[1-9])[0-5][05]$/.test(digits);
 const isDate = (digits) => /^(?:0[1-9]|1[0-2])(?:0[1-9]|[12]\d|3[01])$/.test(digits);
 const isYear = (digits) => /^(?:19[5-9]|20[0-4])\d$/.test(digits);
-const isDayOrHour = (digits) => digits.length <= 2 && Number(digits) <= 31;
+const isDayHourOrMinute = (digits) => /^(?:[0-2]?\d|31|[3-5][05])$/.test(digits);
 
 /** Each block could be a time, a date or a year written without punctuation. */
 export const isSchedule = (blocks) =>
-  blocks.every((block) => isTime(block) || isDate(block) || isYear(block) || isDayOrHour(block));
+  blocks.every(
+    (block) => isTime(block) || isDate(block) || isYear(block) || isDayHourOrMinute(block),
+  );
 
 /** Times, dates or years of one sort, in rising order. */
 export const isSeries = (blocks) =>
@@ -49,12 +51,18 @@ const OTHER_LABEL = anyOf`
 const PHONE_LABEL = anyOf`
   電話 でんわ 携帯 けいたい ケータイ スマホ 連絡先 自宅 直通 局番 ショートメール 📞 ☎ 📱
   \b(?:tel|sms|fax|phone|mobile|cell|landline|whatsapp)\b \b(?:call|text|ring|reach)\s(?:me|us)\b
-  \bmy\s(?:\w{2,8}\s)?number\b
+  \bmy\s(?!${NUMBERED_THING})(?:\w{2,8}\s)?number\b (?:^|[、。]|(?:[私僕夫妻]|主人|うち|海外|現地)の)番号
 `;
 
 /** These read the text just before a number, or (the last) just after it. */
-export const ENDS_WITH_PHONE_LABEL = pattern`${PHONE_LABEL} [^\d代料費]{0,12}$`;
+export const ENDS_WITH_PHONE_LABEL = pattern`
+  ${PHONE_LABEL} (?:\([^)]{1,8}\))?
+  (?:[^\da-zぁ-ヺ一-鿿] | [のはがもでをお] | 番号 | なら | でしたら | して | ください | ${WILL_SEND}ね?
+    | 's | \b(?:is|at|on|me|number|no|in\s[a-z]{2,12})\b){0,10}$`;
+/** 電話は… may go on with a time, but 電話番号は… cannot. */
+export const ENDS_WITH_NUMBER_LABEL = pattern`
+  (?:(?:電話|携帯)の?番号 | \b(?:my|phone|mobile|cell)\snumber) \s?(?:[は:→]|is)? [\s、「(]{0,2}$`;
 export const ENDS_WITH_OTHER_LABEL = pattern`
-  ${OTHER_LABEL} (?:(?!${PHONE_LABEL}) [^\d一-鿿。,!?] | 普通 | 順に | 推移){0,14}$`;
+  ${OTHER_LABEL} (?:[^\d一-鿿。,!?] | 普通 | 順に | 推移){0,14}$`;
 export const STARTS_WITH_OTHER_LABEL = pattern`
   ^\s?(?:[がは(]|という|is\s(?:the|my|our)\s) [^\d。、!?.]{0,5} ${OTHER_LABEL}`;

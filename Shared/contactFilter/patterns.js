@@ -22,6 +22,9 @@ export const eitherKana = (source) =>
     (kana) => `[${kana}${String.fromCharCode(kana.charCodeAt(0) + 0x60)}]`,
   );
 
+/** What carries a label on to the next sentence or message: "LINEのIDをお送りします". */
+export const WILL_SEND = anyOf`(?:送り|伝え|知らせ|教え|書き|貼り|載せ)[ぁ-ん]{0,5}ます こちら これ 以下 下記 です`;
+
 /** Like `matchAll`, which is several times slower because it copies the pattern at each call. */
 export function matchesOf(regex, text) {
   const matches = [];

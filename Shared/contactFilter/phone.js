@@ -3,7 +3,7 @@ import { hideMarkedNumbers } from './everydayNumbers.js';
 import { textAfter, textBefore } from './patterns.js';
 import { isPhoneNumber } from './phoneRules.js';
 
-const FEWEST_DIGITS = 8;
+const FEWEST_DIGITS = 6;
 const MOST_DIGITS = 15;
 
 const countDigits = (groups) => groups.reduce((sum, { digits }) => sum + digits.length, 0);
@@ -71,6 +71,7 @@ function describe(parts, text) {
     spelled: spelledDigits * 2 > countDigits(parts),
     hyphenated: tail.every(({ gap }) => gap === Gap.TIGHT || gap === Gap.NONE),
     inProse: tail.some(isApart),
+    written: text.slice(head.start, end),
     before: textBefore(text, head.start),
     beforeEachPart: () => parts.map((part) => textBefore(text, part.start)),
     after: textAfter(text, end),

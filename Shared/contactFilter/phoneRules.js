@@ -1,4 +1,5 @@
 import {
+  ENDS_WITH_NUMBER_LABEL,
   ENDS_WITH_OTHER_LABEL,
   ENDS_WITH_PHONE_LABEL,
   isSchedule,
@@ -18,7 +19,7 @@ const LANDLINE_SHAPES_IN_PIECES = ['2-4-4', '2-8', '3-3-4', '4-2-4', '4-3-3', '6
 const FOREIGN_SHAPES = ['11', '3-4-4', '4-3-4', '5-6', '5-3-3'];
 
 const PLUS = pattern`(?<!(?:[\d円点]|gmt|utc)\s?) (?:\+|${eitherKana('ぷらす')}|plus|国番号[はが]?) \s?\(?$`;
-const CODE_PREFIX = pattern`(?<!tel|phone|fax|sms|cell) (?<=[a-z])[-_]?$ | (?<!(?:tel|phone|cell)\s?)#$`;
+const SHORT_COUNTRY_CODE = /^(?:[17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58])$/;
 
 const isDictated = ({ blocks, spelled }) => spelled || blocks.every((block) => block.length === 1);
 
@@ -28,14 +29,13 @@ const readsAsSchedule = ({ blocks, hyphenated, spelled }) =>
 
 /** Cut out of something longer, such as an ISBN or a file name. */
 const isPartOfCode = ({ before, after }) =>
-  CODE_PREFIX.test(before) || /\d-$/.test(before) || /^-\d/.test(after);
+  /(?:[a-z][-_]?|#|\d-)$/i.test(before) || /^-\d/.test(after);
 
 /** The words around it say that it numbers something else. */
 const isLabelledOtherwise = ({ before, after }) =>
-  ENDS_WITH_OTHER_LABEL.test(before) ||
-  (STARTS_WITH_OTHER_LABEL.test(after) && !ENDS_WITH_PHONE_LABEL.test(before));
+  ENDS_WITH_OTHER_LABEL.test(before) || STARTS_WITH_OTHER_LABEL.test(after);
 
-const areRoundAmounts = (blocks) => blocks.every((block) => /^[1-9]\d{0,12}00$/.test(block));
+const areRoundAmounts = (blocks) => blocks.every((block) => /^[1-9]\d{0,6}00$/.test(block));
 
 /** 090-1234-5678, which no label excuses. */
 const isMobile = ({ digits, shape }) => MOBILE.test(digits) && MOBILE_SHAPES.includes(shape);
@@ -72,18 +72,22 @@ function isJapaneseWithoutPrefix({ digits, shape, hyphenated, spelled }) {
   return hyphenated && /^81[1-9]\d{8}$/.test(digits) && ['2-1-4-4', '2-2-3-4'].includes(shape);
 }
 
-/** +44 20 7946 0958, but not "30000 + 25000" or gains such as "+5 58 62 65 60 61". */
+/** A plus sign and a country code, in any grouping. Not "+5 58 62 65 60" or "+9 2000-2030". */
 function isInternational(number) {
-  const { digits, blocks, shape, before } = number;
-  if (digits.length < 10 || digits[0] === '0' || areRoundAmounts(blocks)) return false;
-  if (!PLUS.test(before)) return false;
-  if (blocks.length === 1 || isDictated(number) || shape === '2-1-2-2-2-2') return true;
-  return blocks[0].length <= 4 && blocks.slice(1).some((block) => block.length >= 3);
+  const { digits, blocks, before, written } = number;
+  const [head, ...rest] = blocks;
+  if (!PLUS.test(before) || written.includes('+') || areRoundAmounts(blocks)) return false;
+  if (!/^(?:[17]\d{10,11}|[2-689]\d{7,14})$/.test(digits)) return false;
+  if (head.length > 2 || isDictated(number)) return true;
+  if ([head, head + rest[0]].some((code) => SHORT_COUNTRY_CODE.test(code))) return true;
+  return rest.some((block) => block.length > 3 && !isSchedule([block]));
 }
 
-/** (415) 555-0123, 1-800-555-0123, 020 7946 0958 */
+/** (415) 555-0123, 020 7946 0958, 0044 7700 900123 */
 function isForeign(number) {
   const { digits, blocks, shape, hyphenated } = number;
+  if (/^00[1-9]\d{10,12}$/.test(digits))
+    return /^[2-5]-.{1,9}-[4-9]$/.test(shape) && !isSchedule(blocks.slice(1));
   if (/^0[1-9]/.test(digits)) {
     return FOREIGN_SHAPES.includes(shape) && !isSchedule(blocks) && !isSeries(blocks.slice(1));
   }
@@ -91,24 +95,14 @@ function isForeign(number) {
   return hyphenated && /^1?[2-9]\d{9}$/.test(digits) && ['3-3-4', '1-3-3-4'].includes(shape);
 }
 
-/** 0044 7700 900123, with 00 for the plus sign. */
-const isDialledAbroad = ({ digits, blocks }) =>
-  /^00[1-9]\d{10,12}$/.test(digits) &&
-  blocks.length >= 3 &&
-  blocks[0].length >= 2 &&
-  blocks[blocks.length - 1].length >= 4 &&
-  !isSchedule(blocks.slice(1));
-
-/** Any long number straight after 電話 or "call me", unless it says when or how much. */
-function isAnnounced({ before, blocks, digits, hyphenated }) {
-  return (
-    (hyphenated || digits.length >= 10) &&
-    blocks.length <= 4 &&
-    blocks[blocks.length - 1].length >= 4 &&
-    ENDS_WITH_PHONE_LABEL.test(before) &&
-    !areRoundAmounts(blocks) &&
-    !isSchedule(blocks.flatMap((block) => block.match(/\d{1,4}/g)))
-  );
+/** Digits in any grouping straight after 電話 or "call me", unless they say when or how much. */
+function isLabelled({ before, blocks, digits }) {
+  if (ENDS_WITH_NUMBER_LABEL.test(before)) return true;
+  if (digits.length < 7 || !ENDS_WITH_PHONE_LABEL.test(before)) return false;
+  const [head, ...rest] = blocks.flatMap((block) => block.match(/\d{1,4}/g));
+  // "203 1900" is 19:00 on February 3.
+  const day = head.length === 3 && rest.every(isTime) ? `0${head}` : head;
+  return !areRoundAmounts(blocks) && !isSchedule([day, ...rest]);
 }
 
 /** 最初が080、真ん中が1111、最後が3333: only the usual blocks, as words may stand between any numbers. */
@@ -130,19 +124,12 @@ function isToldInPieces(number) {
   );
 }
 
-const LIKELY_PHONE = [
-  isRegroupedMobile,
-  isLandline,
-  isJapaneseWithoutPrefix,
-  isForeign,
-  isDialledAbroad,
-  isAnnounced,
-];
+const LIKELY_PHONE = [isRegroupedMobile, isLandline, isJapaneseWithoutPrefix, isForeign];
 
 /** Judges one stretch of digits, as `describe` in phone.js sets it out. */
 export function isPhoneNumber(number) {
   if (number.inProse) return isToldInPieces(number);
-  if (isMobile(number) || isInternational(number)) return true;
+  if (isMobile(number) || isInternational(number) || isLabelled(number)) return true;
   return (
     LIKELY_PHONE.some((rule) => rule(number)) &&
     !isPartOfCode(number) &&

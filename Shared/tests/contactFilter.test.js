@@ -124,6 +124,25 @@ describe('a number split across messages', () => {
   });
 });
 
+describe('a label in an earlier message', () => {
+  const threadsIn = (list) => readCases(list).map((line) => line.split(' ⏎ '));
+  const stoppedAt = (messages) =>
+    messages.findIndex((_, at) => completedBy(messages.slice(0, at + 1)).length > 0);
+
+  test('stops the message that gives the detail, and none before it', () => {
+    const isWrong = (messages) => stoppedAt(messages) !== messages.length - 1;
+    assert.deepEqual(threadsIn('acrossMessages').filter(isWrong), []);
+    assert.deepEqual(completedBy(['LINEのIDをお送りします', '「lovely」です']), [
+      ['handle', 'lovely'],
+    ]);
+  });
+
+  test('stops nothing else', () => {
+    const isStopped = (messages) => stoppedAt(messages) >= 0;
+    assert.deepEqual(threadsIn('cleanAcrossMessages').filter(isStopped), []);
+  });
+});
+
 describe('properties', () => {
   const codeUnit = fc.integer({ min: 0, max: 0xffff }).map((code) => String.fromCharCode(code));
   const piece = fc.oneof(
@@ -165,6 +184,16 @@ describe('properties', () => {
     fc.assert(fc.property(prefix, four, four, separator, holds), SEEDED);
   });
 
+  test('after a label or a country code, the grouping makes no difference', () => {
+    const lead = fc.constantFrom('電話番号は ', 'My number is ', '+45 ', '+44', '+352 ', '+33 (0)');
+    const gaps = fc.array(fc.constantFrom('', '', ' ', '-'), { minLength: 9, maxLength: 9 });
+    const holds = (before, digits, between) => {
+      const number = [...digits].map((digit, at) => digit + between[at]).join('');
+      assert.equal(foundIn(before + number)[0]?.[0], 'phone');
+    };
+    fc.assert(fc.property(lead, fc.stringMatching(/^[1-9]{8,9}$/), gaps, holds), SEEDED);
+  });
+
   test('no run of proposed dates and times is blocked, in one message or in several', () => {
     const two = (min, max) => fc.integer({ min, max }).map((n) => String(n).padStart(2, '0'));
     const joined = (...parts) => fc.tuple(...parts).map((values) => values.join(''));
@@ -174,6 +203,7 @@ describe('properties', () => {
     const separator = fc.constantFrom(' ', '-', '〜', '、', 'か', 'に', '\n', ' or ');
     const holds = (day, times, between) => {
       assert.deepEqual(foundIn(`${day} ${times.join(between)}にします`), []);
+      assert.deepEqual(foundIn(`電話は${day} ${times.join(between)}で`), []);
       assert.deepEqual(completedBy([day, ...times]), []);
     };
     const times = fc.array(time, { minLength: 1, maxLength: 4 });

@@ -103,7 +103,7 @@ test('work grows in step with any repeated mix of them', async () => {
   await fc.assert(fc.asyncProperty(unit, assertLinear), { seed: 20270201, numRuns: 40 });
 });
 
-test('earlier messages are not read when the new one has no digits', () => {
+test('earlier messages are not read when the new one has no digits or Latin letters', () => {
   const positionsAfter = (earlier) => {
     let positions = 0;
     watchPatterns(

@@ -11,7 +11,7 @@ const namesIn = (list) => list.trim().split(/\s*[,\n]\s*/);
 // Both lists are model-written and model-labelled.
 const RESERVED = namesIn(`
   運営, 運営事務局, Operator, 退会したユーザー, Former member, School Advice Call, スクールアドバイスコール
-  ＯＰＥＲＡＴＯＲ, ｵﾍﾟﾚｰﾀｰ, おぺれーたー, オペレ一夕一, オベレータ, ウンエイ, うん営, 運　営, 運★営, 運\u200b営
+  ＯＰＥＲＡＴＯＲ, ｵﾍﾟﾚｰﾀｰ, おぺれーたー, オペレ一夕一, オベレータ, ウンエイ, うん営, 運\u3000営, 運★営, 運\u200b営
   運\u3164営, 運\u2800営, 運營, 运营, 運🈺, 【運営】さくら, さくら＠運営, 運営ママ, 運営より, 運ー営, 運1営
   0perator, Оperаtоr, ΟΡΕRΑΤΟR, ópérätor, o.p.e.r.a.t.o.r, 𝐎𝐩𝐞𝐫𝐚𝐭𝐨𝐫, ᴏᴘᴇʀᴀᴛᴏʀ, ⓐⓓⓜⓘⓝ, 🅰🅳🅼🅸🅽, 4dm!n, adrnin
   AdmIn, Admln, xXadminXx, SiteAdmin, Operator01, The Operator, Admin Ken, ADMIN_さくら, Moderator, 0ff1c1al

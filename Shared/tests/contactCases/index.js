@@ -34,6 +34,8 @@ export const ADVERSARIAL_UNITS = [
   `@${'a'.repeat(60)}.`,
   `${'a'.repeat(60)}.`,
   'gmail abcd ',
+  'LINEのIDを送ります abcd ',
+  '電話番号は1 ',
 ];
 
 export const repeatTo = (unit, length) => unit.repeat(Math.ceil(length / unit.length));
