@@ -41,7 +41,7 @@ function piecesOf(tokens) {
     };
     if (token.type === 'time') {
       const last = piece?.times.at(-1);
-      const narrows = token.link === 'comma' && (!last || (last.part && !token.part));
+      const narrows = token.link === 'comma' && (!last || (last.hour === undefined && !token.part));
       const goesOn = token.link === 'tight' || token.link === 'to' || narrows;
       if (!piece || !goesOn || (token.except && last)) open();
       piece.times.push(token);

@@ -63,17 +63,20 @@ function readChoice(choice, mention, talk) {
   const spans = without(hasTime ? spansIn(choice.times) : [WHOLE_DAY], spansIn(choice.exceptTimes));
   const excepted = daysOf(choice.exceptDays, { ...scene, ...named, isHabit: true }).days;
   let { days } = named;
-  if (!hasDay)
-    days =
-      excepted.length > 0 && talk.spoken.length < 2
-        ? comingDays(today)
-        : impliedDays(mention, spans, talk);
+  // 「それ以外」 after days alone means the other days.
+  if (talk.spans.length === 0 && mention.tokens[0].toSpoken === 'rest')
+    excepted.push(...talk.spoken);
+  const isOpen =
+    excepted.length > 0 &&
+    (talk.spoken.length < 2 || talk.spoken.every((day) => excepted.includes(day)));
+  if (!hasDay) days = isOpen ? comingDays(today) : impliedDays(mention, spans, talk);
   return {
     ...named,
     days: days.filter((day) => !excepted.includes(day)),
     spans,
     hasDay,
     hasTime,
+    isFloating: !hasDay && talk.spoken.length === 0 && hasTime,
     mention,
   };
 }
@@ -111,36 +114,23 @@ function readAll(mentions, clock) {
   return readings;
 }
 
-/** Drops a day or a week that the next offer narrows, and gives a time the day that follows it. */
-function narrow(readings) {
-  return readings.filter((reading, at) => {
-    const next = readings[at + 1];
-    if (!next || next.mention === reading.mention) return true;
-    const isOffered = next.mention.stance === 'offer';
-    const isSameSentence = next.mention.sentence === reading.mention.sentence;
-    if (isOffered && reading.mention.stance === 'offer') {
-      const isInside = next.days.length > 0 && next.days.every((day) => reading.days.includes(day));
-      const isFiner = next.hasTime ? !reading.hasTime : next.days.length < reading.days.length;
-      if (reading.hasDay && isInside && isFiner && !reading.hasTime) return false;
-      const isPart = reading.mention.tokens.every(({ hour }) => hour === undefined);
-      if (
-        isPart &&
-        isInside &&
-        !next.hasDay &&
-        next.spans.every((one) => reading.spans.some((span) => overlaps(one, span)))
-      )
-        return false;
-      if (
-        !reading.hasDay &&
-        !next.hasTime &&
-        isSameSentence &&
-        !reading.mention.tokens[0].toSpoken
-      ) {
-        next.spans = reading.spans;
-        return false;
-      }
-    }
-    return true;
+/** Whether `next` says more exactly what `reading` began: 「明日は空いています。21時はどうですか」. */
+function isNarrowedBy(reading, next) {
+  if (next.days.length === 0 || !next.days.every((day) => reading.days.includes(day))) return false;
+  if (!reading.hasTime) return next.hasTime || next.days.length < reading.days.length;
+  const isPartOfDay = reading.mention.tokens.every(({ hour }) => hour === undefined);
+  const isWithin = (one) => reading.spans.some((span) => overlaps(one, span));
+  return isPartOfDay && !next.hasDay && next.spans.every(isWithin);
+}
+
+/** Drops each offer that the next one narrows, and gives a time to the days that follow it. */
+function narrow(offers) {
+  return offers.filter((offer, at) => {
+    const next = offers[at + 1];
+    if (!next || next.mention === offer.mention) return true;
+    if (!offer.isFloating || next.hasTime) return !isNarrowedBy(offer, next);
+    next.spans = offer.spans;
+    return false;
   });
 }
 
@@ -163,10 +153,10 @@ function lessRefusals({ days, spans, hasDay }, refusals) {
  * offered in an `earlier` message, whose span may be unknown.
  */
 export function offersIn(mentions, clock) {
-  const readings = narrow(readAll(mentions, clock));
+  const readings = readAll(mentions, clock);
   const taking = (stance) => readings.filter(({ mention }) => mention.stance === stance);
   const refusals = taking('refusal');
-  return taking('offer').flatMap((offer) => {
+  return narrow(taking('offer')).flatMap((offer) => {
     // 「では木曜で」 takes the times that were offered for that day.
     const isPick = !offer.hasTime && offer.days.length === 1 && offer.spans[0] === WHOLE_DAY;
     const picked = isPick

@@ -1,9 +1,11 @@
 // Decides what each mention is: an `offer`, a `refusal`, a time that is being `replaced`, an `aside`
 // about something else, or none of these. Nothing is an offer without a word that makes it one.
-import { judgeEnglish, judgeEnglishHeading } from './englishCues.js';
-import { judgeJapanese, judgeJapaneseHeading } from './japaneseCues.js';
+import { judgeEnglish, judgeEnglishHeading } from './english.js';
+import * as english from './englishCues.js';
+import { judgeJapanese, judgeJapaneseHeading } from './japanese.js';
+import * as japanese from './japaneseCues.js';
 
-const MARK_AFTER = /^[\s:→~=…\-.)はも(]*(?:終日 ?)?([○△×]|x(?![a-z]))/;
+const MARK_AFTER = /^[\s:→~=…\-.)はも(]*(?:終日 ?|なら|でしたら|のみ|だけ)?([○△×]|x(?![a-z]))/;
 const MARK_BEFORE = /([○△×])[\s:]*$/;
 const MARKS = { '○': 'offer', '△': 'offer', '×': 'refusal', x: 'refusal' };
 
@@ -29,7 +31,12 @@ function judge(mention, previous, marksLead) {
   if (mention.isException) return 'refusal';
   const mark = marksLead ? MARK_BEFORE.exec(before) : MARK_AFTER.exec(after);
   if (mark) return MARKS[mark[1]];
-  return (mention.isJapanese ? judgeJapanese : judgeEnglish)(mention, factsOf(mention), previous);
+  const facts = factsOf(mention);
+  const stance = (mention.isJapanese ? judgeJapanese : judgeEnglish)(mention, facts, previous);
+  // 「金曜は休みです。いかがでしょうか」 makes its offer in the next sentence.
+  const { ASKS_IF_IT_SUITS } = mention.isJapanese ? japanese : english;
+  const isAsked = !facts.isVague && ASKS_IF_IT_SUITS.test(mention.below[0]?.trim() ?? '');
+  return stance ?? (isAsked ? 'offer' : undefined);
 }
 
 /** Bare mentions in a row take their stance from the rest of the sentence, or the lines around. */
@@ -43,7 +50,12 @@ function stanceOfList(list, previous, next) {
   if (heading && !(heading === 'aside' && closing === 'offer')) return heading;
   if (closing === 'offer') return closing;
   if (!above && previous?.stance === 'aside' && !last.isQuestion) return 'aside';
-  if (!above && previous?.stance === 'offer' && !factsOf(first).isVague) return 'offer';
+  if (
+    !above &&
+    previous?.stance === 'offer' &&
+    (!factsOf(first).isVague || /とか|など/.test(last.after))
+  )
+    return 'offer';
   if (next?.stance === 'offer' && last.below.length === 0 && list.length > 1) return 'offer';
   const facts = factsOf({ tokens: list.flatMap(({ tokens }) => tokens) });
   const isAlone = !/[一-鿿ァ-ヶ]/.test(first.before.replace(/第\d|希望|候補/g, ''));

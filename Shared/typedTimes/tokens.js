@@ -30,7 +30,10 @@ const SUFFIXES = [
   ],
   ['before', /まで|迄|以前|より前|(?<=時)前| or earlier\b/],
   ['from', /から|より| ?~|[-ー](?![ ]?[a-z]{5})/],
-  ['except', /以外|を(?:除|のぞ)(?:いて|けば|く|き)/],
+  [
+    'except',
+    /以外(?![はだ]と?(?:難し|厳し|無理|ダメ|だめ|ng|埋ま|空いて(?:い|おり)?(?:な|ませ)))|を(?:除|のぞ)(?:いて|けば|く|き)/,
+  ],
   ['within', /台/],
   ['vague', anyOf(VAGUE, /過ぎ|すぎ|\(祝\)|中(?![一-鿿\d])/)],
 ].map(([mark, words]) => [mark, pattern`^${words}`]);
@@ -134,7 +137,8 @@ function readNumber(text, token, previous, next) {
   const { value } = token;
   const isListed = (link) => link && link !== 'tight';
   const isHour = (other) => other.hour !== undefined;
-  const ends = next?.link || ENDS_HOUR.test(text.substr(token.end, 12));
+  const isAtOnDay = token.at && token.link && previous.type === 'day';
+  const ends = next?.link || isAtOnDay || ENDS_HOUR.test(text.substr(token.end, 12));
   const asDate = { type: 'day', date: value };
   const asHour = value <= 29 && { type: 'time', hour: value, minute: 0 };
   if (isListed(next?.link) && isHour(next) && !(isListed(token.link) && previous.date))
@@ -145,7 +149,13 @@ function readNumber(text, token, previous, next) {
     if (isHour(previous) && (ends || token.link === 'to')) return asHour;
   }
   const lead = text.slice(Math.max(0, token.start - 10), token.start);
-  const isPlaced = token.at || token.after || token.before || token.since || token.between;
+  const isPlaced =
+    token.at ||
+    /ish/.test(token.vague) ||
+    token.after ||
+    token.before ||
+    token.since ||
+    token.between;
   const followsDay =
     token.link && previous.type !== 'number' && !isHour(previous) && !/[ぁ-ん]/.test(lead);
   const leadsDay = next?.link === 'tight' && /^ (?:on|to|this|in)/.test(text.substr(token.end, 5));
