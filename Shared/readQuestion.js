@@ -81,14 +81,12 @@ export function readQuestion(text) {
   const topics = topicsInQuestion(blankOut(nameless, [...backgroundSpans(nameless), ...dismissed]));
   if (cram.isAskedAbout) topics.push('cram_school');
 
-  const schoolIds = valuesOf(
-    wanted('school').filter((list) => !isRelatives(passage, list)),
-    'ids',
-  );
+  const isTheirs = (list) => !isRelatives(passage, list);
+  const schoolIds = valuesOf(wanted('school').filter(isTheirs), 'ids');
   return {
     schoolIds,
     prefectures: distinct(readPrefectures(passage, standing('place'))),
-    types: valuesOf(standing('type'), 'types'),
+    types: valuesOf(standing('type').filter(isTheirs), 'types'),
     topics: TOPICS.filter((topic) => topics.includes(topic)),
     cramSchool: cram.own,
     words: readWords(blankOut(passage.typed, [...mentions, ...dismissed])),

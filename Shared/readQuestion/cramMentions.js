@@ -12,7 +12,7 @@ const ASKED_BEFORE = endingWith(
   '',
   '(is|was|how is|about|considering|should we (\\w+ ){1,3}?(to)?|did (you|your \\w+) (go to|use|attend))',
 );
-const MOVES_ON = /^(から|→|を[や辞]めて|でしたが| to )/;
+const MOVES_ON = /^(から|→|を[や辞]めて|でしたが|(で|に通って)?、?(今|現在)は| to )/;
 const NOT_A_CRAM_SCHOOL = /^(学校|部|線|地区|副都心)/;
 const ABOUT_IT = startingWith(
   '[^。□]{0,3}(クラス|コース|偏差値|順位|成績|テキスト|教材)[^。、]{0,10}(どの|どれ|どこ|いくつ|何) だけで の(合宿|費用|月謝|宿題|テキスト|講習|[夏冬春]期)',
@@ -21,7 +21,7 @@ const ABOUT_IT = startingWith(
 // 塾 where it is background: 塾はSAPIXです, 塾の先生に勧められました.
 const BACKGROUND = new RegExp(
   anyOf(
-    `塾[はが:]\\s?(?=□) 通塾(中|して) (?<=□(という|に|で|へ))通?塾 塾(の先生|の面談)?(に|で|から)は?(?=[^。]{0,16}(勧め|薦め|すすめ|言われ|紹介)) 塾の(友|ママ友)
+    `(?<=□)の先生(?=(に|から)[^。]{0,16}(勧め|薦め|すすめ|言われ)) 塾[はが:]\\s?(?=□) 通塾(中|して) (?<=□(という|に|で|へ))通?塾 塾(の先生|の面談)?(に|で|から)は?(?=[^。]{0,16}(勧め|薦め|すすめ|言われ|紹介)) 塾の(友|ママ友)
      模試(の|で|では)(偏差値|判定)(は|が)?(?=\\s?[0-9a-e]) 塾に通(っている|う)(?=小|娘|息子)`,
     `(cram school|juku)(?= is □| teacher (recommended|suggested)), (?<=□ )(cram school|juku)`,
   ),

@@ -77,7 +77,10 @@ function certaintyOfPlace({ meaning }, form, saysSchool) {
 /** For a short name of a little-known school, which only the way it is written can vouch for. */
 function certaintyOfObscure({ typed }, { key, start }, form) {
   if (form.level > 2) return 'weak';
-  return KANJI.test(key) || /[A-Zァ-ヶ]/.test(typed[start]) ? 'sure' : 'weak';
+  return KANJI.test(key) ||
+    (key.length > 2 && /^([A-Z][a-z]|[ァ-ヶ])/.test(typed.slice(start, start + 2)))
+    ? 'sure'
+    : 'weak';
 }
 
 /** 'sure', 'unsure', 'weak' for a name that needs other schools beside it, or null. */

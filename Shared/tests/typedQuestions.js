@@ -1,0 +1,87 @@
+/* Model-written questions, each with the fields of its reading that are not empty. */
+
+const school = (...schoolIds) => ({ schoolIds });
+
+export const QUESTIONS = {
+  'a whole question': {
+    '小5の娘でサピックスに通っています。神奈川の女子校で、フェリスや洗足の併願について知りたいです':
+      {
+        ...school('kanagawa-ferris', 'kanagawa-senzoku-gakuen'),
+        prefectures: ['神奈川県'],
+        types: ['girls'],
+        topics: ['backup_schools'],
+        cramSchool: 'SAPIX',
+      },
+    "My daughter attends Nichinoken. Looking for girls' schools in Kanagawa, not Ferris.": {
+      prefectures: ['神奈川県'],
+      types: ['girls'],
+      cramSchool: '日能研',
+    },
+    'ouin to futaba no mensetsu': { ...school('tokyo-oin', 'tokyo-futaba'), topics: ['interview'] },
+  },
+  'names as they are typed': {
+    専松or芝柏: school('chiba-senshu-daigaku-matsudo', 'chiba-shibaura-kogyo-daigaku-kashiwa'),
+    あざぶとむさし: school('tokyo-azabu', 'tokyo-musashi'),
+    'ｶｲｾｲ　ＪＧ': school('tokyo-kaisei', 'tokyo-joshi-gakuin'),
+    芝工大柏ってどう: school('chiba-shibaura-kogyo-daigaku-kashiwa'),
+    駒場東方について: school('tokyo-komaba-toho'),
+    和歌山の開智: school('wakayama-kaichi'),
+    '埼玉 栄東': { ...school('saitama-sakae-higashi'), prefectures: ['埼玉県'] },
+    御三家に息子さんが通っている方: school('tokyo-kaisei', 'tokyo-azabu', 'tokyo-musashi'),
+  },
+  'a name that is a place or a plain word': {
+    '巣鴨駅の近くに住んでいます。本郷はどうですか': school('tokyo-hongo'),
+    '中村と申します。品女志望です': school('tokyo-shinagawa-joshi-gakuin'),
+    東海道線で通える共学: { types: ['coed'] },
+    '芝生がきれいで、どうも気になります': {},
+    '夫はSEで、大会には行けません': {},
+    早稲田大学に進学させたいです: {},
+    '京都 女子校': { prefectures: ['京都府'], types: ['girls'] },
+  },
+  'where they live, and where they look': {
+    '横浜在住で、都内の男子校を考えています': { prefectures: ['東京都'], types: ['boys'] },
+    '愛知県在住です。県内で探しています': { prefectures: ['愛知県'] },
+    'We are based in Saitama and would like a co-ed school in Tokyo': {
+      prefectures: ['東京都'],
+      types: ['coed'],
+    },
+  },
+  'what is ruled out': {
+    '開成も麻布も考えていません。海城が本命': school('tokyo-kaijo'),
+    女子校ではなく共学: { types: ['coed'] },
+    '学費のことはいいので、先生について': { topics: ['teachers'] },
+    'We gave up on Azabu and are looking at Shiba': school('tokyo-shiba'),
+    開成以外にどこを受けましたか: { ...school('tokyo-kaisei'), topics: ['backup_schools'] },
+  },
+  'their own cram school, and cram schools as a topic': {
+    '塾は早稲アカ、志望は早稲田中です': {
+      ...school('tokyo-waseda'),
+      cramSchool: '早稲田アカデミー',
+    },
+    '去年まで四谷大塚、今はグノです': { cramSchool: 'グノーブル' },
+    サピと日能研どちらがいいですか: { topics: ['cram_school'] },
+  },
+  'what is offered or not covered': {
+    '筑駒 都立武蔵志望': { publicSchools: ['筑駒', '都立武蔵'] },
+    小石川と広尾小石川: { ...school('tokyo-hiroo-koishikawa'), publicSchools: ['小石川'] },
+    海星中について: { unsureSchoolIds: ['mie-kaisei', 'nagasaki-kaisei'] },
+    兄は海城に通っています: { unsureSchoolIds: ['tokyo-kaijo'] },
+  },
+  'words for intros': {
+    '帰国生の娘です。共働きでも大丈夫か知りたい': { words: ['帰国生', '共働き'] },
+    生物部のこと: { topics: ['clubs'], words: ['生物部'] },
+    'returnee lego': { words: ['returnee', 'lego'] },
+    '娘 評判 中学受験': {},
+  },
+  'when they can talk': {
+    '平日の夜、お話できる方': { hours: ['weekday_evening'] },
+    '平日は仕事なので、土日の午前中にお話ししたいです': { hours: ['weekend_morning'] },
+    '開成 平日夜': { ...school('tokyo-kaisei'), hours: ['weekday_evening'] },
+    'I can talk on weekday evenings or Sunday mornings': {
+      hours: ['weekday_evening', 'weekend_morning'],
+    },
+    'Oin weekend afternoons': { ...school('tokyo-oin'), hours: ['weekend_daytime'] },
+    朝の電車の話を聞きたい: {},
+    面接は平日ですか: { topics: ['interview'] },
+  },
+};
