@@ -47,11 +47,18 @@ async function install(folder, onProgress) {
       if (await isRightSeries(program)) return program;
       failures.push(`${source}: its mongod does not run here`);
     } catch (error) {
-      failures.push(`${source}: ${error.message.split('\n')[0]}`);
+      failures.push(`${source}: ${error.message.split('\n', 2).join(' ')}`);
     }
   }
   throw new StartupError(
-    `Could not get MongoDB ${SERIES} (${failures.join('; ')}). Set MONGOD_PATH or MONGO_URI.`,
+    [
+      `Could not get MongoDB ${SERIES} for this machine (${process.platform}, ${process.arch}).`,
+      ...failures.map((failure) => `  ${failure}`),
+      'MongoDB publishes no build for some machines, such as Alpine, or Debian on Arm. Either:',
+      `  set MONGOD_PATH to a mongod ${SERIES} that runs here,`,
+      '  set MONGO_URI to a replica set that runs elsewhere, such as in a container, or',
+      "  put micromamba on PATH and start again, to get conda-forge's build.",
+    ].join('\n'),
   );
 }
 

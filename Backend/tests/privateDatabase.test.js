@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import os from 'node:os';
 import { test } from 'node:test';
 import mongoose from 'mongoose';
 import { findMongod } from '../Embedded/mongodBinary.js';
@@ -31,4 +32,12 @@ test('the private database needs its password, and comes back from kill -9 with 
 test('a MONGOD_PATH that is not MongoDB 8.0 is refused by name', async () => {
   process.env.MONGOD_PATH = process.execPath;
   await assert.rejects(findMongod(), /^StartupError: MONGOD_PATH must be a MongoDB 8\.0 mongod/);
+});
+
+test('where MongoDB publishes no build, the message says what to set', async (t) => {
+  const bare = { MONGOD_PATH: '', PATH: '', XDG_CACHE_HOME: temporaryFolder() };
+  Object.assign(process.env, bare);
+  // The downloader refuses this processor before it asks the network.
+  t.mock.method(os, 'arch', () => 'sparc');
+  await assert.rejects(findMongod(), /sparc[^]*no build[^]*MONGOD_PATH[^]*MONGO_URI[^]*micromamba/);
 });
