@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
+import jwt from 'jsonwebtoken';
 import mongoose from 'mongoose';
 import sharp from 'sharp';
-import { DAY } from '#shared/time.js';
+import { deviceKeyOf } from '#shared/deviceKeys.js';
+import { DAY, SECOND } from '#shared/time.js';
 import { startPrivateDatabase } from '../Embedded/privateDatabase.js';
 import { FORMAT_VERSION } from '../Migrations/migrate.js';
 import Arrival from '../Models/Arrival.js';
@@ -11,6 +13,7 @@ import Format from '../Models/Format.js';
 import { connectDatabase } from '../utils/database/database.js';
 import { connect, restClient, succeeds } from './support/clients.js';
 import { assertRulesHold } from './support/invariants.js';
+import { useUp } from './support/limits.js';
 import { temporaryFolder } from './support/processes.js';
 import { listed } from './support/safety.js';
 import { createTestClock } from './support/testClock.js';
@@ -63,6 +66,21 @@ test('a database in format 1 opens, and gives every answer that it gave then', a
     assert.deepEqual(inShapeOf(body, await succeeds(people[who].get(route))), body);
   }
   await assertRulesHold(clock.now());
+});
+
+test('a token of format 1 still works, and gets its device past a guesser', async () => {
+  const { _id: sub, email, sessionIds } = fixture.collections.users[0];
+  const claims = { sub, sid: sessionIds[0], iat: Math.floor(clock.now() / SECOND) };
+  const token = jwt.sign(claims, server.context.config.tokenSecret, { expiresIn: '180d' });
+  const device = restClient(server.url, token);
+  assert.equal((await succeeds(device.get('/me'))).email, email);
+
+  await useUp(server, 'wrongPasswordsByAccount', sub);
+  const credentials = { email, password: fixture.password };
+  assert.equal((await device.post('/auth/session', credentials)).status, 429);
+  await succeeds(
+    device.post('/auth/session', { ...credentials, deviceKeys: [deviceKeyOf(token)] }),
+  );
 });
 
 test('its sharers are found, and its proofs open', async () => {
