@@ -3,6 +3,7 @@ import { openApplication } from './application.js';
 import { lockDataFolder } from './Embedded/dataFolder.js';
 import { startPrivateDatabase } from './Embedded/privateDatabase.js';
 import { startRelay } from './Embedded/Relay/relay.js';
+import { keepRewriting } from './Embedded/rewriting.js';
 import { systemClock } from './utils/time/clock.js';
 import { requireUsableDatabase } from './utils/database/externalDatabase.js';
 import { LocalPushSender } from './utils/network/PushSender.js';
@@ -58,6 +59,7 @@ export async function startServer({
     } else {
       database = await startPrivateDatabase({ dataDir: config.dataDir, onProgress });
       started.push(database.stop);
+      started.push(await keepRewriting(database, { dataDir: config.dataDir, log, onProgress }));
     }
 
     await beforeOpen();

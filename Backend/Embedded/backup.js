@@ -1,27 +1,27 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { cp, mkdir } from 'node:fs/promises';
+import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { StartupError } from '../utils/startup/StartupError.js';
-import { databaseFolder } from './privateDatabase.js';
-import { withAdmin } from './replicaSet.js';
+import { copyDatabase } from './copyDatabase.js';
+import { databaseFolder, incompleteMark, refuseIncompleteBackup } from './dataFolder.js';
 
 /**
- * Copies the running private database and its secrets. Writes wait meanwhile, so the copy is of one
- * instant. It is a data folder in its own right, and restoring is starting on it.
+ * Copies the running private database, as of one instant, and its secrets. The copy is a data
+ * folder in its own right, and restoring is starting on it.
  */
 export async function backUp({ uri, dataDir, target }) {
+  refuseIncompleteBackup(target);
   if (existsSync(target) && readdirSync(target).length > 0) {
     throw new StartupError(`${target} is not empty. Name a new folder for the backup.`);
   }
-  await mkdir(target, { recursive: true, mode: 0o700 });
-  await withAdmin(uri, async (admin) => {
-    await admin.command({ fsync: 1, lock: true });
-    try {
-      await cp(databaseFolder(dataDir), databaseFolder(target), { recursive: true });
-    } finally {
-      await admin.command({ fsyncUnlock: 1 });
-    }
-  });
-  // Copied last: a backup cut short has no password, and is refused instead of half restored.
-  await cp(path.join(dataDir, 'secrets'), path.join(target, 'secrets'), { recursive: true });
+  try {
+    await mkdir(target, { recursive: true, mode: 0o700 });
+    const warning = 'This backup is under way, or was cut short. It cannot be restored.\n';
+    await writeFile(incompleteMark(target), warning, { flag: 'wx', flush: true });
+    await copyDatabase({ uri, dataDir, dbPath: databaseFolder(target) });
+    await cp(path.join(dataDir, 'secrets'), path.join(target, 'secrets'), { recursive: true });
+    await rm(incompleteMark(target));
+  } catch (error) {
+    throw new StartupError(`The backup to ${target} failed: ${error.message}`);
+  }
 }

@@ -1,7 +1,34 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import lockfile from 'proper-lockfile';
 import { StartupError } from '../utils/startup/StartupError.js';
+
+export const databaseFolder = (dataDir) => path.join(dataDir, 'database');
+
+/** Present in a backup from before its first byte until after its last. */
+export const incompleteMark = (folder) => path.join(folder, 'INCOMPLETE');
+
+export function refuseIncompleteBackup(folder) {
+  if (existsSync(incompleteMark(folder))) {
+    throw new StartupError(`${folder} holds a backup that did not finish. Use another folder.`);
+  }
+}
+
+/** How the names of a rewrite's folders begin: the new files, and those that they replace. */
+export const REWRITE = 'database.rewrite-';
+export const replacedFiles = (dataDir) => path.join(dataDir, `${REWRITE}replaced`);
+
+/** Leaves one whole database, wherever a rewrite stopped, and removes the rest. */
+export async function settleRewrite(dataDir) {
+  if (existsSync(replacedFiles(dataDir)) && !existsSync(databaseFolder(dataDir))) {
+    await rename(replacedFiles(dataDir), databaseFolder(dataDir));
+  }
+  for (const name of (await readdir(dataDir)).filter((one) => one.startsWith(REWRITE))) {
+    // After a `kill -9` of the server, a mongod may still be shutting down in there.
+    await rm(path.join(dataDir, name), { recursive: true, force: true, maxRetries: 10 });
+  }
+}
 
 export class FolderInUseError extends StartupError {
   constructor(dataDir) {
@@ -22,6 +49,7 @@ function hasEnded(pid) {
 export async function lockDataFolder(dataDir) {
   const lockfilePath = path.join(dataDir, 'server.lock');
   const ownerFile = path.join(dataDir, 'server.pid');
+  refuseIncompleteBackup(dataDir);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
 
   // A lock goes stale by itself in 10 s, but a restart after a crash should not have to wait.

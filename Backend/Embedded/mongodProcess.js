@@ -1,18 +1,22 @@
 import { spawn } from 'node:child_process';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { findFreePort } from '../utils/startup/ports.js';
+import { StartupError } from '../utils/startup/StartupError.js';
 
 const guardScript = fileURLToPath(new URL('mongodGuard.js', import.meta.url));
 
 export const REPLICA_SET = 'advice';
+const PORT_TAKEN = 48;
+const LAUNCH_PATIENCE_MS = 30_000;
 
-function mongodArguments({ dbPath, keyFile, port }) {
+function mongodArguments({ dbPath, keyFile, port, standalone }) {
   const options = {
     dbpath: dbPath,
     bind_ip: '127.0.0.1',
     port,
-    replSet: REPLICA_SET,
     keyFile,
-    oplogSize: 256,
+    ...(!standalone && { replSet: REPLICA_SET, oplogSize: 256 }),
     wiredTigerCacheSizeGB: 1,
     // By default even an empty database reserves 300 MB for its journal.
     wiredTigerEngineConfigString: 'log=(file_max=20MB,prealloc=false)',
@@ -74,6 +78,23 @@ export function runMongod(program, settings) {
       await ended;
     },
   };
+}
+
+/** A mongod that is listening, on a free port. */
+export async function launchMongod(program, settings) {
+  const deadline = Date.now() + LAUNCH_PATIENCE_MS;
+  for (;;) {
+    const port = await findFreePort();
+    const mongod = runMongod(program, { ...settings, port });
+    if (await mongod.listening) return { mongod, port };
+
+    // After a `kill -9` of the server, its mongod holds the files until it has shut down.
+    const { code, fault = `exit code ${code}` } = await mongod.ended;
+    const passing = code === PORT_TAKEN || fault.includes('DBPathInUse');
+    if (!passing || Date.now() > deadline)
+      throw new StartupError(`MongoDB did not start: ${fault}`);
+    await sleep(200);
+  }
 }
 
 function killOrphan(pid) {

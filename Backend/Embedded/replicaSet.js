@@ -13,15 +13,23 @@ const openUri = (port) => `mongodb://127.0.0.1:${port}/?directConnection=true`;
 export const privateUri = ({ port, password }) =>
   `mongodb://${USER}:${password}@127.0.0.1:${port}/${DATABASE}?authSource=admin&directConnection=true`;
 
-export async function withAdmin(uri, work) {
+export async function withClient(uri, work) {
   const client = new mongoose.mongo.MongoClient(uri, { serverSelectionTimeoutMS: 10_000 });
   try {
     await client.connect();
-    return await work(client.db('admin'));
+    return await work(client);
   } finally {
     await client.close();
   }
 }
+
+export const withAdmin = (uri, work) => withClient(uri, (client) => work(client.db('admin')));
+
+/** Until it has a user, MongoDB lets a loopback client set it up. */
+export const createUser = ({ port, password }) =>
+  withAdmin(openUri(port), (admin) =>
+    admin.command({ createUser: USER, pwd: password, roles: ['root'] }),
+  );
 
 /** Resolves once the only member is this port and takes writes. */
 async function becomePrimary(admin, port) {
@@ -64,10 +72,7 @@ export async function prepareReplicaSet({ port, password }) {
     await withAdmin(privateUri({ port, password }), (admin) => becomePrimary(admin, port));
   } catch (error) {
     if (error.code !== AUTHENTICATION_FAILED) throw error;
-    // Until it has a user, MongoDB lets a loopback client set it up.
-    await withAdmin(openUri(port), async (admin) => {
-      await becomePrimary(admin, port);
-      await admin.command({ createUser: USER, pwd: password, roles: ['root'] });
-    });
+    await withAdmin(openUri(port), (admin) => becomePrimary(admin, port));
+    await createUser({ port, password });
   }
 }

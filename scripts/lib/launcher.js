@@ -6,7 +6,7 @@ import { isCheckout } from '../../Backend/utils/startup/paths.js';
 import { requireFreePort } from '../../Backend/utils/startup/ports.js';
 import { installMissingLibraries, librariesAreMissing } from './install.js';
 
-export const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 export const OPERATOR_COMMAND = isCheckout ? 'npm run operator --' : 'school-advice-call operator';
 
 const REMINDER_MS = 15_000;

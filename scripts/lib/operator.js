@@ -1,9 +1,12 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { backUp } from '../../Backend/Embedded/backup.js';
-import { FolderInUseError, lockDataFolder } from '../../Backend/Embedded/dataFolder.js';
 import {
   databaseFolder,
+  FolderInUseError,
+  lockDataFolder,
+} from '../../Backend/Embedded/dataFolder.js';
+import {
   runningDatabaseUri,
   startPrivateDatabase,
 } from '../../Backend/Embedded/privateDatabase.js';
@@ -16,7 +19,7 @@ import { checkSettings, environmentSettings } from '../../Backend/utils/startup/
 import { connectDatabase, disconnectDatabase } from '../../Backend/utils/database/database.js';
 import { requireUsableDatabase } from '../../Backend/utils/database/externalDatabase.js';
 import { StartupError } from '../../Backend/utils/startup/StartupError.js';
-import { OPERATOR_COMMAND, STOP_SIGNALS } from './launcher.js';
+import { OPERATOR_COMMAND } from './launcher.js';
 
 /** Lends `work` the database's address: the running server's, or one started for the moment. */
 async function withDatabase({ mongoUri, dataDir }, work) {
@@ -72,8 +75,6 @@ const commands = {
     if (config.mongoUri) throw new StartupError('With MONGO_URI, back up with mongodump instead.');
     // npm runs scripts in the project's root, and INIT_CWD is where the person typed the command.
     const target = path.resolve(process.env.INIT_CWD ?? '.', folder);
-    // Stopping halfway would leave the running server's writes waiting for ever.
-    for (const signal of STOP_SIGNALS) process.on(signal, () => {});
     await withDatabase(config, (uri) => backUp({ uri, dataDir: config.dataDir, target }));
     return `Backed up to ${target}`;
   },

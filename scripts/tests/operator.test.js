@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { runningDatabaseUri } from '../../Backend/Embedded/privateDatabase.js';
+import { eventually } from '../../Backend/tests/support/clients.js';
 import { temporaryFolder } from '../../Backend/tests/support/processes.js';
 import { freshSettings, mongodIsRunning, runBin, startInstance } from './instances.js';
 
@@ -42,15 +44,22 @@ test('grant, contact and reset-password work on a running server, also through M
   assert.equal((await server.signIn(EMAIL, password)).user.id, user.id);
 });
 
-test('a backup of a running server restores to that moment', async (t) => {
+test('a killed backup stops no write and is refused, and a whole one restores to its moment', async (t) => {
   const settings = await freshSettings();
   const server = await startInstance(t, settings);
+  const cutShort = { ...settings, DATA_DIR: path.join(temporaryFolder(), 'backup') };
+  const killed = runBin(settings, 'operator', 'backup', cutShort.DATA_DIR);
+  await eventually(() => existsSync(path.join(cutShort.DATA_DIR, 'database/journal')), 60_000);
+  killed.child.kill('SIGKILL');
+  await killed.ended;
   const before = await server.signIn(EMAIL);
+  assert.equal(before.status, 200);
   const restored = { ...settings, DATA_DIR: path.join(temporaryFolder(), 'backup') };
   await assertSucceeds(operator(settings, 'backup', restored.DATA_DIR));
   const after = await server.signIn('later@example.com');
   assert.match((await operator(settings, 'backup', restored.DATA_DIR)).output, /is not empty/);
   await server.stop();
+  assert.match((await runBin(cutShort).ended).output, /holds a backup that did not finish/);
 
   // With no server running, a command starts the database itself and stops it again.
   await assertSucceeds(operator(restored, 'grant', EMAIL));

@@ -1,0 +1,167 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, utimesSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import mongoose from 'mongoose';
+import { DAY, HOUR, toMs } from '#shared/time.js';
+import { backUp } from '../Embedded/backup.js';
+import { databaseFolder, replacedFiles, REWRITE } from '../Embedded/dataFolder.js';
+import { startPrivateDatabase } from '../Embedded/privateDatabase.js';
+import { withClient } from '../Embedded/replicaSet.js';
+import { birthFile, isRewriteDue, rewriteDatabase } from '../Embedded/rewriting.js';
+import ChatMessage from '../Models/ChatMessage.js';
+import Child from '../Models/Child.js';
+import Invalidation from '../Models/Invalidation.js';
+import Proof from '../Models/Proof.js';
+import User from '../Models/User.js';
+import { atomically } from '../utils/database/transactions.js';
+import { temporaryFolder } from './support/processes.js';
+import {
+  acceptedThread,
+  connect,
+  createPerson,
+  eventually,
+  serverForTests,
+  succeeds,
+} from './support/suite.js';
+
+const server = await serverForTests();
+const { dataDir } = server.context.config;
+const { BSON } = mongoose.mongo;
+
+// The files are compressed with Snappy, which leaves random bytes as they are.
+const randomText = () => randomBytes(24).toString('base64url');
+
+/** Deletes a sharer, and gives the address, password hash, message and proof that they had. */
+async function eraseSharer() {
+  const { sharer, requestId } = await acceptedThread(server);
+  const traces = [randomText(), randomText(), randomText(), randomBytes(32)];
+  const [email, passwordHash, body, proof] = traces;
+  const { message } = await (await connect(server, sharer)).say(requestId, 'Hello');
+  await ChatMessage.updateOne({ _id: message.id }, { body });
+  await User.updateOne({ _id: sharer.id }, { email, passwordHash });
+  const { id: proofImageRef } = await Proof.add({ jpeg: proof });
+  await Child.updateOne({ _id: sharer.childId }, { proofImageRef });
+  await mongoose.connection.db.admin().command({ fsync: 1 });
+  await succeeds(sharer.delete('/me'));
+  return traces;
+}
+
+function tracesInFiles(folder, traces) {
+  const files = readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => readFileSync(path.join(entry.parentPath, entry.name)));
+  return traces.filter((trace) => files.some((bytes) => bytes.includes(trace)));
+}
+
+const tracesInOplog = (uri, traces) =>
+  withClient(uri, async (client) => {
+    const entries = await client.db('local').collection('oplog.rs').find().toArray();
+    const bytes = Buffer.concat(entries.map((entry) => BSON.serialize(entry)));
+    return traces.filter((trace) => bytes.includes(trace));
+  });
+
+const indexesAt = (uri) =>
+  withClient(uri, async (client) => {
+    const collections = await client.db().collections();
+    const lists = collections.map(async (one) => [one.collectionName, await one.indexes()]);
+    return Object.fromEntries(await Promise.all(lists));
+  });
+
+/** Runs `step` again and again until `work` is done. */
+async function during(work, step) {
+  let done = false;
+  const working = work.finally(() => (done = true));
+  const stepping = async () => {
+    for (let count = 1; !done; count += 1) await step(count);
+  };
+  await Promise.all([working, stepping()]);
+}
+
+test('a backup under constant writes is of one instant, and holds nothing erased', async (t) => {
+  const traces = await eraseSharer();
+  assert.deepEqual(tracesInFiles(dataDir, traces), traces);
+  assert.deepEqual(await tracesInOplog(server.database.uri, traces), traces);
+
+  // Each transaction swaps a unique value between two people, and replaces the one proof.
+  const [one, other] = [await createPerson(server), await createPerson(server)];
+  const addresses = (count) => (count % 2 ? [other.email, one.email] : [one.email, other.email]);
+  const target = temporaryFolder();
+  await during(backUp({ uri: server.database.uri, dataDir, target }), (count) =>
+    atomically(async () => {
+      await User.updateOne({ _id: one.id }, { $unset: { email: 1 } });
+      await User.updateOne({ _id: other.id }, { email: addresses(count)[1] });
+      await User.updateOne({ _id: one.id }, { email: addresses(count)[0], lock: count });
+      await Proof.deleteMany({});
+      await Proof.add({ _id: String(count), jpeg: Buffer.from('a proof') });
+    }),
+  );
+  assert.deepEqual(tracesInFiles(target, traces), []);
+
+  const restored = await startPrivateDatabase({ dataDir: target });
+  t.after(restored.stop);
+  assert.deepEqual(await tracesInOplog(restored.uri, traces), []);
+  assert.deepEqual(await indexesAt(restored.uri), await indexesAt(server.database.uri));
+  await withClient(restored.uri, async (client) => {
+    const read = (_id) => client.db().collection('users').findOne({ _id });
+    const { email, lock: count } = await read(one.id);
+    assert.deepEqual([email, (await read(other.id)).email], addresses(count));
+    assert.deepEqual(await client.db().collection('proofs').distinct('_id'), [String(count)]);
+  });
+});
+
+test('a rewrite drops what was erased, and keeps every message acknowledged meanwhile', async () => {
+  const traces = await eraseSharer();
+  const { asker, requestId } = await acceptedThread(server);
+  const socket = await connect(server, asker);
+  const acknowledged = [];
+  await during(rewriteDatabase(server.database, { dataDir }), async () => {
+    const { ok, message } = await socket.say(requestId, 'Still here');
+    if (ok) acknowledged.push(message.id);
+    await server.context.limits.forgive('messagesByAccount', asker.id);
+  });
+  assert.deepEqual(tracesInFiles(dataDir, traces), []);
+  assert.deepEqual(await tracesInOplog(server.database.uri, traces), []);
+  assert.ok(acknowledged.length > 0);
+  const kept = await ChatMessage.countDocuments({ _id: { $in: acknowledged } });
+  assert.equal(kept, acknowledged.length);
+
+  // The server still hears of what another process changes.
+  await succeeds(asker.get('/me'));
+  await User.updateOne({ _id: asker.id }, { sessionIds: [] });
+  await Invalidation.add({ topic: 'account', data: { userId: asker.id } });
+  await eventually(() => socket.disconnected);
+});
+
+test('a rewrite gives up if mongod restarts under it, and the database goes on', async () => {
+  const { database } = server;
+  let pid = 0;
+  const restarting = Object.create(database, { pid: { get: () => (pid += 1) } });
+  const before = readdirSync(dataDir);
+  await assert.rejects(rewriteDatabase(restarting, { dataDir }), /mongod restarted/);
+  assert.deepEqual(readdirSync(dataDir), before);
+  await eventually(() => createPerson(server).catch(() => null));
+});
+
+test('a start mends a rewrite that was killed between its renames, and makes one that is due', async () => {
+  const traces = await eraseSharer();
+  const person = await createPerson(server);
+  const abandoned = path.join(dataDir, `${REWRITE}abc123`);
+  await server.restart(() => {
+    const longAgo = new Date(Date.now() - 10 * DAY);
+    utimesSync(birthFile(dataDir), longAgo, longAgo);
+    renameSync(databaseFolder(dataDir), replacedFiles(dataDir));
+    mkdirSync(abandoned);
+  });
+  await succeeds(person.get('/me'));
+  assert.deepEqual(tracesInFiles(dataDir, traces), []);
+  assert.ok(!existsSync(abandoned));
+});
+
+test('files are rewritten at 04:00 in Japan after seven days, and at any hour after nine', () => {
+  const four = toMs('2027-02-10T04:30:00+09:00');
+  const dueAt = (now) => [6.9, 7, 8.9, 9].map((days) => isRewriteDue(now - days * DAY, now));
+  assert.deepEqual(dueAt(four), [false, true, true, true]);
+  assert.deepEqual(dueAt(four + HOUR), [false, false, false, true]);
+});
