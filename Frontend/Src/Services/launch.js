@@ -8,7 +8,7 @@ import { startChat } from './Conversation';
 import { followOtherTabs } from './otherTabs';
 import { startReminders } from './reminders';
 import { startNotices } from './Notices';
-import { restoreSession, whileSignedIn } from './session';
+import { restoreSession, watchForDeletions, whileSignedIn } from './session';
 
 /** What runs for the signed-in account: each is `(account) => stop`. */
 const ACCOUNT_SERVICES = [
@@ -26,5 +26,6 @@ export async function launch() {
   watchConnectivity();
   await Promise.allSettled([loadPreferences(), loadServerTime()]);
   await restoreSession();
+  watchForDeletions();
   keepShell();
 }

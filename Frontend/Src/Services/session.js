@@ -1,14 +1,33 @@
+import { focusManager } from '@tanstack/react-query';
 import { clearLog, logFailure } from '../../utils/state/deviceLog';
 import { createStore } from '../../utils/state/createStore';
 import { forgetLink } from '../../utils/device/host';
-import { openAccountStorage } from '../../utils/storage/storage';
+import { subscribeOnline } from '../../utils/network/connectivity';
+import { holdsAccount, openAccountStorage } from '../../utils/storage/storage';
 import { vault } from '../../utils/storage/vault';
 import { api, setCaller } from '../apiClient';
+import {
+  deviceKeys,
+  eraseAccount,
+  findDeleted,
+  lastAccountId,
+  rememberAccount,
+} from './knownAccounts';
 import { openQueryCache } from './queryCache';
 
-const NOBODY = { user: null, role: null, account: null, justJoined: false, expiredEmail: null };
+const NOBODY = {
+  user: null,
+  role: null,
+  account: null,
+  justJoined: false,
+  expiredEmail: null,
+  deleted: false,
+};
 
-/** status: loading, signedOut or signedIn. `role` is the active one, which picks the tabs. */
+/**
+ * status: loading, signedOut or signedIn. `role` is the active one, which picks the tabs.
+ * `expiredEmail` and `deleted` tell Sign-in why it is back.
+ */
 export const session = createStore({ status: 'loading', ...NOBODY });
 
 let token = null;
@@ -30,13 +49,15 @@ function activeRole({ roles }, wanted) {
 
 async function open(newToken, user, storage) {
   const role = activeRole(user, await storage.read('role'));
+  await rememberAccount(user.id, newToken);
   const cache = await openQueryCache(storage);
+  let expiring = null;
   const account = {
     userId: user.id,
     storage,
     queryClient: cache.queryClient,
     getToken: () => (session.getSnapshot().account === account ? token : null),
-    expire: () => expire(account),
+    expire: () => (expiring ??= expire(account).finally(() => (expiring = null))),
   };
   token = newToken;
   setCaller(account);
@@ -55,19 +76,55 @@ async function close(patch) {
   if ((await vault.read())?.token === closing) await vault.clear();
 }
 
-/** A refused token returns to Sign-in, and keeps the account's cache and queue for its return. */
+const isOpen = (account) => session.getSnapshot().account === account;
+
+const isDeleted = async ({ userId }) => (await findDeleted((id) => id === userId)).length > 0;
+
+/**
+ * A refused token returns to Sign-in. It keeps the account's cache and queue for its return, unless
+ * the account has been deleted.
+ */
 async function expire(account) {
   // A password change ends the old token a moment before its reply brings the new one.
   if (renewal && (await renewal)) return;
-  const current = session.getSnapshot();
-  if (current.account === account) await close({ expiredEmail: current.user.email });
+  const refused = token;
+  if (isOpen(account) && (await isDeleted(account)))
+    await forgetDeleted(account, { deleted: true });
+  else if (isOpen(account) && token === refused) {
+    await close({ expiredEmail: session.getSnapshot().user.email });
+  }
 }
 
-async function forget(account) {
-  await close();
+async function forget(account, patch) {
+  if (isOpen(account)) await close(patch);
   forgetLink();
   clearLog();
   await account.storage.wipe();
+}
+
+async function forgetDeleted(account, patch) {
+  await forget(account, patch);
+  await eraseAccount(account.userId);
+}
+
+/** Wipes what a refused token left on the device, for each account that has since been deleted. */
+async function wipeDeletedAccounts() {
+  const isLeft = (userId) => userId !== session.getSnapshot().user?.id && holdsAccount(userId);
+  const last = await lastAccountId();
+  const deleted = await findDeleted(isLeft);
+  if (deleted.includes(last) && !session.getSnapshot().account) {
+    session.set({ expiredEmail: null, deleted: true });
+  }
+  for (const userId of deleted) await eraseAccount(userId);
+}
+
+/** Looks now, and whenever the network returns, the app comes to the front or someone signs in. */
+export function watchForDeletions() {
+  const look = () => void wipeDeletedAccounts().catch(logFailure('session', 'wipe'));
+  look();
+  whileSignedIn(look);
+  subscribeOnline((online) => online && look());
+  focusManager.subscribe((focused) => focused && look());
 }
 
 /** Signs in from what the device holds, without the network. */
@@ -84,7 +141,8 @@ export async function restoreSession() {
 }
 
 export async function signIn(credentials) {
-  const { token: newToken, user } = await api.post('/auth/session', credentials);
+  const body = { ...credentials, deviceKeys: await deviceKeys() };
+  const { token: newToken, user } = await api.post('/auth/session', body);
   const storage = await openAccountStorage(user.id);
   await storage.write('user', user);
   await vault.write({ token: newToken, userId: user.id });
@@ -102,14 +160,19 @@ export async function signOut() {
 export async function deleteAccount(body) {
   const { account } = session.getSnapshot();
   // The server also closes the socket, which can end the session before this reply arrives.
-  await api.delete('/me', { data: body, outlivesSession: true });
-  await forget(account);
+  await api.delete('/me', { data: body, outlivesSession: true }).catch(async (error) => {
+    // Only the reply may have been lost, to this try or to an earlier one.
+    if (!(await isDeleted(account)) && !session.getSnapshot().deleted) throw error;
+  });
+  await forgetDeleted(account);
 }
 
 /** Takes the token that replaces this device's, as after a password change. */
 export async function replaceToken(newToken) {
   token = newToken;
-  await vault.write({ token, userId: session.getSnapshot().user.id });
+  const userId = session.getSnapshot().user.id;
+  await vault.write({ token, userId });
+  await rememberAccount(userId, newToken);
 }
 
 export async function changePassword(passwords) {

@@ -36,8 +36,12 @@ function createStorage(prefix) {
 /** What belongs to the device, whoever is signed in. */
 export const deviceStorage = createStorage('device:');
 
+const storageOf = (userId) => createStorage(`account:${userId}:`);
+
+export const holdsAccount = async (userId) => (await storageOf(userId).keys()).length > 0;
+
 export async function openAccountStorage(userId) {
-  const storage = createStorage(`account:${userId}:`);
+  const storage = storageOf(userId);
   await migrateStorage(storage);
   return storage;
 }
