@@ -59,6 +59,7 @@ export const QUESTIONS = {
       cramSchool: '早稲田アカデミー',
     },
     '去年まで四谷大塚、今はグノです': { cramSchool: 'グノーブル' },
+    開成に塾なしで入った方: { ...school('tokyo-kaisei'), topics: ['cram_school'] },
     サピと日能研どちらがいいですか: { topics: ['cram_school'] },
   },
   'what is offered or not covered': {
