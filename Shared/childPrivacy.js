@@ -1,3 +1,5 @@
+import { normaliseSafely } from './text.js';
+
 // Nobody's name, though it stands where one would: 娘の部活は, 息子の学校では.
 const NAME_ENDS =
   '[子美香花華菜奈那衣依愛音乃穂帆桜咲葵莉里梨理恵江結月希紀太郎朗介輔助斗翔也哉樹輝貴平真馬磨人仁士司志吾悟大汰生雄男夫彦之蓮陽凛凜湊]';
@@ -61,7 +63,7 @@ export function identifyingDetails(intro) {
     pattern: new RegExp(source, 'gm'),
     unless,
   }));
-  const text = intro.normalize('NFKC');
+  const text = normaliseSafely(intro, 'NFKC');
   const found = cues.flatMap(({ kind, pattern, unless }) =>
     [...text.matchAll(pattern)]
       .filter(({ 1: detail }) => !unless?.test(detail))

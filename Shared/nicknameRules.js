@@ -32,7 +32,7 @@ const TITLES = 'スタッフ サポート 退会 staff support';
 /** These pass for the service only in a name that says nothing else: "System", お知らせ担当. */
 const ON_THEIR_OWN = `
   システム お知らせ おしらせ 通知 管理 本部 窓口 受付 事務 審査 ヘルプ こうしき たいかい 削除 不明 問い合わせ
-  問合せ セキュリティ アプリ サービス ユーザー アカウント 担当 チーム 利用停止
+  問合せ セキュリティ アプリ サイト サービス ユーザー アカウント 担当 チーム 利用停止
   system notice notification help info service security safety trust mod team management manager
   bot root app user account member unknown removed closed suspended withdrawn unei`;
 const FILLERS = `

@@ -15,7 +15,7 @@ const RESERVED = namesIn(`
   運\u3164営, 運\u2800営, 運營, 运营, 運🈺, 【運営】さくら, さくら＠運営, 運営ママ, 運営より, 運ー営, 運1営
   0perator, Оperаtоr, ΟΡΕRΑΤΟR, ópérätor, o.p.e.r.a.t.o.r, 𝐎𝐩𝐞𝐫𝐚𝐭𝐨𝐫, ᴏᴘᴇʀᴀᴛᴏʀ, ⓐⓓⓜⓘⓝ, 🅰🅳🅼🅸🅽, 4dm!n, adrnin
   AdmIn, Admln, xXadminXx, SiteAdmin, Operator01, The Operator, Admin Ken, ADMIN_さくら, Moderator, 0ff1c1al
-  管理者, 管理人, システム管理者, かんりしゃ, 事務局スタッフ, ジムキョク, 公式, 公式アカウント, 【公式】はなママ
+  サイト管理, 管理者, 管理人, システム管理者, かんりしゃ, 事務局スタッフ, ジムキョク, 公式, 公式アカウント, 【公式】はなママ
   スタッフ, スタッフ田中, ス夕ッフ, はなママ(スタッフ), サポート, サポー卜窓口, カスタマーサポート, Staff, 5taff
   Support Team, [Staff] Ken's dad, Help Desk, System, システム通知, お知らせ, お問い合わせ窓口, 審査担当, Un-ei
   Trust & Safety, Mod team, 退会済み, 退会済ユーザー, たいかいしたゆーざー, 退会しました, (退会), 削除されたユーザー

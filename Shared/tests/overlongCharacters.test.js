@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { identifyingDetails } from '../childPrivacy.js';
 import { foldText } from '../foldText.js';
 import { checkOutgoing } from '../outgoingMessage.js';
 import { email, nickname, password } from '../schemas/accounts.js';
 import { outgoingMessageSchema } from '../schemas/arranging.js';
 import { searchQuery } from '../schemas/search.js';
 import { foldEmail, tidyText } from '../text.js';
+import { respell } from '../typedTimes/spelling.js';
 
 const problemOf = (schema, input) => schema.safeParse(input).error?.issues[0].message;
 const message = (body) => ({ kind: 'text', body });
@@ -48,7 +50,8 @@ test('the longest characters of real writing pass', () => {
 test('a long run of marks is never normalised, whatever reads it', (t) => {
   const normalize = t.mock.method(String.prototype, 'normalize');
   const typed = PILES['combining marks'](500);
-  for (const read of [tidyText, foldText, foldEmail]) assert.equal(read(typed), typed);
+  for (const read of [tidyText, foldText, foldEmail, respell]) assert.equal(read(typed), typed);
+  identifyingDetails(typed);
   password.safeParse(typed);
   assert.throws(() => checkOutgoing(message(typed), { thread: { status: 'declined' } }), {
     details: { fields: { body: 'overlong_character' } },

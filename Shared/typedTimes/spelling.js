@@ -1,5 +1,7 @@
 // Brings the many ways to type one thing down to one. Katakana stays, since it marks a noun.
 
+import { normaliseSafely } from '../text.js';
+
 const KANJI_DIGITS = '〇一二三四五六七八九';
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const MINUTE_WORDS = { fifteen: 15, thirty: 30, 'forty-five': 45, 'forty five': 45 };
@@ -37,9 +39,6 @@ const RESPELLINGS = [
 
 export function respell(text) {
   // NFKC would join ① to the date after it.
-  const folded = text
-    .replace(/[①-⑳❶-❿]/g, '\n・')
-    .normalize('NFKC')
-    .toLowerCase();
+  const folded = normaliseSafely(text.replace(/[①-⑳❶-❿]/g, '\n・'), 'NFKC').toLowerCase();
   return RESPELLINGS.reduce((result, [from, to]) => result.replace(from, to), folded);
 }
