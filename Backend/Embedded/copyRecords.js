@@ -13,6 +13,7 @@ const IDS_ONLY = Object.fromEntries(
 /** Runs `work` with a session that reads the database as it is at this instant, and that instant. */
 const atOneInstant = (source, work) =>
   source.client.withSession({ snapshot: true }, async (session) => {
+    // The session's first read fixes its instant.
     await source.collection('formats').findOne({}, { session });
     return work(session, session.snapshotTime);
   });

@@ -12,6 +12,8 @@ export default {
   passwordHint: 'At least {{min}} characters',
   signIn: 'Sign in',
   newAddress: 'New here? A new address creates your account.',
+  deleted:
+    'Your account has been deleted, and its data has been removed from this device. Signing in again starts a new account.',
   expired: 'You were signed out. Sign in again to pick up where you left off.',
   forgot: 'Forgot your password? The operator can reset it for you.',
 
