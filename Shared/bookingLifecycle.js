@@ -52,6 +52,10 @@ export function bookingActionProblem(booking, action, now) {
   return problem?.(booking, now) ?? null;
 }
 
+/** Why an action that names the time which the person saw cannot be taken, or null. */
+export const shownTimeProblem = (booking, startAt) =>
+  booking && startAt && toMs(startAt) !== toMs(booking.startAt) ? 'changed_since_shown' : null;
+
 /** The buttons on offer to a 'parent' (either side) or an 'operator'. */
 export const bookingActions = (booking, by, now) =>
   Object.keys(BOOKING_TRANSITIONS).filter(

@@ -34,7 +34,8 @@ export const ERRORS = {
   search_expired: [409, 'This cursor is too old. Start from the first page.'],
   review_closed: [409, 'This call cannot be rated.'],
   already_decided: [409, 'This has already been decided.'],
-  changed_since_shown: [409, 'The details or the proof changed after they were shown.'],
+  changed_since_shown: [409, 'The record changed after it was shown.'],
+  already_sent: [409, 'This clientId was first sent with other content, which stands.'],
   child_archived: [409, 'This child has moved past grade 3.'],
   too_many_records: [409, 'No more of these can be added.'],
 

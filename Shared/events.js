@@ -8,6 +8,7 @@ export const EVENTS = {
   // From the server
   messageNew: 'message.new',
   messageBlocked: 'message.blocked',
+  threadRead: 'thread.read',
   bookingUpdated: 'booking.updated',
   callPing: 'call.ping',
   noticeNew: 'notice.new',

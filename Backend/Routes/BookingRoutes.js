@@ -1,4 +1,4 @@
-import { bookingListQuery, calendarQuery } from '#shared/schemas/arranging.js';
+import { bookingListQuery, calendarQuery, shownBookingSchema } from '#shared/schemas/arranging.js';
 import { bookingView } from '../Services/Bookings/bookingViews.js';
 import { calendarFile } from '../Services/Bookings/calendarFile.js';
 import { freeTimesInThread, freeTimesWithSharer } from '../Services/Bookings/freeTimes.js';
@@ -54,6 +54,7 @@ export default [
   {
     method: 'post',
     path: '/bookings/:id/cancel',
-    ...giving(({ context, actor, params }) => cancelBooking(context, actor, params.id)),
+    body: shownBookingSchema,
+    ...giving(({ context, actor, params, body }) => cancelBooking(context, actor, params.id, body)),
   },
 ];

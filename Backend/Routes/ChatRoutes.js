@@ -23,6 +23,6 @@ export default [
     path: '/requests/:id/read',
     access: 'member',
     body: readMarkSchema,
-    handle: ({ actor, params, body }) => markRead(actor, params.id, body),
+    handle: ({ context, actor, params, body }) => markRead(context, actor, params.id, body),
   },
 ];

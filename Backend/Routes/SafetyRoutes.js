@@ -1,5 +1,7 @@
+import { BOOKING_TRANSITIONS } from '#shared/bookingLifecycle.js';
 import { pageQuery } from '#shared/fields.js';
 import { REPORT_ACTIONS } from '#shared/reportLifecycle.js';
+import { shownBookingSchema } from '#shared/schemas/arranging.js';
 import { reportListQuery, reportSchema } from '#shared/schemas/safety.js';
 import { block, listBlocks, readBlock, unblock } from '../Services/Safety/blocks.js';
 import { fileReport } from '../Services/Safety/fileReport.js';
@@ -52,6 +54,8 @@ export default [
     method: 'post',
     path: `/operator/reports/:id/${action}`,
     access: 'operator',
-    handle: ({ context, actor, params }) => resolveReport(context, actor, params.id, action),
+    body: action in BOOKING_TRANSITIONS ? shownBookingSchema : undefined,
+    handle: ({ context, actor, params, body }) =>
+      resolveReport(context, actor, params.id, action, body),
   })),
 ];

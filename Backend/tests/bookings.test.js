@@ -168,3 +168,11 @@ test('the list pages without repeating or skipping', async () => {
   }
   assert.deepEqual(seen, ids);
 });
+
+test('a cancellation that names a time does not cancel the booking once it has moved', async () => {
+  const pair = await arranging(await bookedCall(server));
+  const cancel = ({ id, startAt }) => pair.asker.post(`/bookings/${id}/cancel`, { startAt });
+  const moved = await succeeds(pair.confirm(await pair.propose(slotIn(server, 5))));
+  await refused(cancel(pair.booking), 409, 'changed_since_shown');
+  assert.equal((await succeeds(cancel(moved))).status, 'cancelled');
+});

@@ -73,6 +73,25 @@ test('a report names only a booking and messages that its two people share', asy
   await refused(reportPerson(asker, asker), 404, 'not_found');
 });
 
+test('a retried report with more in it is never answered as if that had been stored', async () => {
+  const { asker, sharer, requestId } = await acceptedThread(server);
+  const messageIds = [(await said(server, sharer, requestId, 'Be careful')).id];
+  const send = (more) => reportPerson(asker, sharer, { clientId: 'once', messageIds, ...more });
+  const { id } = await succeeds(send());
+  for (const edit of [{ reason: 'They threatened me.' }, { messageIds: [] }]) {
+    assert.deepEqual(await refused(send(edit), 409, 'already_sent'), { reportId: id });
+  }
+  assert.equal((await succeeds(send())).id, id);
+});
+
+test('an operator’s action on a booking is refused for another time than was shown', async () => {
+  const { asker, sharer, booking } = await bookedCall(server);
+  const report = await succeeds(reportPerson(asker, sharer, { bookingId: booking.id }));
+  const annul = (startAt) => operator.post(`/operator/reports/${report.id}/annul`, { startAt });
+  await refused(annul(new Date(toMs(booking.startAt) + HOUR)), 409, 'changed_since_shown');
+  await succeeds(annul(booking.startAt));
+});
+
 test('a retried report is filed once, also after a block, and dismissed once', async () => {
   const { asker, sharer } = await acceptedThread(server);
   await succeeds(asker.put(`/blocks/${sharer.id}`));

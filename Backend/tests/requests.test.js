@@ -79,6 +79,18 @@ test('a retried send makes one request', async () => {
   assert.equal(new Set((await Promise.all(tries)).map(({ id }) => id)).size, 1);
 });
 
+test('a retry with other content is told that the first stands', async () => {
+  const [asker, sharer] = [await createPerson(server), await createSharer(server)];
+  const [early, late] = [slotIn(server, 2), slotIn(server, 3)];
+  const send = (more) =>
+    askSharer(asker, sharer, { clientId: 'same', proposedSlots: [early, late], ...more });
+  const { id } = await succeeds(send());
+  for (const edit of [{ proposedSlots: [late] }, { topics: [] }, { message: 'Another question' }]) {
+    assert.deepEqual(await refused(send(edit), 409, 'already_sent'), { requestId: id });
+  }
+  assert.equal((await succeeds(send({ proposedSlots: [late, early] }))).id, id);
+});
+
 test('nobody requests themselves, or a sharer who is not listed', async () => {
   const sharer = await createSharer(server);
   await refused(askSharer(sharer, sharer), 409, 'request_to_self');

@@ -32,7 +32,7 @@ export const requestListQuery = pageQuery.extend({
   status: z.enum(['open']).optional(),
 });
 
-/** What identifies a send. It is read first, so that a repeat is known whatever else it says. */
+/** What identifies a send. It is read first, so that a repeat is known before any rule. */
 export const sendIdentitySchema = z.object({ requestId: recordId, clientId });
 
 /**
@@ -57,5 +57,8 @@ export const readMarkSchema = z.object({ seq });
 export const bookingListQuery = pageQuery.extend({
   when: z.enum(['upcoming', 'past']).optional(),
 });
+
+/** The time that the person was shown, where an action on a booking names one. */
+export const shownBookingSchema = z.object({ startAt: slotStart.optional() });
 
 export const calendarQuery = z.object({ language: z.enum(['ja', 'en']).default('ja') });

@@ -76,10 +76,10 @@ async function settleThePast(context, operator, sharers) {
   await Notice.updateMany({ userId: { $in: sharerIds } }, { seen: true });
 }
 
-async function catchUp(person, exceptIds) {
+async function catchUp(context, person, exceptIds) {
   await Notice.updateMany({ userId: person.id }, { seen: true });
   for (const { id } of await Request.find({ participants: person.id, _id: { $nin: exceptIds } })) {
-    await markRead(person, id, { seq: Infinity });
+    await markRead(context, person, id, { seq: Infinity });
   }
 }
 
@@ -118,8 +118,8 @@ export async function seedDemo(serverContext) {
     bookingSoonId: (await ensureCallSoon(context, { asker, sharer })).id,
   };
   await settleThePast(context, operator, sharers);
-  await catchUp(asker, [ids.chatRequestId]);
-  await catchUp(sharer, [ids.openRequestId]);
+  await catchUp(context, asker, [ids.chatRequestId]);
+  await catchUp(context, sharer, [ids.openRequestId]);
 
   const signedIn = async (user) => ({
     id: user.id,

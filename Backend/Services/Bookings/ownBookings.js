@@ -1,5 +1,5 @@
-import { HOLDING_STATUSES } from '#shared/bookingLifecycle.js';
-import { Refusal } from '#shared/errors.js';
+import { HOLDING_STATUSES, shownTimeProblem } from '#shared/bookingLifecycle.js';
+import { Refusal, refuseIf } from '#shared/errors.js';
 import Booking, { BOOKING_STATUSES } from '../../Models/Booking.js';
 import { findPage } from '../../utils/database/paging.js';
 import { atomically } from '../../utils/database/transactions.js';
@@ -26,7 +26,9 @@ export async function listBookings(actor, { when = 'all', cursor, limit }) {
   return { ...page, items: await bookingViews(actor.id, page.items) };
 }
 
-export const cancelBooking = (context, actor, bookingId) =>
-  atomically(async () =>
-    transitionBooking(context, await ownBooking(actor, bookingId), 'cancel', { byId: actor.id }),
-  );
+export const cancelBooking = (context, actor, bookingId, { startAt } = {}) =>
+  atomically(async () => {
+    const booking = await ownBooking(actor, bookingId);
+    refuseIf(shownTimeProblem(booking, startAt));
+    return transitionBooking(context, booking, 'cancel', { byId: actor.id });
+  });

@@ -1,3 +1,4 @@
+import { EVENTS } from '#shared/events.js';
 import { roleIn } from '#shared/requestLifecycle.js';
 import ChatMessage from '../../Models/ChatMessage.js';
 import Request from '../../Models/Request.js';
@@ -22,10 +23,13 @@ export async function readHistory(actor, requestId, { after, before, limit }) {
   return { items: messages.slice(0, limit).map(messageView), more: messages.length > limit };
 }
 
-export async function markRead(actor, requestId, { seq }) {
+/** The reader's other devices hear of it, and the other person does not. */
+export async function markRead(context, actor, requestId, { seq }) {
   const request = await ownRequest(actor, requestId);
   const [last] = await latestMessages(requestId, 1);
   const { $unset, $max } = dropSummary();
-  $max[`readSeq.${roleIn(request, actor.id)}`] = Math.min(seq, last.seq);
+  const readSeq = Math.min(seq, last.seq);
+  $max[`readSeq.${roleIn(request, actor.id)}`] = readSeq;
   await Request.updateOne({ _id: requestId }, { $unset, $max });
+  context.realtime.toPeople([actor.id], EVENTS.threadRead, { requestId, seq: readSeq });
 }

@@ -5,10 +5,11 @@ import { EVENTS } from '#shared/events.js';
 import { parseInput } from '#shared/fields.js';
 import { checkOutgoing, RECENT_MESSAGES } from '#shared/outgoingMessage.js';
 import { counterpartIn } from '#shared/requestLifecycle.js';
-import { sendIdentitySchema } from '#shared/schemas/arranging.js';
+import { outgoingMessageSchema, sendIdentitySchema } from '#shared/schemas/arranging.js';
 import ChatMessage from '../../Models/ChatMessage.js';
 import { newId } from '../../Models/defineModel.js';
 import { isDuplicate } from '../../utils/database/database.js';
+import { sameAsFirst } from '../../utils/database/repeats.js';
 import { requireFreeSlot } from '../Bookings/freeTimes.js';
 import { createMessageAlerts } from '../Notices/messageAlerts.js';
 import { ownThread } from '../Threads/ownRequest.js';
@@ -78,12 +79,13 @@ async function store(context, actor, { thread, recent }, input) {
 }
 
 /** The message that an earlier try stored, if there was one. */
-async function findRepeat(context, actor, thread, { clientId }) {
-  const repeat = await ChatMessage.findOne({ senderId: actor.id, clientId });
+async function findRepeat(context, actor, thread, input) {
+  const repeat = await ChatMessage.findOne({ senderId: actor.id, clientId: input.clientId });
   if (!repeat) return null;
   if (repeat.requestId !== thread.id) {
     throw new Refusal('invalid_input', { fields: { clientId: 'invalid' } });
   }
+  sameAsFirst(repeat, parseInput(outgoingMessageSchema, input), { messageId: repeat.id });
   // The earlier try may have been stored and never announced. Readers drop what they already have.
   const announced = context.chat.threads.get(thread.id)?.recent.at(-1).seq >= repeat.seq;
   return announced ? messageView(repeat) : deliver(context, actor, thread, repeat);

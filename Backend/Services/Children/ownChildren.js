@@ -5,6 +5,7 @@ import { schoolYear } from '#shared/time.js';
 import Child from '../../Models/Child.js';
 import Proof from '../../Models/Proof.js';
 import { findPage } from '../../utils/database/paging.js';
+import { sameAsFirst } from '../../utils/database/repeats.js';
 import { asSharer } from '../Sharers/asSharer.js';
 import { childView } from './childViews.js';
 
@@ -49,8 +50,9 @@ export async function listChildren(actor, query) {
 export const registerChild = (context, actor, input) =>
   asSharer(context, actor, async () => {
     const siblings = await Child.find({ sharerId: actor.id });
-    const repeat = input.clientId && siblings.find(({ clientId }) => clientId === input.clientId);
-    if (repeat) return repeat;
+    const { clientId, ...details } = input;
+    const repeat = clientId && siblings.find((child) => child.clientId === clientId);
+    if (repeat) return sameAsFirst(repeat, details, { childId: repeat.id });
     if (siblings.length >= MAX_CHILDREN) throw new Refusal('too_many_records');
     const now = context.clock.now();
     requireEntryYear(input.entryYear, now);

@@ -6,6 +6,7 @@ import Child from '../../Models/Child.js';
 import { newId } from '../../Models/defineModel.js';
 import Request from '../../Models/Request.js';
 import User from '../../Models/User.js';
+import { sameAsFirst } from '../../utils/database/repeats.js';
 import { atomically } from '../../utils/database/transactions.js';
 import { lockPeople } from '../Accounts/people.js';
 import { requireFreeSlot } from '../Bookings/freeTimes.js';
@@ -30,8 +31,10 @@ export async function threadsLimitingRequest(askerId, sharerId) {
 export const createRequest = (context, actor, input) =>
   atomically(async () => {
     const { childId, clientId = newId(), message, topics, proposedSlots } = input;
+    const slots = proposedSlots.toSorted();
+    const content = { childId, message, topics, proposedSlots: slots };
     const repeat = await Request.findOne({ askerId: actor.id, clientId });
-    if (repeat) return repeat;
+    if (repeat) return sameAsFirst(repeat, content, { requestId: repeat.id });
 
     const child = await Child.findById(childId);
     if (!child) throw new Refusal('sharer_unavailable');
@@ -45,19 +48,15 @@ export const createRequest = (context, actor, input) =>
     }
     const { profile } = await visibleSharer(actor, sharerId, childId);
     refuseIf(...newRequestProblem(await threadsLimitingRequest(actor.id, sharerId), sharerId, now));
-    const slots = proposedSlots.toSorted();
     for (const slotAt of slots) await requireFreeSlot(pair, slotAt, now);
 
     // After the checks, so that refusals hold nobody up. A change since the first read still conflicts.
     await lockPeople(pair.participants);
     const request = await Request.add({
       ...pair,
-      childId,
+      ...content,
       schoolId,
       clientId,
-      message,
-      topics,
-      proposedSlots: slots,
       price: profile.pricePer30,
       createdAt: now,
       expiresAt: now + REQUEST_LIFETIME,

@@ -5,6 +5,7 @@ import ChatMessage from '../../Models/ChatMessage.js';
 import { newId } from '../../Models/defineModel.js';
 import Report from '../../Models/Report.js';
 import Request from '../../Models/Request.js';
+import { sameAsFirst } from '../../utils/database/repeats.js';
 import { atomically } from '../../utils/database/transactions.js';
 import { lockWithActor } from '../Accounts/people.js';
 import { knownPerson } from './knownPerson.js';
@@ -25,12 +26,14 @@ async function copyQuotes(messageIds, between) {
     .map(({ senderId, body, sentAt }) => ({ senderId, body, sentAt }));
 }
 
+const sharedBy = (actor, targetUserId) => ({ participants: { $all: [actor.id, targetUserId] } });
+
 async function store(context, actor, { messageIds, ...report }) {
   const { targetUserId, bookingId } = report;
   await knownPerson(actor, targetUserId);
   // Also keeps a quote from being copied while its author's deletion is erasing it.
   await lockWithActor(actor, targetUserId);
-  const between = { participants: { $all: [actor.id, targetUserId] } };
+  const between = sharedBy(actor, targetUserId);
   if (bookingId && !(await Booking.exists({ _id: bookingId, ...between }))) {
     throw notTheirs('bookingId');
   }
@@ -38,12 +41,18 @@ async function store(context, actor, { messageIds, ...report }) {
   return Report.add({ ...report, quotes, reporterId: actor.id, createdAt: context.clock.now() });
 }
 
+async function repeated(first, actor, { targetUserId, bookingId, reason, messageIds }) {
+  const quotes = await copyQuotes(messageIds, sharedBy(actor, targetUserId));
+  return sameAsFirst(first, { targetUserId, bookingId, reason, quotes }, { reportId: first.id });
+}
+
 /** Its target is not told. A repeat of a `clientId` gives the first report. */
 export const fileReport = (context, actor, { clientId = newId(), ...input }) =>
   atomically(async () => {
-    const { id, reporterId, targetUserId, bookingId, reason, createdAt } =
-      (await Report.findOne({ reporterId: actor.id, clientId })) ??
-      (await store(context, actor, { ...input, clientId }));
+    const first = await Report.findOne({ reporterId: actor.id, clientId });
+    const { id, reporterId, targetUserId, bookingId, reason, createdAt } = first
+      ? await repeated(first, actor, input)
+      : await store(context, actor, { ...input, clientId });
     return { id, reporterId, targetUserId, bookingId, reason, createdAt };
   });
 

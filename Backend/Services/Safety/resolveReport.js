@@ -1,3 +1,4 @@
+import { shownTimeProblem } from '#shared/bookingLifecycle.js';
 import { Refusal, refuseIf } from '#shared/errors.js';
 import { reportActionProblem } from '#shared/reportLifecycle.js';
 import Booking from '../../Models/Booking.js';
@@ -30,7 +31,7 @@ const EFFECTS = {
 };
 
 /** Takes one of REPORT_ACTIONS, which also takes an open report off the queue. */
-export async function resolveReport(context, actor, reportId, action) {
+export async function resolveReport(context, actor, reportId, action, { startAt } = {}) {
   await atomically(async () => {
     const stored = await Report.findById(reportId);
     if (!stored) throw new Refusal('not_found');
@@ -41,6 +42,7 @@ export async function resolveReport(context, actor, reportId, action) {
       booking: stored.bookingId && (await Booking.findById(stored.bookingId)),
     };
     refuseIf(reportActionProblem(report, action, actor.id, context.clock.now()));
+    refuseIf(shownTimeProblem(report.booking, startAt));
     await EFFECTS[action](context, report);
     await Report.updateOne({ _id: reportId, status: 'open' }, { status: 'resolved' });
     await recordOperatorAction(context, actor, `report_${action}`, [reportId]);

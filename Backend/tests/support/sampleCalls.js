@@ -136,7 +136,10 @@ function arrangingCalls({ server, asker, unasked, open, booked, completed, live,
     'get /bookings': [anyMember(200), { query: { ...PAGE, when: 'upcoming' } }],
     'get /bookings/:id': [bothSides(200), booking],
     'get /bookings/:id/calendar': [bothSides(200), { ...booking, query: { language: 'en' } }],
-    'post /bookings/:id/cancel': [bothSides(200), booking],
+    'post /bookings/:id/cancel': [
+      bothSides(200),
+      { ...booking, body: { startAt: booked.booking.startAt } },
+    ],
     'post /bookings/:id/join': [bothSides(200), seat],
     'post /bookings/:id/leave': [bothSides(200), seat],
     'post /bookings/:id/review': [
@@ -167,6 +170,7 @@ function operatorCalls({ sharer, child, report, suspension, payout }) {
   const ofChild = { params: { id: child.id } };
   const { revision } = child;
   const ofReport = { params: { id: report.id } };
+  const ofBooking = { ...ofReport, body: {} };
   const calls = {
     'get /operator/children': { query: { ...PAGE, verification: 'pending' } },
     'get /operator/children/:id': ofChild,
@@ -180,8 +184,8 @@ function operatorCalls({ sharer, child, report, suspension, payout }) {
     'post /operator/reports/:id/dismiss': ofReport,
     'post /operator/reports/:id/suspend': ofReport,
     'post /operator/reports/:id/restore': { params: { id: suspension.report.id } },
-    'post /operator/reports/:id/annul': ofReport,
-    'post /operator/reports/:id/award': ofReport,
+    'post /operator/reports/:id/annul': ofBooking,
+    'post /operator/reports/:id/award': ofBooking,
     'get /operator/payouts/months': {},
     'get /operator/payouts/totals': { query: { month: MONTH.month } },
     'get /operator/payouts': { query: { ...MONTH, limit: '5', cursor: '0'.repeat(24) } },

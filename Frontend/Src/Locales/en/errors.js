@@ -1,4 +1,5 @@
 export default {
+  notCompleted: 'That could not be completed',
   codes: {
     offline: 'This needs a connection. Check yours and try again.',
     timeout: 'The server took too long to answer. Please try again.',
@@ -35,6 +36,8 @@ export default {
     review_closed: 'A completed call can be rated once, within 14 days.',
     already_decided: 'This has already been decided.',
     changed_since_shown: 'This changed after you opened it. Please check it again.',
+    already_sent:
+      'Your first try had already gone through, so these changes were not sent. What you typed is still here.',
     child_archived: 'This child has moved past grade 3, so the details can’t be changed.',
     too_many_records: 'No more can be added. Remove one first.',
     too_large: 'That is too large to send. An image can be up to 10 MB.',
