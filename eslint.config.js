@@ -28,6 +28,16 @@ const serviceRows = [
 ];
 const transport = 'Frontend/|/Routes/|/Middleware/|^(express|socket\\.io)$';
 
+/** What the app uses in one place only, and the way to it. */
+const onlyThrough = {
+  useMutation: 'useAction',
+  MutationObserver: 'useAction',
+  useForm: 'useSchemaForm',
+  invalidateQueries: 'the table in Services/Cache/refreshes',
+  FlashList: 'List',
+  Modal: 'Sheet or confirm',
+};
+
 export default defineConfig([
   {
     ignores: ['Frontend/{dist,android,ios}/', '**/.cache/', '**/.expo/', 'data*/', 'test-results/'],
@@ -116,6 +126,10 @@ export default defineConfig([
           message: 'Colours live in Theme/.',
         },
         { selector: 'JSXText[value=/[a-z\\u3040-\\u9fff]/i]', message: 'Words live in Locales/.' },
+        ...Object.entries(onlyThrough).map(([name, way]) => ({
+          selector: `ImportSpecifier[imported.name='${name}'], MemberExpression[property.name='${name}']`,
+          message: `Use ${way}; see docs/app.md.`,
+        })),
         {
           selector: 'CallExpression[callee.property.name="catch"] > :function[body.body.length=0]',
           message: 'Show the failure, or give it to logFailure.',

@@ -5,3 +5,7 @@ export class ApiError extends Error {
     Object.assign(this, { name: 'ApiError', code, status, details });
   }
 }
+
+/** Whether the server gave no verdict, so that what was sent may or may not have been done. */
+export const isUnanswered = ({ code, status }) =>
+  ['timeout', 'offline', 'unexpected'].includes(code) || status >= 500;

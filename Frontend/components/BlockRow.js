@@ -8,20 +8,17 @@ import { toast } from './Toast';
 /** `change(true)` blocks and `change(false)` unblocks, once the effects have been confirmed. */
 export function useBlockQuestion({ id, nickname: name }, onChanged) {
   const { t } = useTranslation();
-  const mutation = useSetBlocked(id);
+  const { run, busy, error } = useSetBlocked(id);
   async function change(blocked) {
     const words = blocked ? 'safety.block' : 'safety.unblock';
     const question = t(`${words}.dialog`, { returnObjects: true, name });
     if (!(await confirm({ ...question, danger: blocked }))) return;
-    await mutation.mutateAsync(blocked).then(
-      () => {
-        toast(t(`${words}.done`, { name }));
-        onChanged?.(blocked);
-      },
-      () => {},
-    );
+    run(blocked, () => {
+      toast(t(`${words}.done`, { name }));
+      onChanged?.(blocked);
+    });
   }
-  return { change, busy: mutation.isPending, error: mutation.error };
+  return { change, busy, error };
 }
 
 /** Block, or Unblock for someone who already is. */

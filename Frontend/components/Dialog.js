@@ -1,77 +1,83 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useStore } from '../Src/Hooks/useStore';
 import { i18n } from '../Src/Locales';
 import { radius, useStyles } from '../Src/Theme';
-import { createStore } from '../utils/state/createStore';
+import { answer, confirm, dialogs } from '../utils/state/dialogs';
 import AppText from './AppText';
 import Button from './Button';
 import Overlay from './Overlay';
 
-const dialogs = createStore({ question: null, hosts: [] });
-
-function answer(agreed) {
-  const { question } = dialogs.getSnapshot();
-  dialogs.set({ question: null });
-  question?.resolve(agreed);
-}
-
-/**
- * Asks `{ title, message, action, cancel, danger }` and resolves to whether the action was chosen.
- * `cancel: null` leaves one button. (`Alert.alert` does nothing on the web.)
- */
-export function confirm(options) {
-  answer(false);
-  return new Promise((resolve) => dialogs.set({ question: { ...options, resolve } }));
-}
+export { confirm };
 
 /** Resolves to whether unsaved typing may be thrown away. */
 export const confirmDiscard = () =>
   confirm({ ...i18n.t('common.discardDialog', { returnObjects: true }), danger: true });
 
-export const useIsAsking = () => useStore(dialogs).question !== null;
-
 /** Takes back a question that no longer applies. */
 export const dismissDialog = () => answer(false);
 
-/** iOS shows a modal only from the topmost one, so each sheet has a host and the newest draws. */
-export function DialogHost() {
-  const { t } = useTranslation();
-  const styles = useStyles(build);
+/** The question that this component is to draw: the newest open sheet's, or else the app's. */
+export function useHostedQuestion({ lowest } = {}) {
   const id = useId();
   const { question, hosts } = useStore(dialogs);
   useEffect(() => {
-    dialogs.set({ hosts: [...dialogs.getSnapshot().hosts, id] });
+    const present = dialogs.getSnapshot().hosts;
+    dialogs.set({ hosts: lowest ? [id, ...present] : [...present, id] });
     return () => {
       const others = dialogs.getSnapshot().hosts.filter((host) => host !== id);
       dialogs.set({ hosts: others });
       if (others.length === 0) answer(false);
     };
-  }, [id]);
-  if (!question || hosts.at(-1) !== id) return null;
+  }, [id, lowest]);
+  return hosts.at(-1) === id ? question : null;
+}
+
+export function DialogHost() {
+  const question = useHostedQuestion({ lowest: true });
+  if (!question) return null;
+  return (
+    <Overlay centered label={question.title} onClose={dismissDialog}>
+      <Dialog question={question} />
+    </Overlay>
+  );
+}
+
+export function Dialog({ question }) {
+  const { t } = useTranslation();
+  const styles = useStyles(build);
+  const first = useRef(null);
+  // A browser's Modal moves the focus only as it opens and closes, and a sheet's is already open.
+  const [opener] = useState(() => Platform.OS === 'web' && document.activeElement);
+  useEffect(() => {
+    if (!opener) return undefined;
+    first.current.focus();
+    return () => opener.focus();
+  }, [opener, question]);
 
   const { title, message, action = t('common.ok'), cancel = t('common.cancel'), danger } = question;
   return (
-    <Overlay centered label={title} onClose={() => answer(false)}>
-      <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.words}>
-          <AppText role="heading" variant="bar">
-            {title}
-          </AppText>
-          {message ? <AppText color="secondary">{message}</AppText> : null}
-        </ScrollView>
-        {/* Cancel is first in reading order, so that it takes the focus, and drawn last. */}
-        <View style={styles.buttons}>
-          {cancel !== null && <Button kind="text" title={cancel} onPress={() => answer(false)} />}
-          <Button
-            kind={danger ? 'danger' : 'primary'}
-            title={action}
-            onPress={() => answer(true)}
-          />
-        </View>
+    <View style={styles.dialog}>
+      <ScrollView contentContainerStyle={styles.words}>
+        <AppText role="heading" variant="bar">
+          {title}
+        </AppText>
+        {message ? <AppText color="secondary">{message}</AppText> : null}
+      </ScrollView>
+      {/* Cancel is first in reading order, and takes the focus, but is drawn last. */}
+      <View style={styles.buttons}>
+        {cancel !== null && (
+          <Button ref={first} kind="text" title={cancel} onPress={dismissDialog} />
+        )}
+        <Button
+          ref={cancel === null ? first : undefined}
+          kind={danger ? 'danger' : 'primary'}
+          title={action}
+          onPress={() => answer(true)}
+        />
       </View>
-    </Overlay>
+    </View>
   );
 }
 

@@ -1,5 +1,7 @@
 import { useController } from 'react-hook-form';
+import { isUnanswered } from '../Src/Hooks/useAction';
 import { useErrorText, useProblemText } from '../Src/Hooks/useErrorText';
+import { useShownError } from '../Src/Hooks/useShownError';
 import Labelled from './Labelled';
 import Note from './Note';
 import TextBox from './TextBox';
@@ -39,12 +41,16 @@ export function FormFailure({ form }) {
   return <ErrorNote error={form.failure} onRetry={form.submit} />;
 }
 
-const WORTH_RETRYING = ['timeout', 'offline', 'unexpected'];
-
 /** Any failed action as a sentence. Shows nothing without an error. */
 export function ErrorNote({ error, onRetry }) {
   const errorText = useErrorText();
+  useShownError(error);
   if (!error) return null;
-  const passing = WORTH_RETRYING.includes(error.code) || error.status >= 500;
-  return <Note tone="error" text={errorText(error)} onAction={passing ? onRetry : undefined} />;
+  return (
+    <Note
+      tone="error"
+      text={errorText(error)}
+      onAction={isUnanswered(error) ? onRetry : undefined}
+    />
+  );
 }

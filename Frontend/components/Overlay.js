@@ -1,12 +1,29 @@
 import { useState } from 'react';
-import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
+// eslint-disable-next-line no-restricted-syntax -- the one place
+import { Modal, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from '../Src/Hooks/useReducedMotion';
 import { useStyles } from '../Src/Theme';
 import { KeyboardAvoidingView } from './keyboard';
 
-/** The dimmed layer under a sheet or dialog. Escape, Android's Back and a tap outside close it. */
-export default function Overlay({ label, onClose, centered, covered, children }) {
+function Scrim({ centered, onClose, style, children }) {
   const styles = useStyles(build);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, centered && styles.centered, style]}
+    >
+      {children}
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * The dimmed layer under a sheet or dialog. Escape, Android's Back and a tap outside close it.
+ * `above` is a further layer in the same Modal: when two Modals close together, iOS can keep an
+ * invisible one that takes every touch.
+ */
+export default function Overlay({ label, onClose, centered, above, children }) {
   // A browser's modal whose fade is taken away midway never counts as open, and ignores Escape.
   const [still] = useState(useReducedMotion());
   return (
@@ -15,14 +32,15 @@ export default function Overlay({ label, onClose, centered, covered, children })
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={covered && Platform.OS === 'web'}
       animationType={still ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centered && styles.centered]}>
-        {children}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-      </KeyboardAvoidingView>
+      <Scrim {...{ centered, onClose }}>{children}</Scrim>
+      {above && (
+        <Scrim centered onClose={onClose} style={StyleSheet.absoluteFill}>
+          {above}
+        </Scrim>
+      )}
     </Modal>
   );
 }

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useContext, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../Src/Hooks/useOnline';
 import { itemsOf } from '../Src/Hooks/usePagedQuery';
 import { size } from '../Src/Theme';
 import { ErrorNote } from './Form';
+import List from './List';
 import QueryView, { Spinner } from './QueryView';
 import { ScreenPlace } from './Screen';
 
@@ -35,7 +35,7 @@ export default function PagedList({ query, rows, header, empty, ...rest }) {
     </View>
   );
   return (
-    <FlashList
+    <List
       // Rows may hold nothing to focus, and the keyboard must still scroll them.
       tabIndex={0}
       data={items}

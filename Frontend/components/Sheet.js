@@ -4,22 +4,33 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../Src/Hooks/useIsWide';
 import { radius, size, useStyles } from '../Src/Theme';
 import AppText from './AppText';
-import { DialogHost, useIsAsking } from './Dialog';
+import { Dialog, dismissDialog, useHostedQuestion } from './Dialog';
 import IconButton from './IconButton';
 import { Column, Row } from './layout';
 import Overlay from './Overlay';
 
 /** A bottom sheet, centred on a wide screen. Its children mount each time that it opens. */
-export default function Sheet({ visible, onClose, title, subtitle, footer, tall, children }) {
+export default function Sheet({ visible, ...rest }) {
+  return visible ? <OpenSheet {...rest} /> : null;
+}
+
+function OpenSheet({ onClose, title, subtitle, footer, tall, children }) {
   const { t } = useTranslation();
   const styles = useStyles(build);
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
-  const asking = useIsAsking();
-  if (!visible) return null;
+  const question = useHostedQuestion();
+  const covered = Boolean(question);
   return (
-    <Overlay label={title} onClose={onClose} centered={wide} covered={asking}>
+    <Overlay
+      label={question?.title ?? title}
+      onClose={covered ? dismissDialog : onClose}
+      centered={wide}
+      above={covered && <Dialog question={question} />}
+    >
       <View
+        aria-hidden={covered}
+        inert={covered}
         style={[
           styles.sheet,
           wide && styles.floating,
@@ -45,7 +56,6 @@ export default function Sheet({ visible, onClose, title, subtitle, footer, tall,
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-      <DialogHost />
     </Overlay>
   );
 }

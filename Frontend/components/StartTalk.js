@@ -6,6 +6,7 @@ import { useConnection } from '../Src/Hooks/useConnection';
 import { useFormat } from '../Src/Hooks/useFormat';
 import { useServerNow } from '../Src/Hooks/useServerNow';
 import { useMe } from '../Src/Hooks/useSession';
+import { useShownError } from '../Src/Hooks/useShownError';
 import { openAppSettings } from '../utils/device/systemSettings';
 import AppText from './AppText';
 import Button from './Button';
@@ -44,7 +45,8 @@ export default function StartTalk({ booking }) {
   const offline = useConnection() === 'offline';
   const inCall = Boolean(useCall(booking.id).phase);
   const openCall = () => navigation.navigate('Call', { bookingId: booking.id }, { pop: true });
-  const { mutate, isPending, error } = useStartCall(booking.id, openCall);
+  const { run, busy, error } = useStartCall(booking.id);
+  useShownError((error?.microphone || offline) && error);
   if (!holdsTime(booking)) return null;
   if (inCall) return <Button icon="call" title={t('call.return')} onPress={openCall} />;
 
@@ -60,8 +62,8 @@ export default function StartTalk({ booking }) {
         icon="call"
         title={t(rejoining ? 'call.rejoin' : 'call.start')}
         disabled={shut || offline}
-        busy={isPending}
-        onPress={() => mutate()}
+        busy={busy}
+        onPress={() => run(null, openCall)}
       />
       {shut && (
         <AppText center variant="small" color="secondary">

@@ -7,10 +7,14 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import { Column, Row } from './layout';
 
-/** Goes back, or to the tabs when this screen is the only one. */
+/** Goes back, or to the tabs when this screen is the only one. Not once it has been left. */
 export function useGoBack() {
   const navigation = useNavigation();
-  return () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
+  return () => {
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.replace('Tabs');
+  };
 }
 
 export default function TopBar({ title, subtitle, start, actions, column }) {

@@ -5,6 +5,7 @@ export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as InitialCircle } from './InitialCircle';
 export { default as Labelled } from './Labelled';
+export { default as List } from './List';
 export { default as Note } from './Note';
 export { default as PagedList } from './PagedList';
 export { default as Panel } from './Panel';

@@ -1,6 +1,7 @@
 import { MINUTE } from '@advice/shared/time.js';
 import { onlineManager } from '@tanstack/react-query';
 import { api } from '../Src/apiClient';
+import { createAction } from '../Src/Services/createAction';
 import { replaceToken, session } from '../Src/Services/session';
 import { loadServerTime, serverClock, serverNow } from '../utils/network/serverTime';
 import { answerWith, refusal, TIMED_OUT, UNREACHABLE } from './support/network';
@@ -39,14 +40,13 @@ test.each([
   await expect(api.get('/bookings')).rejects.toMatchObject(expected);
 });
 
-test('offline, a mutation fails at once and nothing is sent', async () => {
-  const { queryClient } = await signInAs(sampleUser());
+test('offline, an action fails at once and nothing is sent', async () => {
+  await signInAs(sampleUser());
   const requests = answerWith(() => ({}));
   onlineManager.setOnline(false);
-  const mutation = queryClient
-    .getMutationCache()
-    .build(queryClient, { mutationFn: () => api.post('/requests') });
-  await expect(mutation.execute()).rejects.toMatchObject({ code: 'offline' });
+  const action = createAction();
+  await action.run({ send: () => api.post('/requests'), refreshes: 'arranging' });
+  expect(action.store.getSnapshot()).toMatchObject({ busy: false, error: { code: 'offline' } });
   expect(requests).toEqual([]);
 });
 

@@ -4,7 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import ConnectionStrip from '../components/ConnectionStrip';
 import { connectionOf } from '../Src/Services/Connection';
-import { refreshQueries } from '../Src/Services/Connection/refreshQueries';
+import { refreshQueries } from '../Src/Services/Cache/refreshQueries';
 import { chatOf, startChat } from '../Src/Services/Conversation';
 import { EMPTY, withNewer } from '../Src/Services/Conversation/timeline';
 import { queryKeys } from '../Src/Services/queryKeys';

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { AppText, Button, confirm, PagedList, Screen } from '../components';
 import SpringIn from '../components/SpringIn';
 import CrashGuard from '../Navigation/CrashGuard';
@@ -46,6 +47,18 @@ test('a list opened offline says so, and loads by itself on reconnecting', async
   await screen.findByText('You are offline');
   await act(async () => onlineManager.setOnline(true));
   await screen.findByText('two');
+});
+
+test('a row’s size that is reported after the list has shrunk breaks nothing', async () => {
+  servePages();
+  const { account } = await renderScreen(List);
+  await screen.findByText('two');
+  const isLastRow = ({ props }) => props.onLayout && props.style?.top > 0;
+  const { onLayout } = screen.UNSAFE_getAllByType(View).findLast(isLastRow).props;
+  answerWith(() => ({ body: PAGES.second }));
+  await act(() => account.queryClient.refetchQueries());
+  await waitFor(() => expect(screen.queryByText('one')).toBeNull());
+  expect(() => onLayout({ nativeEvent: { layout: { width: 0, height: 0 } } })).not.toThrow();
 });
 
 test('an answer that breaks a screen leaves Retry, which fetches it anew', async () => {

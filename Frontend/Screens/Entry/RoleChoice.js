@@ -15,6 +15,7 @@ import {
   Row,
 } from '../../components';
 import Wordmark from '../../components/Wordmark';
+import { useAction } from '../../Src/Hooks/useAction';
 import { useSchemaForm } from '../../Src/Hooks/useSchemaForm';
 import { join, signOut, useMe } from '../../Src/Hooks/useSession';
 import { useStyles } from '../../Src/Theme';
@@ -27,7 +28,7 @@ export default function RoleChoice() {
   const styles = useStyles(build);
   const form = useSchemaForm(roleChoiceSchema, {
     defaultValues: { role: 'asker', nickname: '' },
-    onSubmit: join,
+    action: useAction(join),
   });
   return (
     <EntryFrame>

@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import OperatorContact from '../../components/OperatorContact';
 import Wordmark from '../../components/Wordmark';
+import { useAction } from '../../Src/Hooks/useAction';
 import { useSchemaForm } from '../../Src/Hooks/useSchemaForm';
 import { signIn, useSession } from '../../Src/Hooks/useSession';
 import { PaletteProvider, radius } from '../../Src/Theme';
@@ -58,7 +59,7 @@ function CredentialsForm() {
   const form = useSchemaForm(signInSchema, {
     defaultValues: { email: expiredEmail ?? '', password: '' },
     fieldForCode: { wrong_password: 'password' },
-    onSubmit: signIn,
+    action: useAction(signIn),
   });
   const refused = form.formState.errors.password?.message === 'wrong_password';
   return (

@@ -1,6 +1,7 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '../Services/queryKeys';
 import { fetchBlock, fetchBlocks, setBlocked } from '../Services/safety';
+import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
 export const useBlockedPeople = () =>
@@ -13,17 +14,15 @@ export const usePerson = (personId) =>
     queryFn: ({ signal }) => fetchBlock(personId, signal),
   });
 
-/** `mutate(true)` blocks and `mutate(false)` unblocks. Nearly every list can show the person. */
+/** `run(true)` blocks and `run(false)` unblocks. */
 export function useSetBlocked(personId) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (blocked) => setBlocked(personId, blocked),
-    onSuccess: (_answer, blocked) => {
-      queryClient.setQueryData(
-        queryKeys.blocks(personId),
-        (person) => person && { ...person, blocked },
-      );
-      queryClient.invalidateQueries();
-    },
+  const key = queryKeys.blocks(personId);
+  async function send(blocked, { queryClient }) {
+    await setBlocked(personId, blocked);
+    queryClient.setQueryData(key, (person) => person && { ...person, blocked });
+  }
+  return useAction(send, {
+    refreshes: 'block',
+    isDone: (blocked, { queryClient }) => queryClient.getQueryData(key)?.blocked === blocked,
   });
 }

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { saveFile } from '../../utils/files/saveFile';
 import {
@@ -7,29 +7,28 @@ import {
   fetchBooking,
   fetchCalendarFile,
 } from '../Services/bookings';
-import { queryKeys } from '../Services/queryKeys';
-import { useArrangingAction } from './useArrangingAction';
-import { useListedRecord } from './useListedRecord';
+import { useAction } from './useAction';
+import { useRecord } from './useRecord';
 
 /** when: upcoming or past. */
 export const useBookings = (when) => useInfiniteQuery(bookingsQuery(when));
 
-export const useBooking = (id) =>
-  useListedRecord({
-    id,
-    queryKey: queryKeys.booking(id),
-    listKey: queryKeys.bookings(),
-    queryFn: ({ signal }) => fetchBooking(id, signal),
-  });
+export const useBooking = (id) => useRecord('booking', id, fetchBooking);
 
-export const useCancelBooking = (id) => useArrangingAction(() => cancelBooking(id));
+/** `run(startAt)`, with the time that the person was shown. */
+export const useCancelBooking = (id) =>
+  useAction(
+    async (startAt, { records }) => records.keep('booking', await cancelBooking(id, startAt)),
+    {
+      refreshes: 'arranging',
+      isDone: (_startAt, { records }) => records.get('booking', id)?.status === 'cancelled',
+    },
+  );
 
 export function useAddToCalendar(id) {
   const { i18n } = useTranslation();
-  return useMutation({
-    async mutationFn() {
-      const text = await fetchCalendarFile(id, i18n.language);
-      await saveFile({ name: 'school-advice-call.ics', mimeType: 'text/calendar', text });
-    },
+  return useAction(async () => {
+    const text = await fetchCalendarFile(id, i18n.language);
+    await saveFile({ name: 'school-advice-call.ics', mimeType: 'text/calendar', text });
   });
 }

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { callOf } from '../Services/Call';
+import { useAction } from './useAction';
 import { useSession } from './useSession';
 import { useStore } from './useStore';
 
@@ -11,12 +11,9 @@ export function useCall(bookingId) {
   return { ...(snapshot.booking?.id === bookingId && snapshot), end, setMuted, setSpeaker };
 }
 
-/** A mutation. Its error has `microphone` if that was the obstacle, and else the server's `code`. */
-export function useStartCall(bookingId, onStarted) {
+/** An action. Its error has `microphone` if that was the obstacle, and else the server's `code`. */
+export function useStartCall(bookingId) {
   const { t } = useTranslation();
   const call = callOf(useSession().account);
-  return useMutation({
-    mutationFn: () => call.start(bookingId, t('call.ongoing', { returnObjects: true })),
-    onSuccess: onStarted,
-  });
+  return useAction(() => call.start(bookingId, t('call.ongoing', { returnObjects: true })));
 }

@@ -1,6 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
-import { newClientId } from '../../utils/state/clientId';
+import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import {
   changeChild,
   createChild,
@@ -9,6 +8,7 @@ import {
   uploadProof,
 } from '../Services/children';
 import { queryKeys } from '../Services/queryKeys';
+import { useAction } from './useAction';
 
 /** A query whose data is the list of one's own children, oldest registration first. */
 export const useChildren = () =>
@@ -19,47 +19,51 @@ export const useChildren = () =>
     meta: { persist: true },
   });
 
-/** Gives `edit(list => list)`, which shows a change at once and then reads the server's list. */
-function useEditChildren() {
-  const queryClient = useQueryClient();
-  return (edit) => {
-    queryClient.setQueryData(queryKeys.children(), (list) => list && edit(list));
-    queryClient.invalidateQueries({ queryKey: queryKeys.children() });
-    queryClient.invalidateQueries({ queryKey: queryKeys.sharer() });
-  };
-}
+const editList = (queryClient, edit) =>
+  queryClient.setQueryData(queryKeys.children(), (list) => list && edit(list));
 
 const withChild = (child) => (list) =>
   list.some(({ id }) => id === child.id)
     ? list.map((each) => (each.id === child.id ? child : each))
     : [...list, child];
 
+/** The child that this try makes, or that an earlier one with other details had made. */
+const createOnce = (details) =>
+  createChild(details).catch(async (error) => {
+    if (error.code !== 'already_sent') throw error;
+    return (await fetchChildren()).find(({ id }) => id === error.details.childId);
+  });
+
 /**
- * Gives `save(details, proof)` for one form, of a new child or of `child`. After a failure at any
- * step it can be called again, with the same details or others, and still makes one child.
+ * `run({ proof, ...details })` for one form, of a new child or of `child`. After a failure at any
+ * step it can be run again, with the same details or others, and still makes one child.
  */
 export function useSaveChild(child) {
-  const edit = useEditChildren();
-  const [clientId] = useState(newClientId);
   const stored = useRef(child);
-  const keep = (saved) => {
-    stored.current = saved;
-    edit(withChild(saved));
-  };
-  return async (details, proof) => {
-    if (!stored.current) keep(await createChild({ ...details, clientId }));
+  async function save({ proof, ...details }, { clientId, queryClient }) {
+    const keep = (saved) => {
+      stored.current = saved;
+      editList(queryClient, withChild(saved));
+    };
+    if (!stored.current) keep(await createOnce({ ...details, clientId }));
     // Only what the person changed, so that a form left open over April 1 undoes no rollover.
     const changes = Object.entries(details).filter(([key, value]) => value !== stored.current[key]);
     if (changes.length > 0) keep(await changeChild(stored.current.id, Object.fromEntries(changes)));
     if (proof) keep(await uploadProof(stored.current.id, proof.part));
     return stored.current;
-  };
+  }
+  return useAction(save, { refreshes: 'ownListing' });
 }
 
-export function useRemoveChild() {
-  const edit = useEditChildren();
-  return useMutation({
-    mutationFn: deleteChild,
-    onSuccess: (_nothing, childId) => edit((list) => list.filter(({ id }) => id !== childId)),
+export function useRemoveChild(childId) {
+  const isAnother = ({ id }) => id !== childId;
+  async function remove(_nothing, { queryClient }) {
+    await deleteChild(childId);
+    editList(queryClient, (list) => list.filter(isAnother));
+  }
+  return useAction(remove, {
+    refreshes: 'ownListing',
+    isDone: (_nothing, { queryClient }) =>
+      queryClient.getQueryData(queryKeys.children())?.every(isAnother),
   });
 }

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+export function errorText(t, error) {
+  const code = typeof error === 'string' ? error : error?.code;
+  return t([`errors.codes.${code}`, 'errors.codes.unexpected']);
+}
+
 /** `errorText(error)`: the sentence for a failed call, or for a bare code. */
 export function useErrorText() {
   const { t } = useTranslation();
-  return (error) => {
-    const code = typeof error === 'string' ? error : error?.code;
-    return t([`errors.codes.${code}`, 'errors.codes.unexpected']);
-  };
+  return (error) => errorText(t, error);
 }
 
 /** `problemText(problem, length)`: the sentence for a field. `length` puts its limits in it. */

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import {
   fetchPayoutMonths,
   fetchPayouts,
@@ -7,6 +7,7 @@ import {
   savePayoutFile,
 } from '../Services/operatorDesk';
 import { queryKeys } from '../Services/queryKeys';
+import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
 const PAYOUTS = queryKeys.operator('payouts');
@@ -32,16 +33,7 @@ export const usePayouts = (filter) =>
     staleTime: 0,
   });
 
-/** A mutation of a list of payout ids. It is pending until the list shows the change. */
-export function useMarkPaid(onMarked) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: postPaid,
-    onSuccess(answer) {
-      onMarked(answer);
-      return queryClient.invalidateQueries({ queryKey: PAYOUTS });
-    },
-  });
-}
+/** `run(ids)`. A repeat is harmless: its reply names those that were already paid. */
+export const useMarkPaid = () => useAction(postPaid, { refreshes: 'payouts' });
 
-export const useSavePayoutFile = () => useMutation({ mutationFn: savePayoutFile });
+export const useSavePayoutFile = () => useAction(savePayoutFile);

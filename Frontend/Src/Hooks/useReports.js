@@ -1,17 +1,12 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
-import { newClientId } from '../../utils/state/clientId';
 import { queryKeys } from '../Services/queryKeys';
 import { fetchReports, resolveReport, sendReport } from '../Services/safety';
+import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
 const REPORTS = queryKeys.operator('reports');
 
-/** Every attempt from one form carries the same id, so a retry cannot file a second report. */
-export function useSendReport(targetUserId) {
-  const [clientId] = useState(newClientId);
-  return (values) => sendReport({ ...values, targetUserId, clientId });
-}
+export const useSendReport = (targetUserId) =>
+  useAction((values, { clientId }) => sendReport({ ...values, targetUserId, clientId }));
 
 /** status: one of REPORT_STATUSES. */
 export const useReports = (status) =>
@@ -31,12 +26,8 @@ function updated(report, changed) {
   };
 }
 
-/**
- * `mutate(action)`. The report stays where it is until its list is next read: a second action may
- * be due, and the next card must not slide under the pointer.
- */
+/** `run({ action, startAt })`, with the booking's time as shown if the action is on the booking. */
 export function useResolveReport(id) {
-  const queryClient = useQueryClient();
   const show = (changed) => (list) =>
     list && {
       ...list,
@@ -45,17 +36,9 @@ export function useResolveReport(id) {
         items: page.items.map((report) => updated(report, changed)),
       })),
     };
-  return useMutation({
-    mutationFn: (action) => resolveReport(id, action),
-    onSuccess(changed) {
-      queryClient.invalidateQueries({
-        queryKey: queryKeys.operator(),
-        predicate: ({ queryKey }) => queryKey[1] !== REPORTS[1],
-      });
-      queryClient.setQueriesData({ queryKey: REPORTS }, show(changed));
-    },
-    // Another operator got there first.
-    onError: ({ status }) =>
-      void (status === 409 && queryClient.invalidateQueries({ queryKey: REPORTS })),
-  });
+  async function resolve({ action, startAt }, { queryClient }) {
+    const changed = await resolveReport(id, action, startAt);
+    queryClient.setQueriesData({ queryKey: REPORTS }, show(changed));
+  }
+  return useAction(resolve, { refreshes: 'report' });
 }

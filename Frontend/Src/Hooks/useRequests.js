@@ -1,6 +1,7 @@
+import { MAX_OPEN_REQUESTS } from '@advice/shared/limits.js';
+import { isUnderWay } from '@advice/shared/requestLifecycle.js';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
-import { newClientId } from '../../utils/state/clientId';
+import { serverNow } from '../../utils/network/serverTime';
 import { queryKeys } from '../Services/queryKeys';
 import {
   answerProposal,
@@ -9,8 +10,9 @@ import {
   fetchRequests,
   sendRequest,
 } from '../Services/requests';
-import { useArrangingAction } from './useArrangingAction';
-import { usePagedQuery } from './usePagedQuery';
+import { useAction, useRefusalEnd } from './useAction';
+import { itemsOf, usePagedQuery } from './usePagedQuery';
+import { useThread } from './useThreads';
 
 /** The requests awaiting a reply in which the reader has `role`, oldest first. */
 export const useOpenRequests = (role, options) =>
@@ -21,23 +23,62 @@ export const useOpenRequests = (role, options) =>
     ...options,
   });
 
-/** Every attempt from one form carries the same id, so a retry cannot make a second request. */
-export function useSendRequest(childId) {
-  const [clientId] = useState(newClientId);
-  return useArrangingAction((values) => sendRequest({ ...values, childId, clientId }));
+/** A refusal of a taken time lasts until that time is free. */
+function useTakenEnd(action, source) {
+  const times = useFreeTimes(source, { enabled: action.error?.code === 'slot_taken' });
+  useRefusalEnd(action, 'slot_taken', times, ({ free }, { slotAt }) => free.includes(slotAt));
+  return action;
 }
 
-/** `mutate({ action, slotAt?, reason? })` */
-export const useAnswerRequest = (id) =>
-  useArrangingAction(({ action, ...body }) => answerRequest(id, action, body));
-
-/** `mutate(action)`: confirm, withdraw, or accept the open request with this proposal's time. */
-export const useAnswerProposal = (proposal) =>
-  useArrangingAction((action) =>
-    action === 'accept'
-      ? answerRequest(proposal.requestId, action, { slotAt: proposal.slotAt })
-      : answerProposal(proposal, action),
+export function useSendRequest({ id: sharerId, child }) {
+  const action = useAction(
+    async (values, { clientId, records }) =>
+      records.keep('thread', await sendRequest({ ...values, childId: child.id, clientId })),
+    { refreshes: 'arranging' },
   );
+  const { code, details } = action.error ?? {};
+  const open = useOpenRequests('asker', { enabled: code === 'request_limit' });
+  useRefusalEnd(action, 'request_limit', open, () => itemsOf(open).length < MAX_OPEN_REQUESTS);
+  const other = useThread(details?.requestId);
+  const hasEnded = (thread) => !isUnderWay(thread, serverNow());
+  useRefusalEnd(action, 'request_exists', other, hasEnded);
+  return useTakenEnd(action, { sharerId });
+}
+
+/** Whether a thread shows an answer to its request, just as it was given. */
+const IS_ANSWERED = {
+  accept: ({ status, booking }, { slotAt }) =>
+    status === 'accepted' && (!slotAt || booking?.startAt === slotAt),
+  decline: ({ status, declineReason }, { reason }) =>
+    status === 'declined' && (declineReason ?? '') === reason,
+  withdraw: ({ status }) => status === 'withdrawn',
+};
+
+/** answer: accept (`run({ slotAt })`), decline (`run({ reason })`) or withdraw. */
+export function useAnswerRequest(id, answer) {
+  const action = useAction(
+    async (body, { records }) => records.keep('thread', await answerRequest(id, answer, body)),
+    {
+      refreshes: 'arranging',
+      isDone: (body, { records }) => IS_ANSWERED[answer](records.get('thread', id), body ?? {}),
+    },
+  );
+  return useTakenEnd(action, { requestId: id });
+}
+
+/** `run(answer)`: confirm, withdraw, or accept the open request with this proposal's time. */
+export function useAnswerProposal(proposal) {
+  const { requestId, seq, slotAt } = proposal;
+  const send = (answer) =>
+    answer === 'accept'
+      ? answerRequest(requestId, answer, { slotAt })
+      : answerProposal(proposal, answer);
+  function isDone(answer, { records }) {
+    const { confirmedSeq, withdrawnSeqs } = records.get('thread', requestId);
+    return answer === 'withdraw' ? withdrawnSeqs.includes(seq) : confirmedSeq === seq;
+  }
+  return useTakenEnd(useAction(send, { refreshes: 'arranging', isDone }), { requestId });
+}
 
 /** Stored, so that times can be proposed offline. The server checks each one again. */
 export const useFreeTimes = ({ requestId, sharerId }, options) =>

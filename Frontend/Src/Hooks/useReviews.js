@@ -1,6 +1,6 @@
 import { queryKeys } from '../Services/queryKeys';
 import { fetchReviews, postReview } from '../Services/sharers';
-import { useArrangingAction } from './useArrangingAction';
+import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
 const REVIEWS_PER_PAGE = 5;
@@ -14,4 +14,4 @@ export const useReviews = (sharerId) =>
   });
 
 export const useWriteReview = (bookingId) =>
-  useArrangingAction((review) => postReview(bookingId, review));
+  useAction((review) => postReview(bookingId, review), { refreshes: 'review' });

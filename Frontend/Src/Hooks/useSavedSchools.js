@@ -1,6 +1,7 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '../Services/queryKeys';
 import { fetchSavedSchools, setSchoolSaved } from '../Services/sharers';
+import { useAction } from './useAction';
 
 /** A query for `[{ schoolId, sharerCount }]`, newest first. */
 export const useSavedSchools = () =>
@@ -13,15 +14,14 @@ export const useSavedSchools = () =>
 
 export const useSavedSchoolIds = () => useSavedSchools().data?.map((one) => one.schoolId) ?? [];
 
-/** `mutate({ schoolIds, saved })`. It needs a connection, and is pending until the list agrees. */
+/** `run({ schoolIds, saved })` */
 export function useSetSchoolsSaved() {
-  const queryClient = useQueryClient();
-  const refresh = () => queryClient.invalidateQueries({ queryKey: queryKeys.savedSchools() });
-  return useMutation({
-    async mutationFn({ schoolIds, saved }) {
-      for (const schoolId of schoolIds) await setSchoolSaved(schoolId, saved);
-    },
-    onSuccess: refresh,
-    onError: () => void refresh(),
-  });
+  async function send({ schoolIds, saved }) {
+    for (const schoolId of schoolIds) await setSchoolSaved(schoolId, saved);
+  }
+  function isDone({ schoolIds, saved }, { queryClient }) {
+    const list = queryClient.getQueryData(queryKeys.savedSchools());
+    return list && schoolIds.every((id) => list.some((one) => one.schoolId === id) === saved);
+  }
+  return useAction(send, { refreshes: 'savedSchools', isDone, queue: true });
 }

@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+// eslint-disable-next-line no-restricted-syntax -- the one place
 import { useForm } from 'react-hook-form';
+import { useShownError } from './useShownError';
 
 /** The fields of this form that a refusal names, as `[name, problem]` pairs. */
 function fieldProblems(error, values, fieldForCode) {
@@ -12,41 +14,31 @@ function fieldProblems(error, values, fieldForCode) {
 }
 
 /**
- * react-hook-form with a Shared schema. It adds `submit()`, `busy`, `dirty` and `failure`.
- * `onSubmit` gets the parsed values; if it rejects, what was typed stays and the error shows beside
- * its field, or else as `failure`. `fieldForCode` sends a code to a field.
+ * react-hook-form with a Shared schema, which runs a `useAction` with the parsed values. It adds
+ * `submit()`, `busy`, `dirty` and `failure`. If the action fails, what was typed stays and the error
+ * shows beside its field, or else as `failure`. `fieldForCode` sends a code to a field.
  */
-export function useSchemaForm(schema, { onSubmit, fieldForCode, ...options }) {
+export function useSchemaForm(schema, { action, onSuccess, fieldForCode, ...options }) {
   const form = useForm({ resolver: zodResolver(schema), ...options });
-  const [failure, setFailure] = useState(null);
-  const [gate] = useState(createGate);
+  const { error, busy } = action;
+  const problems = error ? fieldProblems(error, form.getValues(), fieldForCode) : [];
 
-  const send = form.handleSubmit(async (values) => {
-    try {
-      await onSubmit(values);
-    } catch (error) {
-      const problems = fieldProblems(error, form.getValues(), fieldForCode);
-      if (problems.length === 0) setFailure(error);
-      problems.forEach(([name, message], index) =>
-        form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 }),
-      );
-    }
-  });
-  const submit = () =>
-    gate(() => {
-      setFailure(null);
-      return send();
-    });
+  const showProblems = useEffectEvent(() =>
+    problems.forEach(([name, message], index) =>
+      form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 }),
+    ),
+  );
+  useEffect(() => showProblems(), [error]);
+  useShownError(problems.length > 0 && error);
 
-  const { isSubmitting: busy, isDirty: dirty } = form.formState;
-  return { ...form, submit, busy, dirty, failure };
-}
-
-/** Lets one task through at a time: a double tap lands before `busy` has rendered. */
-function createGate() {
-  let running = null;
-  return (task) =>
-    (running ??= task().finally(() => {
-      running = null;
-    }));
+  return {
+    ...form,
+    busy,
+    dirty: form.formState.isDirty,
+    failure: problems.length > 0 ? null : error,
+    submit: () => form.handleSubmit((values) => void action.run(values, onSuccess))(),
+    /** Like typing, it checks a field that has an error again. */
+    setValue: (name, value, how) =>
+      form.setValue(name, value, { shouldValidate: form.getFieldState(name).invalid, ...how }),
+  };
 }

@@ -1,7 +1,8 @@
-import { QueryClient, QueryClientContext, useMutation, useQuery } from '@tanstack/react-query';
+import { QueryClient, QueryClientContext, useQuery } from '@tanstack/react-query';
 import { useContext } from 'react';
 import { queryKeys } from '../Services/queryKeys';
 import { changeNotifications, fetchContact } from '../Services/settings';
+import { useAction } from './useAction';
 import { useMe } from './useSession';
 
 const beforeSignIn = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
@@ -21,10 +22,9 @@ export const useOperatorContact = () =>
 /** One notification switch. It moves at once, and moves back if the server does not take it. */
 export function useNotificationSwitch(name) {
   const saved = useMe().notifications[name] !== false;
-  const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: (on) => changeNotifications({ [name]: on }),
-    // One at a time, so that the last tap is the one that is stored.
-    scope: { id: 'notifications' },
+  const { run, busy, input, error } = useAction((on) => changeNotifications({ [name]: on }), {
+    refreshes: 'settings',
+    queue: true,
   });
-  return { on: isPending ? variables : saved, set: mutate, error };
+  return { on: busy ? input : saved, set: (on) => run(on), error };
 }

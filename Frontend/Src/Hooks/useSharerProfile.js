@@ -1,8 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { logFailure } from '../../utils/state/deviceLog';
+import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '../Services/queryKeys';
-import { refreshUser } from '../Services/session';
-import { fetchProfile, putProfile } from '../Services/sharerProfile';
+import { fetchProfile, putProfile, setProfilePaused } from '../Services/sharerProfile';
+import { useAction } from './useAction';
 
 /** A query whose data is the person's own sharer profile, or null before they have one. */
 export const useSharerProfile = () =>
@@ -12,20 +11,17 @@ export const useSharerProfile = () =>
     meta: { persist: true },
   });
 
-/** Gives a function that shows a saved profile everywhere, the sharer's own card included. */
-export function useProfileSaved() {
-  const queryClient = useQueryClient();
-  return (profile) => {
-    queryClient.setQueryData(queryKeys.profile(), profile);
-    queryClient.invalidateQueries({ queryKey: queryKeys.sharer() });
-  };
-}
+const keeping =
+  (send) =>
+  async (input, { queryClient }) =>
+    queryClient.setQueryData(queryKeys.profile(), await send(input));
 
-export function useSaveProfile() {
-  const saved = useProfileSaved();
-  return async (values) => {
-    saved(await putProfile(values));
-    // The nickname and roles may have changed. If this fails, they are read on the next return.
-    refreshUser().catch(logFailure('session', 'refresh user'));
-  };
-}
+export const useSaveProfile = () => useAction(keeping(putProfile), { refreshes: 'ownListing' });
+
+/** `run(true)` pauses the profile, and `run(false)` resumes it. */
+export const usePauseProfile = () =>
+  useAction(keeping(setProfilePaused), {
+    refreshes: 'ownListing',
+    isDone: (paused, { queryClient }) =>
+      queryClient.getQueryData(queryKeys.profile())?.active === !paused,
+  });

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { refreshAfter } from '../Services/Cache/refreshQueries';
 import { queryKeys } from '../Services/queryKeys';
 import { fetchSharers } from '../Services/sharers';
 import { usePagedQuery } from './usePagedQuery';
@@ -38,5 +39,5 @@ export function useSharerSearch({ schoolIds, topics, cramSchool, order }) {
 /** Asks again even if the search is the one already shown. */
 export function useSearchAgain() {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: queryKeys.sharers() });
+  return () => refreshAfter(queryClient, 'search');
 }

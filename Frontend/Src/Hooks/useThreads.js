@@ -1,14 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { queryKeys } from '../Services/queryKeys';
 import { fetchRequest, threadsQuery } from '../Services/requests';
-import { useListedRecord } from './useListedRecord';
+import { useRecord } from './useRecord';
 
 export const useThreads = (options) => useInfiniteQuery({ ...threadsQuery(), ...options });
 
-export const useThread = (id) =>
-  useListedRecord({
-    id,
-    queryKey: queryKeys.thread(id),
-    listKey: queryKeys.threads(),
-    queryFn: ({ signal }) => fetchRequest(id, signal),
-  });
+export const useThread = (id) => useRecord('thread', id, fetchRequest);

@@ -1,5 +1,5 @@
 import { MINUTE } from '@advice/shared/time.js';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import {
   fetchChildToVerify,
   fetchProof,
@@ -7,6 +7,7 @@ import {
   postDecision,
 } from '../Services/operatorDesk';
 import { queryKeys } from '../Services/queryKeys';
+import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
 const VERIFICATION = queryKeys.operator('verification');
@@ -20,9 +21,11 @@ export const useVerificationList = (verification) =>
     refetchInterval: MINUTE,
   });
 
+const childKey = (childId) => [...VERIFICATION, 'child', childId];
+
 export const useChildToVerify = (childId) =>
   useQuery({
-    queryKey: [...VERIFICATION, 'child', childId],
+    queryKey: childKey(childId),
     queryFn: ({ signal }) => fetchChildToVerify(childId, signal),
     gcTime: 0,
   });
@@ -39,13 +42,17 @@ export const useProof = ({ id, proofImageRef }) =>
     gcTime: 0,
   });
 
-/** A mutation of `{ decision, revision, … }`. A refusal, too, brings the screen up to date. */
-export function useDecision(childId) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({ decision, ...body }) => postDecision(childId, decision, body),
-    onSettled() {
-      queryClient.invalidateQueries({ queryKey: VERIFICATION });
-    },
+/** Whether a child shows a decision, just as it was given. */
+const IS_DECIDED = {
+  approve: ({ verification }) => verification === 'approved',
+  reject: ({ rejectReason }, { reason }) => rejectReason === reason,
+  'request-proof': ({ proofRequest }, { reason }) => proofRequest === reason,
+};
+
+/** `run(body)`. It names the child's `revision`, so it decides only on what was shown. */
+export const useDecision = ({ id, revision }, decision) =>
+  useAction((body) => postDecision(id, decision, { ...body, revision }), {
+    refreshes: 'verification',
+    isDone: (body, { queryClient }) =>
+      IS_DECIDED[decision](queryClient.getQueryData(childKey(id)) ?? {}, body),
   });
-}

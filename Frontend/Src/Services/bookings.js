@@ -12,7 +12,7 @@ export const bookingsQuery = (when) =>
 
 export const fetchBooking = (id, signal) => api.get(`/bookings/${id}`, { signal });
 
-export const cancelBooking = (id) => api.post(`/bookings/${id}/cancel`);
+export const cancelBooking = (id, startAt) => api.post(`/bookings/${id}/cancel`, { startAt });
 
 export const fetchCalendarFile = (id, language) =>
   api.get(`/bookings/${id}/calendar`, { params: { language } });

@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { createRecords } from './Cache/records';
 import { logFailure } from '../../utils/state/deviceLog';
 
 // Android reads at most about 2 MB in a row, and a Japanese character takes three bytes.
@@ -16,8 +17,6 @@ const defaultOptions = {
     gcTime: Infinity,
     retry: (failures, error) => failures < 1 && isPassingFault(error),
   },
-  // A paused mutation would fire long after the person gave up on it.
-  mutations: { networkMode: 'always' },
 };
 
 function forStorage({ state, ...query }) {
@@ -62,5 +61,5 @@ export async function openQueryCache(storage) {
     stopStoring();
     queryClient.clear();
   };
-  return { queryClient, close };
+  return { queryClient, records: createRecords(queryClient), close };
 }

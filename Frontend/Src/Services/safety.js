@@ -13,4 +13,5 @@ export const fetchReports = (status, cursor, signal) =>
   api.get('/operator/reports', { params: { status, cursor }, signal });
 
 /** action: one of REPORT_ACTIONS. */
-export const resolveReport = (id, action) => api.post(`/operator/reports/${id}/${action}`);
+export const resolveReport = (id, action, startAt) =>
+  api.post(`/operator/reports/${id}/${action}`, { startAt });

@@ -37,7 +37,7 @@ const starters = [];
 
 /**
  * Runs `start(account)` for each account that signs in, before its first screen shows. It returns
- * the function that stops it. account: `{ userId, storage, queryClient, getToken, expire }`.
+ * the function that stops it. account: `{ userId, storage, queryClient, records, getToken, expire }`.
  */
 export function whileSignedIn(start) {
   starters.push(start);
@@ -56,6 +56,7 @@ async function open(newToken, user, storage) {
     userId: user.id,
     storage,
     queryClient: cache.queryClient,
+    records: cache.records,
     getToken: () => (session.getSnapshot().account === account ? token : null),
     expire: () => (expiring ??= expire(account).finally(() => (expiring = null))),
   };

@@ -78,11 +78,10 @@ export default function Rating({ route }) {
   const goBack = useGoBack();
   const now = useServerNow(MINUTE);
   const query = useBooking(bookingId);
-  const write = useWriteReview(bookingId);
   const form = useSchemaForm(reviewSchema, {
     defaultValues: { stars: 0, comment: '' },
-    async onSubmit(review) {
-      await write.mutateAsync(review);
+    action: useWriteReview(bookingId),
+    onSuccess() {
       toast(t('search.rating.thanks'));
       allowLeaving();
       goBack();

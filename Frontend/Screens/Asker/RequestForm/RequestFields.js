@@ -1,8 +1,10 @@
 import { LENGTH } from '@advice/shared/limits.js';
 import { requestFormSchema } from '@advice/shared/schemas/arranging.js';
+import { countCharacters, tidyText } from '@advice/shared/text.js';
 import { TOPICS } from '@advice/shared/topics.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -26,14 +28,14 @@ export default function RequestFields({ sharer, topics = [] }) {
   const format = useFormat();
   const navigation = useNavigation();
   const question = useSearchQuestion();
-  const request = useSendRequest(sharer.child.id);
   const form = useSchemaForm(requestFormSchema, {
     defaultValues: {
       message: question,
       topics: TOPICS.filter((topic) => topics.includes(topic)),
       proposedSlots: [],
     },
-    onSubmit: (values) => request.mutateAsync(values).then(({ id }) => openThread(id)),
+    action: useSendRequest(sharer),
+    onSuccess: ({ id }) => openThread(id),
   });
   const allowLeaving = useLeaveGuard(form.dirty);
   function openThread(requestId) {
@@ -58,15 +60,7 @@ export default function RequestFields({ sharer, topics = [] }) {
         record={{ counterpart: sharer, child: sharer.child }}
         detail={t('chats.form.perCall', { price: format.yen(sharer.pricePer30) })}
       />
-      <FormText
-        multiline
-        form={form}
-        name="message"
-        label={t('chats.form.message')}
-        hint={t('errors.lengths.too_short', LENGTH.firstMessage)}
-        placeholder={t('chats.form.placeholder')}
-        length={LENGTH.firstMessage}
-      />
+      <MessageField form={form} />
       <FormControl form={form} name="topics" label={t('chats.form.topics')}>
         {(field) => <TopicChooser {...field} />}
       </FormControl>
@@ -80,5 +74,22 @@ export default function RequestFields({ sharer, topics = [] }) {
       </FormControl>
       <Note tone="quiet" icon="hourglass-outline" text={t('chats.form.lifetime')} />
     </Screen>
+  );
+}
+
+function MessageField({ form }) {
+  const { t } = useTranslation();
+  const message = useWatch({ control: form.control, name: 'message' });
+  const isShort = countCharacters(tidyText(message)) < LENGTH.firstMessage.min;
+  return (
+    <FormText
+      multiline
+      form={form}
+      name="message"
+      label={t('chats.form.message')}
+      hint={isShort ? t('errors.lengths.too_short', LENGTH.firstMessage) : undefined}
+      placeholder={t('chats.form.placeholder')}
+      length={LENGTH.firstMessage}
+    />
   );
 }

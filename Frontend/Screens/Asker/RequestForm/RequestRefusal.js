@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, FormFailure, Note } from '../../../components';
 import { useErrorText } from '../../../Src/Hooks/useErrorText';
 import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useShownError } from '../../../Src/Hooks/useShownError';
 import NearestTimes from '../../Common/Slots/NearestTimes';
 import OpenRequestsSheet from './OpenRequestsSheet';
 
@@ -18,6 +19,7 @@ export default function RequestRefusal({ form }) {
   const [listing, setListing] = useState(false);
   const { failure } = form;
   const { slotAt, nearest = [], requestId } = failure?.details ?? {};
+  useShownError(slotAt && failure);
   const openThread = (id) => {
     setListing(false);
     navigation.navigate('Thread', { requestId: id });

@@ -3,22 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, toast } from '../../../components';
 import { useSavedSchoolIds, useSetSchoolsSaved } from '../../../Src/Hooks/useSavedSchools';
 
-/** The saving mutation, with `isSaved(schoolId)`, `set(schoolId, saved)` and `retry()`. */
+/** The saving action, with `isSaved(schoolId)` and `set(schoolId, saved)`. */
 export function useSchoolSaving() {
   const { t } = useTranslation();
   const savedIds = useSavedSchoolIds();
-  const mutation = useSetSchoolsSaved();
+  const action = useSetSchoolsSaved();
   const set = (schoolId, saved) =>
-    mutation.mutate(
-      { schoolIds: [schoolId], saved },
-      { onSuccess: () => toast(t(saved ? 'search.saved.added' : 'search.saved.removed')) },
+    action.run({ schoolIds: [schoolId], saved }, () =>
+      toast(t(saved ? 'search.saved.added' : 'search.saved.removed')),
     );
-  return {
-    ...mutation,
-    set,
-    isSaved: (schoolId) => savedIds.includes(schoolId),
-    retry: () => mutation.mutate(mutation.variables),
-  };
+  return { ...action, set, isSaved: (schoolId) => savedIds.includes(schoolId) };
 }
 
 export function SaveToggle({ saving, schoolId }) {
@@ -30,7 +24,7 @@ export function SaveToggle({ saving, schoolId }) {
       icon={saved ? 'bookmark' : 'bookmark-outline'}
       color="link"
       label={t(saved ? 'search.saved.unsave' : 'search.saved.saveName', { name })}
-      disabled={saving.isPending}
+      disabled={saving.busy}
       onPress={() => saving.set(schoolId, !saved)}
     />
   );

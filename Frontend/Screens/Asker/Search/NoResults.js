@@ -38,8 +38,8 @@ export default function NoResults({ anyTopic }) {
     icon: 'school-outline',
     text: t(several ? 'search.empty.saveManyText' : 'search.empty.saveText'),
     action: t(several ? 'search.empty.saveMany' : 'search.saved.save'),
-    onAction: () => saving.mutate({ schoolIds: unsaved, saved: true }),
-    busy: saving.isPending,
+    onAction: () => saving.run({ schoolIds: unsaved, saved: true }),
+    busy: saving.busy,
   };
   const waiting = { icon: 'notifications-outline', text: t('search.empty.savedText') };
   return (

@@ -12,6 +12,7 @@ import {
   Sheet,
   TopicChooser,
 } from '../../../components';
+import { useAction } from '../../../Src/Hooks/useAction';
 import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
 import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
 
@@ -33,10 +34,8 @@ export default function QuestionSheet({ text, onClose }) {
       topics: followQuestion(search.topics, search.question, text),
       cramSchool: search.cramSchool,
     },
-    onSubmit: (values) => {
-      change(values);
-      onClose();
-    },
+    action: useAction(change),
+    onSuccess: () => onClose(),
   });
   const { question, topics, cramSchool } = useWatch({ control: form.control });
 

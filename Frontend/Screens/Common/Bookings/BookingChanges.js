@@ -20,24 +20,21 @@ export default function BookingChanges({ booking, name, now }) {
     const time = format.dayTime(booking.startAt);
     const question = t('bookings.cancelDialog', { returnObjects: true, name, time });
     if (!(await confirm({ ...question, danger: true }))) return;
-    await cancel.mutateAsync().then(
-      () => toast(t('bookings.cancelled')),
-      () => {},
-    );
+    cancel.run(booking.startAt, () => toast(t('bookings.cancelled')));
   };
 
   if (!offered.includes('cancel')) return null;
   return (
     <>
       <ErrorNote error={cancel.error} onRetry={askToCancel} />
-      <ErrorNote error={calendar.error} onRetry={calendar.mutate} />
+      <ErrorNote error={calendar.error} onRetry={calendar.retry} />
       <Panel flush>
         <ListRow
           icon="calendar-outline"
           title={t('bookings.addToCalendar')}
           end={null}
-          disabled={calendar.isPending}
-          onPress={() => calendar.mutate()}
+          disabled={calendar.busy}
+          onPress={() => calendar.run()}
         />
         <Rule />
         <ListRow icon="swap-horizontal" title={t('bookings.changeTime')} onPress={changeTime} />
@@ -48,7 +45,7 @@ export default function BookingChanges({ booking, name, now }) {
           title={t('bookings.cancel')}
           detail={t('bookings.cancelUntil', { time: format.dayTime(changeableUntil(booking)) })}
           end={null}
-          disabled={cancel.isPending}
+          disabled={cancel.busy}
           onPress={askToCancel}
         />
       </Panel>

@@ -1,9 +1,10 @@
 import { holdsTime } from '@advice/shared/bookingLifecycle.js';
 import { isThreadWritable, isUnderWay } from '@advice/shared/requestLifecycle.js';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorNote, QueryView } from '../../../components';
+import { useAction } from '../../../Src/Hooks/useAction';
 import { useConversation } from '../../../Src/Hooks/useConversation';
 import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
 import { useFormat } from '../../../Src/Hooks/useFormat';
@@ -45,10 +46,10 @@ export default function Conversation({ thread, picker, now }) {
   const { data: times } = useFreeTimes(source, { enabled: isUnderWay(thread, now) });
   const list = useRef(null);
   const composer = useRef(null);
-  const [proposalFailure, setProposalFailure] = useState(null);
+  const instead = useAction((slotAt) => send({ kind: 'proposal', slotAt }));
 
   async function post(...outgoing) {
-    setProposalFailure(null);
+    instead.clear();
     for (const message of outgoing) await send(message);
     list.current?.toEnd();
   }
@@ -64,7 +65,10 @@ export default function Conversation({ thread, picker, now }) {
     lastProposalSeq: messages.findLast(({ kind }) => kind === 'proposal')?.seq,
     openPicker: picker.open,
     proposeInstead: (slotAt, refusedId) =>
-      propose([slotAt]).then(() => refusedId && discard(refusedId), setProposalFailure),
+      instead.run(slotAt, () => {
+        if (refusedId) discard(refusedId);
+        list.current?.toEnd();
+      }),
     edit(item) {
       if (item.kind === 'text') composer.current.restore(item.body);
       else picker.open(item.slotAt);
@@ -96,7 +100,7 @@ export default function Conversation({ thread, picker, now }) {
         </QueryView>
       </View>
       <Announcer message={messages.at(-1)} chat={chat} />
-      <ErrorNote error={proposalFailure} />
+      <ErrorNote error={instead.error} />
       {writable ? (
         <Composer
           ref={composer}

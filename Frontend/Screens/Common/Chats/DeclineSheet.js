@@ -10,11 +10,10 @@ import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
 export default function DeclineSheet({ request, onClose }) {
   const { t } = useTranslation();
   const { name } = useCounterpart(request);
-  const answer = useAnswerRequest(request.id);
   const form = useSchemaForm(declineSchema, {
     defaultValues: { reason: '' },
-    async onSubmit({ reason }) {
-      await answer.mutateAsync({ action: 'decline', reason });
+    action: useAnswerRequest(request.id, 'decline'),
+    onSuccess() {
       toast(t('chats.decline.done'));
       onClose();
     },

@@ -15,7 +15,7 @@ export default function LockedFooter({ thread, name, now, hasTimes }) {
   const styles = useStyles(build);
   const format = useFormat();
   const openTab = useOpenTab();
-  const answer = useAnswerRequest(thread.id);
+  const answer = useAnswerRequest(thread.id, thread.role === 'sharer' ? 'accept' : 'withdraw');
   const [declining, setDeclining] = useState(false);
   const { role } = thread;
   const status = requestStatus(thread, now);
@@ -23,7 +23,7 @@ export default function LockedFooter({ thread, name, now, hasTimes }) {
 
   async function withdraw() {
     const question = t('chats.withdrawDialog', { returnObjects: true, name });
-    if (await confirm({ ...question, danger: true })) answer.mutate({ action: 'withdraw' });
+    if (await confirm({ ...question, danger: true })) answer.run();
   }
   const button = (title, props) => (
     <Button compact kind="outline" title={t(title)} style={styles.share} {...props} />
@@ -44,11 +44,11 @@ export default function LockedFooter({ thread, name, now, hasTimes }) {
           {actions.includes('accept') &&
             button(`chats.actions.${hasTimes ? 'acceptWithoutTime' : 'acceptOnly'}`, {
               kind: hasTimes ? 'outline' : 'primary',
-              busy: answer.isPending,
-              onPress: () => answer.mutate({ action: 'accept' }),
+              busy: answer.busy,
+              onPress: () => answer.run(),
             })}
           {actions.includes('withdraw') &&
-            button('chats.withdrawRequest', { busy: answer.isPending, onPress: withdraw })}
+            button('chats.withdrawRequest', { busy: answer.busy, onPress: withdraw })}
           {offersSearch && button('chats.findAnother', { onPress: () => openTab('Search') })}
         </Row>
       )}

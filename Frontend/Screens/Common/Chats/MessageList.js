@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, View } from 'react-native';
-import { Button, IconButton } from '../../../components';
+import { Button, IconButton, List } from '../../../components';
 import { useOnline } from '../../../Src/Hooks/useOnline';
 import { useReadMark } from '../../../Src/Hooks/useReadMark';
 import { radius, size, usePalette, useStyles } from '../../../Src/Theme';
@@ -42,7 +41,7 @@ export default function MessageList({ ref, thread, conversation, rows, renderRow
 
   return (
     <View style={styles.frame} onLayout={follow}>
-      <FlashList
+      <List
         ref={list}
         role="log"
         aria-live="off"

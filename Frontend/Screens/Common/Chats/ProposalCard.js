@@ -5,6 +5,7 @@ import { AppText, Button, ErrorNote, Row, StatusTag, Tag } from '../../../compon
 import { useAddToCalendar } from '../../../Src/Hooks/useBookings';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useAnswerProposal } from '../../../Src/Hooks/useRequests';
+import { useShownError } from '../../../Src/Hooks/useShownError';
 import { radius, usePalette, useStyles } from '../../../Src/Theme';
 import NearestTimes from '../Slots/NearestTimes';
 import { useSlotWords } from '../Slots/useSlotWords';
@@ -31,16 +32,18 @@ export default function ProposalCard({ message, mine, chat }) {
   const calendar = useAddToCalendar(booking?.id);
   const { state, actions, nearest } = proposalView(message, chat, answer.error);
   const isVoid = VOID.includes(state);
+  // A void card gives the reason itself.
+  useShownError(isVoid && answer.error);
   const boxed = actions[0] in BOXED;
   const moves = state === 'open' && holdsTime(booking);
 
   function press(action) {
-    if (action === 'calendar') calendar.mutate();
+    if (action === 'calendar') calendar.run();
     else if (action === 'counter' || action === 'change') chat.openPicker(message.slotAt);
-    else answer.mutate(action);
+    else answer.run(action);
   }
   const isBusy = (action) =>
-    action === 'calendar' ? calendar.isPending : answer.isPending && answer.variables === action;
+    action === 'calendar' ? calendar.busy : answer.busy && answer.input === action;
 
   return (
     <View

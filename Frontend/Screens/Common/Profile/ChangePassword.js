@@ -2,6 +2,7 @@ import { LENGTH } from '@advice/shared/limits.js';
 import { passwordChangeSchema } from '@advice/shared/schemas/accounts.js';
 import { useTranslation } from 'react-i18next';
 import { Button, FormFailure, FormText, Note, Screen, toast, useGoBack } from '../../../components';
+import { useAction } from '../../../Src/Hooks/useAction';
 import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
 import { changePassword } from '../../../Src/Hooks/useSession';
 
@@ -11,8 +12,8 @@ export default function ChangePassword() {
   const form = useSchemaForm(passwordChangeSchema, {
     defaultValues: { currentPassword: '', newPassword: '' },
     fieldForCode: { wrong_password: 'currentPassword' },
-    async onSubmit(values) {
-      await changePassword(values);
+    action: useAction(changePassword),
+    onSuccess() {
       toast(t('settings.password.done'));
       goBack();
     },

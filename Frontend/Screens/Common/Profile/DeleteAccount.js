@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
@@ -11,6 +10,7 @@ import {
   toast,
 } from '../../../components';
 import OperatorContact from '../../../components/OperatorContact';
+import { useAction } from '../../../Src/Hooks/useAction';
 import { useEarnings } from '../../../Src/Hooks/useEarnings';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { deleteAccount, useMe } from '../../../Src/Hooks/useSession';
@@ -28,10 +28,7 @@ export default function DeleteAccount() {
   const format = useFormat();
   const { email } = useMe();
   const { unpaidTotal } = useEarnings();
-  const deletion = useMutation({
-    mutationFn: () => deleteAccount(),
-    onSuccess: () => toast(t('settings.deletion.done')),
-  });
+  const deletion = useAction(deleteAccount);
   const owed = unpaidTotal > 0;
   const unpaid = owed
     ? t('settings.deletion.owed', { amount: format.yen(unpaidTotal) })
@@ -40,7 +37,8 @@ export default function DeleteAccount() {
   const ask = async () => {
     const question = t('settings.deletion.dialog', { returnObjects: true });
     const message = `${unpaid}\n\n${question.message}`;
-    if (await confirm({ ...question, message, danger: true })) deletion.mutate();
+    if (!(await confirm({ ...question, message, danger: true }))) return;
+    deletion.run(undefined, () => toast(t('settings.deletion.done')));
   };
   return (
     <Screen
@@ -52,7 +50,7 @@ export default function DeleteAccount() {
           <Button
             kind="danger"
             title={t('settings.deletion.button')}
-            busy={deletion.isPending}
+            busy={deletion.busy}
             onPress={ask}
           />
         </>

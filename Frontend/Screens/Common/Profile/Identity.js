@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,6 +12,7 @@ import {
   Row,
   Segments,
 } from '../../../components';
+import { useAction } from '../../../Src/Hooks/useAction';
 import { switchRole, useSession } from '../../../Src/Hooks/useSession';
 import NicknameSheet from './NicknameSheet';
 
@@ -22,13 +22,11 @@ export default function Identity() {
   const navigation = useNavigation();
   const { user, role } = useSession();
   const [renaming, setRenaming] = useState(false);
-  const switching = useMutation({
-    async mutationFn(next) {
-      const newSharer = next === 'sharer' && !user.roles.includes(next);
-      await switchRole(next);
-      if (newSharer) navigation.navigate('SharerSetup');
-    },
-  });
+  const switching = useAction(switchRole, { refreshes: 'settings' });
+  function choose(next) {
+    const newSharer = next === 'sharer' && !user.roles.includes(next);
+    switching.run(next, () => newSharer && navigation.navigate('SharerSetup'));
+  }
   const roles = ['asker', 'sharer', ...user.roles.filter((each) => each === 'operator')];
 
   return (
@@ -53,11 +51,11 @@ export default function Identity() {
           label={t('settings.role')}
           options={roles.map((value) => ({ value, title: t(`common.roles.${value}`) }))}
           value={role}
-          disabled={switching.isPending}
-          onChange={switching.mutate}
+          disabled={switching.busy}
+          onChange={choose}
         />
       </Labelled>
-      <ErrorNote error={switching.error} onRetry={() => switching.mutate(switching.variables)} />
+      <ErrorNote error={switching.error} onRetry={switching.retry} />
       {renaming && <NicknameSheet onClose={() => setRenaming(false)} />}
     </Panel>
   );

@@ -1,20 +1,17 @@
 import { LENGTH } from '@advice/shared/limits.js';
 import { accountChangeSchema } from '@advice/shared/schemas/accounts.js';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button, confirmDiscard, FormFailure, FormText, Sheet, toast } from '../../../components';
+import { useAction } from '../../../Src/Hooks/useAction';
 import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
 import { updateMe, useMe } from '../../../Src/Hooks/useSession';
 
 export default function NicknameSheet({ onClose }) {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const form = useSchemaForm(accountChangeSchema, {
     defaultValues: { nickname: useMe().nickname },
-    async onSubmit(values) {
-      await updateMe(values);
-      // The sharer profile and its preview carry the nickname too.
-      queryClient.invalidateQueries();
+    action: useAction(updateMe, { refreshes: 'ownListing' }),
+    onSuccess() {
       toast(t('common.saved'));
       onClose();
     },

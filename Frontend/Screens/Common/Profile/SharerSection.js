@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Column, ErrorNote, ListRow, SwitchRow } from '../../../components';
 import { useChildren } from '../../../Src/Hooks/useChildren';
-import { usePauseProfile } from '../../../Src/Hooks/usePauseProfile';
 import { useMe } from '../../../Src/Hooks/useSession';
-import { useSharerProfile } from '../../../Src/Hooks/useSharerProfile';
+import { usePauseProfile, useSharerProfile } from '../../../Src/Hooks/useSharerProfile';
 import Section from './Section';
 
 export default function SharerSection() {
@@ -46,13 +45,13 @@ export default function SharerSection() {
             icon="pause-circle-outline"
             title={t('settings.sharer.pause')}
             detail={t('settings.sharer.pauseDetail')}
-            value={pause.isPending ? pause.variables : !profile.active}
-            disabled={pause.isPending}
-            onChange={pause.mutate}
+            value={pause.busy ? pause.input : !profile.active}
+            disabled={pause.busy}
+            onChange={(paused) => pause.run(paused)}
           />
         )}
       </Section>
-      <ErrorNote error={pause.error} onRetry={() => pause.mutate(pause.variables)} />
+      <ErrorNote error={pause.error} onRetry={pause.retry} />
     </Column>
   );
 }

@@ -28,12 +28,13 @@ export default function ReportForm({ person, requestId, bookingId, onSent }) {
   const named = useBooking(bookingId).data;
   const thread = useThread(requestId ?? named?.requestId).data;
   const booking = bookingId ? named : thread?.booking;
-  const send = useSendReport(person.id);
   const form = useSchemaForm(reportFormSchema, {
     defaultValues: { reason: '', bookingId: bookingId ?? null, messageIds: [] },
-    onSubmit: (values) => send(values).then(onSent),
+    action: useSendReport(person.id),
+    onSuccess: onSent,
   });
   useLeaveGuard(form.dirty);
+  const isAddition = form.failure?.code === 'already_sent';
   const name = person.nickname ?? t('common.deletedUser');
 
   return (
@@ -43,7 +44,11 @@ export default function ReportForm({ person, requestId, bookingId, onSent }) {
       footer={
         <>
           <FormFailure form={form} />
-          <Button title={t('safety.report.send')} busy={form.busy} onPress={form.submit} />
+          <Button
+            title={t(isAddition ? 'safety.report.sendAddition' : 'safety.report.send')}
+            busy={form.busy}
+            onPress={form.submit}
+          />
         </>
       }
     >

@@ -1,11 +1,11 @@
 import { MAX_REQUEST_SLOTS, SLOT_MINUTES } from '@advice/shared/limits.js';
 import { isInAvailability, slotProblem } from '@advice/shared/slots.js';
 import { SECOND } from '@advice/shared/time.js';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, ErrorNote, Note, Row, Rule, Sheet } from '../../../components';
+import { useAction } from '../../../Src/Hooks/useAction';
 import { useErrorText } from '../../../Src/Hooks/useErrorText';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useFreeTimes } from '../../../Src/Hooks/useRequests';
@@ -37,7 +37,7 @@ export default function SlotPicker(props) {
   const [wantedDay, setWantedDay] = useState(around && dayOf(around));
   const [other, setOther] = useState(null);
   const [overfull, setOverfull] = useState(false);
-  const submit = useMutation({ mutationFn: async (slots) => onPick(slots), onSuccess: onClose });
+  const submit = useAction((slots) => onPick(slots));
 
   const days = pickerDays(query.data, { extra: picked, marks, now });
   const stateOf = (slotAt) =>
@@ -49,6 +49,7 @@ export default function SlotPicker(props) {
 
   function toggle(slotAt) {
     const dropping = chosen.includes(slotAt);
+    submit.clear();
     setWantedDay(shown.day);
     setOverfull(!dropping && isFull);
     if (dropping) setPicked(chosen.filter((each) => each !== slotAt));
@@ -97,8 +98,8 @@ export default function SlotPicker(props) {
       <Button
         title={chosen.length > 0 ? actionTitle(chosen.length) : t('slots.chooseFirst')}
         disabled={chosen.length === 0}
-        busy={submit.isPending}
-        onPress={() => submit.mutate(chosen)}
+        busy={submit.busy}
+        onPress={() => submit.run(chosen, () => onClose())}
       />
     </>
   );

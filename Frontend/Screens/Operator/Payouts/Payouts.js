@@ -56,7 +56,7 @@ function Ledger({ months }) {
   const query = usePayouts(filter);
   useRefetchOnFocus(query);
   const file = useSavePayoutFile();
-  const download = () => file.mutate({ ...filter, language: i18n.language });
+  const download = () => file.run({ ...filter, language: i18n.language });
 
   const filters = (
     <>
@@ -78,7 +78,7 @@ function Ledger({ months }) {
       kind="text"
       icon="download-outline"
       title={t('operator.payouts.csv')}
-      busy={file.isPending}
+      busy={file.busy}
       onPress={download}
       style={{ marginRight: 8 }}
     />

@@ -27,17 +27,22 @@ export default function SharerPayouts({ group: { sharer, total, payouts } }) {
   const unpaid = payouts.filter(({ status }) => status === 'unpaid');
   const sumOf = (list) => format.yen(list.reduce((sum, { amount }) => sum + amount, 0));
 
-  const marking = useMarkPaid(({ alreadyPaid }) => {
+  const marking = useMarkPaid();
+  function marked({ alreadyPaid }) {
     if (alreadyPaid.length === 0) return toast(t('operator.payouts.marked'));
     confirm({ ...t('operator.payouts.alreadyPaid', { returnObjects: true }), cancel: null });
-  });
+  }
   async function mark(list) {
     const agreed = await confirm({
       title: t('operator.payouts.confirmTitle', { amount: sumOf(list), name }),
       message: t('operator.payouts.confirmText'),
       action: t('operator.payouts.confirmAction'),
     });
-    if (agreed) marking.mutate(list.map(({ id }) => id));
+    if (agreed)
+      marking.run(
+        list.map(({ id }) => id),
+        marked,
+      );
   }
   const canMark = !isOwn && unpaid.length > 0;
 
@@ -70,7 +75,7 @@ export default function SharerPayouts({ group: { sharer, total, payouts } }) {
           kind="outline"
           style={wide && { alignSelf: 'flex-end' }}
           title={t('operator.payouts.markAll', { amount: sumOf(unpaid) })}
-          busy={marking.isPending}
+          busy={marking.busy}
           onPress={() => mark(unpaid)}
         />
       )}

@@ -1,3 +1,4 @@
+import { BOOKING_TRANSITIONS } from '@advice/shared/bookingLifecycle.js';
 import { isOwnReport, reportActions } from '@advice/shared/reportLifecycle.js';
 import { MINUTE } from '@advice/shared/time.js';
 import { useTranslation } from 'react-i18next';
@@ -27,11 +28,8 @@ export default function ReportActions({ report, nameOf }) {
       ...(booking && { sharer: nameOf(booking.sharerId), amount: format.yen(booking.price) }),
     });
     if (!(await confirm({ ...question, danger: SEVERE.includes(action) }))) return;
-    await resolve.mutateAsync(action).then(
-      () => toast(t(`safety.actions.${action}.done`)),
-      // The card may be about to leave the list, and take its error with it.
-      (error) => error.status === 409 && toast(errorText(error)),
-    );
+    const startAt = action in BOOKING_TRANSITIONS ? booking.startAt : undefined;
+    resolve.run({ action, startAt }, () => toast(t(`safety.actions.${action}.done`)));
   }
   return (
     <>
@@ -42,7 +40,7 @@ export default function ReportActions({ report, nameOf }) {
             key={action}
             kind={SEVERE.includes(action) ? 'danger' : 'outline'}
             title={t(`safety.actions.${action}.title`)}
-            busy={resolve.isPending && resolve.variables === action}
+            busy={resolve.busy && resolve.input.action === action}
             onPress={() => take(action)}
             style={{ flexGrow: 1, flexBasis: '45%', paddingHorizontal: 8 }}
           />

@@ -1,15 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import {
-  Column,
-  ErrorNote,
-  Note,
-  QueryView,
-  Row,
-  Screen,
-  toast,
-  useGoBack,
-} from '../../../components';
+import { Column, Note, QueryView, Row, Screen, toast, useGoBack } from '../../../components';
 import { useHasTwoColumns } from '../../../Src/Hooks/useIsWide';
 import { useChildToVerify, useDecision, useProof } from '../../../Src/Hooks/useVerification';
 import { useMe } from '../../../Src/Hooks/useSession';
@@ -26,7 +17,6 @@ export default function ChildVerification({ route }) {
   const goBack = useGoBack();
   const me = useMe();
   const query = useChildToVerify(childId);
-  const mutation = useDecision(childId);
 
   function draw(child) {
     if (child.sharerId === me.id || !child.proofImageRef) {
@@ -40,21 +30,11 @@ export default function ChildVerification({ route }) {
         </>
       );
     }
-    const onSuccess = (_child, { decision }) => {
+    const onDecided = (decision) => {
       toast(t(`operator.decision.${decision}.done`));
       goBack();
     };
-    const decide = (body) =>
-      mutation.mutateAsync({ ...body, revision: child.revision }, { onSuccess });
-    // A new revision starts afresh, so that no tick carries over to what was not seen.
-    return (
-      <Examination
-        key={child.revision}
-        {...{ child, decide }}
-        busy={mutation.isPending}
-        error={mutation.error}
-      />
-    );
+    return <Examination {...{ child, onDecided }} />;
   }
 
   return (
@@ -64,18 +44,26 @@ export default function ChildVerification({ route }) {
   );
 }
 
-function Examination({ child, decide, busy, error }) {
+function Examination({ child, onDecided }) {
   const wide = useHasTwoColumns();
   const { height } = useWindowDimensions();
   const proof = useProof(child);
+  const approval = useDecision(child, 'approve');
+  // A new revision starts afresh, so that no tick carries over to what was not seen.
   const viewer = (
-    <ProofViewer query={proof} height={wide ? Math.max(360, height - AROUND_VIEWER) : 360} />
+    <ProofViewer
+      key={`proof ${child.revision}`}
+      query={proof}
+      height={wide ? Math.max(360, height - AROUND_VIEWER) : 360}
+    />
   );
   const facts = <ChildFacts child={child} />;
   const decision = (
-    <Decision {...{ child, decide, busy }} proofSeen={Boolean(proof.data)}>
-      <ErrorNote error={error} />
-    </Decision>
+    <Decision
+      key={child.revision}
+      {...{ child, approval, onDecided }}
+      proofSeen={Boolean(proof.data)}
+    />
   );
   if (!wide) {
     return (

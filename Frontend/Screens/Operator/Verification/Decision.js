@@ -3,32 +3,28 @@ import { schoolById } from '@advice/shared/schools.js';
 import { DAY } from '@advice/shared/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { logFailure } from '../../../utils/state/deviceLog';
-import { AppText, Button, CheckRow, Column, Panel } from '../../../components';
+import { AppText, Button, CheckRow, Column, ErrorNote, Panel } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { serverNow } from '../../../utils/network/serverTime';
 import ReasonSheet from './ReasonSheet';
 
-/** The decisions on offer for a child. `children` goes above the buttons. */
-export default function Decision({ child, decide, busy, proofSeen, children }) {
+/** The decisions on offer for a child. */
+export default function Decision({ child, approval, proofSeen, onDecided }) {
   const { t } = useTranslation();
   const [checks, setChecks] = useState({});
   const [explaining, setExplaining] = useState(null);
   const state = childState(child);
   const refusal = { pending: 'reject', approved: 'request-proof' }[state];
-  // The caller shows a failure.
-  const approve = () =>
-    decide({ decision: 'approve', checks }).catch(logFailure('operator', 'approve'));
   return (
     <>
       {state === 'pending' && <Checks {...{ child, checks, setChecks }} disabled={!proofSeen} />}
-      {children}
+      <ErrorNote error={approval.error} />
       {state === 'pending' && (
         <Button
           title={t('operator.decision.approve.action')}
           disabled={!PROOF_CHECKS.every((check) => checks[check])}
-          busy={busy && !explaining}
-          onPress={approve}
+          busy={approval.busy}
+          onPress={() => approval.run({ checks }, () => onDecided('approve'))}
         />
       )}
       {refusal && (
@@ -39,7 +35,11 @@ export default function Decision({ child, decide, busy, proofSeen, children }) {
         />
       )}
       {explaining && (
-        <ReasonSheet decision={explaining} decide={decide} onClose={() => setExplaining(null)} />
+        <ReasonSheet
+          decision={explaining}
+          {...{ child, onDecided }}
+          onClose={() => setExplaining(null)}
+        />
       )}
     </>
   );

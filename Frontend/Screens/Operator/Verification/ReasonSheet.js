@@ -3,14 +3,16 @@ import { reasonSchema } from '@advice/shared/schemas/operator.js';
 import { useTranslation } from 'react-i18next';
 import { Button, confirmDiscard, FormFailure, FormText, Sheet } from '../../../components';
 import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
+import { useDecision } from '../../../Src/Hooks/useVerification';
 
 /** Takes the reason that the sharer will read. decision: reject or request-proof. */
-export default function ReasonSheet({ decision, decide, onClose }) {
+export default function ReasonSheet({ child, decision, onDecided, onClose }) {
   const { t } = useTranslation();
   const words = t(`operator.decision.${decision}`, { returnObjects: true });
   const form = useSchemaForm(reasonSchema, {
     defaultValues: { reason: '' },
-    onSubmit: ({ reason }) => decide({ decision, reason }),
+    action: useDecision(child, decision),
+    onSuccess: () => onDecided(decision),
   });
   async function close() {
     if (!form.dirty || (await confirmDiscard())) onClose();

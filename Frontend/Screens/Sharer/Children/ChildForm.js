@@ -62,13 +62,12 @@ function startingValues(child) {
 export default function ChildForm({ title, child, onSubmitted }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const saveChild = useSaveChild(child);
   const proofRequired = !child || needsProof(child);
   const form = useSchemaForm(childFormSchema(proofRequired), {
     defaultValues: startingValues(child),
     fieldForCode,
-    async onSubmit({ proof, ...details }) {
-      const saved = await saveChild(details, proof);
+    action: useSaveChild(child),
+    onSuccess(saved) {
       allowLeaving();
       if (childState(saved) === 'pending') return onSubmitted(saved);
       toast(t('common.saved'));

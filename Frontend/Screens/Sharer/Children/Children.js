@@ -49,18 +49,14 @@ export default function Children({ navigation }) {
 
 function ChildActions({ child, onOpen }) {
   const { t } = useTranslation();
-  const removal = useRemoveChild();
+  const removal = useRemoveChild(child.id);
   async function remove() {
     const question = {
       ...t('sharer.children.removeDialog', { returnObjects: true }),
       danger: true,
     };
     if (!(await confirm(question))) return;
-    // A failure is shown from the mutation's own state.
-    removal.mutateAsync(child.id).then(
-      () => toast(t('sharer.children.removed')),
-      () => {},
-    );
+    removal.run(null, () => toast(t('sharer.children.removed')));
   }
   const waiting = needsProof(child);
   const proofAction = child.verification === 'rejected' ? 'resubmit' : 'addProof';
@@ -81,7 +77,7 @@ function ChildActions({ child, onOpen }) {
           kind="text"
           color="red"
           title={t('sharer.children.remove')}
-          busy={removal.isPending}
+          busy={removal.busy}
           onPress={remove}
         />
       </Row>

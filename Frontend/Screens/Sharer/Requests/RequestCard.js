@@ -23,14 +23,14 @@ import { useServerNow } from '../../../Src/Hooks/useServerNow';
 import Counterpart from '../../Common/Chats/Counterpart';
 import OfferedTimes from './OfferedTimes';
 
-export default function RequestCard({ request, onDecline, onFailure }) {
+export default function RequestCard({ request, onDecline }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const now = useServerNow(10 * SECOND);
   const { name } = useCounterpart(request);
   const { id: requestId, proposedSlots, topics } = request;
-  const answer = useAnswerRequest(requestId);
+  const answer = useAnswerRequest(requestId, 'accept');
   const { data: times } = useFreeTimes({ requestId }, { enabled: proposedSlots.length > 0 });
   const [picked, setPicked] = useState(null);
 
@@ -40,10 +40,10 @@ export default function RequestCard({ request, onDecline, onFailure }) {
     slotProblem(slotAt, now) ? 'lapsed' : times?.taken.includes(slotAt) && 'taken';
   const slotAt = picked && !obstacleTo(picked) ? picked : null;
 
-  function accept() {
-    onFailure(null);
-    const openThread = () => navigation.navigate('Thread', { requestId });
-    answer.mutateAsync({ action: 'accept', slotAt }).then(openThread, onFailure);
+  const accept = () => answer.run({ slotAt }, () => navigation.navigate('Thread', { requestId }));
+  function pick(other) {
+    answer.clear();
+    setPicked(other);
   }
 
   return (
@@ -68,12 +68,7 @@ export default function RequestCard({ request, onDecline, onFailure }) {
           <StatusTag kind="request" status="expired" />
         )}
       </Row>
-      <OfferedTimes
-        slots={proposedSlots}
-        value={slotAt}
-        obstacleTo={obstacleTo}
-        onChange={setPicked}
-      />
+      <OfferedTimes slots={proposedSlots} value={slotAt} obstacleTo={obstacleTo} onChange={pick} />
       <ErrorNote error={answer.error} />
       {isOpen && (
         <Row wrap gap={10}>
@@ -87,7 +82,7 @@ export default function RequestCard({ request, onDecline, onFailure }) {
           <Button
             compact
             title={t(slotAt ? 'chats.requests.acceptAndBook' : 'chats.actions.acceptOnly')}
-            busy={answer.isPending}
+            busy={answer.busy}
             onPress={accept}
             style={styles.accept}
           />

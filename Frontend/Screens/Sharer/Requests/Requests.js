@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, EmptyView, ErrorNote, PagedList, Screen } from '../../../components';
+import { EmptyView, PagedList, Screen } from '../../../components';
 import { useOpenRequests } from '../../../Src/Hooks/useRequests';
 import { useSharerStanding } from '../../../Src/Hooks/useSharerStanding';
 import DeclineSheet from '../../Common/Chats/DeclineSheet';
@@ -12,20 +12,10 @@ export default function Requests({ navigation }) {
   const { t } = useTranslation();
   const query = useOpenRequests('sharer');
   const standing = useSharerStanding();
-  // These outlive their card, which leaves the list as soon as the request is no longer open.
+  // The sheet outlives its card, which leaves the list as soon as the request is no longer open.
   const [declining, setDeclining] = useState(null);
-  const [failure, setFailure] = useState(null);
 
-  const header = (
-    <>
-      {standing && <SharerStanding standing={standing} style={styles.above} />}
-      {failure?.code === 'request_not_open' && (
-        <Column style={styles.above}>
-          <ErrorNote error={failure} />
-        </Column>
-      )}
-    </>
-  );
+  const header = standing && <SharerStanding standing={standing} style={styles.above} />;
   const empty = (
     <EmptyView
       icon="file-tray-outline"
@@ -37,12 +27,7 @@ export default function Requests({ navigation }) {
     />
   );
   const renderRequest = ({ item }) => (
-    <RequestCard
-      key={item.id}
-      request={item}
-      onDecline={() => setDeclining(item)}
-      onFailure={setFailure}
-    />
+    <RequestCard key={item.id} request={item} onDecline={() => setDeclining(item)} />
   );
   return (
     <Screen title={t('common.tabs.Requests')} scroll={false}>

@@ -46,15 +46,14 @@ function ProfileForm({ profile, navigation }) {
   const { t } = useTranslation();
   const { nickname } = useMe();
   const goBack = useGoBack();
-  const saveProfile = useSaveProfile();
   const children = useChildren().data;
   const [isNew] = useState(!profile);
   const needsChild = children ? children.length === 0 : isNew;
   const { intro, tags, pricePer30, availability } = profile ?? BLANK;
   const form = useSchemaForm(profileSchema, {
     defaultValues: { nickname, intro, tags, pricePer30, availability },
-    async onSubmit(values) {
-      await saveProfile(values);
+    action: useSaveProfile(),
+    onSuccess() {
       allowLeaving();
       if (needsChild) return navigation.replace('ChildRegistration');
       toast(t('common.saved'));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Column, ErrorNote, Note } from '../../../components';
-import { usePauseProfile } from '../../../Src/Hooks/usePauseProfile';
+import { usePauseProfile } from '../../../Src/Hooks/useSharerProfile';
 
 /** Each standing's look, and the screen of its next step. */
 const STANDINGS = {
@@ -26,7 +26,7 @@ export default function SharerStanding({ standing, style }) {
       <Note
         {...look}
         {...t(`sharer.standing.${standing}`, { returnObjects: true })}
-        onAction={() => (screen ? navigation.navigate(screen) : pause.mutate(false))}
+        onAction={() => (screen ? navigation.navigate(screen) : pause.run(false))}
       />
       <ErrorNote error={pause.error} />
     </Column>

@@ -35,6 +35,7 @@ export default {
     aboutBooking: 'It is about the call on {{time}}',
     bookingHint: 'The operator also sees the booking’s record, and can settle it if needed.',
     privacy: 'Only the operator reads your report. The other person is not told of it.',
+    sendAddition: 'Send the changes too',
     send: 'Send report',
     sent: {
       title: 'Report sent',

@@ -35,6 +35,7 @@ export default {
     aboutBooking: '{{time}}の通話について',
     bookingHint: '運営が予約の記録も確認し、必要に応じて対応します。',
     privacy: '報告を読むのは運営だけです。報告したことは相手に伝わりません。',
+    sendAddition: '変更後の内容も送信する',
     send: '報告を送信',
     sent: {
       title: '報告を受け付けました',

@@ -11,8 +11,8 @@ import { keepCallAlive } from '../../../utils/call/keepCallAlive';
 import { closeMicrophone, openMicrophone } from '../../../utils/call/microphone';
 import { perAccount } from '../../../utils/state/perAccount';
 import { api } from '../../apiClient';
+import { refreshAfter } from '../Cache/refreshQueries';
 import { connectionOf } from '../Connection';
-import { queryKeys } from '../queryKeys';
 import { createHearingRecord } from './createHearingRecord';
 import { runSeat } from './runSeat';
 
@@ -39,8 +39,8 @@ export const callOf = perAccount((account) => {
   }
 
   function remember(booking) {
-    account.queryClient.setQueryData(queryKeys.booking(booking.id), booking);
-    account.queryClient.invalidateQueries({ queryKey: queryKeys.booking(booking.id) });
+    account.records.keep('booking', booking);
+    refreshAfter(account.queryClient, 'call');
   }
 
   function stopAudio() {

@@ -1,11 +1,12 @@
+import { EVENTS } from '@advice/shared/events.js';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { isOnline, recheckConnection, subscribeOnline } from '../../../utils/network/connectivity';
 import { perAccount } from '../../../utils/state/perAccount';
 import { noteServerTime } from '../../../utils/network/serverTime';
 import { openSocket } from '../../../utils/network/socket';
+import { refreshQueries } from '../Cache/refreshQueries';
 import { createConnection } from './createConnection';
-import { refreshQueries } from './refreshQueries';
 
 /**
  * The account's socket: `{ on, onConnected, ask, isConnected, status }`. `status` is a store of
@@ -34,6 +35,8 @@ function onNetworkKindChange(listener) {
 export function startConnection(account) {
   const connection = connectionOf(account);
   const stops = [
+    // Shown at once, in case the link then stalls. The refresh mends an event out of order.
+    connection.on(EVENTS.bookingUpdated, (booking) => account.records.keep('booking', booking)),
     refreshQueries(connection, account.queryClient),
     subscribeOnline(connection.wake),
     onNetworkKindChange(connection.wake),

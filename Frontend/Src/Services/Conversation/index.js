@@ -8,6 +8,7 @@ import { OUTBOX_PREFIX } from '../Outbox/storedQueue';
 import { session } from '../session';
 import { cacheAhead } from './cacheAhead';
 import { createChat } from './createChat';
+import { startReadMarks } from './readMarks';
 
 const readPage = (requestId, params) => api.get(`/requests/${requestId}/messages`, { params });
 
@@ -33,6 +34,7 @@ export function startChat(account) {
   cacheOnceNamed(session.getSnapshot());
   const stops = [
     chat.start(),
+    startReadMarks(account),
     session.subscribe(cacheOnceNamed),
     onStoredElsewhere(({ key }) => key.includes(OUTBOX_PREFIX) && chat.outbox.flush()),
     () => stopCaching?.(),

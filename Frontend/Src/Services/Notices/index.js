@@ -1,6 +1,4 @@
-import { EVENTS } from '@advice/shared/events.js';
 import { MAX_PAGE_SIZE } from '@advice/shared/limits.js';
-import { isStoredNotice } from '@advice/shared/notices.js';
 import { focusManager, InfiniteQueryObserver } from '@tanstack/react-query';
 import { perAccount } from '../../../utils/state/perAccount';
 import { serverNow } from '../../../utils/network/serverTime';
@@ -10,16 +8,6 @@ import { pagedQuery } from '../pagedQuery';
 import { queryKeys } from '../queryKeys';
 import { createFreshNotices } from './createFreshNotices';
 import { createNoticeFeed, isKnownNotice } from './createNoticeFeed';
-
-const OWN_CHILDREN = ['children', 'profile', 'sharer'];
-
-/** The queries that a notice makes stale. Requests and bookings have events of their own. */
-const CONCERNS = {
-  sharer_joined: ['sharers', 'savedSchools'],
-  child_approved: OWN_CHILDREN,
-  child_rejected: OWN_CHILDREN,
-  proof_requested: OWN_CHILDREN,
-};
 
 async function fetchPage(params, signal) {
   const page = await api.get('/notices', { params, signal });
@@ -55,20 +43,10 @@ export const noticeFeedOf = perAccount((account) =>
   }),
 );
 
-function refreshFor({ queryClient }, { kind }) {
-  for (const name of ['notices', ...(CONCERNS[kind] ?? [])]) {
-    queryClient.invalidateQueries({ queryKey: queryKeys[name]() });
-  }
-}
-
 export function startNotices(account) {
   const feed = noticeFeedOf(account);
   const stops = [
     feed.start(),
-    connectionOf(account).on(
-      EVENTS.noticeNew,
-      (one) => isStoredNotice(one) && refreshFor(account, one),
-    ),
     focusManager.subscribe(feed.present),
     // Keeps the list on the device, whether or not it is opened.
     new InfiniteQueryObserver(account.queryClient, noticesQuery()).subscribe(() => {}),

@@ -1,0 +1,62 @@
+import { EVENTS } from '@advice/shared/events.js';
+import { isStoredNotice } from '@advice/shared/notices.js';
+import { queryKeys } from '../queryKeys';
+
+// What is read again, and when. A key without its argument stands for all of its kind.
+
+const { blocks, booking, bookings, children, earnings, freeTimes, me, notices } = queryKeys;
+const { operator, profile, requests, reviews, savedSchools } = queryKeys;
+const { sharer, sharers, thread, threads } = queryKeys;
+
+export const EVERYTHING = [[]];
+const ARRANGING = [thread(), threads(), requests(), booking(), bookings(), freeTimes(), sharer()];
+const OWN_LISTING = [children(), profile(), sharer()];
+
+/** By kind of notice. Requests and bookings have events of their own. */
+const ON_NOTICE = {
+  sharer_joined: [sharers(), savedSchools()],
+  child_approved: OWN_LISTING,
+  child_rejected: OWN_LISTING,
+  proof_requested: OWN_LISTING,
+};
+
+/** A request arrives as its first message, and every change to it leaves a card. */
+const changesThread = ({ seq, kind }) => seq === 1 || kind === 'system' || kind === 'confirm';
+
+/** By socket event, given its payload. Connecting refreshes everything. */
+export const ON_EVENT = {
+  [EVENTS.messageNew]: (message) => [
+    threads(),
+    ...(changesThread(message) ? [thread(message.requestId), requests()] : []),
+  ],
+  [EVENTS.threadRead]: () => [threads()],
+  [EVENTS.bookingUpdated]: ({ id, requestId }) => [
+    booking(id),
+    bookings(),
+    thread(requestId),
+    threads(),
+    freeTimes(),
+    earnings(),
+  ],
+  [EVENTS.noticeNew]: (notice) =>
+    isStoredNotice(notice) ? [notices(), ...(ON_NOTICE[notice.kind] ?? [])] : [],
+};
+
+/** By `useAction`'s `refreshes`. A failure refreshes too: the screen was behind, or a reply lost. */
+export const AFTER_ACTION = {
+  arranging: () => ARRANGING,
+  call: () => [booking()],
+  review: () => [booking(), bookings(), sharer(), reviews()],
+  // Nearly every list can show a person.
+  block: ({ failed }) => (failed ? [blocks()] : EVERYTHING),
+  ownListing: () => [...OWN_LISTING, me()],
+  settings: ({ failed }) => (failed ? [me()] : []),
+  savedSchools: () => [savedSchools()],
+  search: () => [sharers()],
+  verification: () => [operator('verification')],
+  payouts: () => [operator('payouts')],
+  // A resolved report keeps its place: a second action may be due, and the next card must not
+  // slide under the pointer.
+  report: ({ failed }) =>
+    failed ? [operator('reports')] : [operator('verification'), operator('payouts')],
+};

@@ -1,0 +1,26 @@
+// eslint-disable-next-line no-restricted-syntax -- the one place
+import { FlashList } from '@shopify/flash-list';
+import { createContext, useContext, useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
+
+const ListRef = createContext(null);
+
+/**
+ * A row's size is reported a moment after it is measured. If the list has shrunk by then, FlashList
+ * 2.0 looks up a place that it has dropped, and throws "index out of bounds, not enough layouts".
+ */
+function Cell({ index, onLayout, ...rest }) {
+  const list = useContext(ListRef);
+  return <View {...rest} onLayout={(event) => list.current?.getLayout(index) && onLayout(event)} />;
+}
+
+/** FlashList, with its props and its ref, made safe to shrink. */
+export default function List({ ref, ...rest }) {
+  const list = useRef(null);
+  useImperativeHandle(ref, () => list.current);
+  return (
+    <ListRef value={list}>
+      <FlashList ref={list} CellRendererComponent={Cell} {...rest} />
+    </ListRef>
+  );
+}
