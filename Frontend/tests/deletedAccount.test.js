@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import SignIn from '../Screens/Entry/SignIn';
 import { api } from '../Src/apiClient';
+import { SessionProvider } from '../Src/Hooks/useSession';
+import { i18n } from '../Src/Locales';
 import {
   deleteAccount,
   session,
@@ -53,8 +56,12 @@ test('a second device is told that the account is gone, and wipes it', async () 
   const requests = serve([user.id]);
   await Promise.allSettled([api.get('/me'), api.get('/threads')]);
   await expectErased();
-  expect(session.getSnapshot().deleted).toBe(true);
   expect(requests.slice(2)).toMatchObject([{ body: { deviceKeys: [KEY] } }]);
+
+  await i18n.changeLanguage('en');
+  render(<SignIn />, { wrapper: SessionProvider });
+  expect(screen.getByText(/Your account has been deleted/)).toBeOnTheScreen();
+  expect(screen.queryByText(/pick up where you left off/)).toBeNull();
 });
 
 test('a deletion whose reply is lost succeeds, and one that never arrived fails', async () => {

@@ -55,7 +55,7 @@ export default function SignIn() {
 
 function CredentialsForm() {
   const { t } = useTranslation();
-  const { expiredEmail } = useSession();
+  const { expiredEmail, deleted } = useSession();
   const form = useSchemaForm(signInSchema, {
     defaultValues: { email: expiredEmail ?? '', password: '' },
     fieldForCode: { wrong_password: 'password' },
@@ -65,6 +65,7 @@ function CredentialsForm() {
   return (
     <Column gap={16}>
       {expiredEmail && <Note text={t('entry.expired')} />}
+      {deleted && <Note text={t('entry.deleted')} />}
       <FormText
         form={form}
         name="email"
