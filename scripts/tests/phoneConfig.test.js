@@ -5,6 +5,7 @@ import path from 'node:path';
 import test from 'node:test';
 import sharp from 'sharp';
 import { frontendDir, projectRoot } from '../../Backend/utils/startup/paths.js';
+import backgroundLaunch from '../../Frontend/plugins/withBackgroundLaunch.cjs';
 import { toolCommand } from '../lib/commands.js';
 
 // What a native build would be given, with every config plugin applied.
@@ -13,6 +14,8 @@ const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const config = JSON.parse(execFileSync(node, args, { cwd: frontendDir, env }));
 const { infoPlist } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
+
+const librarySource = (file) => readFileSync(path.join(projectRoot, 'node_modules', file), 'utf8');
 
 const permissions = (removed) =>
   manifest['uses-permission']
@@ -25,23 +28,50 @@ test('iOS says why it asks for each permission, in English and Japanese', () => 
     ['Microphone', /not recorded/, /録音されません/],
     ['Camera', /proof of enrollment/, /書類/],
     ['PhotoLibrary', /proof of enrollment/, /書類/],
+    // Only iOS 16 asks. Later ones show the calendar's dialog without a permission.
+    ['Calendars', /add the calls/, /予定を追加/],
   ]) {
     assert.match(infoPlist[`NS${thing}UsageDescription`], english);
     assert.match(config.locales.ja.ios[`NS${thing}UsageDescription`], japanese);
   }
-  assert.equal(infoPlist.NSFaceIDUsageDescription, undefined);
+  const reasons = Object.keys(infoPlist).filter((key) => /(FaceID|Calendars|Reminders)/.test(key));
+  assert.deepEqual(reasons, ['NSCalendarsUsageDescription']);
+});
+
+test('iOS has the scene life cycle, without which an Xcode 27 build stops at launch', () => {
+  const { UISceneConfigurations: scenes } = infoPlist.UIApplicationSceneManifest;
+  const [{ UISceneDelegateClassName: name }] = scenes.UIWindowSceneSessionRoleApplication;
+  const delegate = librarySource('expo/ios/AppDelegates/ExpoAppSceneDelegate.swift');
+  assert.ok(delegate.includes(`@objc(${name})`));
+});
+
+test('iOS may run the background check, also in a launch with no scene', () => {
+  assert.deepEqual(infoPlist.UIBackgroundModes, ['audio', 'processing']);
+  const [identifier] = infoPlist.BGTaskSchedulerPermittedIdentifiers;
+  const constants = librarySource('expo-background-task/ios/BackgroundTaskConstants.swift');
+  assert.ok(constants.includes(`"${identifier}"`));
+
+  const template = execFileSync(
+    'tar',
+    ['-xzOf', 'node_modules/expo/template.tgz', 'package/ios/HelloWorld/AppDelegate.swift'],
+    { cwd: projectRoot, encoding: 'utf8' },
+  );
+  const edited = backgroundLaunch.editAppDelegate(template);
+  assert.match(edited, /connectedScenes\.isEmpty[^]*return super\.application\(application, did/);
+  assert.equal(backgroundLaunch.editAppDelegate(edited), edited);
+  assert.throws(() => backgroundLaunch.editAppDelegate(''), /AppDelegate/);
 });
 
 test('a call may go on behind a locked screen', () => {
-  assert.deepEqual(infoPlist.UIBackgroundModes, ['audio']);
+  assert.ok(infoPlist.UIBackgroundModes.includes('audio'));
   const { $: service } = manifest.application[0].service.find(
     ({ $ }) => $['android:foregroundServiceType'] === 'microphone',
   );
-  const source = `node_modules/react-native-background-actions/android/src/main/java/${service['android:name'].replaceAll('.', '/')}.java`;
-  assert.match(readFileSync(path.join(projectRoot, source), 'utf8'), /startForeground\(/);
+  const source = `react-native-background-actions/android/src/main/java/${service['android:name'].replaceAll('.', '/')}.java`;
+  assert.match(librarySource(source), /startForeground\(/);
 });
 
-test('Android has what a call needs, and cannot draw over other apps', () => {
+test('Android has what calls and reminders need, and can neither read calendars nor draw over apps', () => {
   const needed = [
     'RECORD_AUDIO',
     'MODIFY_AUDIO_SETTINGS',
@@ -49,13 +79,15 @@ test('Android has what a call needs, and cannot draw over other apps', () => {
     'WAKE_LOCK',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_MICROPHONE',
+    'SCHEDULE_EXACT_ALARM',
   ];
   assert.deepEqual(
     needed.filter((name) => !permissions(false).includes(name)),
     [],
   );
-  assert.deepEqual(permissions(true), ['SYSTEM_ALERT_WINDOW']);
-  assert.ok(!permissions(false).includes('SYSTEM_ALERT_WINDOW'));
+  const blocked = ['READ_CALENDAR', 'SYSTEM_ALERT_WINDOW', 'WRITE_CALENDAR'];
+  assert.deepEqual(permissions(true), blocked);
+  assert.ok(!permissions(false).some((name) => blocked.includes(name)));
 });
 
 test('the icon is what the App Store takes, and the call’s notification has its own', async () => {
