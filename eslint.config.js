@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
+import { hermesLint } from './scripts/lib/hermesLint.js';
 
 const tests = ['**/tests/**', '**/*.test.js'];
 
@@ -66,6 +67,7 @@ export default defineConfig([
       'prefer-const': 'error',
     },
   },
+  hermesLint,
 
   layer(
     ['Shared/**'],
