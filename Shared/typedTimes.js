@@ -2,6 +2,7 @@
 import { DAY, JAPAN_OFFSET, MINUTE, toMs } from './time.js';
 import { mentionsIn } from './typedTimes/mentions.js';
 import { offersIn } from './typedTimes/offers.js';
+import { readMentions } from './typedTimes/readings.js';
 import { respell } from './typedTimes/spelling.js';
 import { judgeMentions } from './typedTimes/stance.js';
 import { tokenize } from './typedTimes/tokens.js';
@@ -25,8 +26,8 @@ function tidy(windows, now) {
   return merged;
 }
 
-/** `earlier` are the windows last offered. One without a `to` only names a day. */
-function read(typed, now, writerOffset, earlier) {
+/** A window in `lastOffered` that has no `to` only names a day. */
+function read(typed, now, writerOffset, lastOffered) {
   const { text, offset = writerOffset ?? JAPAN_OFFSET / MINUTE } = takeZone(respell(typed));
   const mentions = mentionsIn(text, tokenize(text));
   judgeMentions(mentions);
@@ -36,16 +37,14 @@ function read(typed, now, writerOffset, earlier) {
   const instantOf = (day, minutes) => day * DAY + (minutes - offset) * MINUTE;
   const minutesInto = (day, instant) => (instant - instantOf(day, 0)) / MINUTE;
   const today = dayOf(now);
-  const offers = offersIn(mentions, {
-    today,
-    minute: minutesInto(today, now),
-    earlier: earlier
-      .map(({ from, to }) => {
-        const day = dayOf(from);
-        return { day, span: to && [minutesInto(day, from), minutesInto(day, to)] };
-      })
-      .filter(({ day }) => day >= today),
-  });
+  const earlier = lastOffered
+    .map(({ from, to }) => {
+      const day = dayOf(from);
+      return { day, span: to && [minutesInto(day, from), minutesInto(day, to)] };
+    })
+    .filter(({ day }) => day >= today);
+  const readings = readMentions(mentions, { today, minute: minutesInto(today, now), earlier });
+  const offers = offersIn(readings, earlier);
   const windows = offers.map(({ day, span }) => ({
     from: instantOf(day, span[0]),
     to: instantOf(day, span[1]),

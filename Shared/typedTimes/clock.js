@@ -14,6 +14,8 @@ const fitting = (from, end) => [from, Math.max(from, end - CALL)];
 const onwards = (from) => fitting(from, Math.max(MIDNIGHT, from + HOUR));
 const upTo = (end) => fitting(Math.min(WAKING, end - HOUR), end);
 
+export const overlaps = ([from, to], [first, last]) => from <= last && first <= to;
+
 export const WHOLE_DAY = fitting(WAKING, MIDNIGHT);
 
 function minutesOf({ hour, minute }, half) {
@@ -109,14 +111,14 @@ export function spansOf(tokens, scene) {
 
 /** The spans less every start whose call would run into one of `taken`. */
 export function without(spans, taken) {
-  return taken.reduce(
-    (left, [from, to]) =>
-      left
-        .flatMap(([first, last]) => [
-          [first, Math.min(last, from - CALL)],
-          [Math.max(first, to + CALL), last],
-        ])
-        .filter(([first, last]) => first <= last),
-    spans,
-  );
+  let left = spans;
+  for (const [from, to] of taken) {
+    const cut = [];
+    for (const [first, last] of left) {
+      if (first <= from - CALL) cut.push([first, Math.min(last, from - CALL)]);
+      if (last >= to + CALL) cut.push([Math.max(first, to + CALL), last]);
+    }
+    left = cut;
+  }
+  return left;
 }

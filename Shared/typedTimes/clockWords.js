@@ -30,7 +30,7 @@ export const CLOCK_WORDS = [
   [/\bmidnight\b/, () => clock(24)],
 
   [
-    /\bgood (?:morning|afternoon|evening|night)|夜分|[朝昼夕夜]食|[朝昼晩夜]ご(?:飯|はん)/,
+    /\bgood (?:morning|afternoon|evening|night)|夜分|夜[更ふ]かし|徹夜|朝[練型礼]|夜[型勤]|昼寝|[朝昼夕夜]食|[朝昼晩夜]ご(?:飯|はん)/,
     () => null,
   ],
   // This only says why the time before it suits.

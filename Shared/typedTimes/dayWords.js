@@ -20,13 +20,16 @@ const NTH = /st|nd|rd|th/;
 const NO_KANJI_BEFORE = /(?<![一-鿿\dヶケカおご])|(?<=[週時半分夜朝]|\d日|\/\d\d?)/;
 const NO_WORD_AFTER = /(?![一-鿿ァ-ヶ]|[ぶけに]|\d(?![\d時:~-]))|(?=[午夜朝昼夕終以祝])/;
 
-const day = (fields) => ({ type: 'day', ...fields });
-const fixed = (fields) => () => day(fields);
+const day = (fields) => Object.assign(fields, { type: 'day' });
+function fixed(fields) {
+  const word = day(fields);
+  return () => word;
+}
 const monthOf = (name) => MONTH_NAMES.indexOf(name.slice(0, 3)) + 1;
 const weekdaysOf = (kanji) => [...kanji].map((one) => KANJI_DAYS.indexOf(one));
 const dated = (month, date, year) => day({ month: +month, date: +date, year: year && +year });
 
-const JAPANESE = [
+export const JAPANESE_DAY_WORDS = [
   [
     /昨日|きのう|おととい|昨[夜晩年]|去年|先々?[週月]末?|先日|この前|今朝|けさ/,
     fixed({ past: true }),
@@ -81,7 +84,7 @@ const JAPANESE = [
   ],
 ];
 
-const ENGLISH = [
+export const ENGLISH_DAY_WORDS = [
   [
     pattern`\byesterday|\blast (?:week(?:end)?|night|month|year|${DAY_NAME})\b`,
     fixed({ past: true }),
@@ -131,5 +134,3 @@ const ENGLISH = [
     (name, many) => day({ weekdays: [DAY_NAMES.indexOf(name.slice(0, 3))], repeats: many && true }),
   ],
 ];
-
-export const DAY_WORDS = [...JAPANESE, ...ENGLISH];

@@ -1,10 +1,11 @@
 // Turns the words for a day into days, counted from 1 January 1970 on the writer's calendar.
 import holidays from 'japanese-holidays';
+import { SLOT_MAX_AHEAD } from '../limits.js';
 import { DAY } from '../time.js';
 import { HOLIDAY } from './dayWords.js';
 
 /** How far 平日 or "Mondays" reaches: as far as a call can be booked. */
-const HORIZON = 30;
+const HORIZON = SLOT_MAX_AHEAD / DAY;
 /** A date without a year that would be further off than this has just gone by. */
 const FURTHEST_DATE = 270;
 const WEEK_PORTIONS = { early: [0, 2], middle: [1, 3], late: [3, 4] };
@@ -13,7 +14,12 @@ const MONTH_PORTIONS = { early: [0, 9], middle: [10, 19], late: [20, 30] };
 const weekdayOf = (day) => (day + 4) % 7;
 const mondayOf = (day) => day - ((weekdayOf(day) + 6) % 7);
 const dayOf = (year, month, date) => Date.UTC(year, month - 1, date) / DAY;
-const between = (first, last) => Array.from({ length: last - first + 1 }, (_, at) => first + at);
+
+function between(first, last) {
+  const days = [];
+  for (let day = first; day <= last; day += 1) days.push(day);
+  return days;
+}
 
 function calendarOf(day) {
   const wall = new Date(day * DAY);
@@ -75,7 +81,8 @@ function nextWeekdays({ weekdays, repeats, broad }, { today, monday, offered, is
 }
 
 function daysOfTerm(term, scene) {
-  const { today, spoken } = scene;
+  const { today } = scene;
+  const spoken = scene.spoken.length > 0 ? scene.spoken : scene.offered;
   const { weekdays, week, inDays, fromSpoken } = term;
   const only = (days) => (weekdays ? days.filter(fallsOn(weekdays)) : days);
   if (term.past) return [];
@@ -124,21 +131,20 @@ function daysOfBounded(term, scene) {
 
 /**
  * The days that listed terms name. `scene` has `today`, the days just `spoken` of, those `offered`
- * in the message before, the `monday` of a week under discussion, and `isHabit`.
- * A term passes its week and month along the list, and "…or Friday next week" passes them back.
+ * in an earlier message, and `isHabit`. A term leaves its week there as `monday` and its month as
+ * `anchor`, for the terms after it; "Tuesday or Friday next week" passes its week back.
  */
 export function daysOf(terms, scene) {
   const closing = terms.at(-1);
-  let { monday, anchor } = scene;
-  if (closing?.week !== undefined && closing.weekdays && closing.weekLast) {
-    monday = mondayOf(scene.today) + 7 * closing.week;
-  }
-  const days = new Set();
+  if (closing?.weekLast && closing.weekdays)
+    scene.monday = mondayOf(scene.today) + 7 * closing.week;
+  const days = [];
   for (const term of terms) {
-    const found = daysOfBounded(term, { ...scene, monday, anchor });
-    if (found.length > 0 && term.week !== undefined) monday = mondayOf(found[0]);
-    if (found.length > 0 && (term.month ?? term.inMonths) !== undefined) [anchor] = found;
-    found.filter((day) => day >= scene.today).forEach((day) => days.add(day));
+    const found = daysOfBounded(term, scene).filter((day) => day >= scene.today);
+    if (found.length === 0) continue;
+    if (term.week !== undefined) scene.monday = mondayOf(found[0]);
+    if ((term.month ?? term.inMonths) !== undefined) scene.anchor = found[0];
+    days.push(...found);
   }
-  return { days: [...days], monday, anchor };
+  return terms.length > 1 ? [...new Set(days)] : days;
 }

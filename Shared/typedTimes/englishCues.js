@@ -4,7 +4,7 @@ import { anyOf, pattern } from './patterns.js';
 
 const ADVERB =
   /[a-z]{2,}ly|also|both|all|either|still|pretty|always|just|much|more|most|wide|quite|very|then|maybe/;
-const SOFT = pattern`(?:(?:${ADVERB}|the|a|be|would|should|will|could|might|may|to|'d|'ll) ){0,5}`;
+const SOFT = pattern`(?:(?:${ADVERB}|the|a|any|be|would|should|will|could|might|may|to|'d|'ll) ){0,5}`;
 const PRAISE = anyOf(
   /fine|good|great|ok|okay|perfect|ideal|best|better|easier|easiest|convenient|all ?right|lovely/,
   /possible|doable|free|open|clear|available|preferable|preferred|an option|no problem/,
@@ -13,7 +13,7 @@ const GOOD = pattern`${PRAISE}\b(?! (?:weather|day to (?!talk|chat|meet)|for (?:
 const WE =
   /\b(?:i|we|you|both of us|my (?:schedule|calendar|diary))(?:'m|'re|'ll|'d|'s| am| are| is| guys| both| all)? /;
 const MEET_WORDS = anyOf(
-  /talk(?:ing)?|chat|speak|call(?! it)|ring|phone|discuss|catch up|set (?:something|it|that) up|hop on|jump on|connect/,
+  /talk(?:ing)?|chat|speak|call(?! it)|ring|phone|discuss|catch up|set (?:something|it|that) up|touch base|hop on|jump on|connect/,
   /meet|meeting|appointment|interview|get together|see (?:you|me)|(?:re)?schedule|(?:fit|squeeze) you in/,
   /come(?= §| by| over| in| to| and| and see)|(?:stop|drop|swing) by|visit|lunch|dinner|coffee|drinks?/,
 );
@@ -45,8 +45,8 @@ export const SUITS = anyOf(
   pattern`§ ?(?:\w+ (?=is|works))?${SOFT}(?:works?\b|suits?\b|(?:is|are|'s|be|looks?|sounds?|seems?) ${SOFT}${GOOD}|it is\b|(?:should|would|could|does|will)$|is the (?:only|earliest|best) (?:time|slot|day)|${GOOD}(?: for| with| by|$))`,
   pattern`\b(?:would|does|will|is|are|could|might) § ${SOFT}(?:work|suit|do\b|sound|too (?:late|early)|${GOOD})`,
   /\b(?:how|what) about (?:\w+ )?§(?!'s)|\bhow(?:'s| is| does| would| are) (?:your )?§ ?(?:for you|sound|look|work|suit|$)/,
-  pattern`(?:\b(?:can|could|let's|shall we|why don't we|if we|happy to|able to|will|rather)|'ll) (?:(?:i|we|you|${ADVERB}) ){0,3}(?:do|make|manage|say|try|take|go with|go for|aim for|plan (?:on|for)|start|pencil in|book|set)(?: it| that| this)?(?: up)?(?: for| is)? §`,
-  /\b(?:make (?:it|that)|prefer|suggest|propose|i meant?|(?:happy|fine|good|ok|okay) with|so that's|thinking(?: of| about)?|put (?:me|you) down for|pencil you in(?: for)?) §/,
+  pattern`(?:\b(?:can|could|let's|shall we|why don't we|if we|happy to|able to|will|rather)|'ll) (?:(?:i|we|you|${ADVERB}) ){0,3}(?:do|make|manage|say|try|take|go with|go for|aim for|plan (?:on|for)|start|pencil|book|set)(?: it| that| this)?(?: up)?(?: for| is)? §`,
+  /\b(?:make (?:it|that)|prefer|suggest|propose|i meant?|(?:happy|fine|good|ok|okay) with|so that's|thinking(?: of| about)?|put (?:me|you) down for|pencil you(?: in for)?) §/,
   pattern`\b(?:works?|suits (?:me|us)|${GOOD}(?: times?| days?| slots?)?)(?: for (?:me|us|you))? (?:is|are|would be) §`,
   pattern`\b(?:it|that)(?:'s| is| would be)? ${SOFT}${GOOD}(?: for (?:me|us|you))? §|\bwork for you §`,
   /\b(?:what|how)\b.*\byour (?:schedule|availability|calendar)\b|\bmy availability\b|\bdoes that work/,
@@ -61,7 +61,7 @@ export const SETTLES = anyOf(
   /\b(?:talk|speak) §|^call me|\bconfirm(?:ed|ing)? (?:for )?§/,
 );
 export const WILLING =
-  /\b(?:(?:i|we) (?:can|could)|(?:can|could|would) (?:i|we|you)|(?:like|happy) to)\b.*\b(?:you|us|me|together)\b|^(?:can|could|are|should) we\b/;
+  /\b(?:(?:i|we) (?:can|could)|(?:can|could|would) (?:i|we|you)|(?:like|happy) to)\b.*(?<!for )\b(?:you|us|me|together)\b|^(?:can|could|are|should) we\b/;
 export const FREE_THEN =
   /\b(?:happy|free|available|glad) to (?:talk|chat|speak)|\b(?:talk|chat|speak|call|meet|free) then|\b(?:that|it) (?:works|suits|would work)|\bis that (?:ok|all ?right)/;
 

@@ -17,7 +17,9 @@ const SO_THEN = /じゃ|では/;
 const MEETS_AT = /^に(?:.*で)?$/;
 const PROPOSES = /^(?:から)?では?(?:いかが|どうで)/;
 
-function judgeClause(clause, { isIf, hasDay, hasClock, hasTime, isVague }) {
+function judgeClause(clause, isIf, { hasDay, hasClock, hasTime, isVague }) {
+  const doubt = cues.DOUBTS.exec(clause);
+  if (doubt && hasDay && isAboutUs(clause.slice(0, doubt.index))) return 'offer';
   if (cues.REFUSAL.test(clause)) return 'refusal';
   if (cues.NOT_MEANT.test(clause)) return undefined;
   const holds = (cue, accepts) => {
@@ -31,7 +33,7 @@ function judgeClause(clause, { isIf, hasDay, hasClock, hasTime, isVague }) {
   const isOffer =
     holds(cues.AVAILABLE, (lead) => isOnTopic(lead) || (isIf && !isVague)) ||
     holds(cues.AGREEABLE, isOurs) ||
-    (!isVague && holds(cues.INVITES, hasTime ? isOnTopic : isAboutUs)) ||
+    (!isVague && holds(cues.INVITES, hasClock ? isOnTopic : isOurs)) ||
     (hasClock && holds(cues.SETTLES, isOurs)) ||
     ((isIf || (hasClock && /^は/.test(clause))) && holds(cues.AT_HOME, isOurs)) ||
     (isIf && holds(cues.PLEASED, isAboutUs));
@@ -51,17 +53,20 @@ function isOfferByShape(after, { hasDay, hasTime, hasClock, isVague }) {
   return hasTime && (hasDay || hasClock) && cues.MEETING.test(after) && cues.REQUESTS.test(after);
 }
 
-function judgeClauses({ after, endsSentence }, facts) {
-  const { isIf, isVague, hasClock } = facts;
+function judgeClauses(after, endsSentence, facts) {
+  const isIf = cues.IF.test(after);
+  const { isVague, hasClock } = facts;
   const [first = '', ...rest] = after.split(CLAUSE).filter((clause) => /[^\s、,]/.test(clause));
   const isAside = cues.OTHER_MATTER.test(first) || cues.PAST_OR_THANKS.test(first);
   const isBusy = cues.BUSY.test(first);
   // The last clause, if a mention follows it, is leading up to that one.
   if (!endsSentence && !/(?:が|けど|ので|し|[、,])\s*$/.test(after)) rest.pop();
   const end = hasClock ? -1 : rest.findIndex((clause) => cues.OTHER_TIME.test(clause));
-  const later = (end < 0 ? rest : rest.slice(0, end)).map((clause) => judgeClause(clause, facts));
+  const later = (end < 0 ? rest : rest.slice(0, end)).map((clause) =>
+    judgeClause(clause, isIf, facts),
+  );
 
-  const own = judgeClause(first, facts);
+  const own = judgeClause(first, isIf, facts);
   if (own === 'offer') return !isIf && isForSomethingElse(first, rest[0]) ? 'aside' : own;
   // After なら, a reason may sound like a refusal: 「火曜なら子どもが出られないので話せます」.
   if (isIf && later.includes('offer')) return 'offer';
@@ -111,5 +116,5 @@ export function judgeJapanese(mention, facts) {
   // 「来週の会議で…」 is about that meeting, and says nothing of being free.
   if (/^の(?:会議|ミーティング|打ち?合わ?せ)(?:で(?!すが)|の|に[はも]?(?!つい))/.test(after))
     return 'aside';
-  return judgeClauses({ after, endsSentence }, { ...facts, isIf });
+  return judgeClauses(after, endsSentence, facts);
 }

@@ -6,3 +6,5 @@ export const pattern = (text, ...parts) =>
   new RegExp(String.raw(text, ...parts.map(({ source }) => `(?:${source})`)));
 
 export const everywhere = ({ source }) => new RegExp(source, 'g');
+
+export const JAPANESE = /[ぁ-ヶ一-鿿]/;

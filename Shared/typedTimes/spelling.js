@@ -1,7 +1,6 @@
 // Brings the many ways to type one thing down to one. Katakana stays, since it marks a noun.
 
-import { normaliseSafely } from '../text.js';
-
+const CIRCLED = /[①-⑳❶-❿]/;
 const KANJI_DIGITS = '〇一二三四五六七八九';
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const MINUTE_WORDS = { fifteen: 15, thirty: 30, 'forty-five': 45, 'forty five': 45 };
@@ -20,8 +19,8 @@ const RESPELLINGS = [
   [/[✕✖✗✘❌]|🙅|🆖/gu, '×'],
   [/[\u2600-\u27bf\u23e9-\u23fa\u{1f000}-\u{1faff}]/gu, '。'],
   [/\ufe0f|\u200d|\r/g, ''],
-  [/[ \t]+/g, ' '],
-  [/(?<![a-z])([ap])\.m\b\.?(?= ?[^ ]|$)/g, '$1m'],
+  [/[ \t]{2,}|\t/g, ' '],
+  [/([ap])\.m\b\.?/g, '$1m'],
   [
     /(?<!月)一日|(?<![\d月])1日(?=中|じゅう|空|あい|で[^しあおいどすもは]|に?\d+[回分]|\d+時間)/g,
     '終日',
@@ -39,6 +38,11 @@ const RESPELLINGS = [
 
 export function respell(text) {
   // NFKC would join ① to the date after it.
-  const folded = normaliseSafely(text.replace(/[①-⑳❶-❿]/g, '\n・'), 'NFKC').toLowerCase();
-  return RESPELLINGS.reduce((result, [from, to]) => result.replace(from, to), folded);
+  const listed = CIRCLED.test(text) ? text.split(CIRCLED).join('\n・') : text;
+  let result = listed.normalize('NFKC').toLowerCase();
+  for (const [from, to] of RESPELLINGS) {
+    // Looking is far cheaper than replacing nothing.
+    if (result.search(from) >= 0) result = result.replace(from, to);
+  }
+  return result;
 }

@@ -4,13 +4,14 @@ import { judgeEnglish, judgeEnglishHeading } from './english.js';
 import * as english from './englishCues.js';
 import { judgeJapanese, judgeJapaneseHeading } from './japanese.js';
 import * as japanese from './japaneseCues.js';
+import { JAPANESE } from './patterns.js';
 
 const MARK_AFTER = /^[\s:→~=…\-.)はも(]*(?:終日 ?|なら|でしたら|のみ|だけ)?([○△×]|x(?![a-z]))/;
 const MARK_BEFORE = /([○△×])[\s:]*$/;
 const MARKS = { '○': 'offer', '△': 'offer', '×': 'refusal', x: 'refusal' };
 
 const judgeHeading = (sentence = '') =>
-  /[ぁ-ヶ一-鿿]/.test(sentence) ? judgeJapaneseHeading(sentence) : judgeEnglishHeading(sentence);
+  JAPANESE.test(sentence) ? judgeJapaneseHeading(sentence) : judgeEnglishHeading(sentence);
 
 function factsOf({ tokens }) {
   const hasClock = tokens.some(({ hour }) => hour !== undefined);

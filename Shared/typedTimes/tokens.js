@@ -1,24 +1,9 @@
-// Finds the words for days and times, with what is attached to each and how it joins the one before.
-import { CLOCK_WORDS } from './clockWords.js';
-import { DAY_WORDS } from './dayWords.js';
+// Gives each word for a day or a time what is attached to it, and how it joins the one before.
+import { readBareNumbers } from './bareNumbers.js';
 import { anyOf, pattern } from './patterns.js';
+import { findWords } from './words.js';
 
-/** Days multiply times, so a bound on the words keeps the work in step with the text's length. */
-const MOST_TOKENS = 150;
 const AFFIX_LENGTH = 40;
-
-const NUMBER = [
-  /(\d+)/,
-  (digits) => (digits.length > 2 ? null : { type: 'number', value: +digits }),
-];
-
-let nextGroup = 1;
-const RULES = [...DAY_WORDS, ...CLOCK_WORDS, NUMBER].map(([{ source }, read]) => {
-  const first = nextGroup;
-  nextGroup += new RegExp(`${source}|`).exec('').length;
-  return { source, read, first, end: nextGroup };
-});
-const WORD = new RegExp(RULES.map(({ source }) => `(${source})`).join('|'), 'g');
 
 const VAGUE =
   /ごろ|頃|くらい|ぐらい|あたり|辺り|前後|ちょうど|の?(?:間|あいだ)|にかけて|の?時間帯?|の(?:どこか|うち)|の?遅め|の?早め| ?-?ish\b| sharp\b| or so\b/;
@@ -36,7 +21,7 @@ const SUFFIXES = [
   ],
   ['within', /台/],
   ['vague', anyOf(VAGUE, /過ぎ|すぎ|\(祝\)|中(?![一-鿿\d])/)],
-].map(([mark, words]) => [mark, pattern`^${words}`]);
+];
 
 const PREFIXES = [
   ['except', /\b(?:except(?: for)?|apart from|other than|excluding|(?<=day |time )but(?: not)?) /],
@@ -50,53 +35,51 @@ const PREFIXES = [
     'vague',
     /\b(?:on|in|the|this|coming|all|during|over|either|both|(?<!have |got )(?:some|any) ?time) |今度の|次の|この/,
   ],
-].map(([mark, words]) => [mark, pattern`${words}$`]);
+];
 
 const ALL_DAY = /終日|いつでも|all day|any ?time/;
 const LINKS = [
-  ['tight', /^ ?(?:(?:は|だと|ですと|なら|でしたら|であれば)[、,]?|の|も|of|[(:)】\]-])? ?$/],
-  ['to', /^ (?:to|through|thru) $/],
-  ['comma', /^\)? ?[、,] ?$/],
+  ['tight', / ?(?:(?:は|だと|ですと|なら|でしたら|であれば)[、,]?|の|も|of|[(:)】\]-])? ?/],
+  ['to', / (?:to|through|thru) /],
+  ['comma', /\)? ?[、,] ?/],
   [
     'or',
-    pattern`^(?:[はの ]?${ALL_DAY})?\)? ?[、,]? ?(?:か|と|や|とか|も|または|又は|もしくは|あるいは|および|及び|でも|or|and|[・/&、,])[、,]? ?$`,
+    pattern`(?:[はの ]?${ALL_DAY})?\)? ?[、,]? ?(?:か|と|や|とか|も|または|又は|もしくは|あるいは|および|及び|でも|or|and|[・/&、,])[、,]? ?`,
   ],
 ];
 
-/** Marks the token with the affixes at the edge of `text`, and says how long they are. */
-function takeAffixes(token, text, affixes, rest) {
-  let left = text;
-  for (;;) {
-    const found = left && affixes.find(([, words]) => words.test(left));
-    if (!found) return text.length - left.length;
-    const [affix] = found[1].exec(left);
-    token[found[0]] = affix.trim().replace(/^[-ー]$/, '~');
-    left = rest(left, affix.length);
-  }
-}
+/** One pattern for a list of `[name, words]`, and the name of the entry behind a match. */
+const named = (entries, opening, closing) => ({
+  words: new RegExp(
+    `${opening}(?:${entries.map(([, { source }]) => `(${source})`).join('|')})${closing}`,
+  ),
+  nameOf: (match) => entries[match.indexOf(match[0], 1) - 1][0],
+});
+const SUFFIX = named(SUFFIXES, '^', '');
+const PREFIX = named(PREFIXES, '', '$');
+const LINK = named(LINKS, '^', '$');
 
-function findWords(text) {
-  const words = [];
-  for (const match of text.matchAll(WORD)) {
-    const { read, first, end } = RULES.find((rule) => match[rule.first] !== undefined);
-    const word = read(...match.slice(first + 1, end));
-    if (word) words.push({ ...word, start: match.index, end: match.index + match[0].length });
-    if (words.length === MOST_TOKENS) break;
+/** Marks the token with the affixes at one edge of `text`, and says how long they are. */
+function takeAffixes(token, text, affix) {
+  let left = text;
+  for (let match; left && (match = affix.words.exec(left));) {
+    token[affix.nameOf(match)] = match[0];
+    left = affix === PREFIX ? left.slice(0, match.index) : left.slice(match[0].length);
   }
-  return words;
+  return text.length - left.length;
 }
 
 function attach(text, tokens) {
   tokens.forEach((token, at) => {
     const previous = tokens[at - 1];
     const lead = text.slice(Math.max(previous?.end ?? 0, token.start - AFFIX_LENGTH), token.start);
-    token.start -= takeAffixes(token, lead, PREFIXES, (left, size) => left.slice(0, -size));
+    token.start -= takeAffixes(token, lead, PREFIX);
     const limit = Math.min(tokens[at + 1]?.start ?? text.length, token.end + AFFIX_LENGTH);
     // A spaced dash is a range only between two tokens.
-    const tail = text.slice(token.end, limit).replace(/^ - ?$/, (dash) => '~'.padEnd(dash.length));
-    token.end += takeAffixes(token, tail, SUFFIXES, (left, size) => left.slice(size));
-    const gap = previous && text.slice(previous.end, token.start);
-    token.link = previous && LINKS.find(([, words]) => words.test(gap))?.[0];
+    const tail = text.slice(token.end, limit);
+    token.end += takeAffixes(token, tail === ' - ' ? ' ~' : tail, SUFFIX);
+    const link = previous && LINK.words.exec(text.slice(previous.end, token.start));
+    if (link) token.link = LINK.nameOf(link);
   });
 }
 
@@ -120,63 +103,17 @@ function markRanges(text, tokens) {
     while (tokens[last + 1]?.link === 'tight') last += 1;
     const lead = text.slice(Math.max(0, tokens[start].start - AFFIX_LENGTH), tokens[start].start);
     const isMove = MOVED_FROM.test(lead) && !/ to $/.test(lead);
-    if (isMove || MOVED_TO.test(text.substr(tokens[last].end, 4))) {
+    if (isMove || MOVED_TO.test(text.slice(tokens[last].end, tokens[last].end + 4))) {
       token.link = undefined;
-      tokens[at - 1].from = false;
+      tokens[at - 1].from = undefined;
       tokens[at - 1].replaced = true;
     }
   });
-}
-
-const INVITES_HOUR = /\b(?:about|make it|say|do|for|to|is|does|would|maybe) $/;
-const ENDS_HOUR =
-  /^(?: ?(?:[?!,。\n)]|\.(?!\d)|$)| (?:is|works?|would|then|if|please|instead|ok|okay|be|suits?|sounds?|for|but|so|i|should|to|at|in)\b)/;
-
-/** A bare number is a date or an hour by the company that it keeps, or else nothing. */
-function readNumber(text, token, previous, next) {
-  const { value } = token;
-  const isListed = (link) => link && link !== 'tight';
-  const isHour = (other) => other.hour !== undefined;
-  const isAtOnDay = token.at && token.link && previous.type === 'day';
-  const ends = next?.link || isAtOnDay || ENDS_HOUR.test(text.substr(token.end, 12));
-  const asDate = { type: 'day', date: value };
-  const asHour = value <= 29 && { type: 'time', hour: value, minute: 0 };
-  if (isListed(next?.link) && isHour(next) && !(isListed(token.link) && previous.date))
-    return asHour;
-  const counts = /^[a-z%点人名回年歳分件個つ]/.test(text.substr(token.end, 1));
-  if (isListed(token.link) && !counts && !token.at) {
-    if (previous.date && (ends || !/ /.test(text[token.end]))) return asDate;
-    if (isHour(previous) && (ends || token.link === 'to')) return asHour;
-  }
-  const lead = text.slice(Math.max(0, token.start - 10), token.start);
-  const isPlaced =
-    token.at ||
-    /ish/.test(token.vague) ||
-    token.after ||
-    token.before ||
-    token.since ||
-    token.between;
-  const followsDay =
-    token.link && previous.type !== 'number' && !isHour(previous) && !/[ぁ-ん]/.test(lead);
-  const leadsDay = next?.link === 'tight' && /^ (?:on|to|this|in)/.test(text.substr(token.end, 5));
-  return ends && (isPlaced || followsDay || leadsDay || INVITES_HOUR.test(lead)) && asHour;
 }
 
 export function tokenize(text) {
   const tokens = findWords(text);
   attach(text, tokens);
   markRanges(text, tokens);
-  // Backwards first, so that in 12、13、14日 each number learns from the one after it.
-  for (let at = tokens.length - 2; at >= 0; at -= 1) {
-    const [token, next] = [tokens[at], tokens[at + 1]];
-    const isListed = token.type === 'number' && next.link && next.link !== 'tight';
-    if (isListed && next.date && !next.month && !token.at)
-      Object.assign(token, { type: 'day', date: token.value });
-  }
-  tokens.forEach((token, at) => {
-    if (token.type !== 'number') return;
-    Object.assign(token, readNumber(text, token, tokens[at - 1], tokens[at + 1]));
-    if (token.type === 'number' && tokens[at + 1]) tokens[at + 1].link = undefined;
-  });
-  return tokens.filter(({ type }) => type !== 'number');
+  return readBareNumbers(text, tokens);
 }
