@@ -29,7 +29,9 @@ function tidy(windows, now) {
 /** A window in `lastOffered` that has no `to` only names a day. */
 function read(typed, now, writerOffset, lastOffered) {
   const { text, offset = writerOffset ?? JAPAN_OFFSET / MINUTE } = takeZone(respell(typed));
-  const mentions = mentionsIn(text, tokenize(text));
+  const tokens = tokenize(text);
+  if (tokens.length === 0) return [];
+  const mentions = mentionsIn(text, tokens);
   judgeMentions(mentions);
   if (!mentions.some(({ stance }) => stance === 'offer')) return [];
 

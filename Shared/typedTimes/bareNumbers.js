@@ -38,6 +38,7 @@ function readNumber(text, token, previous, next) {
 
 /** The tokens, with each number made a date or an hour, or else dropped. */
 export function readBareNumbers(text, tokens) {
+  if (!tokens.some(({ type }) => type === 'number')) return tokens;
   // Backwards first, so that in 12、13、14日 each number learns from the one after it.
   for (let at = tokens.length - 2; at >= 0; at -= 1) {
     const token = tokens[at];

@@ -38,7 +38,7 @@ export const comingDays = (today) => between(today, today + HORIZON);
 
 function daysOfDate({ year, month, inMonths, date, weekdays }, { today, anchor }) {
   const now = calendarOf(today);
-  const from = calendarOf(Math.max(anchor ?? today, today));
+  const from = anchor > today ? calendarOf(anchor) : now;
   let candidates = [0, 1, 2].map((ahead) => dayOf(from.year, from.month + ahead, date));
   if (inMonths !== undefined) candidates = [dayOf(now.year, now.month + inMonths, date)];
   if (month !== undefined) {
@@ -66,7 +66,9 @@ function daysOfWeek(monday, { portion, weekdays }) {
 }
 
 function nextWeekdays({ weekdays, repeats, broad }, { today, monday, offered, isHabit }) {
-  const coming = comingDays(today).filter(fallsOn(weekdays));
+  const reach =
+    repeats || isHabit || monday !== undefined || weekdays.includes(HOLIDAY) ? HORIZON : 7;
+  const coming = between(today, today + reach).filter(fallsOn(weekdays));
   if (monday !== undefined && !repeats) {
     const inWeek = coming.filter((day) => mondayOf(day) === monday);
     if (inWeek.length > 0) return inWeek;

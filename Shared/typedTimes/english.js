@@ -49,7 +49,7 @@ export function judgeEnglish(mention, facts, previous) {
   // Between two mentions, a bare "and" or "or" is where one clause gives way to the next.
   const lead = opensSentence ? leads.at(-1) : leads.at(-1).split(AND).at(-1);
   const tail = endsSentence ? tails[0] : tails[0].split(AND)[0];
-  const clause = `${lead} § ${tail}`.replace(/ +/g, ' ').replace("§ '", "§'").trim();
+  const clause = `${lead.trim()} §${tail[0] === "'" ? '' : ' '}${tail.trim()}`.trim();
   const verdict = judgeClause(clause, facts);
   if (verdict) return verdict;
   if (TRAILS_OFF.test(`${before}§${after}`.replace(FILLER, ''))) return 'offer';

@@ -16,21 +16,24 @@ function runsOf(tokens) {
 
 /**
  * Each mention has its tokens, and the words `before` and `after` it as far as the next
- * mention or the edge of the sentence. `above` and `below` are the whole sentences in between.
+ * mention or the edge of the sentence. `above` and `below` are the nearest whole sentences in between.
  */
 export function mentionsIn(text, tokens) {
   const runs = runsOf(tokens);
   const gaps = [...runs, null].map((run, at) =>
     text.slice(runs[at - 1]?.at(-1).end ?? 0, run?.[0].start ?? text.length),
   );
-  const cuts = gaps.map((gap) => gap.split(SENTENCE_END));
+  const cuts = gaps.map((gap) => (SENTENCE_END.test(gap) ? gap.split(SENTENCE_END) : [gap]));
   let sentence = 0;
   return runs.map((run, at) => {
     const [lead, tail] = [cuts[at], cuts[at + 1]];
     if (lead.length > 1) sentence += 1;
+    const isLast = at === runs.length - 1;
     const before = lead.at(-1).slice(-CONTEXT_LENGTH);
     const after = tail[0].slice(0, CONTEXT_LENGTH);
-    const isJapanese = JAPANESE.test(before + text.slice(run[0].start, run.at(-1).end) + after);
+    const isJapanese = JAPANESE.test(
+      text.slice(run[0].start - before.length, run.at(-1).end + after.length),
+    );
     // "Mornings are fine, apart from Mondays" refuses Mondays.
     const isException = !isJapanese && run[0].except && at > 0 && lead.length === 1;
     if (isException) run[0].except = undefined;
@@ -43,10 +46,10 @@ export function mentionsIn(text, tokens) {
       before,
       after,
       opensSentence: at === 0 || lead.length > 1,
-      endsSentence: at === runs.length - 1 || tail.length > 1,
+      endsSentence: isLast || tail.length > 1,
       isQuestion: gaps[at + 1][tail[0].length] === '?',
-      above: lead.slice(at === 0 ? 0 : 1, -1).filter((one) => one.trim()),
-      below: tail.slice(1, at === runs.length - 1 ? undefined : -1).filter((one) => one.trim()),
+      above: lead.findLast((one, n) => n < lead.length - 1 && (n > 0 || at === 0) && one.trim()),
+      below: tail.find((one, n) => n > 0 && (n < tail.length - 1 || isLast) && one.trim()),
     };
   });
 }

@@ -36,12 +36,16 @@ const RESPELLINGS = [
   [/(^|\n) ?\(?\d[.)](?: |(?=\d+[/月]|[^\d]))/g, '$1・'],
 ];
 
+const NEEDS_RESPELLING = new RegExp(RESPELLINGS.map(([{ source }]) => source).join('|'), 'u');
+
 export function respell(text) {
   // NFKC would join ① to the date after it.
   const listed = CIRCLED.test(text) ? text.split(CIRCLED).join('\n・') : text;
-  let result = listed.normalize('NFKC').toLowerCase();
+  let result = listed.normalize('NFKC');
+  if (/[A-Z]/.test(result)) result = result.toLowerCase();
+  // Looking is far cheaper than replacing nothing.
+  if (!NEEDS_RESPELLING.test(result)) return result;
   for (const [from, to] of RESPELLINGS) {
-    // Looking is far cheaper than replacing nothing.
     if (result.search(from) >= 0) result = result.replace(from, to);
   }
   return result;

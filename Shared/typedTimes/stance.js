@@ -34,10 +34,10 @@ function judge(mention, previous, marksLead) {
   if (mark) return MARKS[mark[1]];
   const facts = factsOf(mention);
   const stance = (mention.isJapanese ? judgeJapanese : judgeEnglish)(mention, facts, previous);
+  if (stance || facts.isVague || !mention.below) return stance;
   // 「金曜は休みです。いかがでしょうか」 makes its offer in the next sentence.
   const { ASKS_IF_IT_SUITS } = mention.isJapanese ? japanese : english;
-  const isAsked = !facts.isVague && ASKS_IF_IT_SUITS.test(mention.below[0]?.trim() ?? '');
-  return stance ?? (isAsked ? 'offer' : undefined);
+  return ASKS_IF_IT_SUITS.test(mention.below.trim()) ? 'offer' : undefined;
 }
 
 /** Bare mentions in a row take their stance from the rest of the sentence, or the lines around. */
@@ -45,9 +45,9 @@ function stanceOfList(list, previous, next) {
   const [first, last] = [list[0], list.at(-1)];
   if (!first.isJapanese && !first.opensSentence && previous.stance) return previous.stance;
   if (!last.endsSentence) return next.stance;
-  const above = first.above.at(-1);
+  const { above } = first;
   const heading = judgeHeading(first.before) ?? judgeHeading(above);
-  const closing = judgeHeading(last.below[0]);
+  const closing = judgeHeading(last.below);
   if (heading && !(heading === 'aside' && closing === 'offer')) return heading;
   if (closing === 'offer') return closing;
   if (!above && previous?.stance === 'aside' && !last.isQuestion) return 'aside';
@@ -57,7 +57,7 @@ function stanceOfList(list, previous, next) {
     (!factsOf(first).isVague || /とか|など/.test(last.after))
   )
     return 'offer';
-  if (next?.stance === 'offer' && last.below.length === 0 && list.length > 1) return 'offer';
+  if (next?.stance === 'offer' && !last.below && list.length > 1) return 'offer';
   const facts = factsOf({ tokens: list.flatMap(({ tokens }) => tokens) });
   const isAlone = !/[一-鿿ァ-ヶ]/.test(first.before.replace(/第\d|希望|候補/g, ''));
   const isWhole =
@@ -79,7 +79,7 @@ export function judgeMentions(mentions) {
   for (let start = 0; start < mentions.length; start += 1) {
     if (mentions[start].stance !== 'listed') continue;
     let end = start + 1;
-    while (mentions[end]?.stance === 'listed' && mentions[end].above.length === 0) end += 1;
+    while (mentions[end]?.stance === 'listed' && !mentions[end].above) end += 1;
     const list = mentions.slice(start, end);
     const stance = stanceOfList(list, mentions[start - 1], mentions[end]);
     for (const mention of list) mention.stance = stance === 'listed' ? undefined : stance;

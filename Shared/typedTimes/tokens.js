@@ -113,6 +113,7 @@ function markRanges(text, tokens) {
 
 export function tokenize(text) {
   const tokens = findWords(text);
+  if (tokens.length === 0) return tokens;
   attach(text, tokens);
   markRanges(text, tokens);
   return readBareNumbers(text, tokens);

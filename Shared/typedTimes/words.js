@@ -6,7 +6,7 @@ import { ENGLISH_DAY_WORDS, JAPANESE_DAY_WORDS } from './dayWords.js';
 const MOST_WORDS = 120;
 
 /** Most of a message is passed over here, without trying each rule. "Tonight" is two words. */
-const NO_WORD_STARTS = /[ ,.'、。?!のをがでまんっうたてとなりるれいく]|(?<=[a-z])(?!ni)[a-z]/;
+const NO_WORD_STARTS = /[のをがでまんっうたてとなりるれいく]|(?<=[a-z])(?!ni)[a-z]/;
 
 const NUMBER = [
   /(\d+)/,
@@ -55,14 +55,36 @@ const blankToken = (start, end) => ({
   weekLast: false,
 });
 
-/** One pattern for all the rules, in which the group that matched says which rule it was. */
+const RULES_A_GROUP = 8;
+const GROUP_OPENING = /\\.|\[(?:\\.|[^\]])*\]|(\((?!\?))/g;
+const withoutGroups = ([{ source }]) =>
+  source.replace(GROUP_OPENING, (all, opening) => (opening ? '(?:' : all));
+
+/** One pattern for all the rules. Captures are dear, so each stands for a few rules to try in turn. */
 function scannerOf(rules) {
-  const bare = ([{ source }]) =>
-    `(${source.replace(/\\.|\[(?:\\.|[^\]])*\]|(\((?!\?))/g, (all, open) => (open ? '(?:' : all))})`;
+  const groups = [];
+  for (let at = 0; at < rules.length; at += RULES_A_GROUP) {
+    groups.push(rules.slice(at, at + RULES_A_GROUP));
+  }
+  const sources = groups.map((group) => `(${group.map(withoutGroups).join('|')})`);
+  // A word can only start with a letter that some rule spells out.
+  const letters = [...new Set(sources.join('').match(/[ぁ-ヶ一-鿿]/g))].join('');
+  const start = `(?=[\\d(a-z${letters}])(?!${NO_WORD_STARTS.source})`;
   return {
-    finder: new RegExp(`(?!${NO_WORD_STARTS.source})(?:${rules.map(bare).join('|')})`, 'g'),
-    rules: rules.map(([{ source }, read]) => ({ exact: new RegExp(source, 'y'), read })),
+    finder: new RegExp(`${start}(?:${sources.join('|')})`, 'g'),
+    groups: groups.map((group) =>
+      group.map(([{ source }, read]) => ({ exact: new RegExp(source, 'y'), read })),
+    ),
   };
+}
+
+function readWord(rules, text, start) {
+  for (const { exact, read } of rules) {
+    exact.lastIndex = start;
+    const match = exact.exec(text);
+    if (match) return read(match[1], match[2], match[3], match[4]);
+  }
+  return null;
 }
 
 const ANY_LANGUAGE = scannerOf([
@@ -74,15 +96,13 @@ const ANY_LANGUAGE = scannerOf([
 const WITHOUT_ENGLISH_DAYS = scannerOf([...JAPANESE_DAY_WORDS, ...CLOCK_WORDS, NUMBER]);
 
 export function findWords(text) {
-  const { finder, rules } = /[a-z]/.test(text) ? ANY_LANGUAGE : WITHOUT_ENGLISH_DAYS;
+  const { finder, groups } = /[a-z]/.test(text) ? ANY_LANGUAGE : WITHOUT_ENGLISH_DAYS;
   const tokens = [];
   finder.lastIndex = 0;
   while (tokens.length < MOST_WORDS) {
     const match = finder.exec(text);
     if (!match) break;
-    const { exact, read } = rules[match.indexOf(match[0], 1) - 1];
-    exact.lastIndex = match.index;
-    const word = read(...exact.exec(text).slice(1));
+    const word = readWord(groups[match.indexOf(match[0], 1) - 1], text, match.index);
     if (word) tokens.push(Object.assign(blankToken(match.index, finder.lastIndex), word));
   }
   return tokens;
