@@ -1,5 +1,7 @@
 // Brings the many ways to type one thing down to one. Katakana stays, since it marks a noun.
 
+import { normaliseSafely } from '../text.js';
+
 const CIRCLED = /[①-⑳❶-❿]/;
 const KANJI_DIGITS = '〇一二三四五六七八九';
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
@@ -41,7 +43,7 @@ const NEEDS_RESPELLING = new RegExp(RESPELLINGS.map(([{ source }]) => source).jo
 export function respell(text) {
   // NFKC would join ① to the date after it.
   const listed = CIRCLED.test(text) ? text.split(CIRCLED).join('\n・') : text;
-  let result = listed.normalize('NFKC');
+  let result = normaliseSafely(listed, 'NFKC');
   if (/[A-Z]/.test(result)) result = result.toLowerCase();
   // Looking is far cheaper than replacing nothing.
   if (!NEEDS_RESPELLING.test(result)) return result;
