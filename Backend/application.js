@@ -11,6 +11,7 @@ import { createLiveCalls } from './Services/Calls/liveCalls.js';
 import { keepPinging } from './Services/Calls/pings.js';
 import { createChatState } from './Services/Chat/postMessage.js';
 import { keepSweeping } from './Services/deadlines.js';
+import { createAskerCache } from './Services/Search/askers.js';
 import { openCatalogue } from './Services/Search/catalogue.js';
 import { createHiddenPeople } from './Services/Listing/hiddenPeople.js';
 import { createPush } from './Services/Notices/push.js';
@@ -30,6 +31,7 @@ async function createContext({ config, clock, log, io, relay, databaseWatch, pus
   context.chat = createChatState(context);
   context.liveCalls = createLiveCalls(relay);
   context.catalogue = openCatalogue(context);
+  context.askerOf = createAskerCache(context);
   context.hiddenFrom = createHiddenPeople();
   return context;
 }

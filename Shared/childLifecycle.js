@@ -35,7 +35,9 @@ export function decisionProblem(child, decision, { operatorId, revision }) {
 export function sharerStanding(profile, children) {
   if (!profile) return 'no_profile';
   const states = children.map(childState);
-  if (states.includes('approved')) return profile.active ? null : 'paused';
+  const approved = children.filter((child) => childState(child) === 'approved');
+  if (approved.length > 0 && !profile.active) return 'paused';
+  if (approved.length > 0) return approved.every(({ hidden }) => hidden) ? 'hidden' : null;
   return [...AWAITING_PROOF, 'pending'].find((state) => states.includes(state)) ?? 'no_child';
 }
 

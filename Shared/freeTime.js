@@ -1,8 +1,8 @@
 import { daysOffBetween, isOnDayOff } from './daysOff.js';
-import { SLOT_LENGTH, SLOT_MAX_AHEAD } from './limits.js';
-import { availableSlots, findSlot, isFree, isInAvailability, weeklyStarts } from './slots.js';
+import { SLOT_LENGTH, SLOT_MAX_AHEAD, SLOT_MIN_AHEAD } from './limits.js';
+import { availableSlots, isFree, isInAvailability, slotsBetween } from './slots.js';
 import { japanDayStart, MINUTE, toIso, toMs } from './time.js';
-import { usualHourOf } from './usualHours.js';
+import { usualHoursTest } from './usualHours.js';
 
 /**
  * @typedef {object} Diary What decides when a sharer and an asker are free. A free-times reply is
@@ -36,9 +36,6 @@ function obstacleTo(diary, slotAt) {
   return null;
 }
 
-const isUsual = ({ usualHours = NONE, askerUtcOffset }, slotAt) =>
-  usualHours.length === 0 || usualHours.includes(usualHourOf(slotAt, askerUtcOffset));
-
 /**
  * Judges any instant, on the half-hour grid or off it.
  * - `obstacle` is null for a free time, or else the first that holds of 'taken', 'day_off',
@@ -51,21 +48,22 @@ export function judgeSlot(diary, slotAt) {
     obstacleTo(diary, slotAt) ??
     (isInAvailability(diary.availability, slotAt) ? null : 'outside_hours');
   const nthCall = obstacle === 'over_maximum' ? nthCallAt(diary.calls, slotAt) : null;
-  return { obstacle, nthCall, usual: isUsual(diary, slotAt) };
+  const isUsual = usualHoursTest(diary.usualHours, diary.askerUtcOffset);
+  return { obstacle, nthCall, usual: isUsual(toMs(slotAt)) };
 }
 
-/** Every slot to offer as free, earliest first, as `{ slotAt, usual }` with an ISO `slotAt`. */
-export const freeSlots = (diary, now) =>
-  availableSlots(diary.availability, now)
-    .filter((slotAt) => !obstacleTo(diary, slotAt))
-    .map((slotAt) => ({ slotAt: toIso(slotAt), usual: isUsual(diary, slotAt) }));
+/** The slots from `first` to `last` that nothing stands against, in epoch ms. All offers come from here. */
+export const freeSlotsBetween = (diary, first, last) =>
+  slotsBetween(diary.availability, first, last).filter((slotAt) => !obstacleTo(diary, slotAt));
 
-/**
- * The first of `freeSlots` that is `usual`, in epoch ms, or null.
- * @param starts The diary's `weeklyStarts`, from a caller that keeps them.
- */
-export const firstFreeSlot = (diary, now, starts = weeklyStarts(diary.availability)) =>
-  findSlot(starts, now, (slotAt) => isUsual(diary, slotAt) && !obstacleTo(diary, slotAt));
+/** Every slot to offer as free now, earliest first, as `{ slotAt, usual }` with an ISO `slotAt`. */
+export function freeSlots(diary, now) {
+  const isUsual = usualHoursTest(diary.usualHours, diary.askerUtcOffset);
+  return freeSlotsBetween(diary, now + SLOT_MIN_AHEAD, now + SLOT_MAX_AHEAD).map((slotAt) => ({
+    slotAt: toIso(slotAt),
+    usual: isUsual(slotAt),
+  }));
+}
 
 const startsOf = (instants) => [...new Set(instants.map(toIso))].sort();
 

@@ -19,6 +19,7 @@ export const LENGTH = {
 export const PRICE = { min: 0, max: 10000, step: 500 };
 export const GRADES = [1, 2, 3];
 export const MAX_CHILDREN = 10;
+export const MAX_SAT_SCHOOLS = 8;
 export const PROOF_MAX_BYTES = 10 * 1024 * 1024;
 /** Above a 50-megapixel camera's. A few kilobytes of PNG can claim gigabytes of pixels. */
 export const PROOF_MAX_PIXELS = 52_000_000;

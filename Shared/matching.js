@@ -1,123 +1,82 @@
-import { availableSlots, isFree } from './slots.js';
-import { DAY, HOUR, japanDayStart, schoolYear } from './time.js';
-
-// docs/matching.md explains the figures. A point is a hundredth of a star.
-const POINTS_PER_STAR = 100;
-const IMAGINED_REVIEWS = { count: 5, stars: 4 };
-const IMAGINED_REQUESTS = { answered: 3, expired: 1 };
-export const POINTS = { cramSchool: 10, freeSoon: 6, examByYearsAgo: [4, 2], answering: 20 };
-const SOON = 48 * HOUR;
-
-const NO_REVIEWS = { count: 0, stars: 0 };
-const NEVER = Number.MAX_SAFE_INTEGER;
-
-/** A number that is fixed for one listing on one day in Japan, and unrelated to the next day's. */
-function turnOn(now, id) {
-  let hash = Math.ceil(japanDayStart(now) / DAY);
-  for (let at = 0; at < id.length; at += 1) {
-    hash = Math.imul(hash ^ id.charCodeAt(at), 0x5bd1e995);
-    hash ^= hash >>> 15;
-  }
-  return Math.imul(hash, 0x5bd1e995) >> 2;
-}
-
-function firstFreeSlot({ availability, busy }, now) {
-  if (availability.length === 0) return null;
-  for (const slotAt of availableSlots(availability, now)) if (isFree(slotAt, busy)) return slotAt;
-  return null;
-}
-
-/** A listing (one sharer at one school), with all that depends on the time worked out. */
-export function candidateAt(listing, now) {
-  const nextFreeAt = firstFreeSlot(listing, now);
-  return {
-    listing,
-    id: listing.child.id,
-    nextFreeAt,
-    freeSoon: nextFreeAt !== null && nextFreeAt - now <= SOON,
-    yearsSinceExam: Math.max(0, schoolYear(now) - listing.child.entryYear),
-    turn: turnOn(now, listing.child.id),
-  };
-}
-
-/** The smoothed average. The reviews in `again` count a second time. */
-function smoothedStars({ ratingAvg, ratingCount }, again = NO_REVIEWS) {
-  const stars = IMAGINED_REVIEWS.count * IMAGINED_REVIEWS.stars + ratingAvg * ratingCount;
-  return (stars + again.stars) / (IMAGINED_REVIEWS.count + ratingCount + again.count);
-}
-
-function ratingPoints(listing, topics) {
-  const points = (again) => Math.round(POINTS_PER_STAR * smoothedStars(listing, again));
-  if (topics.length === 0) return points();
-  let sum = 0;
-  for (const topic of topics) sum += points(listing.topicRatings[topic]);
-  return Math.round(sum / topics.length);
-}
-
-function answeringPoints({ answeredCount, expiredCount }) {
-  const answered = answeredCount + IMAGINED_REQUESTS.answered;
-  const expired = expiredCount + IMAGINED_REQUESTS.expired;
-  return Math.round((POINTS.answering * answered) / (answered + expired));
-}
-
-export const sharesCramSchool = (listing, { cramKey }) =>
-  Boolean(cramKey) && listing.cramKey === cramKey;
-
-/** How well a candidate suits a search, in whole points, so that near-equals tie and take turns. */
-export function matchScore({ listing, freeSoon, yearsSinceExam }, search) {
-  return (
-    ratingPoints(listing, search.topics) +
-    answeringPoints(listing) +
-    (sharesCramSchool(listing, search) ? POINTS.cramSchool : 0) +
-    (freeSoon ? POINTS.freeSoon : 0) +
-    (POINTS.examByYearsAgo[yearsSinceExam] ?? 0)
-  );
-}
+import { wordKey } from './introWords.js';
+import {
+  callCount,
+  covers,
+  cramPoints,
+  fineRating,
+  mentions,
+  ratingPoints,
+  readinessPoints,
+  soonness,
+  turn,
+} from './matchingMeasures.js';
+import { japanDayStart } from './time.js';
 
 /**
- * The most that a candidate can score without the cram school's points. Several topics give the
- * mean of their ratings, so no choice beats the best single one.
+ * @typedef {object} Search The values of FILTERS (searchFilters.js), and also:
+ * @property {string} order
+ * @property {string[]} cramKeys Those of `cramSchool`.
+ * @property {?number} utcOffset The asker's.
+ * @property {number[]} busy The starts of the asker's own bookings.
+ * @property {number} at The instant as of which it is ranked, on a whole minute.
+ *
+ * @typedef {object} Sum The total of its `measures`, or with `atLeast`, 1 if it reaches that and 0 if not.
  */
-export function scoreCeiling(candidate) {
-  const choices = [[], ...Object.keys(candidate.listing.topicRatings).map((topic) => [topic])];
-  return Math.max(...choices.map((topics) => matchScore(candidate, { topics })));
-}
 
-export const matchedTopics = (tags, topics) => topics.filter((topic) => tags.includes(topic));
+/** A clock matters only to someone with usual hours, so all the others share their measures. */
+export const hoursOf = ({ usualHours, utcOffset }) => ({
+  usualHours,
+  utcOffset: usualHours.length > 0 ? utcOffset : null,
+});
 
-/** What each order puts before the score. More is better. */
+export const topicsCovered = ({ topics }) => topics.map((topic) => covers(topic));
+
+/** Every result covers a lone topic, so it takes several to tell results apart. */
+const topicsToCompare = (search) => (search.topics.length > 1 ? topicsCovered(search) : []);
+
+/** What each order puts before the score. */
 const LEADS = {
-  recommended: (_candidate, matched) => matched,
-  rating: ({ listing }) => smoothedStars(listing),
-  soonest: ({ nextFreeAt }) => -(nextFreeAt ?? NEVER),
-  calls: ({ listing }) => listing.callCount,
+  recommended: topicsToCompare,
+  rating: () => [fineRating()],
+  soonest: (search) => [soonness({ ...hoursOf(search), busy: search.busy }, search.at)],
+  calls: () => [callCount()],
 };
 
 export const ORDERS = Object.keys(LEADS);
 
-/** The place of a candidate who covers `matched` of the search's topics and has `score`. */
-export const rankWith = (candidate, search, matched, score) => ({
-  coversAll: matched === search.topics.length,
-  lead: LEADS[search.order](candidate, matched),
-  score,
-  turn: candidate.turn,
-  id: candidate.id,
-});
-
-/** With topics chosen, someone who covers none of them is no result. */
-export const isMatch = (matched, { topics }) => matched > 0 || topics.length === 0;
-
-/** A candidate's place in a search `{ topics, cramKey, order }`, or null if they are no result. */
-export function rankOf(candidate, search) {
-  const matched = matchedTopics(candidate.listing.tags, search.topics).length;
-  if (!isMatch(matched, search)) return null;
-  return rankWith(candidate, search, matched, matchScore(candidate, search));
+/** How well a listing suits a search, in whole points, so that near-equals tie and take turns. */
+export function scoreOf(search) {
+  const { topics, cramKeys, at } = search;
+  const rated = topics.length > 0 ? topics : [null];
+  return {
+    measures: [
+      ...rated.map((topic) => ratingPoints(topic, rated.length)),
+      readinessPoints(hoursOf(search), at),
+      ...(cramKeys.length > 0 ? [cramPoints(cramKeys)] : []),
+    ],
+  };
 }
 
-/** Negative when `one` comes first. No two listings are equal. */
-export const compareRanks = (one, other) =>
-  other.coversAll - one.coversAll ||
-  other.lead - one.lead ||
-  other.score - one.score ||
-  other.turn - one.turn ||
-  (one.id > other.id) - (one.id < other.id);
+/** The sums by which results are compared, each in turn. More is better. */
+export const rankingOf = (search) =>
+  [
+    { measures: [...new Set(search.words.map(wordKey))].map((word) => mentions(word)) },
+    { measures: topicsToCompare(search), atLeast: search.topics.length },
+    { measures: LEADS[search.order](search) },
+    scoreOf(search),
+    { measures: [turn(japanDayStart(search.at))] },
+  ].filter(({ measures }) => measures.length > 0);
+
+/** A sum for one listing, worked out afresh. */
+export function sumFor(listing, { measures, atLeast }) {
+  const total = measures.reduce((sum, { reader }) => sum + reader()(listing), 0);
+  return atLeast ? Number(total >= atLeast) : total;
+}
+
+/** Of two `{ rank, id }`, where a rank has a value for each sum: negative when `one` comes first. */
+export function compareRanks(one, other) {
+  for (let level = 0; level < one.rank.length; level += 1) {
+    if (one.rank[level] !== other.rank[level]) return other.rank[level] - one.rank[level];
+  }
+  return (one.id > other.id) - (one.id < other.id);
+}

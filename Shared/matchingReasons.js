@@ -1,20 +1,20 @@
-import { matchedTopics, sharesCramSchool } from './matching.js';
+import { sharesCramSchool, SOON, yearsSinceExam } from './matchingMeasures.js';
+import { schoolYear } from './time.js';
+import { usualHourOf } from './usualHours.js';
 
 const SHOWN = 2;
-const PRAISE = { reviews: 3, average: 4.5 };
+const PRAISE = { askers: 3, average: 4.5 };
 const RELIABLE = { requests: 5, percent: 90 };
 
-const isPraise = ({ count, average }) => count >= PRAISE.reviews && average >= PRAISE.average;
-
-function bestRatedTopic({ topicRatings }, matched) {
-  const [best] = matched
-    .filter((topic) => topicRatings[topic])
-    .map((topic) => {
-      const { count, stars } = topicRatings[topic];
-      return { kind: 'topic_rating', topic, count, average: stars / count };
-    })
-    .filter(isPraise)
-    .sort((one, other) => other.average - one.average);
+function bestRatedTopic({ ratings }, matched) {
+  let best = null;
+  for (const topic of matched) {
+    const { count = 0, stars } = ratings[topic] ?? {};
+    const average = stars / count;
+    const isPraise = count >= PRAISE.askers && average >= PRAISE.average;
+    if (isPraise && !(best?.average >= average))
+      best = { kind: 'topic_rating', topic, count, average };
+  }
   return best;
 }
 
@@ -26,25 +26,28 @@ function answering({ answeredCount, expiredCount }) {
   );
 }
 
-/** The one or two strongest reasons to choose a candidate, as data for the app to put into words. */
-export function reasonsFor({ listing, nextFreeAt, freeSoon, yearsSinceExam }, search) {
-  const matched = matchedTopics(listing.tags, search.topics);
+/**
+ * The one or two strongest reasons to choose a listing, as data for the app to put into words.
+ * @param time What `bestTimeFor` gives for it.
+ */
+export function reasonsFor(listing, search, time, now) {
+  const matched = search.topics.filter((topic) => listing.tags.includes(topic));
   const topics = { kind: 'topics', count: matched.length, of: search.topics.length };
-  const rating = { kind: 'well_rated', count: listing.ratingCount, average: listing.ratingAvg };
-  const free = { kind: 'free_soon', at: nextFreeAt };
+  const free = time && { kind: 'free_soon', at: time.at };
   const exam = { kind: 'exam', year: listing.child.entryYear };
   const bySoonest = search.order === 'soonest';
+  const sharesHours = search.usualHours.length > 0 && time?.usual;
 
   const reasons = [
-    bySoonest && nextFreeAt !== null && free,
+    bySoonest && free,
+    sharesHours && { kind: 'usual_hours', hours: usualHourOf(time.at, search.utcOffset) },
     // Every result covers a lone topic, so that alone sets nobody apart.
     topics.count > 1 && topics,
-    sharesCramSchool(listing, search) && { kind: 'same_cram_school' },
+    sharesCramSchool(listing, search.cramKeys) && { kind: 'same_cram_school' },
     bestRatedTopic(listing, matched),
-    !bySoonest && freeSoon && free,
-    isPraise(rating) && rating,
+    !bySoonest && time?.usual && time.at - now <= SOON && free,
     answering(listing),
-    yearsSinceExam === 0 && exam,
+    yearsSinceExam(listing, schoolYear(now)) === 0 && exam,
     topics.count === 1 && topics,
   ].filter(Boolean);
   return reasons.length > 0 ? reasons.slice(0, SHOWN) : [exam];

@@ -38,37 +38,24 @@ export function isInAvailability(availability, slotAt) {
   return covers(day, from, DAY / MINUTE) && covers(day + DAY, 0, pastMidnight);
 }
 
-/** The minutes after Sunday 00:00 at which the slots of weekly availability start, in order. */
-export function weeklyStarts(availability) {
-  const starts = [];
-  for (let weekday = 0; weekday < 7; weekday += 1) {
-    for (const [start, end] of windowsOn(availability, weekday)) {
+/** Each slot inside weekly availability that starts from `first` to `last`, in order, in epoch ms. */
+export function slotsBetween(availability, first, last) {
+  const windowsByWeekday = [0, 1, 2, 3, 4, 5, 6].map((weekday) => windowsOn(availability, weekday));
+  const slots = [];
+  for (let day = japanDayStart(first); day <= last; day += DAY) {
+    for (const [start, end] of windowsByWeekday[japanWeekday(day)]) {
       for (let minute = start; minute + SLOT_MINUTES <= end; minute += SLOT_MINUTES) {
-        starts.push((weekday * DAY) / MINUTE + minute);
+        const slotAt = day + minute * MINUTE;
+        if (first <= slotAt && slotAt <= last) slots.push(slotAt);
       }
     }
   }
-  return starts;
-}
-
-/** Of the slots at these `weeklyStarts` that can be proposed now, the first that `suits`, or null. */
-export function findSlot(starts, now, suits) {
-  const thisSunday = japanDayStart(now) - japanWeekday(now) * DAY;
-  for (let sunday = thisSunday; sunday <= now + SLOT_MAX_AHEAD; sunday += 7 * DAY) {
-    for (const minute of starts) {
-      const slotAt = sunday + minute * MINUTE;
-      if (!slotProblem(slotAt, now) && suits(slotAt)) return slotAt;
-    }
-  }
-  return null;
-}
-
-/** Each slot inside weekly availability that can be proposed now, earliest first, in epoch ms. */
-export function availableSlots(availability, now) {
-  const slots = [];
-  findSlot(weeklyStarts(availability), now, (slotAt) => void slots.push(slotAt));
   return slots;
 }
+
+/** Those of them that can be proposed now. */
+export const availableSlots = (availability, now) =>
+  slotsBetween(availability, now + SLOT_MIN_AHEAD, now + SLOT_MAX_AHEAD);
 
 /** Whether a slot is at least `gap` clear of every booking that starts at one of `busy`. */
 export const isFree = (slotAt, busy, gap = 0) =>

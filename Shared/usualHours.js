@@ -20,27 +20,34 @@ const NAMES_BY_HOUR = Array.from({ length: 24 }, (_, hour) =>
   }),
 );
 
-// Days are counted from Thursday 1 January 1970.
-const isSaturdayOrSunday = (day) => day % 7 === 2 || day % 7 === 3;
-
 const holidayByDay = new Map();
 
-function isJapaneseHoliday(day) {
+/** For a day counted from Thursday 1 January 1970. On Japan time, a national holiday is one too. */
+function isWeekend(day, utcOffset) {
+  if (day % 7 === 2 || day % 7 === 3) return true;
+  if (utcOffset !== JAPAN_UTC_OFFSET) return false;
   if (!holidayByDay.has(day)) {
     holidayByDay.set(day, Boolean(holidays.isHolidayAt(new Date(day * DAY))));
   }
   return holidayByDay.get(day);
 }
 
-/**
- * Which of USUAL_HOURS an instant is in on someone's clock, or null at night. For those on Japan
- * time, a national holiday counts as a weekend.
- */
-export function usualHourOf(instant, utcOffset) {
-  const offset = utcOffset ?? JAPAN_UTC_OFFSET;
-  const wall = toMs(instant) + offset * MINUTE;
-  const day = Math.floor(wall / DAY);
-  const isWeekend =
-    isSaturdayOrSunday(day) || (offset === JAPAN_UTC_OFFSET && isJapaneseHoliday(day));
-  return NAMES_BY_HOUR[Math.floor((wall - day * DAY) / HOUR)][isWeekend ? 1 : 0] ?? null;
+/** Reads a table of `[on a weekday, on a weekend]` by hour, at an instant on someone's clock. */
+function entryAt(byHour, ms, utcOffset) {
+  const hours = Math.floor((ms + utcOffset * MINUTE) / HOUR) | 0;
+  const entry = byHour[hours % 24];
+  return entry[entry[0] !== entry[1] && isWeekend((hours / 24) | 0, utcOffset) ? 1 : 0];
+}
+
+/** Which of USUAL_HOURS an instant is in on someone's clock, or null at night. */
+export const usualHourOf = (instant, utcOffset) =>
+  entryAt(NAMES_BY_HOUR, toMs(instant), utcOffset ?? JAPAN_UTC_OFFSET) ?? null;
+
+/** Gives a test of whether epoch ms are in `usualHours`. With none chosen, every time passes. */
+export function usualHoursTest(usualHours, utcOffset) {
+  if (!usualHours?.length) return () => true;
+  const byHour = NAMES_BY_HOUR.map((names) =>
+    [0, 1].map((kind) => usualHours.includes(names[kind])),
+  );
+  return (ms) => entryAt(byHour, ms, utcOffset ?? JAPAN_UTC_OFFSET);
 }

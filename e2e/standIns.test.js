@@ -34,9 +34,10 @@ const real = {
 // The stand-ins raise no notices.
 const COMPARED_EVENTS = [EVENTS.messageNew, EVENTS.messageBlocked, EVENTS.bookingUpdated];
 // Ids and sample words differ between the two. These strings, and all numbers, must be equal.
-const EXACT = /^(code|kind|type|status|role|roles|verification|body|nearest|free|taken)$|At$/;
+const EXACT =
+  /^(code|kind|type|status|role|roles|verification|body|nearest|free|taken|busy|group|state)$|At$/;
 // Search's part of a sharer's page, and the fixed user's date.
-const NOT_COMPARED = ['reasons', 'freeTimes', 'createdAt'];
+const NOT_COMPARED = ['reasons', 'freeTimes', 'usualFreeTimes', 'createdAt'];
 
 function shapeOf(value, key = '') {
   if (NOT_COMPARED.includes(key)) return typeof value;
@@ -105,6 +106,8 @@ async function play(side) {
   for (const schoolIds of ['tokyo-kaisei', 'tokyo-oin']) {
     await call(asker, 'GET /sharers', undefined, { schoolIds });
   }
+  await call(asker, 'GET /sharers', undefined, { schoolIds: 'tokyo-azabu', related: 'true' });
+  await call(asker, 'GET /sharer-counts');
 
   const [askerSocket, sharerSocket] = [await connect(asker), await connect(sharer)];
   const [first, second] = [slotIn(server, 2), slotIn(server, 3)];

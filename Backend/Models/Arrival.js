@@ -8,7 +8,9 @@ export default defineModel(
     schoolId: required(String),
     // People are told in order of id, and this was the last.
     reachedId: required(String),
+    // For a sharer who has come back: only those who saved the school after this are told.
+    savedAfter: Date,
     createdAt: required(Date),
   },
-  [[{ createdAt: 1 }]],
+  [[{ createdAt: 1 }], [{ sharerId: 1 }]],
 );

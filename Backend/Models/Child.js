@@ -11,6 +11,10 @@ export default defineModel(
     entryYear: required(Number),
     cramSchool: { type: String, default: '' },
     examClass: { type: String, default: '' },
+    // Other schools whose exam the child sat, as the parent tells it. Nobody checks them.
+    satSchoolIds: [String],
+    // Kept out of search by the parent.
+    hidden: { type: Boolean, default: false },
     proofImageRef: { type: String, default: null },
     verification: { type: String, enum: ['pending', 'approved', 'rejected'], default: 'pending' },
     rejectReason: { type: String, default: null },

@@ -17,6 +17,8 @@ export default defineModel('SharerProfile', {
   starCounts: { type: Object, default: {} },
   // The reviews of calls about each topic, with their stars added up: `{ costs: { count, stars } }`.
   topicRatings: { type: Object, default: {} },
+  // What to take off those totals so that each asker weighs as one: see Shared/matchingRatings.js.
+  repeatRatings: { type: Object, default: {} },
   callCount: { type: Number, default: 0 },
   // Requests that the sharer accepted or declined, and those left to expire.
   answeredCount: { type: Number, default: 0 },
@@ -24,4 +26,6 @@ export default defineModel('SharerProfile', {
   // The schools at which `sharerChanged` last found the sharer searchable, and its lock.
   listedSchoolIds: [String],
   lock: Number,
+  // For each school that the sharer has dropped out of, since when they are unknown to its savers.
+  leftSchoolsAt: { type: Object, default: {} },
 });

@@ -15,6 +15,9 @@ export default defineModel(
     nickname: { type: String, default: null },
     roles: [{ type: String, enum: ['asker', 'sharer', 'operator'] }],
     notifications: { type: Object, default: {} },
+    usualHours: [String],
+    // Minutes east of UTC, as the app last said.
+    utcOffset: Number,
     pushToken: String,
     // The session that sent `pushToken`, so that signing out there stops the pushes.
     pushSessionId: String,

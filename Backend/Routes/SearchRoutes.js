@@ -8,7 +8,7 @@ import {
 import { listReviews, reviewView } from '../Services/Reviews/listReviews.js';
 import { writeReview } from '../Services/Reviews/writeReview.js';
 import { listSavedSchools, saveSchool, unsaveSchool } from '../Services/Search/savedSchools.js';
-import { searchSharers } from '../Services/Search/searchSharers.js';
+import { countSharers, searchSharers } from '../Services/Search/searchSharers.js';
 import { sharerDetail } from '../Services/Sharers/sharerDetail.js';
 
 const savedSchool = { path: '/saved-schools/:schoolId', access: 'member', params: { schoolId } };
@@ -20,6 +20,12 @@ export default [
     access: 'member',
     query: searchQuery,
     handle: ({ context, actor, query }) => searchSharers(context, actor, query),
+  },
+  {
+    method: 'get',
+    path: '/sharer-counts',
+    access: 'member',
+    handle: ({ context, actor }) => countSharers(context, actor),
   },
   {
     method: 'get',

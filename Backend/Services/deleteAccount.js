@@ -23,6 +23,8 @@ const ERASED = {
     resetMark: 1,
     authSubject: 1,
     pushSessionId: 1,
+    usualHours: 1,
+    utcOffset: 1,
   },
 };
 

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { REVIEW_WINDOW } from '#shared/limits.js';
+import { weighRepeatReviews } from '../Migrations/format2/weighRepeatReviews.js';
+import SharerProfile from '../Models/SharerProfile.js';
 import { forgetAsker } from '../Services/Search/forgetAsker.js';
+import { announce } from '../utils/database/invalidations.js';
 import { allCards } from './support/searching.js';
 import {
   bookedCall,
@@ -86,4 +89,33 @@ test('a call can be rated for 14 days, and a retry is still recognised after the
   server.clock.advance(1);
   await refused(rate(late, { stars: 4 }), 409, 'review_closed');
   await succeeds(rate(inTime, { stars: 4 }));
+});
+
+test("one asker's reviews weigh as one, after their deletion too, and from format 1", async () => {
+  const schoolId = 'tokyo-musashi';
+  const [flattered, liked] = [
+    await createSharer(server, { schoolId }),
+    await createSharer(server, { schoolId }),
+  ];
+  const fan = await createPerson(server);
+  for (const stars of [5, 4, 5])
+    await succeeds(rate(await completedCall(server, { asker: fan, sharer: flattered }), { stars }));
+  await succeeds(rate(await completedCall(server, { sharer: liked }), { stars: 5 }));
+  await succeeds(fan.delete('/me'));
+  const ranked = async () =>
+    (await allCards(reader, { schoolIds: schoolId, topics: 'interview', order: 'rating' })).map(
+      ({ id, ratingCount }) => [id, ratingCount],
+    );
+  const expected = [
+    [liked.id, 1],
+    [flattered.id, 3],
+  ];
+  assert.deepEqual(await ranked(), expected);
+
+  await SharerProfile.updateMany({}, { $unset: { repeatRatings: 1 } });
+  await announce('reset');
+  assert.deepEqual(await ranked(), expected.toReversed());
+  for (let run = 0; run < 2; run += 1) await weighRepeatReviews(SharerProfile.db.db);
+  await announce('reset');
+  assert.deepEqual(await ranked(), expected);
 });

@@ -53,6 +53,7 @@ test('each change to eligibility shows on the very next search, and on the detai
     [SharerProfile, 'active', false, true],
     [Child, 'verification', 'pending', 'approved'],
     [Child, 'archived', true, false],
+    [Child, 'hidden', true, false],
     [User, 'suspended', true, false],
     [User, 'deleted', true, false],
   ]) {
@@ -83,7 +84,11 @@ test('nobody finds, or counts, themselves or someone blocked either way', async 
     [other, one],
   ]) {
     const page = await succeeds(viewer.get(`/sharers?schoolIds=${schoolId}`));
-    assert.deepEqual(page, { items: [], nextCursor: null, total: 0, anyTopic: 0 });
+    const none = { total: 0, anyTopic: 0, anyHours: 0 };
+    const schools = [{ schoolId, sharerCount: 0, ...none }];
+    assert.deepEqual(page, { items: [], nextCursor: null, ...none, schools });
+    const counts = await succeeds(viewer.get('/sharer-counts'));
+    assert.ok(!counts.items.some((one) => one.schoolId === schoolId));
     await refused(viewer.get(`/sharers/${hidden.id}`), 409, 'sharer_unavailable');
     await refused(viewer.get(`/sharers/${hidden.id}/reviews`), 409, 'sharer_unavailable');
   }
@@ -119,7 +124,8 @@ test('full matches come before partial ones, and the counts tell the empty state
       [partial.id, false],
     ],
   );
-  assert.deepEqual(await search('support'), { items: [], nextCursor: null, total: 0, anyTopic: 3 });
+  const empty = await search('support');
+  assert.deepEqual([empty.items, empty.total, empty.anyTopic], [[], 0, 3]);
 });
 
 test('a booking moves the free time that a card and the detail give', async () => {
@@ -149,7 +155,17 @@ test('a sharer previews themselves while unlisted, without the badge', async () 
 });
 
 test('a bad query is refused with the field named', async () => {
-  for (const field of ['schoolIds', 'topics', 'order', 'cursor', 'limit']) {
+  for (const field of [
+    'schoolIds',
+    'prefectures',
+    'types',
+    'topics',
+    'usualHours',
+    'onlyUsualHours',
+    'order',
+    'cursor',
+    'limit',
+  ]) {
     const { fields } = await refused(asker.get(`/sharers?${field}=x`), 400, 'invalid_input');
     assert.match(Object.keys(fields)[0], new RegExp(`^${field}`));
   }
@@ -199,9 +215,8 @@ test('saving is safe to repeat, and stops at the limit', async () => {
 test('searches that wait on a failed read all fail with it, and the next one is true', async (t) => {
   const sharer = await createSharer(server, { schoolId: freshSchool() });
   const { catalogue } = server.context;
-  const now = server.clock.now();
   const failing = t.mock.method(User, 'mapByIds', () => Promise.reject(new Error('away')));
-  const waiting = [1, 2, 3].map(() => catalogue.consult(now, now, () => {}));
+  const waiting = [1, 2, 3].map(() => catalogue.upToDate());
   await Promise.all(waiting.map((one) => assert.rejects(one, /away/)));
   assert.equal(failing.mock.callCount(), 1);
   failing.mock.restore();

@@ -1,45 +1,104 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { cramSchoolKey } from '#shared/cramSchools.js';
-import { candidateAt, compareRanks, ORDERS, rankOf } from '#shared/matching.js';
-import { SCHOOLS } from '#shared/schools.js';
-import { HOUR, MINUTE } from '#shared/time.js';
+import { cramSchoolKeys } from '#shared/cramSchools.js';
+import { freeSlots } from '#shared/freeTime.js';
+import { compareRanks, ORDERS, rankingOf, sumFor } from '#shared/matching.js';
+import { SCHOOLS, schoolById } from '#shared/schools.js';
+import { NO_FILTERS, SCHOOL_TYPES } from '#shared/searchFilters.js';
+import { HOUR, MINUTE, toMs } from '#shared/time.js';
 import { TOPICS } from '#shared/topics.js';
+import Booking from '../Models/Booking.js';
 import Child from '../Models/Child.js';
+import { withId } from '../Models/defineModel.js';
 import SharerProfile from '../Models/SharerProfile.js';
-import { rankingTime } from '../Services/Search/catalogue.js';
 import { sharerChanged } from '../Services/Listing/sharerChanged.js';
+import { toListing } from '../Services/Search/listings.js';
+import { rankingTime } from '../Services/Search/searchCursor.js';
 import { announce } from '../utils/database/invalidations.js';
-import { allCards, CRAM_SCHOOLS, createSampler, storeSharers } from './support/searching.js';
-import { createPerson, refused, serverForTests, succeeds } from './support/suite.js';
+import {
+  allCards,
+  CRAM_SCHOOLS,
+  createSampler,
+  INTRO_WORDS,
+  storeSharers,
+} from './support/searching.js';
+import { createPerson, refused, serverForTests, slotIn, succeeds } from './support/suite.js';
 
 const server = await serverForTests();
-const sample = createSampler(20270201, SCHOOLS.slice(0, 8));
-const sharers = Array.from({ length: 1500 }, () => sample.sharer(server.clock.now()));
+const schools = SCHOOLS.slice(0, 24).filter(({ type }) => type);
+const sample = createSampler(20270201, schools);
+const sharers = Array.from({ length: 1200 }, () => sample.sharer(server.clock.now()));
 await storeSharers(sharers);
 await announce('reset');
-const asker = await createPerson(server);
 
-/** Ranks everyone, from the records as they were made, with no index. */
-function rankEveryone({ schoolIds = [], topics = [], cramSchool, order = 'recommended' }) {
-  const search = { topics, order, cramKey: cramSchoolKey(cramSchool) };
-  return sharers
-    .filter(({ profile, child }) => profile.active && child.verification === 'approved')
-    .filter(({ child }) => schoolIds.length === 0 || schoolIds.includes(child.schoolId))
-    .map(({ profile, child }) => {
-      const cramKey = cramSchoolKey(child.cramSchool);
-      const listing = { ...profile, cramKey, busy: [], child: { ...child, id: child._id } };
-      return rankOf(candidateAt(listing, rankingTime(server.clock.now())), search);
-    })
-    .filter(Boolean)
-    .sort(compareRanks)
-    .map(({ id }) => id);
+const asker = await createPerson(server);
+const busy = [1, 2, 3].map((days) => toMs(slotIn(server, days, '12:00')));
+await Booking.collection.insertMany(
+  busy.map((startAt) => ({
+    participants: [asker.id],
+    status: 'scheduled',
+    startAt: new Date(startAt),
+  })),
+);
+
+function groupOf({ schoolId, satSchoolIds }, { schoolIds, prefectures, types, related }) {
+  const { prefecture, type } = schoolById(schoolId);
+  const isLike = (model) =>
+    (prefectures.length > 0 ? prefectures : [model.prefecture]).includes(prefecture) &&
+    (types.length > 0 ? types : [model.type]).includes(type);
+  if (schoolIds.length === 0) return isLike({ prefecture, type }) ? 0 : null;
+  if (schoolIds.includes(schoolId)) return 0;
+  if (!related) return null;
+  if (satSchoolIds.some((id) => schoolIds.includes(id))) return 1;
+  return schoolIds.map(schoolById).some(isLike) ? 2 : null;
 }
 
+/** Tests and ranks everyone, from the records as they were made, with nothing kept between searches. */
+function resultsOf(query) {
+  const at = rankingTime(server.clock.now());
+  const filters = { ...NO_FILTERS, order: 'recommended', ...query };
+  const cramKeys = cramSchoolKeys(filters.cramSchool);
+  const search = { ...filters, cramKeys, at, utcOffset: null, busy };
+  const { topics, usualHours, onlyUsualHours } = search;
+  const ranking = rankingOf(search);
+  const passes = ({ tags, diary }) =>
+    (topics.length === 0 || topics.some((topic) => tags.includes(topic))) &&
+    (!onlyUsualHours ||
+      usualHours.length === 0 ||
+      freeSlots({ ...diary, usualHours }, at).some(({ usual }) => usual));
+  return sharers
+    .filter(({ profile, child }) => profile.active && child.verification === 'approved')
+    .filter(({ child }) => groupOf(child, search) !== null)
+    .map(({ user, profile, child, bookings, requests }) => {
+      const records = {
+        user: withId(user),
+        profile: withId({ ...profile }),
+        child: withId({ ...child }),
+      };
+      return toListing({ ...records, bookings, waitingCount: requests.length }, at);
+    })
+    .filter(passes)
+    .map((listing) => {
+      const group = groupOf({ ...listing, ...listing.child }, search);
+      const rank = [-group, ...ranking.map((sum) => sumFor(listing, sum))];
+      return { group, rank, id: listing.child.id };
+    })
+    .sort(compareRanks);
+}
+
+const rankEveryone = (query) => resultsOf(query).map(({ id }) => id);
+const countOf = (query) => resultsOf({ ...query, related: false }).length;
+
 const anySearch = () => ({
-  schoolIds: [...new Set(Array.from({ length: sample.below(3) }, sample.schoolId))],
+  schoolIds: [...new Set(Array.from({ length: sample.below(3) }, () => sample.pick(schools).id))],
+  prefectures: sample.some(['北海道', '宮城県'], 0.2),
+  types: sample.some(SCHOOL_TYPES, 0.2),
   topics: sample.some(TOPICS, sample.random() / 2),
+  words: sample.some(INTRO_WORDS, 0.05),
   cramSchool: sample.pick(CRAM_SCHOOLS),
+  usualHours: sample.usualHours(),
+  onlyUsualHours: sample.random() < 0.3,
+  related: sample.random() < 0.7,
   order: sample.pick(ORDERS),
 });
 
@@ -54,30 +113,50 @@ async function change(sharer, profile, child = {}) {
 const childIds = (cards) => cards.map(({ child }) => child.id);
 
 test('a first page is exactly what ranking everyone gives, as sharers and the time change', async () => {
-  for (let round = 0; round < 120; round += 1) {
+  for (let round = 0; round < 80; round += 1) {
     if (round % 20 === 0) server.clock.advance(7 * HOUR);
     if (round % 3 === 0) {
-      const profile = { ...sample.profile(), active: sample.random() < 0.8 };
+      const profile = { ...sample.profile(server.clock.now()), active: sample.random() < 0.8 };
       await change(sample.pick(sharers), profile, { schoolId: sample.schoolId() });
     }
     const search = anySearch();
     const page = await succeeds(asker.get(`/sharers?${new URLSearchParams(search)}`));
-    const expected = rankEveryone(search);
-    assert.deepEqual(childIds(page.items), expected.slice(0, 20), JSON.stringify(search));
-    assert.equal(page.total, expected.length);
+    const expected = resultsOf(search);
+    const groups = ['match', 'sat_exam', 'similar'];
+    assert.deepEqual(
+      page.items.map(({ child, group }) => [child.id, group]),
+      expected.slice(0, 20).map(({ id, group }) => [id, groups[group]]),
+      JSON.stringify(search),
+    );
+    assert.equal(page.total, expected.filter(({ group }) => group === 0).length);
+    if (round % 4 > 0) continue;
+    assert.equal(page.anyTopic, countOf({ ...search, topics: [] }));
+    assert.equal(page.anyHours, countOf({ ...search, onlyUsualHours: false }));
+    for (const { schoolId, total, sharerCount } of page.schools) {
+      assert.equal(total, countOf({ ...search, schoolIds: [schoolId] }));
+      assert.equal(sharerCount, countOf({ schoolIds: [schoolId] }));
+    }
   }
 });
 
 for (const order of ORDERS) {
   test(`the pages of the order "${order}" join up to the whole ranking`, async () => {
-    const search = { topics: ['interview', 'costs', 'clubs'], cramSchool: 'ｻﾋﾟｯｸｽ', order };
-    const cards = await allCards(asker, { ...search, limit: 97 });
+    const search = {
+      topics: ['interview', 'costs', 'clubs'],
+      cramSchool: 'ｻﾋﾟｯｸｽ',
+      order,
+      schoolIds: [schools[2].id, schools[5].id],
+      related: true,
+      words: ['寮'],
+      usualHours: ['weekday_daytime'],
+    };
+    const cards = await allCards(asker, { ...search, limit: 37 });
     assert.deepEqual(childIds(cards), rankEveryone(search));
   });
 }
 
 test('paging neither repeats nor skips when ranks change between pages', async () => {
-  const search = { schoolIds: [SCHOOLS[7].id] };
+  const search = { schoolIds: [schools[4].id] };
   const expected = rankEveryone(search);
   const byChild = (id) => sharers.find(({ child }) => child._id === id);
   const [first, paused, last] = [expected[0], expected.at(-2), expected.at(-1)];
@@ -97,7 +176,7 @@ test('paging neither repeats nor skips when ranks change between pages', async (
 
 test('a search can be paged across midnight, and later is told to start again', async () => {
   server.clock.set('2027-02-10T23:20:00+09:00');
-  const search = { schoolIds: [SCHOOLS[7].id] };
+  const search = { schoolIds: [schools[4].id] };
   const expected = rankEveryone(search);
   const { nextCursor } = await succeeds(asker.get('/sharers'));
   const cards = await allCards(asker, search, () => server.clock.set('2027-02-11T00:00:00+09:00'));
@@ -105,6 +184,23 @@ test('a search can be paged across midnight, and later is told to start again', 
 
   server.clock.advance(MINUTE);
   await refused(asker.get(`/sharers?cursor=${nextCursor}`), 409, 'search_expired');
+});
+
+test('a search whose ranking the asker has changed is told to start again', async () => {
+  const mover = await createPerson(server);
+  const { nextCursor } = await succeeds(mover.get('/sharers'));
+  await succeeds(mover.patch('/me', { usualHours: ['weekday_evening'] }));
+  await refused(mover.get(`/sharers?cursor=${nextCursor}`), 409, 'search_expired');
+});
+
+test('rows are used again after many changes, and a search from before them is told to start again', async () => {
+  const { nextCursor } = await succeeds(asker.get('/sharers'));
+  for (let round = 0; round < 6; round += 1) {
+    await announce('reset');
+    await succeeds(asker.get('/sharers'));
+  }
+  await refused(asker.get(`/sharers?cursor=${nextCursor}`), 409, 'search_expired');
+  assert.deepEqual(childIds(await allCards(asker, { limit: 200 })), rankEveryone({}));
 });
 
 test('a restarted server loads the same ranking', async () => {

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { contactProblem, text } from '../fields.js';
+import { contactProblem, setOf, text } from '../fields.js';
 import { LENGTH } from '../limits.js';
 import { nicknameProblem } from '../nicknameRules.js';
 import { foldEmail, normaliseSafely, tidyLine } from '../text.js';
+import { USUAL_HOURS } from '../usualHours.js';
 
 export const email = z
   .string()
@@ -27,5 +28,13 @@ const parentRole = z.enum(['asker', 'sharer']);
 
 export const signInSchema = z.object({ email, password });
 export const roleChoiceSchema = z.object({ role: parentRole, nickname });
-export const accountChangeSchema = roleChoiceSchema.partial();
+export const accountChangeSchema = roleChoiceSchema
+  .extend({
+    usualHours: setOf(z.enum(USUAL_HOURS), USUAL_HOURS.length),
+    utcOffset: z
+      .int()
+      .min(-12 * 60)
+      .max(14 * 60),
+  })
+  .partial();
 export const passwordChangeSchema = z.object({ currentPassword: password, newPassword: password });

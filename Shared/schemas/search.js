@@ -4,30 +4,18 @@ import {
   pageQuery,
   publicText,
   recordId,
-  schoolId,
-  setOf,
   text,
   topicList,
   wholeNumber,
 } from '../fields.js';
-import { LENGTH, MAX_SEARCH_SCHOOLS } from '../limits.js';
+import { LENGTH } from '../limits.js';
 import { ORDERS } from '../matching.js';
-
-/** A list in a query: "a,b", or the parameter repeated. */
-const commaList = (list) =>
-  z.preprocess(
-    (value) =>
-      String(value ?? '')
-        .split(/[\s,]+/)
-        .filter(Boolean),
-    list,
-  );
+import { FILTER_FIELDS } from '../searchFilters.js';
 
 export const searchQuery = pageQuery.extend({
-  schoolIds: commaList(setOf(schoolId, MAX_SEARCH_SCHOOLS)),
-  topics: commaList(topicList),
-  cramSchool: text(LENGTH.cramSchool),
+  ...FILTER_FIELDS,
   order: z.enum(ORDERS).default('recommended'),
+  related: z.stringbool().default(false),
 });
 
 /** The question becomes a first message, and may still be too short for one. */
@@ -37,7 +25,10 @@ export const questionSchema = z.object({
   cramSchool: text(LENGTH.cramSchool),
 });
 
-export const sharerQuery = z.object({ childId: recordId.optional() });
+export const sharerQuery = z.object({
+  childId: recordId.optional(),
+  schoolIds: FILTER_FIELDS.schoolIds,
+});
 
 export const verificationListQuery = z.object({
   cursor: wholeNumber().optional(),

@@ -9,7 +9,15 @@ import {
   topicList,
   wholeNumber,
 } from '../fields.js';
-import { CALLS_PER_DAY, GAP_MINUTES, GRADES, LENGTH, MAX_DAYS_OFF, PRICE } from '../limits.js';
+import {
+  CALLS_PER_DAY,
+  GAP_MINUTES,
+  GRADES,
+  LENGTH,
+  MAX_DAYS_OFF,
+  MAX_SAT_SCHOOLS,
+  PRICE,
+} from '../limits.js';
 import { nickname } from './accounts.js';
 
 // Every other half hour of every day: no week has more separate slots.
@@ -67,6 +75,8 @@ const childFields = {
   entryYear: wholeNumber(),
   cramSchool: publicLine(LENGTH.cramSchool),
   examClass: publicLine(LENGTH.examClass),
+  satSchoolIds: setOf(schoolId, MAX_SAT_SCHOOLS).optional(),
+  hidden: z.boolean().optional(),
 };
 
 const childSchema = z.object(childFields);

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { japanDate, joinDaysOff } from '../daysOff.js';
-import { firstFreeSlot, freeSlots, freeTimesView, judgeSlot } from '../freeTime.js';
+import { freeSlots, freeTimesView, judgeSlot } from '../freeTime.js';
+import { firstFreeFor, outlookOf } from '../matchingTimes.js';
 import { availableSlots } from '../slots.js';
 import { clockTimeOf, DAY, MINUTE, toIso, toMs } from '../time.js';
 import { USUAL_HOURS, usualHourOf } from '../usualHours.js';
@@ -126,7 +127,7 @@ test('search, the offered slots and the judgement agree, on the server and from 
     usualHours: fc.subarray(USUAL_HOURS, { maxLength: 2 }),
     askerUtcOffset: fc.constantFrom(null, 330, -480),
   });
-  const agree = (sharers, askerBusy) => {
+  const agree = (sharers, askerBusy, daysKept) => {
     const diary = { ...sharers, busy: [...sharers.calls, ...askerBusy] };
     const view = freeTimesView(diary, now);
     const offered = freeSlots(diary, now);
@@ -136,7 +137,14 @@ test('search, the offered slots and the judgement agree, on the server and from 
     );
     assert.deepEqual(judgedFree.map(toIso), view.free);
     const first = offered.find(({ usual }) => usual);
-    assert.equal(firstFreeSlot(diary, now), first ? toMs(first.slotAt) : null);
+    const own = { ...sharers, busy: sharers.calls };
+    const listing = { diary: own, outlook: outlookOf(own, now - daysKept * DAY) };
+    const asker = {
+      usualHours: diary.usualHours,
+      utcOffset: diary.askerUtcOffset,
+      busy: askerBusy,
+    };
+    assert.equal(firstFreeFor(asker, now)(listing), first ? toMs(first.slotAt) : null);
   };
-  fc.assert(fc.property(anyDiary, instants, agree), { seed: 14, numRuns: 100 });
+  fc.assert(fc.property(anyDiary, instants, fc.nat(9), agree), { seed: 14, numRuns: 100 });
 });

@@ -1,4 +1,5 @@
 import { dropSignals } from './dropSignals.js';
 import { reshapeCalls } from './reshapeCalls.js';
+import { weighRepeatReviews } from './weighRepeatReviews.js';
 
-export default [dropSignals, reshapeCalls];
+export default [dropSignals, reshapeCalls, weighRepeatReviews];

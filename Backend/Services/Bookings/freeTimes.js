@@ -16,7 +16,7 @@ const otherBookings = async ({ participants, id }, now) =>
   (await bookingsFromToday(participants, now)).filter(({ requestId }) => requestId !== id);
 
 /** The two people's diary. The sharer's clock is told only in a thread. */
-export async function readDiary(thread, now) {
+async function readDiary(thread, now) {
   const { id, sharerId, participants } = thread;
   const bookings = await otherBookings(thread, now);
   const profile = await SharerProfile.findById(

@@ -7,6 +7,8 @@ export const childView = (child) => ({
   entryYear: child.entryYear,
   cramSchool: child.cramSchool,
   examClass: child.examClass,
+  satSchoolIds: child.satSchoolIds ?? [],
+  hidden: child.hidden ?? false,
   proofImageRef: child.proofImageRef,
   verification: child.verification,
   rejectReason: child.rejectReason,

@@ -59,6 +59,9 @@ export const registerChild = (context, actor, input) =>
     return Child.add({ ...input, sharerId: actor.id, gradeYear: schoolYear(now), createdAt: now });
   });
 
+/** What is no part of verification, and so can change while an operator is looking. */
+const UNVERIFIED = ['satSchoolIds', 'hidden'];
+
 /** Another school or grade is no longer what the operator decided on, so it is reviewed again. */
 export const updateChild = (context, actor, childId, input) =>
   asSharer(context, actor, async () => {
@@ -68,6 +71,8 @@ export const updateChild = (context, actor, childId, input) =>
 
     const now = context.clock.now();
     const changes = Object.fromEntries(changed);
+    if (changed.every(([name]) => UNVERIFIED.includes(name)))
+      return Child.change({ _id: child.id }, changes);
     if ('entryYear' in changes) requireEntryYear(changes.entryYear, now);
     if (changes.grade) changes.gradeYear = schoolYear(now);
     if (changes.grade || changes.schoolId) {

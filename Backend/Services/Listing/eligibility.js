@@ -4,7 +4,8 @@ export const isListed = ({ user, profile, child }) =>
   !user.deleted &&
   !user.suspended &&
   child.verification === 'approved' &&
-  !child.archived;
+  !child.archived &&
+  !child.hidden;
 
 /** A sharer's listed children, one for each school: of siblings there, the latest to enter. */
 export function listedChildren({ user, profile, children }) {

@@ -3,13 +3,16 @@ import SharerProfile from '../../Models/SharerProfile.js';
 import User from '../../Models/User.js';
 import { announce } from '../../utils/database/invalidations.js';
 import { atomically } from '../../utils/database/transactions.js';
-import { tellOfArrival } from './arrivals.js';
+import { noteDeparture, tellOfArrival } from './arrivals.js';
 import { listedChildren } from './eligibility.js';
 
 /** Enough for a change that cannot list or unlist a sharer: to their bookings or their record. */
 export const rankingChanged = (sharerId) => announce('sharer', { sharerId });
 
-/** Call it, in the same transaction, after any change to what search knows of a sharer. */
+/** For a request that was opened or answered: its sharer's backlog, and the mark on its asker's cards. */
+export const requestChanged = ({ askerId, sharerId }) => announce('request', { askerId, sharerId });
+
+/** Call it, in the same transaction, after a change that may list or unlist a sharer. */
 export const sharerChanged = (context, sharerId) =>
   atomically(async () => {
     await rankingChanged(sharerId);
@@ -22,8 +25,12 @@ export const sharerChanged = (context, sharerId) =>
     const before = profile.listedSchoolIds ?? [];
     if (String(schoolIds) === String(before)) return;
 
-    await SharerProfile.updateOne({ _id: sharerId }, { listedSchoolIds: schoolIds });
+    const leftSchoolsAt = { ...profile.leftSchoolsAt };
+    for (const schoolId of before.filter((id) => !schoolIds.includes(id))) {
+      leftSchoolsAt[schoolId] = await noteDeparture(context, { sharerId, schoolId });
+    }
+    await SharerProfile.updateOne({ _id: sharerId }, { listedSchoolIds: schoolIds, leftSchoolsAt });
     for (const schoolId of schoolIds.filter((id) => !before.includes(id))) {
-      await tellOfArrival(context, sharerId, schoolId);
+      await tellOfArrival(context, { sharerId, schoolId, savedAfter: leftSchoolsAt[schoolId] });
     }
   });

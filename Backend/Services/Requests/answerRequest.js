@@ -12,13 +12,14 @@ import { atomically } from '../../utils/database/transactions.js';
 import { bookProposal } from '../Bookings/proposals.js';
 import { appendCard } from '../Threads/appendMessage.js';
 import { notify } from '../Notices/notify.js';
-import { rankingChanged } from '../Listing/sharerChanged.js';
+import { requestChanged } from '../Listing/sharerChanged.js';
 import { lockOwnThread } from '../Threads/ownRequest.js';
 
 /** Takes an open request through a transition, leaving a card. `byId` is null for the server. */
 export async function transitionRequest(context, request, action, { byId = null, changes } = {}) {
   const status = REQUEST_TRANSITIONS[action].to;
   const changed = await Request.change({ _id: request.id }, { ...changes, status });
+  await requestChanged(request);
   await appendCard(context, changed, byId, { type: `request_${status}` });
   for (const userId of request.participants.filter((id) => id !== byId)) {
     await notify(context, userId, {
@@ -30,11 +31,9 @@ export async function transitionRequest(context, request, action, { byId = null,
   return changed;
 }
 
-/** Search favours sharers who answer. */
-async function tally(sharerId, counter) {
-  await SharerProfile.updateOne({ _id: sharerId }, { $inc: { [counter]: 1 } });
-  await rankingChanged(sharerId);
-}
+/** Search favours sharers who answer. It hears of this with the request's transition. */
+const tally = (sharerId, counter) =>
+  SharerProfile.updateOne({ _id: sharerId }, { $inc: { [counter]: 1 } });
 
 const act = (context, actor, requestId, action, changes) =>
   atomically(async () => {

@@ -13,6 +13,7 @@ import { requireFreeSlot } from '../Bookings/freeTimes.js';
 import { appendMessages } from '../Threads/appendMessage.js';
 import { activeFrom } from '../Threads/threadSummaries.js';
 import { notify } from '../Notices/notify.js';
+import { requestChanged } from '../Listing/sharerChanged.js';
 import { visibleSharer } from '../Listing/visibleSharer.js';
 
 /** The asker's open requests, and their accepted ones to this sharer, each with its `booking`. */
@@ -62,6 +63,7 @@ export const createRequest = (context, actor, input) =>
       expiresAt: now + REQUEST_LIFETIME,
       activeUntil: activeFrom(now),
     });
+    await requestChanged(request);
     await appendMessages(context, request, [
       { senderId: actor.id, kind: 'text', body: message },
       ...slots.map((slotAt) => ({ senderId: actor.id, kind: 'proposal', slotAt })),

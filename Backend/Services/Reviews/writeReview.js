@@ -1,5 +1,6 @@
 import { canReview } from '#shared/bookingLifecycle.js';
 import { Refusal } from '#shared/errors.js';
+import { addRepeats, repeatsIn } from '#shared/matchingRatings.js';
 import { roleIn } from '#shared/requestLifecycle.js';
 import Booking from '../../Models/Booking.js';
 import Review from '../../Models/Review.js';
@@ -20,6 +21,12 @@ function tally({ ratingAvg, ratingCount }, { stars, topics }) {
   return { ratingAvg: sum / (ratingCount + 1), $inc };
 }
 
+/** The profile's `repeatRatings`, now that an asker has added `review` to their `earlier` ones. */
+function repeatsWith({ repeatRatings = {} }, earlier, review) {
+  const ofOtherAskers = addRepeats(repeatRatings, repeatsIn(earlier), -1);
+  return addRepeats(ofOtherAskers, repeatsIn([...earlier, review]));
+}
+
 /** Rates a completed call. A repeat of the same review gives the first one, and counts once. */
 export const writeReview = (context, actor, bookingId, { stars, comment }) =>
   atomically(async () => {
@@ -34,6 +41,7 @@ export const writeReview = (context, actor, bookingId, { stars, comment }) =>
     if (!profile || !canReview(booking, roleIn(booking, actor.id), now)) {
       throw new Refusal('review_closed');
     }
+    const earlier = await Review.find({ askerId, sharerId }, 'stars topics');
     const review = await Review.add({
       bookingId,
       sharerId,
@@ -44,7 +52,10 @@ export const writeReview = (context, actor, bookingId, { stars, comment }) =>
       topics,
       createdAt: now,
     });
-    await SharerProfile.updateOne({ _id: sharerId }, tally(profile, review));
+    await SharerProfile.updateOne(
+      { _id: sharerId },
+      { ...tally(profile, review), repeatRatings: repeatsWith(profile, earlier, review) },
+    );
     await publishBooking(context, await Booking.change({ _id: bookingId }, { reviewed: true }));
     return review;
   });

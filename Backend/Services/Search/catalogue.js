@@ -1,37 +1,48 @@
-import { setImmediate as yieldToOtherWork } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import { SLOT_LENGTH } from '#shared/limits.js';
+import { Refusal } from '#shared/errors.js';
 import SharerProfile from '../../Models/SharerProfile.js';
 import { onInvalidation } from '../../utils/database/invalidations.js';
-import { Edition } from './Edition.js';
 import { loadListings } from './listings.js';
+import { ListingTable } from './ListingTable.js';
 
-// Chat and calls share this process, so long work is done in batches.
-const BATCH = 1000;
+// Chat and calls share this process, and get their turn while each batch is being read.
+const BATCH = 250;
 const REMEMBERED_CHANGES = 5000;
-
-/** Searches are ranked as of the coming half hour, so that one sorting serves them all till then. */
-export const rankingTime = (now) => Math.ceil(now / SLOT_LENGTH) * SLOT_LENGTH;
-
-/** Whether an edition is kept for this ranking time: a search may be paged into the next half hour. */
-export const isKept = (at, now) => Math.abs(at - rankingTime(now)) <= SLOT_LENGTH;
 
 /** Orders changes and first pages. It never stands still, and roughly agrees between processes. */
 export const stamp = () => performance.timeOrigin + performance.now();
+
+async function* everySharerInBatches() {
+  for (let last = ''; ;) {
+    const profiles = await SharerProfile.find({ _id: { $gt: last } }, '_id')
+      .sort('_id')
+      .limit(BATCH);
+    if (profiles.length === 0) return;
+    yield profiles.map(({ id }) => id);
+    last = profiles.at(-1).id;
+  }
+}
 
 /**
  * Every listing, in memory. An invalidation only marks a sharer as stale, and the next search reads them
  * again first. All changes go through one queue, so an older read never overwrites a newer one.
  */
 class Catalogue {
-  #listings = new Map();
-  #editions = new Map();
+  table = new ListingTable();
+  #clock;
+  #rowsBySharer = new Map();
   #changes = [];
+  #forgottenUntil = 0;
   #stale = new Set();
   #allStale = true;
   #loaded = false;
   #queue = pLimit(1);
   #reading = null;
+  #readingHasBegun = true;
+
+  constructor(clock) {
+    this.#clock = clock;
+  }
 
   markStale(sharerId) {
     this.#stale.add(sharerId);
@@ -41,51 +52,60 @@ class Catalogue {
     this.#allStale = true;
   }
 
-  listingsOf(sharerId) {
-    return this.#listings.get(sharerId) ?? [];
+  /** Resolves once every change so far is taken in. What could not be read stays stale. */
+  upToDate() {
+    // A reading that has yet to begin will see enough, so waiting searches share it.
+    if ((this.#allStale || this.#stale.size > 0) && this.#readingHasBegun) {
+      this.#readingHasBegun = false;
+      this.#reading = this.#queue(() => this.#catchUp());
+    }
+    return this.#reading;
   }
 
-  listingsOfAll(sharerIds) {
-    return [...sharerIds].flatMap((id) => this.listingsOf(id));
+  #rowsOf(sharerId) {
+    return this.#rowsBySharer.get(sharerId) ?? [];
   }
 
-  /** A Map from each sharer who has changed since a `stamp` to the listings that they had then. */
-  changedSince(since) {
+  /** The present listing of the sharer and school in a row, if they still have one. */
+  presentListing(row) {
+    const { sharerId, child } = this.table.listingAt(row);
+    return this.#rowsOf(sharerId)
+      .map((present) => this.table.listingAt(present))
+      .find((listing) => listing.child.schoolId === child.schoolId);
+  }
+
+  /** Flags the rows that someone does not see: retired ones, and those of `hiddenPeople`. */
+  goneFor(hiddenPeople) {
+    const gone = this.table.goneRows();
+    for (const id of hiddenPeople) for (const row of this.#rowsOf(id)) gone[row] = 1;
+    return gone;
+  }
+
+  /** Puts `gone` back to the rows that sharers had at a `stamp`, keeping those that are `stillWanted`. */
+  rewind(gone, since, stillWanted) {
+    if (since < this.#forgottenUntil) throw new Refusal('search_expired');
     const from = this.#changes.findLastIndex(({ at }) => at <= since) + 1;
     const newestFirst = this.#changes.slice(from).reverse();
-    return new Map(newestFirst.map(({ sharerId, before }) => [sharerId, before]));
-  }
-
-  /** Gives `read(edition)` for the ranking time `at`, with every change so far taken in. */
-  consult(at, now, read) {
-    const earlierReading = this.#reading;
-    // The caller hears of a failure. What could not be read stays stale for the next one.
-    return this.#queue(async () => {
-      for (const old of this.#editions.keys()) if (!isKept(old, now)) this.#editions.delete(old);
-      if (this.#allStale || this.#stale.size > 0) {
-        // A reading begun since this call has seen enough, so waiting searches share its outcome.
-        if (this.#reading === earlierReading) this.#reading = this.#catchUp();
-        await this.#reading;
-      }
-      return read(this.#editions.get(at) ?? (await this.#buildEdition(at)));
-    });
+    for (const [sharerId, before] of new Map(
+      newestFirst.map((one) => [one.sharerId, one.before]),
+    )) {
+      for (const row of this.#rowsOf(sharerId)) gone[row] = 1;
+      for (const row of before) gone[row] = Number(!stillWanted(row));
+    }
   }
 
   async #catchUp() {
+    this.#readingHasBegun = true;
     const [all, stale] = [this.#allStale, this.#stale];
     [this.#allStale, this.#stale] = [false, new Set()];
     try {
-      const everyone = all ? await SharerProfile.find({}, '_id') : [];
-      for (const { id } of everyone) stale.add(id);
-      for (const id of all ? this.#listings.keys() : []) stale.add(id);
-      const ids = [...stale];
-      // Sorting again is quicker than moving so many, one by one.
-      if (ids.length > BATCH) this.#editions.clear();
-      for (let from = 0; from < ids.length; from += BATCH) {
-        const loaded = await loadListings(ids.slice(from, from + BATCH));
-        for (const [sharerId, listings] of loaded) this.#replace(sharerId, listings);
+      const unread = new Set([...stale, ...(all ? this.#rowsBySharer.keys() : [])]);
+      for await (const ids of all ? everySharerInBatches() : []) {
+        await this.#read(ids);
+        for (const id of ids) unread.delete(id);
       }
-      this.#changes.splice(0, this.#changes.length - REMEMBERED_CHANGES);
+      const ids = [...unread];
+      while (ids.length > 0) await this.#read(ids.splice(0, BATCH));
       this.#loaded = true;
     } catch (error) {
       this.#allStale ||= all;
@@ -94,37 +114,35 @@ class Catalogue {
     }
   }
 
-  #replace(sharerId, listings) {
-    const before = this.listingsOf(sharerId);
-    if (before.length + listings.length === 0) return;
-    for (const edition of this.#editions.values()) {
-      for (const listing of before) edition.remove(listing);
-      for (const listing of listings) edition.add(listing);
+  async #read(ids) {
+    const loaded = await loadListings(ids, this.#clock.now());
+    for (const [sharerId, listings] of loaded) this.#replace(sharerId, listings);
+    const remembered = this.#loaded ? REMEMBERED_CHANGES : 0;
+    for (const { at, before } of this.#changes.splice(0, this.#changes.length - remembered)) {
+      for (const row of before) this.table.vacate(row);
+      if (this.#loaded) this.#forgottenUntil = at;
     }
-    if (listings.length > 0) this.#listings.set(sharerId, listings);
-    else this.#listings.delete(sharerId);
-    if (this.#loaded) this.#changes.push({ at: stamp(), sharerId, before });
   }
 
-  async #buildEdition(at) {
-    const edition = new Edition(at);
-    let done = 0;
-    for (const listings of this.#listings.values()) {
-      for (const listing of listings) edition.add(listing);
-      done += 1;
-      if (done % BATCH === 0) await yieldToOtherWork();
-    }
-    this.#editions.set(at, edition);
-    return edition;
+  #replace(sharerId, listings) {
+    const before = this.#rowsOf(sharerId);
+    if (before.length + listings.length === 0) return;
+    for (const row of before) this.table.retire(row);
+    const rows = listings.map((listing) => this.table.add(listing));
+    if (rows.length > 0) this.#rowsBySharer.set(sharerId, rows);
+    else this.#rowsBySharer.delete(sharerId);
+    this.#changes.push({ at: stamp(), sharerId, before });
   }
 }
 
 /** Starts loading at once, without holding up the start. A search that comes sooner waits for it. */
 export function openCatalogue({ clock }) {
-  const catalogue = new Catalogue();
-  onInvalidation('sharer', ({ sharerId }) => catalogue.markStale(sharerId));
+  const catalogue = new Catalogue(clock);
+  for (const topic of ['sharer', 'request']) {
+    onInvalidation(topic, ({ sharerId }) => catalogue.markStale(sharerId));
+  }
   onInvalidation('reset', () => catalogue.markAllStale());
-  const now = clock.now();
-  catalogue.consult(rankingTime(now), now, () => {});
+  // If it fails, the first search tries again and reports the failure.
+  catalogue.upToDate().catch(() => {});
   return catalogue;
 }

@@ -1,22 +1,24 @@
+import { crc32 } from 'node:zlib';
 import { z } from 'zod';
 import { Refusal } from '#shared/errors.js';
 import { recordId } from '#shared/fields.js';
 import { SLOT_LENGTH } from '#shared/limits.js';
-import { isKept } from './catalogue.js';
+
+/** Searches are ranked as of the coming half hour, so that they share their measures till then. */
+export const rankingTime = (now) => Math.ceil(now / SLOT_LENGTH) * SLOT_LENGTH;
 
 const cursorSchema = z.object({
   at: z.int().multipleOf(SLOT_LENGTH),
   since: z.number(),
-  after: z.object({
-    coversAll: z.boolean(),
-    lead: z.number(),
-    score: z.int(),
-    turn: z.int(),
-    id: recordId,
-  }),
+  basis: z.int(),
+  after: z.object({ group: z.string(), rank: z.array(z.int()), id: recordId }),
 });
 
-/** The search's ranking time, the `stamp` of its first page, and the rank of its last result. */
+/** Differs between two rankings whose ranks cannot be compared, as when the asker's hours changed. */
+export const basisOf = (ranking) =>
+  crc32(ranking.map(({ measures }) => measures.map(({ key }) => key)).join(';'));
+
+/** The search's ranking time, the `stamp` of its first page, its basis, and its last result. */
 export const writeCursor = (position) =>
   Buffer.from(JSON.stringify(position)).toString('base64url');
 
@@ -27,6 +29,6 @@ export function readCursor(cursor, now) {
   } catch {
     throw new Refusal('invalid_input', { fields: { cursor: 'invalid' } });
   }
-  if (!isKept(position.at, now)) throw new Refusal('search_expired');
+  if (Math.abs(position.at - rankingTime(now)) > SLOT_LENGTH) throw new Refusal('search_expired');
   return position;
 }

@@ -1,9 +1,25 @@
-import { rankOf } from '#shared/matching.js';
-import { rankingTime, stamp } from './catalogue.js';
-import { cramKeyOf } from './listings.js';
-import { readCursor, writeCursor } from './searchCursor.js';
-import { sharerCard } from './sharerCard.js';
-import { countResults, topRanked } from './topRanked.js';
+import { Refusal } from '#shared/errors.js';
+import { rankingOf, sumFor } from '#shared/matching.js';
+import { testsOf } from '#shared/searchFilters.js';
+import { USUAL_HOURS } from '#shared/usualHours.js';
+import { stamp } from './catalogue.js';
+import { findResults } from './findResults.js';
+import { cramKeysOf } from './listings.js';
+import { basisOf, rankingTime, readCursor, writeCursor } from './searchCursor.js';
+import { cardMaker } from './sharerCard.js';
+
+/** A Search (Shared/matching.js). The usual hours are the account's unless the query has some. */
+export function toSearch(query, asker, at) {
+  const hours = query.usualHours.length > 0 ? query.usualHours : asker.usualHours;
+  return {
+    ...query,
+    usualHours: USUAL_HOURS.filter((name) => hours.includes(name)),
+    cramKeys: cramKeysOf(query.cramSchool),
+    utcOffset: asker.utcOffset,
+    busy: asker.busy,
+    at,
+  };
+}
 
 /**
  * A page of cards. Someone who has changed since the first page keeps the place that they had then,
@@ -11,37 +27,56 @@ import { countResults, topRanked } from './topRanked.js';
  */
 export async function searchSharers(context, actor, query) {
   const { catalogue } = context;
-  const { schoolIds, topics, order, limit } = query;
-  const search = { schoolIds, topics, order, cramKey: cramKeyOf(query.cramSchool) };
   const now = context.clock.now();
-  const position = query.cursor ? readCursor(query.cursor, now) : { at: rankingTime(now) };
-  const hidden = await context.hiddenFrom(actor.id);
+  const position = query.cursor ? readCursor(query.cursor, now) : null;
+  const [hidden, asker] = await Promise.all([
+    context.hiddenFrom(actor.id),
+    context.askerOf(actor.id),
+    catalogue.upToDate(),
+  ]);
+  const { at = rankingTime(now), since = stamp(), after } = position ?? {};
+  const search = toSearch(query, asker, at);
+  const ranking = rankingOf(search);
+  const tests = testsOf(search);
+  const basis = basisOf(ranking);
 
-  return catalogue.consult(position.at, now, (edition) => {
-    const { at, since = stamp(), after } = position;
-    const changed = catalogue.changedSince(since);
-    const asNow = ({ sharerId, child }) =>
-      catalogue.listingsOf(sharerId).find((one) => one.child.schoolId === child.schoolId);
-    const isStillResult = (former) => {
-      const listing = !hidden.has(former.sharerId) && asNow(former);
-      return listing && rankOf(edition.candidateOf(listing), search);
-    };
-
-    const rows = topRanked(edition, search, {
-      size: limit + 1,
-      after,
-      skip: ({ sharerId }) => hidden.has(sharerId) || changed.has(sharerId),
-      extras: [...changed.values()].flat().filter(isStillResult),
+  const gone = catalogue.goneFor(hidden);
+  if (position) {
+    if (position.basis !== basis || after.rank.length !== ranking.length)
+      throw new Refusal('search_expired');
+    catalogue.rewind(gone, since, (row) => {
+      const listing = catalogue.presentListing(row);
+      return (
+        listing && !hidden.has(listing.sharerId) && tests.every((test) => sumFor(listing, test))
+      );
     });
-    const page = rows.slice(0, limit);
-    const upToDate = (candidate) =>
-      changed.has(candidate.listing.sharerId)
-        ? edition.candidateOf(asNow(candidate.listing))
-        : candidate;
-    return {
-      items: page.map(({ candidate, rank }) => sharerCard(upToDate(candidate), search, rank)),
-      nextCursor: rows.length > limit ? writeCursor({ at, since, after: page.at(-1).rank }) : null,
-      ...countResults(edition, search, catalogue.listingsOfAll(hidden)),
-    };
-  });
+  }
+  const size = query.limit + 1;
+  const { results, counts } = findResults(
+    catalogue.table,
+    { search, tests, ranking },
+    { gone, size, after },
+  );
+
+  const cardOf = cardMaker(search, asker, now);
+  const page = results.slice(0, query.limit);
+  const { row: _row, ...last } = page.at(-1) ?? {};
+  return {
+    items: page.map(({ row, group }) => cardOf(catalogue.presentListing(row), group)),
+    nextCursor: results.length === size ? writeCursor({ at, since, basis, after: last }) : null,
+    ...counts,
+  };
+}
+
+/** How many sharers the actor would find at each of these schools, or at each that has any. */
+export async function countSharers(context, actor, schoolIds) {
+  const { catalogue } = context;
+  const [hidden] = await Promise.all([context.hiddenFrom(actor.id), catalogue.upToDate()]);
+  const gone = catalogue.goneFor(hidden);
+  const counts = (schoolIds ?? catalogue.table.schoolIds()).map((schoolId) => ({
+    schoolId,
+    sharerCount: catalogue.table.rowsOf('attends', schoolId).filter((row) => !gone[row]).length,
+  }));
+  const items = schoolIds ? counts : counts.filter(({ sharerCount }) => sharerCount > 0);
+  return { items, nextCursor: null };
 }

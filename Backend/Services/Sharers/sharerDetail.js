@@ -1,33 +1,43 @@
-import { candidateAt } from '#shared/matching.js';
-import { isUnderWay } from '#shared/requestLifecycle.js';
+import { freeSlots } from '#shared/freeTime.js';
+import { NO_FILTERS } from '#shared/searchFilters.js';
 import { DAY, toMs } from '#shared/time.js';
-import { freeTimes } from '../Bookings/freeTimes.js';
-import { threadsLimitingRequest } from '../Requests/createRequest.js';
+import { bookingsFromToday } from '../Listing/diaries.js';
 import { isListed } from '../Listing/eligibility.js';
 import { visibleSharer } from '../Listing/visibleSharer.js';
+import { readAsker } from '../Search/askers.js';
 import { toListing } from '../Search/listings.js';
-import { listingView, reasonViews } from '../Search/sharerCard.js';
+import { toSearch } from '../Search/searchSharers.js';
+import { cardMaker } from '../Search/sharerCard.js';
 
 const FREE_TIMES_SPAN = 7 * DAY;
-const PLAIN_SEARCH = { topics: [], order: 'recommended' };
 
-export async function sharerDetail(context, actor, sharerId, { childId }) {
+const firstWeekOf = (slots) =>
+  slots
+    .map(({ slotAt }) => slotAt)
+    .filter((slotAt) => toMs(slotAt) - toMs(slots[0].slotAt) < FREE_TIMES_SPAN);
+
+/** `schoolIds` are those searched for, which alone are named among the exams that the child sat. */
+export async function sharerDetail(context, actor, sharerId, { childId, schoolIds }) {
   const now = context.clock.now();
   const sharer = await visibleSharer(actor, sharerId, childId);
-  const [{ free, taken }, threads] = await Promise.all([
-    freeTimes({ sharerId, participants: [actor.id, sharerId] }, now),
-    threadsLimitingRequest(actor.id, sharerId),
+  const [asker, bookings] = await Promise.all([
+    readAsker(actor.id, now),
+    bookingsFromToday([sharerId], now),
   ]);
   const { profile, child } = sharer;
-  const listing = toListing({ ...sharer, busy: taken });
-  const underWay = threads.find((one) => one.sharerId === sharerId && isUnderWay(one, now));
+  const listing = toListing({ ...sharer, bookings }, now);
+  const search = toSearch({ ...NO_FILTERS, schoolIds }, asker, now);
+  const { coversAll: _all, mentions: _mentions, ...card } = cardMaker(search, asker, now)(listing);
+  const { usualHours, utcOffset: askerUtcOffset } = asker;
+  const busy = [...listing.diary.busy, ...asker.busy];
+  const free = freeSlots({ ...listing.diary, busy, usualHours, askerUtcOffset }, now);
   return {
-    ...listingView(listing),
+    ...card,
     intro: profile.intro,
     starCounts: [1, 2, 3, 4, 5].map((stars) => profile.starCounts?.[stars] ?? 0),
-    reasons: child ? reasonViews(candidateAt(listing, now), PLAIN_SEARCH) : [],
-    freeTimes: free.filter((slotAt) => toMs(slotAt) - toMs(free[0]) < FREE_TIMES_SPAN),
+    freeTimes: firstWeekOf(free),
+    usualFreeTimes: firstWeekOf(free.filter(({ usual }) => usual)),
     listed: Boolean(child) && isListed(sharer),
-    requestId: underWay?.id ?? null,
+    requestId: card.contact && card.contact.state !== 'talked' ? card.contact.requestId : null,
   };
 }

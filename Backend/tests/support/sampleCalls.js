@@ -87,8 +87,22 @@ function sharerCalls({ server, asker, sharer, completed, child, jpeg }) {
     'get /payouts': [anyMember(200), { sides: [completed.sharer, asker], query: PAGE }],
     'get /sharers': [
       anyMember(200),
-      { query: { ...search, order: 'recommended', limit: '5', cursor: '' } },
+      {
+        query: {
+          ...search,
+          prefectures: '東京都',
+          types: 'boys',
+          words: '帰国生',
+          usualHours: 'weekday_evening',
+          onlyUsualHours: 'true',
+          related: 'true',
+          order: 'recommended',
+          limit: '5',
+          cursor: '',
+        },
+      },
     ],
+    'get /sharer-counts': [anyMember(200)],
     'get /sharers/:id': [anyMember(200), { ...ofSharer, query: { childId: sharer.childId } }],
     'get /sharers/:id/reviews': [anyMember(200), { ...ofSharer, query: { ...PAGE, cursor: '9' } }],
     'get /sharers/:id/free-times': [anyMember(200), ofSharer],

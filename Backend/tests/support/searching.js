@@ -1,8 +1,12 @@
-import { schoolYear, clockTimeOf } from '#shared/time.js';
+import { japanDate } from '#shared/daysOff.js';
+import { clockTimeOf, DAY, japanDayStart, MINUTE, schoolYear } from '#shared/time.js';
 import { SCHOOLS } from '#shared/schools.js';
 import { TOPICS } from '#shared/topics.js';
+import { USUAL_HOURS } from '#shared/usualHours.js';
+import Booking from '../../Models/Booking.js';
 import Child from '../../Models/Child.js';
 import { newId } from '../../Models/defineModel.js';
+import Request from '../../Models/Request.js';
 import SharerProfile from '../../Models/SharerProfile.js';
 import User from '../../Models/User.js';
 
@@ -13,7 +17,30 @@ export const CRAM_SCHOOLS = [
   '四谷大塚',
   '早稲田アカデミー',
   '浜学園',
+  '日能研→SAPIX',
+  'なし',
   '',
+];
+
+export const INTRO_WORDS = [
+  '帰国生',
+  '吹奏楽',
+  '共働き',
+  '寮',
+  '留学',
+  '水泳',
+  '英検',
+  '書道',
+  '天文',
+  '双子',
+];
+
+const PLAIN_LINES = [
+  '受験と学校生活についてお話しします。',
+  '六年生の秋に志望校を決め、過去問は十年分を解きました。',
+  '入学してからの宿題の量や、先生方との距離の近さに驚いています。',
+  '説明会では分からなかったことを、できるだけ率直にお伝えします。',
+  'どうぞお気軽にご相談ください。',
 ];
 
 /** Repeatable made-up sharers and searches. A few schools draw most of both. */
@@ -40,7 +67,50 @@ export function createSampler(seed, schools = SCHOOLS) {
     return { ratingCount, ratingAvg: sum / Math.max(1, ratingCount), topicRatings };
   }
 
-  function profile() {
+  const intro = () =>
+    [
+      ...some(PLAIN_LINES, 0.7),
+      ...some(INTRO_WORDS, 0.05).map((word) => `${word}のこともお話しできます。`),
+    ].join('');
+
+  function limits(now) {
+    const from = now + below(20) * DAY;
+    const daysOff = [{ from: japanDate(from), to: japanDate(from + below(15) * DAY) }];
+    return {
+      daysOff: random() < 0.15 ? daysOff : [],
+      maxCallsPerDay: pick([null, null, 1, 2]),
+      gapMinutes: pick([0, 0, 15, 30]),
+    };
+  }
+
+  /** Three in ten people have calls in the coming week, most of them in the evening. */
+  function bookings(userId, now) {
+    return Array.from({ length: random() < 0.3 ? 1 + below(3) : 0 }, () => ({
+      _id: newId(),
+      participants: [newId(), userId],
+      status: 'scheduled',
+      startAt: new Date(japanDayStart(now) + (1 + below(7)) * DAY + (34 + below(12)) * 30 * MINUTE),
+    }));
+  }
+
+  function openRequests(sharerId, now) {
+    return Array.from({ length: random() < 0.1 ? 1 + below(5) : 0 }, () => {
+      const [_id, askerId] = [newId(), newId()];
+      const people = { askerId, sharerId, participants: [askerId, sharerId] };
+      return { _id, clientId: _id, ...people, status: 'open', expiresAt: new Date(now + 99 * DAY) };
+    });
+  }
+
+  const usualHours = () =>
+    pick([
+      [],
+      [],
+      ['weekday_evening'],
+      ['weekday_evening', 'weekend_daytime'],
+      some(USUAL_HOURS, 0.3),
+    ]);
+
+  function profile(now) {
     const tags = [...new Set([pick(TOPICS), ...some(TOPICS, 0.35)])];
     const rated = ratings(tags);
     const availability = some([0, 1, 2, 3, 4, 5, 6], 0.4).map((weekday) => {
@@ -49,21 +119,33 @@ export function createSampler(seed, schools = SCHOOLS) {
     });
     const callCount = rated.ratingCount + below(3);
     const requests = { answeredCount: callCount + below(3), expiredCount: below(2) * below(6) };
-    return { tags, pricePer30: 500 * below(21), availability, callCount, ...rated, ...requests };
+    const time = { availability, ...limits(now) };
+    return {
+      intro: intro(),
+      tags,
+      pricePer30: 500 * below(21),
+      callCount,
+      ...time,
+      ...rated,
+      ...requests,
+    };
   }
 
-  /** The three records of one sharer, as they are stored. */
+  /** The records of one sharer, as they are stored. */
   function sharer(now) {
     const _id = newId();
     const grade = 1 + below(3);
     const createdAt = new Date(now);
     return {
       user: { _id, nickname: `見本の保護者${below(1000)}`, roles: ['sharer'], createdAt },
-      profile: { _id, intro: '受験と学校生活についてお話しします。', active: true, ...profile() },
+      profile: { _id, active: true, ...profile(now) },
+      bookings: bookings(_id, now),
+      requests: openRequests(_id, now),
       child: {
         _id: newId(),
         sharerId: _id,
         schoolId: schoolId(),
+        satSchoolIds: [...new Set(Array.from({ length: below(2) * below(6) }, schoolId))],
         grade,
         gradeYear: schoolYear(now),
         entryYear: schoolYear(now) - grade + 1,
@@ -74,14 +156,22 @@ export function createSampler(seed, schools = SCHOOLS) {
       },
     };
   }
-  return { random, below, pick, some, schoolId, profile, sharer };
+  return { random, below, pick, some, schoolId, usualHours, bookings, profile, sharer };
 }
 
 /** Stores sampled sharers in bulk. A running server hears nothing of it. */
 export function storeSharers(sharers, database = User.db) {
   const store = (model, part) =>
-    database.collection(model.collection.name).insertMany(sharers.map((sharer) => sharer[part]));
-  return Promise.all([store(User, 'user'), store(SharerProfile, 'profile'), store(Child, 'child')]);
+    database
+      .collection(model.collection.name)
+      .insertMany(sharers.flatMap((sharer) => sharer[part]));
+  return Promise.all([
+    store(User, 'user'),
+    store(SharerProfile, 'profile'),
+    store(Child, 'child'),
+    store(Booking, 'bookings'),
+    store(Request, 'requests'),
+  ]);
 }
 
 /** Every page of a search, as one list of cards. `betweenPages` is given the cards so far. */

@@ -18,8 +18,9 @@ function routesOf({ accounts, sharers, arranging, children, requests, bookings, 
     'GET /children': ({ user }) => page(children.filter(({ sharerId }) => sharerId === user.id)),
     'POST /children': ({ user, body }) => sharers.register(user, body),
     'POST /children/:id/proof': ({ user, id, body }) => sharers.takeProof(user, id, body),
-    'GET /sharers': ({ query }) => sharers.search(query),
-    'GET /sharers/:id': ({ user, id }) => sharers.detail(user, id),
+    'GET /sharers': ({ user, query }) => sharers.search(user, query),
+    'GET /sharer-counts': () => page(sharers.counts()),
+    'GET /sharers/:id': ({ user, id, query }) => sharers.detail(user, id, query),
 
     'POST /requests': ({ user, body }) => views.request(arranging.ask(user, body), user),
     'GET /requests': ({ user, query: { role, status } }) =>

@@ -1,10 +1,14 @@
+import { holdsTime } from '@advice/shared/bookingLifecycle.js';
 import { Refusal } from '@advice/shared/errors.js';
 import { parseInput } from '@advice/shared/fields.js';
+import { freeSlots } from '@advice/shared/freeTime.js';
+import { introLines } from '@advice/shared/introWords.js';
 import { PROOF_MAX_BYTES } from '@advice/shared/limits.js';
 import { imageKind, SIGNATURE_BYTES } from '@advice/shared/proofImage.js';
 import { isUnderWay } from '@advice/shared/requestLifecycle.js';
-import { searchQuery } from '@advice/shared/schemas/search.js';
+import { searchQuery, sharerQuery } from '@advice/shared/schemas/search.js';
 import { newChildSchema } from '@advice/shared/schemas/sharers.js';
+import { groupsOf } from '@advice/shared/searchFilters.js';
 import { schoolYear, toIso } from '@advice/shared/time.js';
 
 const EVENINGS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
@@ -14,11 +18,13 @@ const EVENINGS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
 }));
 
 export function createSharers(world) {
-  const { users, profiles, children, requests, newId, now } = world;
+  const { users, profiles, children, requests, bookings, newId, now } = world;
 
   function register(user, input) {
     const { clientId: _clientId, ...details } = parseInput(newChildSchema, input);
     children.push({
+      satSchoolIds: [],
+      hidden: false,
       ...details,
       id: newId(),
       sharerId: user.id,
@@ -62,7 +68,7 @@ export function createSharers(world) {
   /** The children that askers can ask about, each with its parent's profile. */
   const listings = () =>
     children
-      .filter(({ verification }) => verification === 'approved')
+      .filter(({ verification, hidden }) => verification === 'approved' && !hidden)
       .map((child) => ({ child, profile: profiles.find((one) => one.userId === child.sharerId) }));
 
   function listed(isWanted) {
@@ -71,9 +77,22 @@ export function createSharers(world) {
     return listing;
   }
 
+  const slotsWith = (user, sharerId) =>
+    freeSlots(world.arranging.freeTimes({ askerId: user.id, sharerId }), now());
+
+  function contactWith(user, sharerId) {
+    const isTheirs = (one) => one.askerId === user.id && one.sharerId === sharerId;
+    const thread = requests.find((one) => isTheirs(one) && isUnderWay(one, now()));
+    if (!thread) return null;
+    const isBooked = bookings.some((one) => one.requestId === thread.id && holdsTime(one));
+    return { state: isBooked ? 'booked' : 'asked', requestId: thread.id };
+  }
+
   /** Nobody here has been rated, and ranking and its reasons are left to the real server. */
-  function card({ child, profile: { userId, tags, pricePer30 } }) {
+  function card(user, { child, profile: { userId, tags, pricePer30, intro } }, schoolIds) {
     const { id, schoolId, grade, entryYear, cramSchool } = child;
+    const slots = slotsWith(user, userId);
+    const next = slots.find(({ usual }) => usual) ?? slots[0];
     return {
       id: userId,
       nickname: users.find((one) => one.id === userId).nickname,
@@ -83,31 +102,63 @@ export function createSharers(world) {
       ratingCount: 0,
       callCount: 0,
       child: { id, schoolId, grade, entryYear, cramSchool, verified: true },
+      satSchoolIds: schoolIds.filter((one) => child.satSchoolIds.includes(one)),
+      introLine: introLines(intro)[0] ?? '',
+      nextFreeAt: next?.slotAt ?? null,
+      sharesHours: user.usualHours.length > 0 && Boolean(next?.usual),
+      contact: contactWith(user, userId),
       reasons: [],
     };
   }
 
-  /** By school alone. */
-  function search(query) {
-    const { schoolIds } = parseInput(searchQuery, query);
-    const items = listings()
-      .filter(({ child }) => schoolIds.length === 0 || schoolIds.includes(child.schoolId))
-      .map((listing) => ({ ...card(listing), coversAll: true }));
-    return { items, nextCursor: null, total: items.length, anyTopic: items.length };
+  const sharerCountAt = (id) => listings().filter(({ child }) => child.schoolId === id).length;
+
+  const counts = () =>
+    [...new Set(listings().map(({ child }) => child.schoolId))].map((schoolId) => ({
+      schoolId,
+      sharerCount: sharerCountAt(schoolId),
+    }));
+
+  /** By school, prefecture and type alone. */
+  function search(user, query) {
+    const filters = parseInput(searchQuery, query);
+    const found = new Map();
+    for (const { group, relation, schoolIds } of groupsOf(filters)) {
+      for (const listing of listings().filter(({ child }) => !found.has(child))) {
+        const { child } = listing;
+        const theirs = relation === 'sat' ? child.satSchoolIds : [child.schoolId];
+        if (schoolIds && !theirs.some((id) => schoolIds.includes(id))) continue;
+        found.set(child, {
+          ...card(user, listing, filters.schoolIds),
+          group,
+          coversAll: true,
+          mentions: [],
+        });
+      }
+    }
+    const items = [...found.values()];
+    const totals = (total) => ({ total, anyTopic: total, anyHours: total });
+    const schools = filters.schoolIds.map((schoolId) => {
+      const sharerCount = sharerCountAt(schoolId);
+      return { schoolId, sharerCount, ...totals(sharerCount) };
+    });
+    const matches = items.filter(({ group }) => group === 'match');
+    return { items, nextCursor: null, ...totals(matches.length), schools };
   }
 
-  function detail(user, sharerId) {
+  function detail(user, sharerId, query) {
     const listing = listed((child) => child.sharerId === sharerId);
-    const isTheirs = (one) => one.askerId === user.id && one.sharerId === sharerId;
+    const slots = slotsWith(user, sharerId);
     return {
-      ...card(listing),
+      ...card(user, listing, parseInput(sharerQuery, query).schoolIds),
       intro: listing.profile.intro,
       starCounts: [0, 0, 0, 0, 0],
-      freeTimes: world.arranging.freeTimes({ askerId: user.id, sharerId }).free,
+      freeTimes: slots.map(({ slotAt }) => slotAt),
+      usualFreeTimes: slots.filter(({ usual }) => usual).map(({ slotAt }) => slotAt),
       listed: true,
-      requestId: requests.find((one) => isTheirs(one) && isUnderWay(one, now()))?.id ?? null,
+      requestId: contactWith(user, sharerId)?.requestId ?? null,
     };
   }
 
-  return { add, register, takeProof, listed, search, detail };
+  return { add, register, takeProof, listed, counts, search, detail };
 }

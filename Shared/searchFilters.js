@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { schoolId, setOf, text, topicList } from './fields.js';
+import { LENGTH, MAX_SEARCH_SCHOOLS } from './limits.js';
+import { hoursOf, topicsCovered } from './matching.js';
+import { isFreeIn } from './matchingMeasures.js';
+import { PREFECTURES } from './prefectures.js';
+import { SCHOOLS, schoolById } from './schools.js';
+import { USUAL_HOURS } from './usualHours.js';
+
+export const SCHOOL_TYPES = ['girls', 'boys', 'coed'];
+export const MAX_SEARCH_WORDS = 8;
+export const WORD_LENGTH = { min: 1, max: 40 };
+
+/** A list in a query: "a,b", or the parameter repeated. */
+const list = (items, between = /[\s,]+/) => ({
+  none: [],
+  field: z.preprocess(
+    (value) =>
+      String(value ?? '')
+        .split(between)
+        .filter((item) => item.trim()),
+    items,
+  ),
+});
+
+const listOf = (values) => list(setOf(z.enum(values), values.length));
+
+/**
+ * Each filter of a search, under the name of its query parameter.
+ * - `field` reads the parameter, and `none` is its value when it is not set.
+ * - `ofSchool` gives what a school must have among the filter's values.
+ * - `needs` gives measures, of which a result must have at least one. The reply's field named by
+ *   `countWithout` says how many results there would be without it.
+ * A filter with neither only changes the order: see matching.js.
+ */
+export const FILTERS = {
+  schoolIds: list(setOf(schoolId, MAX_SEARCH_SCHOOLS)),
+  prefectures: { ...listOf(PREFECTURES), ofSchool: (school) => school.prefecture },
+  types: { ...listOf(SCHOOL_TYPES), ofSchool: (school) => school.type },
+  topics: { ...list(topicList), needs: topicsCovered, countWithout: 'anyTopic' },
+  words: list(setOf(text(WORD_LENGTH), MAX_SEARCH_WORDS), /[,，、]/),
+  cramSchool: { none: '', field: text(LENGTH.cramSchool) },
+  usualHours: listOf(USUAL_HOURS),
+  onlyUsualHours: {
+    none: false,
+    field: z.stringbool().default(false),
+    needs: (search) =>
+      search.onlyUsualHours && search.usualHours.length > 0
+        ? [isFreeIn(hoursOf(search), search.at)]
+        : [],
+    countWithout: 'anyHours',
+  },
+};
+
+const ALL = Object.entries(FILTERS).map(([name, filter]) => ({ name, ...filter }));
+const OF_SCHOOL = ALL.filter(({ ofSchool }) => ofSchool);
+const OF_SHARER = ALL.filter(({ needs }) => needs);
+
+const byFilter = (valueOf) =>
+  Object.fromEntries(ALL.map((filter) => [filter.name, valueOf(filter)]));
+
+export const NO_FILTERS = byFilter(({ none }) => none);
+export const FILTER_FIELDS = byFilter(({ field }) => field);
+
+/** The query parameters for these filters. One that is not set is undefined. */
+export const filterParams = (filters) =>
+  byFilter(({ name }) => String(filters[name] || '') || undefined);
+
+/** A `{ name, value }` for each thing that is set. */
+export const filterChips = (filters) =>
+  ALL.flatMap(({ name }) => [filters[name] || []].flat().map((value) => ({ name, value })));
+
+export const withoutChip = (filters, { name, value }) => ({
+  ...filters,
+  [name]: Array.isArray(filters[name])
+    ? filters[name].filter((one) => one !== value)
+    : NO_FILTERS[name],
+});
+
+/** What a listing must pass to be a result: sums (matching.js), each with its `countWithout`. */
+export const testsOf = (search) =>
+  OF_SHARER.map(({ needs, countWithout }) => ({
+    measures: needs(search),
+    atLeast: 1,
+    countWithout,
+  })).filter(({ measures }) => measures.length > 0);
+
+export const COUNTS_WITHOUT = OF_SHARER.map(({ countWithout }) => countWithout);
+
+/**
+ * The ids of the schools that pass the filters on schools. Where one is not set, a school must be
+ * the same in that respect as one of `like`, if any is given.
+ */
+function schoolsPassing(search, like) {
+  const passing = OF_SCHOOL.filter(({ name }) => search[name].length > 0).reduce(
+    (schools, { name, ofSchool }) => schools.filter((one) => search[name].includes(ofSchool(one))),
+    SCHOOLS,
+  );
+  const unset = OF_SCHOOL.filter(({ name }) => search[name].length === 0);
+  const isLike = (school, model) =>
+    unset.every(({ ofSchool }) => !ofSchool(model) || ofSchool(model) === ofSchool(school));
+  return passing
+    .filter((school) => like.length === 0 || like.some((model) => isLike(school, model)))
+    .map(({ id }) => id);
+}
+
+/**
+ * The groups of results, in order, as `{ group, relation, schoolIds }`: those whose child 'attends'
+ * or 'sat' one of the schools, where null means any. A listing is in the first that it fits.
+ * Chosen schools are never narrowed by a prefecture or a type. Those say where else to look.
+ */
+export function* groupsOf(search) {
+  const { schoolIds, related } = search;
+  const isPlaced = OF_SCHOOL.some(({ name }) => search[name].length > 0);
+  if (schoolIds.length === 0) {
+    yield {
+      group: 'match',
+      relation: 'attends',
+      schoolIds: isPlaced ? schoolsPassing(search, []) : null,
+    };
+    return;
+  }
+  yield { group: 'match', relation: 'attends', schoolIds };
+  if (!related) return;
+  yield { group: 'sat_exam', relation: 'sat', schoolIds };
+  const similar = schoolsPassing(search, schoolIds.map(schoolById));
+  yield { group: 'similar', relation: 'attends', schoolIds: similar };
+}
