@@ -11,7 +11,7 @@ const DAY_FIELDS = [
   'weekdays',
   'portion',
 ];
-const MARKS = ['year', 'past', 'broad', 'repeats', 'after', 'before'];
+const MARKS = ['year', 'holiday', 'nth', 'past', 'broad', 'repeats', 'after', 'before'];
 
 const has = (term, field) => term[field] !== undefined;
 const namesDay = ({ inDays, date, weekdays }) => (inDays ?? date ?? weekdays) !== undefined;
@@ -48,22 +48,21 @@ function piecesOf(tokens) {
       const last = piece?.times.at(-1);
       const narrows = token.link === 'comma' && (!last || (last.hour === undefined && !token.part));
       const goesOn = token.link === 'tight' || token.link === 'to' || narrows;
-      if (!piece || !goesOn || (token.except && last)) open();
+      if (!piece || !goesOn || (token.except && last && token.link !== 'to')) open();
       piece.times.push(token);
       continue;
     }
     const term = piece?.day?.until ?? piece?.day;
-    const isClosed = piece?.times.length > 0 && !piece.timeFirst;
+    const isClosed = Boolean(term) && piece.times.length > 0 && !piece.timeFirst;
     // After its time, a day can still gain a week: "Tuesday at 3 next week".
-    if (
-      term &&
-      refines(term, token) &&
-      (!isClosed || (token.link === 'tight' && !namesDay(token)))
-    ) {
+    // A week can still gain its day: 「来週の夜は火曜が」.
+    const isOpen = !isClosed || (token.link === 'tight' && !(namesDay(token) && namesDay(term)));
+    if (term && isOpen && refines(term, token)) {
+      term.framed = isClosed && namesDay(token);
       absorb(term, token);
       continue;
     }
-    if (term && token.link === 'to' && !isClosed) {
+    if (term && token.link === 'to' && (!isClosed || term.framed)) {
       piece.day.until = token;
       continue;
     }
@@ -83,7 +82,12 @@ function spreadExceptions(pieces, isJapanese) {
     const neighbour = ordered[at - 1];
     if (!piece.day || !neighbour?.day || !isExcepted(neighbour.day)) return;
     const { link } = isJapanese ? neighbour : piece;
-    if (link !== 'tight' && !piece.day.broad && piece.times.length === 0) piece.day.except = true;
+    if (
+      link !== 'tight' &&
+      !piece.day.broad &&
+      (piece.times.length === 0 || (!isJapanese && link === 'or'))
+    )
+      piece.day.except = true;
   });
 }
 
@@ -113,8 +117,20 @@ function choicesOf(pieces) {
   return choices;
 }
 
+/** 「今週か来週の土曜」 is two Saturdays. */
+function spreadWeekdays(pieces) {
+  for (let at = pieces.length - 2; at >= 0; at -= 1) {
+    const { day, times } = pieces[at];
+    const next = pieces[at + 1].day;
+    const isWeekAlone =
+      day?.week !== undefined && !namesDay(day) && !day.portion && times.length === 0;
+    if (isWeekAlone && next?.week !== undefined) day.weekdays = next.weekdays;
+  }
+}
+
 export function choicesIn({ tokens, isJapanese }) {
   const pieces = piecesOf(tokens);
+  spreadWeekdays(pieces);
   spreadExceptions(pieces, isJapanese);
   return choicesOf(pieces);
 }

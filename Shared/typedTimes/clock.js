@@ -96,7 +96,9 @@ export function spansOf(tokens, scene) {
     return [marked('after') ? onwards(part[0]) : fitting(...part)];
   }
   const at = minutesOf(clock, start.half ?? guessHalf(clock, scene));
-  const within = part && at >= part[0] && at < part[1] ? part : undefined;
+  // 「夜は22時まで」 stays in the evening, while the 夕方 of 「夕方5時まで」 only reads the hour.
+  const standsAlone = words.some((one) => one.part && one.end !== clock.start);
+  const within = standsAlone && at >= part[0] && at < part[1] ? part : undefined;
   if (clock.before) return [within && at > within[0] ? fitting(within[0], at) : upTo(at)];
   if (clock.after || clock.since || (clock.from && scene.opensWindow(clock))) {
     return [within && within[1] <= 18 * HOUR ? fitting(at, within[1]) : onwards(at)];

@@ -9,6 +9,9 @@ function clock(hour, minute, half) {
   return { type: 'time', hour: Number(hour), minute: minutesOf(minute), half: said };
 }
 
+const earlier = (hour, minutes) =>
+  hour > 0 && minutes < 60 ? clock(hour - 1, 60 - minutes) : null;
+
 /** A part of the day. `half` is how it reads an hour beside it: 夜9時 is 21:00. */
 const part = (from, to, half) => () => ({ type: 'time', part: [from * 60, to * 60], half });
 const relative = (toSpoken) => () => ({ type: 'time', toSpoken });
@@ -19,6 +22,8 @@ export const CLOCK_WORDS = [
     (half, h, m, thirty) => clock(h, m ?? thirty, half),
   ],
   [/(\d\d?)(?:[:.](\d\d))? ?([ap]m)\b/, clock],
+  [/(\d\d?)時(\d\d?)分前/, (hour, minutes) => earlier(hour, minutes)],
+  [/\bquarter to (\d\d?)\b/, (hour) => earlier(hour, 15)],
   [/(\d\d?):(\d\d)(?!\d)(?:時|分)?/, clock],
   [/(\d\d?) ?(?:時(?![間代点期限])|じ(?=[半はかごでに]))(?:(半|\d\d?(?![\d/月日時:]))分?)?/, clock],
   [/(\d\d?) ?o'? ?clock/, clock],

@@ -8,6 +8,8 @@ const EVERY_DAY = [...WORKDAYS, ...WEEKEND];
 
 const KANJI_DAYS = '日月火水木金土祝';
 const KANA_DAYS = ['にち', 'げつ', 'か', 'すい', 'もく', 'きん', 'ど'];
+const KANA_DATES =
+  'ついたち ふつか みっか よっか いつか むいか なのか ようか ここのか とおか'.split(' ');
 const DAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
@@ -15,6 +17,10 @@ const MONTH =
   /jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?/;
 const DAY_NAME =
   /(?:sun|mon|tues|wednes|thurs|fri|satur)day|sun|mon|tues?|weds?|thu(?:rs?)?|fri|sat/;
+// いつか, なのか and ようか are left out, being everyday words too.
+const KANA_DATE = /ついたち|ふつか|みっか|よっか|むいか|ここのか|とおか/;
+const HOLIDAY_NAME =
+  /(元[日旦]|建国記念の?日|憲法記念日|天皇誕生日|振替休日|(?:成人|春分|昭和|みどり|こども|海|山|敬老|秋分|スポーツ|文化|勤労感謝)の日)/;
 const NTH = /st|nd|rd|th/;
 // 月 and 金 are days only where they are no part of another word.
 const NO_KANJI_BEFORE = /(?<![一-鿿\dヶケカおご])|(?<=[週時半分夜朝]|\d日|\/\d\d?)/;
@@ -46,6 +52,14 @@ export const JAPANESE_DAY_WORDS = [
     /(\d\d?)(?:日(?!ほど|くらい|ぐらい|程度|かか)|(?= ?\([日月火水木金土]))/,
     (d) => day({ date: +d }),
   ],
+  [pattern`(${KANA_DATE})`, (kana) => day({ date: KANA_DATES.indexOf(kana) + 1 })],
+  [/はつか/, fixed({ date: 20 })],
+  [/第([1-5])(?=[日月火水木金土]曜)/, (nth) => day({ nth: +nth })],
+  [/最[後終]の?(?=[日月火水木金土]曜)/, fixed({ nth: 0 })],
+  [
+    HOLIDAY_NAME,
+    (name) => day({ weekdays: [HOLIDAY], holiday: name.slice(0, name[0] === '元' ? 1 : 2) }),
+  ],
   [/(\d\d?)月/, (month) => day({ month: +month })],
   [/明々後日|明明後日|しあさって/, fixed({ inDays: 3 })],
   [/明後日|あさって/, fixed({ inDays: 2 })],
@@ -55,10 +69,11 @@ export const JAPANESE_DAY_WORDS = [
   [/前日|前の日/, fixed({ fromSpoken: -1 })],
   [/その日|同じ日|同日/, fixed({ fromSpoken: 0 })],
   [/翌週|(?:その)?次の週(?!末)/, fixed({ fromSpoken: 7 })],
-  [/(?:今週|今度の週|次の週|この週)末/, fixed({ weekdays: WEEKEND })],
+  [/(?:今週|今度の週|次の週|この週)末/, fixed({ weekdays: WEEKEND, broad: true })],
   [
     /(今|来|再来|さ来)週(末)?/,
-    (which, end) => day({ week: { 今: 0, 来: 1 }[which] ?? 2, weekdays: end && WEEKEND }),
+    (which, end) =>
+      day({ week: { 今: 0, 来: 1 }[which] ?? 2, weekdays: end && WEEKEND, broad: end && true }),
   ],
   [/らいしゅう/, fixed({ week: 1 })],
   [/(今|来|再来)月/, (which) => day({ inMonths: ['今', '来', '再来'].indexOf(which) })],
@@ -85,6 +100,10 @@ export const JAPANESE_DAY_WORDS = [
 ];
 
 export const ENGLISH_DAY_WORDS = [
+  [
+    /\b(?:a|1) week (?:from )?(today|tomorrow)/,
+    (from) => day({ inDays: from === 'today' ? 7 : 8 }),
+  ],
   [
     pattern`\byesterday|\blast (?:week(?:end)?|night|month|year|${DAY_NAME})\b`,
     fixed({ past: true }),

@@ -26,13 +26,13 @@ function calendarOf(day) {
   return { year: wall.getUTCFullYear(), month: wall.getUTCMonth() + 1, date: wall.getUTCDate() };
 }
 
-function isHoliday(day) {
+function holidayOn(day) {
   const { year, month, date } = calendarOf(day);
-  return Boolean(holidays.isHoliday(new Date(year, month - 1, date)));
+  return holidays.isHoliday(new Date(year, month - 1, date));
 }
 
 const fallsOn = (weekdays) => (day) =>
-  weekdays.includes(weekdayOf(day)) || (weekdays.includes(HOLIDAY) && isHoliday(day));
+  weekdays.includes(weekdayOf(day)) || (weekdays.includes(HOLIDAY) && holidayOn(day));
 
 export const comingDays = (today) => between(today, today + HORIZON);
 
@@ -69,7 +69,7 @@ function nextWeekdays({ weekdays, repeats, broad }, { today, monday, offered, is
   const reach =
     repeats || isHabit || monday !== undefined || weekdays.includes(HOLIDAY) ? HORIZON : 7;
   const coming = between(today, today + reach).filter(fallsOn(weekdays));
-  if (monday !== undefined && !repeats) {
+  if (monday !== undefined && (broad || !repeats)) {
     const inWeek = coming.filter((day) => mondayOf(day) === monday);
     if (inWeek.length > 0) return inWeek;
   }
@@ -89,7 +89,13 @@ function daysOfTerm(term, scene) {
   const only = (days) => (weekdays ? days.filter(fallsOn(weekdays)) : days);
   if (term.past) return [];
   if (term.date !== undefined) return daysOfDate(term, scene);
-  if (inDays !== undefined) return [today + inDays];
+  if (inDays !== undefined) return [today + inDays + 7 * (week ?? 0)];
+  if (term.nth !== undefined && weekdays)
+    return only(daysOfMonth(term, today))
+      .slice(term.nth - 1)
+      .slice(0, 1);
+  if (term.holiday)
+    return comingDays(today).filter((day) => holidayOn(day)?.startsWith(term.holiday));
   if (fromSpoken === 7) {
     const day = (spoken.at(-1) ?? today) + 7;
     return weekdays || spoken.length !== 1 ? only(daysOfWeek(mondayOf(day), term)) : [day];

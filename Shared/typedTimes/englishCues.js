@@ -65,6 +65,7 @@ export const WILLING =
 export const FREE_THEN =
   /\b(?:happy|free|available|glad) to (?:talk|chat|speak)|\b(?:talk|chat|speak|call|meet|free) then|\b(?:that|it) (?:works|suits|would work)|\bis that (?:ok|all ?right)/;
 
+export const RETRACTS = /\b(?:i meant?|oops|scratch that|make that|no wait|correction)\b/;
 export const PAST = /\b(?:was|were|had|did|went)\b(?! (?:thinking|hoping|wondering))/;
 export const OTHER_MATTER = anyOf(
   /\b(?:send|sent|submit|finish|deliver|delivery|ship|due|deadline|ready|e-?mail|get back|book an? (?:table|room|taxi)|remind|wake)\b/,

@@ -9,9 +9,10 @@ const TOPIC =
   /([^、,\s]{1,12}?)(?:(?<!それで|^で|[、。 ]で)は[、,]?|って) ?(?:毎[年回]|いつも|だいたい|例年)?$/;
 const LEADS_ON = /(?:ので|ため|から|^[はにで]?[、,]|[件すで]が|休みで、)$/;
 const LISTED =
-  /^(?:[\s、,)\]」】:・/]|の?(?:終日|いつでも)|\(?\d+分間?|ですね?|[にと]なります|[かとや]|または|もしくは|あるいは|それか|あと|など|[(が]?第[\d一二三](?:希望|候補)で?)*$/;
+  /^(?:[\s、,()\]」】:・/]|の?(?:終日|いつでも)|\(?\d+分間?|ですね?|[にと]なります|[かとや]|または|もしくは|あるいは|それか|それが(?:難しければ|無理なら|だめなら|ダメなら)|あと|など|[(が]?第[\d一二三](?:希望|候補)で?)*$/;
 /** 「では21時で」 and 「土日の午後なら！」 leave the rest unsaid. */
-const TRAILS_OFF = /^(?:とか)?(?:で[はも]?|ならば?|でしたら|であれば)[\s.~ー]*$/;
+const TRAILS_OFF =
+  /^(?:とか|の?(?:どれか|どちらか|どっちか|いずれか))?(?:で[はも]?|ならば?|でしたら|であれば)[\s.~ー]*$/;
 /** 「じゃあ6時に駅前で」 */
 const SO_THEN = /じゃ|では/;
 const MEETS_AT = /^に(?:.*で)?$/;
@@ -36,7 +37,7 @@ function judgeClause(clause, isIf, { hasDay, hasClock, hasTime, isVague }) {
     (!isVague && holds(cues.INVITES, hasClock ? isOnTopic : isOurs)) ||
     (hasClock && holds(cues.SETTLES, isOurs)) ||
     ((isIf || (hasClock && /^は/.test(clause))) && holds(cues.AT_HOME, isOurs)) ||
-    (isIf && holds(cues.PLEASED, isAboutUs));
+    ((isIf || (isExact && /^が/.test(clause))) && holds(cues.PLEASED, isAboutUs));
   return isOffer ? 'offer' : undefined;
 }
 
@@ -97,14 +98,14 @@ export function judgeJapanese(mention, facts) {
   const isIf = cues.IF.test(after);
   const isListed = LISTED.test(after);
   const topic = TOPIC.exec(before)?.[1];
-  if (topic && !isAboutUs(topic)) {
+  if (topic && !isAboutUs(topic) && !mention.retracts) {
     // 「空いているのは火曜です」 puts the predicate first.
     const said = judgeJapaneseHeading(topic);
     if (said && isListed) return said;
     const isProposed = PROPOSES.test(after) && !cues.DEADLINE.test(topic);
     if (!isProposed && (said === 'aside' || !isIf)) return 'aside';
   }
-  if (cues.MEANT.test(after)) return 'offer';
+  if (cues.MEANT.test(after) || (mention.retracts && /^で(?:した|す)/.test(after))) return 'offer';
   if (cues.ONLY.test(after)) return cues.REFUSAL.test(after) ? 'offer' : undefined;
   if (!facts.hasDay && !endsSentence && /^で、?$/.test(after)) return 'listed';
   if (isListed) return cues.OTHER_MATTER.test(before.split(CLAUSE).at(-1)) ? 'aside' : 'listed';

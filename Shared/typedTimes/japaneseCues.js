@@ -7,7 +7,7 @@ export const TALK = /話|はな[しせ]|相談|打ち?合わ?せ|ミーティン
 const ARRANGING = everywhere(
   anyOf(
     /[一-鿿ァ-ヶー]{0,6}(?:室|部屋|オフィス|ロビー|事務所|カフェ|駅前?|[本支]社)[でに]/,
-    /電話|通話|会話|オンライン|訪問|来社|挨拶|待ち合わせ|集合|ランチ|食事|[越伺]|仮|ご説明|ご案内|約束|お目に/,
+    /電話|通話|会話|オンライン|訪問|来社|挨拶|待ち合わせ|集合|ランチ|食事|飲み|[越伺]|仮|ご説明|ご案内|約束|お目に/,
     TALK,
     /\d+ ?分間?|1 ?時間半?|時間帯?|何時|日時|日程|都合|予定|予約|スケジュール|枠|候補|希望|第[\d一二三]/,
     /開始|スタート|調整|変更|設定|[ぞ]日|曜日|次回?|今回|今度|件|場合|以降|終日|中/,
@@ -20,7 +20,7 @@ export const isAboutUs = (words) => !/[一-鿿ァ-ヶ]|[a-z]{3}/.test(words.repl
 
 /** Beside an exact time, only another noun's part in the clause, or a daily chore, rules it out. */
 export const hasNoOtherSubject = (words) =>
-  !/[一-鿿ァ-ヶー][をがはのもへ]|[寝起帰着乗食休飲]|出[れるかて社勤]/.test(
+  !/[一-鿿ァ-ヶー][をがはのもへ]|[寝起帰着乗食休]|出[れるかて社勤]/.test(
     words.replace(ARRANGING, '_'),
   );
 
@@ -110,6 +110,8 @@ export const MEETING = anyOf(
 );
 export const REQUESTS =
   /(?:いただ|頂)(?:け|きた|いても)|もらえ|くれ(?:る|ま|ない)|ても(?:いい|良|よ|宜|構|大丈)|させて|たいの?[でん]|ればと|でしょうか/;
+export const RETRACTS =
+  /間違え|まちがえ|訂正|正しくは|もとい|やっぱり|やはり|あ[、っ] ?(?:すみ|すい|ごめ|失礼|違)/;
 export const MEANT = /^の(?:間違い|誤り|つもりでした)/;
 export const IF = /^\)?(?:の(?:ほう|方))?(?:でも|なら|でしたら|であれば|だったら|ですと|だと)/;
 export const HEADS_OFFER =

@@ -40,6 +40,7 @@ export function mentionsIn(text, tokens) {
     return {
       tokens: run,
       stance: undefined,
+      retracts: false,
       isJapanese,
       isException,
       sentence,

@@ -1,6 +1,7 @@
 // Weighs a message's readings against one another, and leaves what is on offer.
 import { overlaps, WHOLE_DAY, without } from './clock.js';
 
+const FOR_EVERY_DAY = /いずれも|どちらも|どれも|どの日も|両日|時間は|\b(?:all|each|both)\b/;
 const ALL_HOURS = [0, Infinity];
 
 /** Whether `next` says more exactly what `reading` began: 「明日は空いています。21時はどうですか」. */
@@ -12,11 +13,29 @@ function isNarrowedBy(reading, next) {
   return isPartOfDay && !next.hasDay && next.spans.every(isWithin);
 }
 
+/** 「月○ 火○（いずれも21時以降）」 gives the time to each day before it. */
+function shareTimes(offers) {
+  const shared = offers.findLast(
+    ({ hasDay, mention }) => !hasDay && FOR_EVERY_DAY.test(mention.before),
+  );
+  if (!shared?.hasTime) return offers;
+  for (const offer of offers) {
+    if (!offer.hasTime) Object.assign(offer, { spans: shared.spans, hasTime: true });
+  }
+  return offers;
+}
+
 /** Drops each offer that the next one narrows, and gives a time to the days that follow it. */
 function narrow(offers) {
   return offers.filter((offer, at) => {
     const next = offers[at + 1];
     if (!next || next.mention === offer.mention) return true;
+    // 「15日から19日の午前でお願いします（17日以外）」
+    if (!next.hasDay && !next.hasTime) {
+      next.days = offer.days.filter((day) => next.days.includes(day));
+      next.spans = offer.spans;
+      return false;
+    }
     if (!offer.isFloating || next.hasTime) return !isNarrowedBy(offer, next);
     next.spans = offer.spans;
     return false;
@@ -42,7 +61,7 @@ export function offersIn(readings, earlier) {
   const taking = (stance) => readings.filter(({ mention }) => mention.stance === stance);
   const refusals = taking('refusal');
   const offers = [];
-  for (const offer of narrow(taking('offer'))) {
+  for (const offer of narrow(shareTimes(taking('offer')))) {
     // 「では木曜で」 takes the times that were offered for that day.
     const isPick = offer.days.length === 1 && offer.spans[0] === WHOLE_DAY;
     const picked = isPick ? earlier.filter(({ day, span }) => span && day === offer.days[0]) : [];

@@ -49,13 +49,23 @@ function spansIn(times, mention, talk, { hasDay, earliest }) {
   return found.slice(0, MOST_SPANS);
 }
 
-function exceptedDays({ exceptDays }, mention, talk) {
-  // 「それ以外」 after days alone means the other days.
-  if (talk.spans.length === 0 && mention.tokens[0].toSpoken === 'rest') return talk.spoken;
-  return exceptDays.length > 0 ? daysOf(exceptDays, { ...talk, isHabit: true }) : [];
+/** 「それ以外」 after days, or after 「来週の夜は18日だけ」, means the other days at the same hours. */
+function readOtherDays(choice, mention, talk) {
+  const week =
+    talk.monday === undefined ? undefined : [0, 1, 2, 3, 4, 5, 6].map((at) => talk.monday + at);
+  let days = week ?? comingDays(talk.today);
+  if (choice.days.length > 0) days = daysOf(choice.days, talk);
+  const times = choice.times.map((tokens) => tokens.filter(({ toSpoken }) => !toSpoken));
+  const named = spansIn(times, mention, talk, { hasDay: true, earliest: 0 });
+  const spans = [named, talk.spans, [WHOLE_DAY]].find(({ length }) => length > 0);
+  days = days.filter((day) => day >= talk.today && !talk.spoken.includes(day));
+  return { mention, days, spans, hasDay: true, hasTime: spans[0] !== WHOLE_DAY };
 }
 
 function readChoice(choice, mention, talk) {
+  const isRest = mention.tokens[0].toSpoken === 'rest';
+  if (isRest && (talk.spans.length === 0 || talk.isFramed))
+    return readOtherDays(choice, mention, talk);
   const hasDay = choice.days.length > 0;
   const hasTime = choice.times.length > 0;
   let days = daysOf(choice.days, talk);
@@ -69,14 +79,16 @@ function readChoice(choice, mention, talk) {
     spansIn(choice.exceptTimes, mention, talk, facts),
   );
 
-  const excepted = exceptedDays(choice, mention, talk);
+  const excepted =
+    choice.exceptDays.length > 0 ? daysOf(choice.exceptDays, { ...talk, isHabit: true }) : [];
   const isLeft = (day) => !excepted.includes(day);
   if (!hasDay) {
     const isAnyOther = excepted.length > 0 && (talk.spoken.length < 2 || !talk.spoken.some(isLeft));
     days = isAnyOther ? comingDays(talk.today) : impliedDays(mention, spans, talk);
   }
   const isFloating = hasTime && !hasDay && talk.spoken.length === 0;
-  return { mention, days: days.filter(isLeft), spans, hasDay, hasTime, isFloating };
+  const isTimed = hasTime || choice.exceptTimes.length > 0;
+  return { mention, days: days.filter(isLeft), spans, hasDay, hasTime: isTimed, isFloating };
 }
 
 /** Whether the next mention goes on speaking of this one's day. */
@@ -106,6 +118,7 @@ export function readMentions(mentions, { today, minute, earlier }) {
     anchor: undefined,
     isHabit: false,
     isReplacing: false,
+    isFramed: false,
   };
   const readings = [];
   mentions.forEach((mention, at) => {
@@ -117,8 +130,10 @@ export function readMentions(mentions, { today, minute, earlier }) {
       if (reading.hasDay) talk.spoken = reading.days;
       if (reading.hasDay || reading.hasTime) talk.spans = reading.hasTime ? reading.spans : [];
       // After 「来週は無理です」, 金曜 is not next week's.
-      if (mention.stance === 'refusal' && reading.days.length > 2) talk.monday = undefined;
+      if (mention.stance === 'refusal' && !mention.tokens.some(({ weekdays }) => weekdays))
+        talk.monday = undefined;
     }
+    talk.isFramed = mention.tokens.some(({ framed }) => framed);
     talk.isReplacing = mention.stance === 'replaced';
     const next = mentions[at + 1];
     if (next && !passesOn(mention, next)) Object.assign(talk, { spoken, spans, monday, anchor });

@@ -44,7 +44,7 @@ function judge(mention, previous, marksLead) {
 function stanceOfList(list, previous, next) {
   const [first, last] = [list[0], list.at(-1)];
   if (!first.isJapanese && !first.opensSentence && previous.stance) return previous.stance;
-  if (!last.endsSentence) return next.stance;
+  if (!last.endsSentence && !/^ ?\($/.test(last.after)) return next.stance;
   const { above } = first;
   const heading = judgeHeading(first.before) ?? judgeHeading(above);
   const closing = judgeHeading(last.below);
@@ -54,7 +54,7 @@ function stanceOfList(list, previous, next) {
   if (
     !above &&
     previous?.stance === 'offer' &&
-    (!factsOf(first).isVague || /とか|など/.test(last.after))
+    (!factsOf(first).isVague || !first.opensSentence || /とか|など/.test(last.after))
   )
     return 'offer';
   if (next?.stance === 'offer' && !last.below && list.length > 1) return 'offer';
@@ -64,8 +64,9 @@ function stanceOfList(list, previous, next) {
     facts.hasDay &&
     facts.hasTime &&
     (!/です/.test(last.after) || list.length > 1 || first.tokens[0].date);
+  const isOpen = facts.hasDay && /いつでも|any ?time/.test(last.after);
   const isAsked = last.isQuestion && !facts.isVague && !/です/.test(last.after);
-  return isAlone && closing === undefined && (isWhole || isAsked) ? 'offer' : undefined;
+  return isAlone && closing === undefined && (isWhole || isOpen || isAsked) ? 'offer' : undefined;
 }
 
 /** Gives each mention its `stance`. */
@@ -74,7 +75,14 @@ export function judgeMentions(mentions) {
     ({ before, opensSentence }) => opensSentence && /^[\s・]*[○△×][\s:]*$/.test(before),
   );
   mentions.forEach((mention, at) => {
-    mention.stance = judge(mention, mentions[at - 1], marksLead);
+    const previous = mentions[at - 1];
+    const { RETRACTS } = mention.isJapanese ? japanese : english;
+    mention.retracts =
+      previous?.stance === 'replaced' ||
+      RETRACTS.test(mention.before) ||
+      RETRACTS.test(mention.above ?? '');
+    mention.stance = judge(mention, previous, marksLead);
+    if (mention.retracts && previous && previous.stance !== 'refusal') previous.stance = 'replaced';
   });
   for (let start = 0; start < mentions.length; start += 1) {
     if (mentions[start].stance !== 'listed') continue;

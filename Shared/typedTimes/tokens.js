@@ -17,14 +17,14 @@ const SUFFIXES = [
   ['from', /から|より| ?~|[-ー](?![ ]?[a-z]{5})/],
   [
     'except',
-    /以外(?![はだ]と?(?:難し|厳し|無理|ダメ|だめ|ng|埋ま|空いて(?:い|おり)?(?:な|ませ)))|を(?:除|のぞ)(?:いて|けば|く|き)/,
+    /以外(?![はだ]と?(?:難し|厳し|無理|ダメ|だめ|ng|埋ま|空いて(?:い|おり)?(?:な|ませ)))|[をは](?:除|のぞ)(?:いて|けば|く|きます|き)/,
   ],
   ['within', /台/],
   ['vague', anyOf(VAGUE, /過ぎ|すぎ|\(祝\)|中(?![一-鿿\d])/)],
 ];
 
 const PREFIXES = [
-  ['except', /\b(?:except(?: for)?|apart from|other than|excluding|(?<=day |time )but(?: not)?) /],
+  ['except', /\b(?:except(?: for)?|apart from|other than|excluding) /],
   ['deadline', /\b(?:by|due|since) /],
   ['after', /\b(?:after|past|later than) /],
   ['before', /\b(?:before|until|till?|up to|earlier than) |(?<![ぁ-んー])~ ?/],
@@ -33,7 +33,7 @@ const PREFIXES = [
   ['at', /\b(?:at|(?<!'m |'re |be |am |are |you |ly )around|(?<!how |what )about) |@ ?/],
   [
     'vague',
-    /\b(?:on|in|the|this|coming|all|during|over|either|both|(?<!have |got )(?:some|any) ?time) |今度の|次の|この/,
+    /\b(?:on|in|the|this|coming|all|during|over|either|both|any|(?<!have |got )(?:some|any) ?time) |今度の|次の|この/,
   ],
 ];
 
@@ -74,6 +74,11 @@ function attach(text, tokens) {
     const previous = tokens[at - 1];
     const lead = text.slice(Math.max(previous?.end ?? 0, token.start - AFFIX_LENGTH), token.start);
     token.start -= takeAffixes(token, lead, PREFIX);
+    // "Any day but Friday"
+    if (previous?.broad && /^ but (?:not )?$/.test(text.slice(previous.end, token.start))) {
+      token.except = 'but';
+      token.start = previous.end;
+    }
     const limit = Math.min(tokens[at + 1]?.start ?? text.length, token.end + AFFIX_LENGTH);
     // A spaced dash is a range only between two tokens.
     const tail = text.slice(token.end, limit);

@@ -6,7 +6,7 @@ import { ENGLISH_DAY_WORDS, JAPANESE_DAY_WORDS } from './dayWords.js';
 const MOST_WORDS = 120;
 
 /** Most of a message is passed over here, without trying each rule. "Tonight" is two words. */
-const NO_WORD_STARTS = /[のをがでまんっうたてとなりるれいく]|(?<=[a-z])(?!ni)[a-z]/;
+const NO_WORD_STARTS = /[のをがでまんっうたてなりるれいく]|(?<=[a-z])(?!ni)[a-z]/;
 
 const NUMBER = [
   /(\d+)/,
@@ -29,6 +29,8 @@ const blankToken = (start, end) => ({
   month: undefined,
   date: undefined,
   weekdays: undefined,
+  holiday: undefined,
+  nth: undefined,
   portion: undefined,
   broad: undefined,
   repeats: undefined,
@@ -53,6 +55,7 @@ const blankToken = (start, end) => ({
   link: undefined,
   until: undefined,
   weekLast: false,
+  framed: false,
 });
 
 const RULES_A_GROUP = 8;
