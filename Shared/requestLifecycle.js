@@ -1,3 +1,4 @@
+import { holdsTime } from './bookingLifecycle.js';
 import { MAX_OPEN_REQUESTS } from './limits.js';
 import { toMs } from './time.js';
 
@@ -30,9 +31,11 @@ export const isThreadWritable = (request, now) =>
   request.status === 'accepted' && (!request.closesAt || now < toMs(request.closesAt));
 
 /** Whether the request still leads to a call, so that a new one to its sharer has no point. */
-export const isUnderWay = (request, now) =>
-  requestStatus(request, now) === 'open' ||
-  (isThreadWritable(request, now) && request.booking?.status !== 'completed');
+export function isUnderWay(request, now) {
+  if (!isThreadWritable(request, now)) return requestStatus(request, now) === 'open';
+  const { booking, childUnverified } = request;
+  return holdsTime(booking) || (booking?.status !== 'completed' && !childUnverified);
+}
 
 /** Why an asker whose requests are `existing` cannot send one to the sharer: [code, details]. */
 export function newRequestProblem(existing, sharerId, now) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { bookingActions, canReview, closingAction } from '../bookingLifecycle.js';
-import { proposalActions, proposalState, whoseTurn } from '../proposalLifecycle.js';
+import { proposalActions, proposalState } from '../proposalLifecycle.js';
 import { requestActions } from '../requestLifecycle.js';
 import { DAY, HOUR, MINUTE, toMs } from '../time.js';
 
@@ -18,7 +18,7 @@ const thread = (changes) => ({
   withdrawnSeqs: [],
   ...changes,
 });
-const proposal = { kind: 'proposal', seq: 5, senderId: 'asker', slotAt: now + DAY };
+const proposal = { kind: 'proposal', seq: 5, senderId: 'asker', slotAt: now + DAY, sentAt: now };
 const scheduled = { status: 'scheduled', startAt: now + 2 * DAY };
 
 test('each side is offered its own buttons on an open request, until it expires', () => {
@@ -67,22 +67,26 @@ test("a proposal's state is read from its thread", () => {
   assert.equal(state({ confirmedSeq: 4, settledSeq: 6 }), 'replaced');
   assert.equal(state({ confirmedSeq: 3, settledSeq: 4, booking: scheduled }), 'open');
   assert.equal(state({ withdrawnSeqs: [5], settledSeq: 9 }), 'withdrawn');
+  assert.equal(state({ declinedSeqs: [5], settledSeq: 9 }), 'declined');
+  assert.equal(state({ childUnverified: true }), 'lapsed');
   assert.equal(state({}, now + 23 * HOUR), 'lapsed');
   assert.equal(state({ status: 'declined' }), 'lapsed');
 });
 
-test('only the other side confirms, and only its sender withdraws', () => {
-  assert.deepEqual(proposalActions(proposal, thread(), 'sharer', now), ['confirm', 'counter']);
+test('only the other side confirms or declines, and only its sender withdraws', () => {
+  assert.deepEqual(proposalActions(proposal, thread(), 'sharer', now), ['confirm', 'decline']);
   assert.deepEqual(proposalActions(proposal, thread(), 'asker', now), ['withdraw']);
   assert.deepEqual(proposalActions(proposal, thread({ closesAt: now }), 'sharer', now), []);
 });
 
-test('a thread waits for whoever did not write last, until a call is booked', () => {
-  const text = { kind: 'text', senderId: 'sharer' };
-  const turn = (changes) => whoseTurn(thread({ lastMessage: text, ...changes }), now);
-  assert.equal(turn({ status: 'open' }), 'sharer');
-  assert.equal(turn({}), 'asker');
-  assert.equal(turn({ booking: scheduled }), null);
-  assert.equal(turn({ booking: scheduled, lastMessage: proposal }), 'sharer');
-  assert.equal(turn({ status: 'declined' }), null);
+test('a move that is not confirmed by the cut-off lapses for good', () => {
+  const startAt = now + 3 * HOUR;
+  const state = (booking, at, sentAt = now) =>
+    proposalState({ ...proposal, sentAt }, thread({ booking: { startAt, ...booking } }), at);
+  const missed = { status: 'no_show', endedAt: startAt + 15 * MINUTE };
+  assert.equal(state({ status: 'scheduled' }, startAt - HOUR), 'open');
+  assert.equal(state({ status: 'scheduled' }, startAt - HOUR + 1), 'lapsed');
+  assert.equal(state(missed, startAt + HOUR), 'lapsed');
+  assert.equal(state(missed, startAt + HOUR, startAt + HOUR), 'open');
+  assert.equal(state({ status: 'cancelled', endedAt: now + HOUR }, startAt + HOUR), 'open');
 });

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { bookingActions, canReview } from '#shared/bookingLifecycle.js';
-import { whoseTurn } from '#shared/proposalLifecycle.js';
+import { caughtUp, threadStanding } from '#shared/threadStanding.js';
 import { DAY, HOUR } from '#shared/time.js';
 import User from '../../Backend/Models/User.js';
 import { allCards } from '../../Backend/tests/support/searching.js';
@@ -53,7 +53,9 @@ test('the demo', async (t) => {
     const threads = await itemsAt(asker, '/threads');
     const waiting = threads.filter((thread) => thread.lastMessage.kind === 'proposal');
     assert.deepEqual(
-      waiting.map((thread) => whoseTurn(thread, now)),
+      waiting.map(
+        (thread) => threadStanding(caughtUp(thread, [thread.lastMessage]), now).waitingOn,
+      ),
       [asker.id],
     );
     assert.ok(canReview((await itemsAt(asker, '/bookings?when=past'))[0], 'asker', now));

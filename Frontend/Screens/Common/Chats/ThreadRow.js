@@ -1,6 +1,6 @@
 import { holdsTime } from '@advice/shared/bookingLifecycle.js';
-import { whoseTurn } from '@advice/shared/proposalLifecycle.js';
 import { isThreadWritable, requestStatus } from '@advice/shared/requestLifecycle.js';
+import { caughtUp, threadStanding } from '@advice/shared/threadStanding.js';
 import { MINUTE } from '@advice/shared/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ function Standing({ thread, unsent, now }) {
   const format = useFormat();
   const me = useMe();
   const { booking } = thread;
-  const turn = whoseTurn(thread, now);
+  const turn = threadStanding(caughtUp(thread, [thread.lastMessage]), now).waitingOn;
   const status = requestStatus(thread, now);
   const closed = status === 'accepted' && !isThreadWritable(thread, now);
   const failed = unsent.some(({ state }) => state === 'failed');

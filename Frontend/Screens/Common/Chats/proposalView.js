@@ -36,7 +36,9 @@ export function proposalView(proposal, { thread, times, myId, now, lastProposalS
   }
   if (state !== 'open') return { state, actions: [] };
 
-  const actions = proposalActions(proposal, thread, myId, now);
+  const actions = proposalActions(proposal, thread, myId, now).map((action) =>
+    action === 'decline' ? 'counter' : action,
+  );
   if (refusal?.code === 'slot_taken' || times?.taken.includes(proposal.slotAt)) {
     const left = actions.filter((action) => action !== 'confirm');
     return { state: 'taken', actions: left, nearest: nearest() };

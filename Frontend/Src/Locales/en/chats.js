@@ -81,6 +81,12 @@ export default {
     request_withdrawn: { you: 'You withdrew the request', anyone: '{{name}} withdrew the request' },
     request_expired: { anyone: 'The request expired after 72 hours without a reply' },
     proposal_withdrawn: { you: 'You withdrew {{time}}', anyone: '{{name}} withdrew {{time}}' },
+    proposal_declined: {
+      you: 'You can’t make {{time}}',
+      anyone: '{{name}} can’t make {{time}}',
+    },
+    proposal_taken: { anyone: '{{time}} is no longer free' },
+    proposal_freed: { anyone: '{{time}} is free again' },
     thread_closed: { anyone: 'This chat was closed' },
     other: 'The request was updated',
   },

@@ -85,6 +85,12 @@ export default {
       you: '{{time}}の候補を取り下げました',
       anyone: '{{name}}さんが{{time}}の候補を取り下げました',
     },
+    proposal_declined: {
+      you: '{{time}}は都合が合わないと伝えました',
+      anyone: '{{name}}さんは{{time}}のご都合が合いません',
+    },
+    proposal_taken: { anyone: '{{time}}は、ほかの予約で埋まりました' },
+    proposal_freed: { anyone: '{{time}}がまた空きました' },
     thread_closed: { anyone: 'このチャットは終了しました' },
     other: 'リクエストが更新されました',
   },
