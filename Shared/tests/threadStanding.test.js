@@ -201,7 +201,7 @@ test('the two people agree, and whoever is waited on can act', () => {
     { arbitrary: answer, weight: 8 },
     call('take', index),
     call('end', person, fc.constantFrom('cancelled', 'completed')),
-    call('wait', fc.constantFrom(90 * MINUTE, 22 * HOUR)),
+    call('wait', fc.constantFrom(90 * MINUTE, 22 * HOUR, 4 * DAY)),
   );
   const stages = new Set();
 
