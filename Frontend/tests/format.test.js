@@ -10,7 +10,7 @@ const evening = new Date(2027, 1, 12, 20, 0);
 test('times read in the device zone, with the weekday', () => {
   expect(en.dayTime(evening)).toBe('Fri 12 Feb 20:00');
   expect(en.dateTime(evening.toISOString())).toBe('12 Feb 20:00');
-  expect(ja.dayRange(evening)).toBe('2月12日（金）20:00–20:30');
+  expect(ja.dayRange(evening)).toBe('2月12日（金）20:00〜20:30');
   expect([en.month('2027-02'), ja.month('2027-02')]).toEqual(['February 2027', '2027年2月']);
   expect([en.weekdayName(0), ja.weekdayName(6)]).toEqual(['Sun', '土']);
 });

@@ -32,7 +32,7 @@ function zoneFormats(t, language, wallClock) {
       .locale(language)
       .format(t(`common.formats.${name}`));
   const formats = Object.fromEntries(PATTERNS.map((name) => [name, by(name)]));
-  const until = (start) => `–${formats.time(toMs(start) + SLOT_LENGTH)}`;
+  const until = (start) => t('common.formats.until') + formats.time(toMs(start) + SLOT_LENGTH);
   return {
     ...formats,
     timeRange: (start) => formats.time(start) + until(start),

@@ -112,5 +112,6 @@ export default {
     dateTime: 'D MMM HH:mm',
     dayTime: 'ddd D MMM HH:mm',
     month: 'MMMM YYYY',
+    until: '–',
   },
 };

@@ -14,6 +14,22 @@ export default {
   minute: 'Minute',
   addTime: 'Add this time',
   outsideHours: 'Outside the sharer’s usual hours',
+  hints: {
+    asker: {
+      day_off: 'The sharer’s day off',
+      over_maximum: 'The sharer’s call no. {{number}} that day',
+      too_close: 'Close to another of the sharer’s calls',
+      outside_hours: 'Outside the sharer’s usual hours',
+    },
+    sharer: {
+      day_off: 'Your day off',
+      over_maximum: 'Your call no. {{number}} that day',
+      too_close: 'Close to another of your calls',
+      outside_hours: 'Outside your usual hours',
+    },
+  },
+  theirClock: { day: '{{time}} for them', night: '{{time}} at night for them' },
+  elsewhere: { offered: 'Also offered to {{name}}', asked: '{{name}} asks for this time too' },
   chosen: 'Chosen times',
   remove: 'Remove {{time}}',
   atMost: 'You can choose up to {{max}} times at once.',

@@ -103,5 +103,6 @@ export default {
     dateTime: 'M月D日 HH:mm',
     dayTime: 'M月D日（ddd）HH:mm',
     month: 'YYYY年M月',
+    until: '〜',
   },
 };

@@ -14,6 +14,22 @@ export default {
   minute: '分',
   addTime: 'この時間を追加',
   outsideHours: '先輩保護者のふだんの受付時間外です',
+  hints: {
+    asker: {
+      day_off: 'お相手のお休みの日',
+      over_maximum: 'お相手はこの日{{number}}件目',
+      too_close: 'お相手の別の通話と近い時間',
+      outside_hours: 'お相手の受付時間外',
+    },
+    sharer: {
+      day_off: 'お休みの日',
+      over_maximum: 'この日{{number}}件目',
+      too_close: '別の通話と近い時間',
+      outside_hours: 'ふだんの受付時間外',
+    },
+  },
+  theirClock: { day: 'お相手は{{time}}', night: 'お相手は深夜{{time}}' },
+  elsewhere: { offered: '{{name}}さんにも提案中', asked: '{{name}}さんも希望中' },
   chosen: '選んだ日時',
   remove: '{{time}}を外す',
   atMost: '一度に選べるのは{{max}}件までです。',
