@@ -31,6 +31,8 @@ export const MAX_SEARCH_SCHOOLS = MAX_SAVED_SCHOOLS;
 export const MAX_OPEN_REQUESTS = 5;
 export const MAX_REQUEST_SLOTS = 3;
 export const REQUEST_LIFETIME = 72 * HOUR;
+/** From one asker to one sharer. */
+export const REQUEST_PACE = { max: 3, within: 7 * DAY, afterDecline: 7 * DAY };
 
 export const SLOT_MINUTES = 30;
 export const SLOT_LENGTH = SLOT_MINUTES * MINUTE;
@@ -52,6 +54,9 @@ export const CHAT_GRACE = 7 * DAY;
 export const REVIEW_WINDOW = 14 * DAY;
 
 export const MAX_QUOTES = 20;
+export const MAX_REPORT_ADDITIONS = 20;
+/** How long after its resolution a report keeps the words of someone who has left. */
+export const EVIDENCE_KEPT = 90 * DAY;
 export const MAX_BLOCKS = 1000;
 
 export const PAGE_SIZE = 20;

@@ -3,6 +3,9 @@ import { bookingActionProblem } from './bookingLifecycle.js';
 /** `suspended` is a resolved report whose suspension is still in force. */
 export const REPORT_STATUSES = ['open', 'suspended', 'resolved'];
 
+/** The actions that settle a report's booking, of which the reporter is told. */
+export const SETTLEMENTS = ['annul', 'award'];
+
 const problemIfDecided = (decided) => (decided ? 'already_decided' : null);
 
 const bookingProblemFor =
@@ -16,7 +19,7 @@ const bookingProblemFor =
  */
 const PROBLEMS = {
   dismiss: ({ status }) => problemIfDecided(status !== 'open'),
-  suspend: ({ target }) => problemIfDecided(target.suspended || target.deleted),
+  suspend: ({ target }) => problemIfDecided(target.suspended),
   restore: ({ target }) => problemIfDecided(!target.suspended),
   annul: bookingProblemFor('annul'),
   award: bookingProblemFor('award'),
@@ -24,9 +27,8 @@ const PROBLEMS = {
 
 export const REPORT_ACTIONS = Object.keys(PROBLEMS);
 
-/** A report's booking is always between its reporter and its target. */
-export const isOwnReport = ({ targetUserId, reporterId, bookingId }, operatorId) =>
-  targetUserId === operatorId || (Boolean(bookingId) && reporterId === operatorId);
+export const isOwnReport = ({ targetUserId, reporterId }, operatorId) =>
+  [targetUserId, reporterId].includes(operatorId);
 
 export const reportActionProblem = (report, action, operatorId, now) =>
   isOwnReport(report, operatorId) ? 'own_record' : PROBLEMS[action](report, now);

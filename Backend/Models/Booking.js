@@ -29,6 +29,7 @@ export default defineModel(
     // `bookingDeadline`, stored for the sweep; null once the booking has ended.
     deadlineAt: Date,
     reviewed: { type: Boolean, default: false },
+    reviewedAt: Date,
     createdAt: required(Date),
   },
   [[{ participants: 1, status: 1, startAt: 1, _id: 1 }], [{ deadlineAt: 1 }]],

@@ -21,6 +21,7 @@ export default defineModel(
       default: 'open',
     },
     declineReason: { type: String, default: null },
+    declinedAt: Date,
     createdAt: required(Date),
     expiresAt: required(Date),
 

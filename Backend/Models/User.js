@@ -4,6 +4,12 @@ export default defineModel(
   'User',
   {
     email: String,
+    // On the latest account of an address, deleted or not: see Services/Accounts/addresses.js.
+    addressHash: String,
+    // The first account on the address, if this is a later one: see Services/Accounts/identity.js.
+    firstId: String,
+    // A deleted sharer's address, while they are owed an honorarium.
+    payoutEmail: String,
     passwordHash: String,
     // Absent until the password first changes. A token names the version that it was issued under.
     passwordVersion: Number,
@@ -29,6 +35,9 @@ export default defineModel(
   },
   [
     [{ email: 1 }, { unique: true, sparse: true }],
+    [{ addressHash: 1 }, { unique: true, sparse: true }],
+    [{ firstId: 1 }, { sparse: true }],
+    [{ roles: 1 }, { partialFilterExpression: { roles: 'operator' } }],
     [{ pushToken: 1 }, { sparse: true }],
   ],
 );

@@ -86,7 +86,7 @@ export default [
     method: 'get',
     path: '/operator/children/:id',
     access: 'operator',
-    handle: ({ params }) => readChildToVerify(params.id),
+    handle: ({ actor, params }) => readChildToVerify(actor, params.id),
   },
   decisionRoute('approve', approvalSchema),
   decisionRoute('reject', refusalSchema),

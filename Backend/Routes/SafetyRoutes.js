@@ -1,10 +1,9 @@
-import { BOOKING_TRANSITIONS } from '#shared/bookingLifecycle.js';
 import { pageQuery } from '#shared/fields.js';
 import { REPORT_ACTIONS } from '#shared/reportLifecycle.js';
-import { shownBookingSchema } from '#shared/schemas/arranging.js';
-import { reportListQuery, reportSchema } from '#shared/schemas/safety.js';
+import { reportListQuery, reportSchema, shownReportSchema } from '#shared/schemas/safety.js';
 import { block, listBlocks, readBlock, unblock } from '../Services/Safety/blocks.js';
 import { fileReport } from '../Services/Safety/fileReport.js';
+import { listOwnReports } from '../Services/Safety/ownReports.js';
 import { listReports } from '../Services/Safety/reportViews.js';
 import { resolveReport } from '../Services/Safety/resolveReport.js';
 
@@ -35,6 +34,13 @@ export default [
     handle: ({ actor, params }) => unblock(actor, params.id),
   },
   {
+    method: 'get',
+    path: '/reports',
+    access: 'member',
+    query: pageQuery,
+    handle: ({ actor, query }) => listOwnReports(actor, query),
+  },
+  {
     method: 'post',
     path: '/reports',
     access: 'member',
@@ -54,7 +60,7 @@ export default [
     method: 'post',
     path: `/operator/reports/:id/${action}`,
     access: 'operator',
-    body: action in BOOKING_TRANSITIONS ? shownBookingSchema : undefined,
+    body: shownReportSchema,
     handle: ({ context, actor, params, body }) =>
       resolveReport(context, actor, params.id, action, body),
   })),

@@ -8,6 +8,7 @@ import { callClosure } from './Calls/callClosure.js';
 import { threadSummary } from './Threads/threadSummaries.js';
 import { gradeRollover } from './Children/gradeRollover.js';
 import { requestExpiry } from './Requests/answerRequest.js';
+import { evidenceExpiry } from './Safety/evidence.js';
 import { arrivalNews } from './Listing/arrivals.js';
 
 /**
@@ -15,7 +16,14 @@ import { arrivalNews } from './Listing/arrivals.js';
  * `{ model, due(now) → filter, act(context, record) }`, and acting makes the record no longer due.
  * `perSweep` keeps a job with many records due at once from holding up the others.
  */
-const JOBS = [requestExpiry, callClosure, gradeRollover, arrivalNews, threadSummary];
+const JOBS = [
+  requestExpiry,
+  callClosure,
+  gradeRollover,
+  arrivalNews,
+  threadSummary,
+  evidenceExpiry,
+];
 
 async function runJob(context, { model, due, act, perSweep = 0 }) {
   const records = model.find(due(context.clock.now()), '_id').limit(perSweep);

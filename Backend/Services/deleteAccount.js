@@ -1,10 +1,13 @@
+import { Refusal } from '#shared/errors.js';
 import ChatMessage from '../Models/ChatMessage.js';
 import Notice from '../Models/Notice.js';
 import Request from '../Models/Request.js';
+import User from '../Models/User.js';
 import { atomically } from '../utils/database/transactions.js';
+import { hashAddress, owedAmong } from './Accounts/addresses.js';
 import { severThreads } from './Requests/severThreads.js';
-import { forgetBlocks } from './Safety/blocks.js';
-import { eraseQuotesOf } from './Safety/fileReport.js';
+import { forgetBlocker } from './Safety/blocks.js';
+import { eraseExpiredEvidence } from './Safety/evidence.js';
 import { forgetAsker } from './Search/forgetAsker.js';
 import { forgetSharer } from './Sharers/forgetSharer.js';
 import { changeAccount, NO_SESSIONS } from './Accounts/sessions.js';
@@ -35,18 +38,23 @@ async function eraseTexts(userId) {
     { participants: userId, status: 'declined', sharerId: userId },
     { declineReason: null },
   );
-  await eraseQuotesOf(userId);
+  await eraseExpiredEvidence(userId);
 }
 
-export const deleteAccount = (context, { id }) =>
-  atomically(async () => {
+export async function deleteAccount(context, { id }) {
+  const { email } = await User.findById(id, 'email');
+  if (!email) throw new Refusal('unauthenticated');
+  const addressHash = await hashAddress(email);
+  await atomically(async () => {
     // Closing a thread takes its next number. A message in flight either loses that number and is
     // refused, or wins it, and then this transaction runs again and erases it with the rest.
     await severThreads(context, id);
     await eraseTexts(id);
     await forgetSharer(context, id);
     await forgetAsker(id);
-    await forgetBlocks(id);
+    await forgetBlocker(id);
     await Notice.deleteMany({ userId: id });
-    await changeAccount(id, ERASED);
+    const isOwed = (await owedAmong([id])).length > 0;
+    await changeAccount(id, { ...ERASED, addressHash, ...(isOwed && { payoutEmail: email }) });
   });
+}

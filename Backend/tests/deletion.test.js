@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import mongoose from 'mongoose';
 import { EVENTS } from '#shared/events.js';
-import Block from '../Models/Block.js';
 import Child from '../Models/Child.js';
 import Notice from '../Models/Notice.js';
 import Payout from '../Models/Payout.js';
@@ -66,7 +65,7 @@ test('deletion cancels bookings, closes threads and requests, and tells the othe
   assert.deepEqual([user.nickname, user.roles], [null, []]);
 });
 
-test('nothing that the person wrote for other parents is left in the database', async () => {
+test('nothing that the person wrote is left in the database, but what a report quotes', async () => {
   const mark = 'Wisteria';
   const leaver = await createSharer(server, {
     nickname: mark,
@@ -88,25 +87,24 @@ test('nothing that the person wrote for other parents is left in the database', 
   await succeeds(reportPerson(leaver, asker, { messageIds }));
   await succeeds(asker.put(`/blocks/${leaver.id}`));
   await succeeds(leaver.put(`/blocks/${asker.id}`));
-  const places = ['ChatMessage', 'Child', 'Report', 'Request', 'SharerProfile', 'User'];
+  const places = ['Block', 'ChatMessage', 'Child', 'Report', 'Request', 'SharerProfile', 'User'];
   assert.deepEqual(await storedIn(mark), places);
 
   await succeeds(leaver.delete('/me'));
-  for (const text of [mark, leaver.email, leaver.user.authSubject]) {
+  assert.deepEqual(await storedIn(mark), ['Report']);
+  for (const text of [leaver.email, leaver.user.authSubject]) {
     assert.deepEqual(await storedIn(text), []);
   }
   const left = [
     await Proof.exists({ _id: proof.id }),
     await SharerProfile.exists({ _id: leaver.id }),
     await Notice.exists({ userId: leaver.id }),
-    await Block.exists({ blockerId: leaver.id }),
-    await Block.exists({ blockedId: leaver.id }),
   ];
   assert.deepEqual(left.filter(Boolean), []);
   const reports = await listed(await createOperator(server), '/operator/reports');
   assert.deepEqual(
     reports.map(({ quotes }) => quotes.map(({ body }) => body)),
-    Array(2).fill(['', 'The other side’s words']),
+    Array(2).fill([mark, 'The other side’s words']),
   );
 });
 

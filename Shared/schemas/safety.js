@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { clientId, pageQuery, recordId, setOf, text } from '../fields.js';
 import { LENGTH, MAX_QUOTES } from '../limits.js';
 import { REPORT_STATUSES } from '../reportLifecycle.js';
+import { shownBookingSchema } from './arranging.js';
 
 /** What the reporter fills in. Only the operator reads it, so it may hold contact details. */
 export const reportFormSchema = z.object({
@@ -14,6 +15,9 @@ export const reportSchema = reportFormSchema.extend({
   targetUserId: recordId,
   clientId: clientId.optional(),
 });
+
+/** What the operator was shown, so that nothing is decided on a report that has grown since. */
+export const shownReportSchema = shownBookingSchema.extend({ revision: z.int().min(0).optional() });
 
 export const reportListQuery = pageQuery.extend({
   status: z.enum(REPORT_STATUSES).default('open'),

@@ -24,8 +24,9 @@ export async function resetPassword(email) {
 
 /** For arranging a payment. No route gives anyone another person's address. */
 export async function addressOf(userId) {
-  const user = await User.findById(userId.normalize('NFKC').trim().toLowerCase(), 'email deleted');
+  const user = await User.findById(userId.normalize('NFKC').trim().toLowerCase());
   if (!user) throw new StartupError(`No account has the id ${userId}.`);
-  if (user.deleted) throw new StartupError('That account has been deleted, with its address.');
-  return user.email;
+  const address = user.email ?? user.payoutEmail;
+  if (!address) throw new StartupError('That account has been deleted, with its address.');
+  return address;
 }

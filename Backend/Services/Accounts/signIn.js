@@ -1,28 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { Refusal } from '#shared/errors.js';
 import User from '../../Models/User.js';
-import { isDuplicate } from '../../utils/database/database.js';
 import { accountView } from './account.js';
+import { createAccount } from './createAccount.js';
 import { identifyGuesser, requirePassword } from './guessing.js';
 import { readDeviceKeys } from './knownDevices.js';
-import { hashPassword } from './passwords.js';
 import { openSession } from './sessions.js';
-
-/** The new account, or null if a second tap on the button made it first. */
-async function createAccount(context, { email, password }, address) {
-  await context.limits.spend('newAccountsByAddress', address);
-  const passwordHash = await hashPassword(password);
-  const account = {
-    email,
-    passwordHash,
-    authSubject: randomUUID(),
-    createdAt: context.clock.now(),
-  };
-  return User.add(account).catch((error) => {
-    if (isDuplicate(error)) return null;
-    throw error;
-  });
-}
 
 /** Signs in, creating the account if the address is new. */
 export async function signIn(context, credentials, address) {

@@ -1,6 +1,5 @@
 import { counterpartIn, roleIn } from '#shared/requestLifecycle.js';
-import Child from '../../Models/Child.js';
-import { peopleByIds } from '../Accounts/people.js';
+import { sightOf } from '../Accounts/sight.js';
 
 /** What both of its people may know of a booking. */
 export const bookingFields = (booking) => ({
@@ -22,23 +21,28 @@ export const bookingFields = (booking) => ({
   reviewed: booking.reviewed,
 });
 
-/** The child that a request or booking is about, unless since deleted or moved to another school. */
-export function childIn(record, children) {
-  const child = children.get(record.childId);
-  return child?.schoolId === record.schoolId ? child : null;
-}
+/** `sightOf` the other side and the child of each of these requests or bookings. */
+export const sightOfOthers = (viewerId, records) =>
+  sightOf(
+    viewerId,
+    records.map((record) => counterpartIn(record, viewerId)),
+    records.map(({ childId }) => childId),
+  );
+
+/** `bookingFields`, less what a block keeps from the viewer. */
+export const bookingInSight = (booking, sight) => ({
+  ...bookingFields(booking),
+  reviewed: booking.reviewed && !sight.hides(booking.askerId, booking.reviewedAt),
+});
 
 /** Bookings as one of their two people sees them. */
 export async function bookingViews(viewerId, bookings) {
-  const [people, children] = await Promise.all([
-    peopleByIds(bookings.map((booking) => counterpartIn(booking, viewerId))),
-    Child.mapByIds(bookings.map(({ childId }) => childId)),
-  ]);
+  const sight = await sightOfOthers(viewerId, bookings);
   return bookings.map((booking) => ({
-    ...bookingFields(booking),
+    ...bookingInSight(booking, sight),
     role: roleIn(booking, viewerId),
-    counterpart: people.get(counterpartIn(booking, viewerId)),
-    child: { schoolId: booking.schoolId, grade: childIn(booking, children)?.grade ?? null },
+    counterpart: sight.person(counterpartIn(booking, viewerId)),
+    child: { schoolId: booking.schoolId, grade: sight.childIn(booking)?.grade ?? null },
   }));
 }
 

@@ -27,7 +27,7 @@ async function grantHonorarium({ id, sharerId, askerId, price, startAt }) {
   await SharerProfile.updateOne({ _id: sharerId }, { $inc: { callCount: 1 } });
 }
 
-async function end(context, booking, status, byId) {
+async function end(context, booking, status, { byId = null, evenIfSilenced }) {
   const now = context.clock.now();
   // A booking that ran out while the server was down ended then, not now.
   const endedAt = holdsTime(booking) ? Math.min(now, bookingDeadline(booking)) : now;
@@ -43,21 +43,24 @@ async function end(context, booking, status, byId) {
   const card = { type: `booking_${status}`, bookingId: booking.id, startAt: booking.startAt };
   await appendCard(context, thread, cancelledBy, card);
   if (status === 'completed') await grantHonorarium(ended);
-  if (status === 'cancelled') await tellOfBooking(context, ended, 'booking_cancelled', byId);
+  if (status === 'cancelled') {
+    await tellOfBooking(context, ended, 'booking_cancelled', byId, { evenIfSilenced });
+  }
   return ended;
 }
 
 /**
  * Takes a booking, read in the open transaction, through a transition of the lifecycle table, with
  * all that follows: the thread's card and closing date, the payout, and word to both people.
- * `byId` is the parent who acted, or null for the server or an operator.
+ * `how.byId` is the parent who acted, if one did. With `how.evenIfSilenced`, a cancellation is told
+ * whatever the other side's settings.
  */
-export async function transitionBooking(context, booking, action, { byId = null } = {}) {
+export async function transitionBooking(context, booking, action, how = {}) {
   refuseIf(bookingActionProblem(booking, action, context.clock.now()));
   const status = BOOKING_TRANSITIONS[action].to;
   const changed = holdsTime({ status })
     ? await Booking.change({ _id: booking.id }, { status })
-    : await end(context, booking, status, byId);
+    : await end(context, booking, status, how);
   await publishBooking(context, changed);
   return changed;
 }

@@ -64,9 +64,11 @@ export async function joinCall(context, actor, { bookingId, seatId, hostname }) 
 
 /** End. A call that is long enough completes; a shorter one stays live, with this seat free. */
 export async function leaveCall(context, actor, { bookingId, seatId, heard }) {
+  let wasSeated;
   const booking = await atomically(async () => {
     const before = await ownBooking(actor, bookingId);
-    if (!holdsSeat(before, actor.id, seatId)) return before;
+    wasSeated = holdsSeat(before, actor.id, seatId);
+    if (!wasSeated) return before;
     const call = tallyHeard(before.call, {
       role: roleIn(before, actor.id),
       heard,
@@ -77,6 +79,6 @@ export async function leaveCall(context, actor, { bookingId, seatId, heard }) {
     if (countsAsCall(counted.actualSeconds)) return transitionBooking(context, counted, 'complete');
     return Booking.change({ _id: bookingId }, { call: withSeat(counted, actor.id, null) });
   });
-  pingPeople(context, booking, booking.participants);
+  if (wasSeated) pingPeople(context, booking, booking.participants);
   return bookingView(actor.id, booking);
 }

@@ -7,6 +7,7 @@ import { peopleByIds } from '../Accounts/people.js';
 import { notify } from '../Notices/notify.js';
 import { recordOperatorAction } from '../Operator/recordOperatorAction.js';
 import { sharerChanged } from '../Listing/sharerChanged.js';
+import { earlierHistory } from '../Safety/earlierHistory.js';
 import { childView } from './childViews.js';
 import { discardProof } from './ownChildren.js';
 
@@ -29,8 +30,15 @@ async function anyChild(childId) {
   return child;
 }
 
-export const readChildToVerify = async (childId) =>
-  (await verificationViews([await anyChild(childId)]))[0];
+/** With the history of the sharer's `earlier` accounts. Nobody is shown the reports about themselves. */
+async function verificationDetail(actor, child) {
+  const [view] = await verificationViews([child]);
+  const earlier = child.sharerId === actor.id ? null : await earlierHistory(child.sharerId);
+  return { ...view, earlier };
+}
+
+export const readChildToVerify = async (actor, childId) =>
+  verificationDetail(actor, await anyChild(childId));
 
 /** Each decision's changes to the child, and the notice that tells its parent. */
 const DECISIONS = {
@@ -61,5 +69,5 @@ export const decideOnChild = (context, actor, childId, decision, { revision, rea
       data: { childId, schoolId: child.schoolId },
     });
     await sharerChanged(context, child.sharerId);
-    return (await verificationViews([decided]))[0];
+    return verificationDetail(actor, decided);
   });

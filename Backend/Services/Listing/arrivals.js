@@ -2,8 +2,8 @@ import Arrival from '../../Models/Arrival.js';
 import Request from '../../Models/Request.js';
 import SavedSchool from '../../Models/SavedSchool.js';
 import SharerProfile from '../../Models/SharerProfile.js';
+import { readHiddenPeople } from '../Accounts/people.js';
 import { notifyAll } from '../Notices/notify.js';
-import { readHiddenPeople } from './hiddenPeople.js';
 
 // Thousands save a popular school. An approval waits for the first few, and the sweep does the rest.
 const TOLD_AT_ONCE = 20;

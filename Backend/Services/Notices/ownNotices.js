@@ -1,15 +1,18 @@
 import { EVENTS } from '#shared/events.js';
 import Notice from '../../Models/Notice.js';
 import { findPage } from '../../utils/database/paging.js';
-import { peopleByIds } from '../Accounts/people.js';
+import { sightOf } from '../Accounts/sight.js';
 import { noticeView } from './notify.js';
 
 /** Newest first. `seen: false` leaves those that are still new. */
 export async function listNotices(actor, { seen, ...paging }) {
   const filter = { userId: actor.id, ...(seen !== undefined && { seen }) };
   const page = await findPage(Notice, filter, paging);
-  const people = await peopleByIds(page.items.map(({ aboutId }) => aboutId));
-  const items = page.items.map((notice) => noticeView(notice, people.get(notice.aboutId)));
+  const sight = await sightOf(
+    actor.id,
+    page.items.map(({ aboutId }) => aboutId),
+  );
+  const items = page.items.map((notice) => noticeView(notice, sight.person(notice.aboutId)));
   return { ...page, items };
 }
 

@@ -1,11 +1,10 @@
 import Payout from '../../Models/Payout.js';
 import { findPage } from '../../utils/database/paging.js';
-import { peopleByIds } from '../Accounts/people.js';
+import { sightOf } from '../Accounts/sight.js';
 
-export async function payoutViews(payouts) {
-  const askers = await peopleByIds(payouts.map(({ askerId }) => askerId));
-  return payouts.map(({ askerId, _id, ...payout }) => ({ ...payout, asker: askers.get(askerId) }));
-}
+/** `personOf` gives the asker as the reader sees them. */
+export const payoutViews = (payouts, personOf) =>
+  payouts.map(({ askerId, _id, ...payout }) => ({ ...payout, asker: personOf(askerId) }));
 
 /** What a group of payouts adds up to. */
 export const TOTALS = {
@@ -26,5 +25,9 @@ export async function listEarnings(actor, query) {
   const page = await findPage(Payout, { sharerId: actor.id }, { ...query, key: 'callAt' });
   const months = await monthlyTotals(actor.id);
   const unpaidTotal = months.reduce((sum, { unpaid }) => sum + unpaid, 0);
-  return { ...page, items: await payoutViews(page.items), months, unpaidTotal };
+  const sight = await sightOf(
+    actor.id,
+    page.items.map(({ askerId }) => askerId),
+  );
+  return { ...page, items: payoutViews(page.items, sight.person), months, unpaidTotal };
 }

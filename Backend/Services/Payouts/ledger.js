@@ -1,4 +1,5 @@
 import Payout from '../../Models/Payout.js';
+import { everyAccountOf } from '../Accounts/identity.js';
 import { peopleByIds } from '../Accounts/people.js';
 import { payoutViews, TOTALS } from './earnings.js';
 
@@ -22,23 +23,31 @@ export async function payoutTotals({ month }) {
   return { month, calls: 0, total: 0, unpaid: 0, ...totals };
 }
 
-/** `talksOf(sharerId, askerId)`: the pair's calls in every month, whichever of them asked. */
+const peopleIn = (payouts) => payouts.flatMap(({ sharerId, askerId }) => [sharerId, askerId]);
+
+/** `talksOf(sharerId, askerId)`: the pair's calls in every month and account, whichever of them asked. */
 async function countTalks(payouts) {
-  const people = { $in: payouts.flatMap(({ sharerId, askerId }) => [sharerId, askerId]) };
+  const lastingIds = await everyAccountOf(peopleIn(payouts));
+  const pairOf = (...ids) => String(ids.map((id) => lastingIds.get(id)).sort());
+  const people = { $in: [...lastingIds.keys()] };
   const counts = await Payout.aggregate()
     .match({ sharerId: people, askerId: people })
-    .group({ _id: { $concat: ['$sharerId', '$askerId'] }, calls: { $sum: 1 } });
-  const calls = new Map(counts.map((pair) => [pair._id, pair.calls]));
-  return (one, other) => (calls.get(one + other) ?? 0) + (calls.get(other + one) ?? 0);
+    .group({ _id: { sharerId: '$sharerId', askerId: '$askerId' }, calls: { $sum: 1 } });
+  const talks = new Map();
+  for (const { _id, calls } of counts) {
+    const pair = pairOf(_id.sharerId, _id.askerId);
+    talks.set(pair, (talks.get(pair) ?? 0) + calls);
+  }
+  return (one, other) => talks.get(pairOf(one, other));
 }
 
 async function groupBySharer(sharerIds, payouts) {
-  const sharers = await peopleByIds(sharerIds);
+  const people = await peopleByIds(peopleIn(payouts));
   const talksOf = await countTalks(payouts);
   const groups = new Map(
-    sharerIds.map((id) => [id, { id, sharer: sharers.get(id), total: 0, payouts: [] }]),
+    sharerIds.map((id) => [id, { id, sharer: people.get(id), total: 0, payouts: [] }]),
   );
-  for (const payout of await payoutViews(payouts)) {
+  for (const payout of payoutViews(payouts, (id) => people.get(id))) {
     const group = groups.get(payout.sharerId);
     group.total += payout.amount;
     group.payouts.push({ ...payout, pairCalls: talksOf(payout.sharerId, payout.asker.id) });

@@ -1,6 +1,7 @@
 import { Refusal } from '#shared/errors.js';
 import Payout from '../../Models/Payout.js';
 import { atomically } from '../../utils/database/transactions.js';
+import { forgetSettledAddresses } from '../Accounts/addresses.js';
 import { recordOperatorAction } from '../Operator/recordOperatorAction.js';
 
 /**
@@ -17,6 +18,7 @@ export const markPaid = (context, actor, { ids }) =>
     const marked = idsOf('unpaid');
     const paid = { status: 'paid', paidAt: context.clock.now() };
     await Payout.updateMany({ _id: { $in: marked } }, paid);
+    await forgetSettledAddresses([...new Set(payouts.map(({ sharerId }) => sharerId))]);
     await recordOperatorAction(context, actor, 'payout_paid', marked);
     return { marked, alreadyPaid: idsOf('paid') };
   });

@@ -18,7 +18,8 @@ import { lockOwnThread } from '../Threads/ownRequest.js';
 /** Takes an open request through a transition, leaving a card. `byId` is null for the server. */
 export async function transitionRequest(context, request, action, { byId = null, changes } = {}) {
   const status = REQUEST_TRANSITIONS[action].to;
-  const changed = await Request.change({ _id: request.id }, { ...changes, status });
+  const dated = action === 'decline' && { declinedAt: context.clock.now() };
+  const changed = await Request.change({ _id: request.id }, { ...changes, ...dated, status });
   await requestChanged(request);
   await appendCard(context, changed, byId, { type: `request_${status}` });
   for (const userId of request.participants.filter((id) => id !== byId)) {

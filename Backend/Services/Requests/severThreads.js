@@ -1,4 +1,4 @@
-import { closingAction, holdsTime } from '#shared/bookingLifecycle.js';
+import { changeableUntil, closingAction, holdsTime } from '#shared/bookingLifecycle.js';
 import { isThreadWritable, roleIn } from '#shared/requestLifecycle.js';
 import Request from '../../Models/Request.js';
 import { lockPeople } from '../Accounts/people.js';
@@ -7,25 +7,30 @@ import { appendCard } from '../Threads/appendMessage.js';
 import { transitionRequest } from './answerRequest.js';
 import { withBooking } from '../Threads/ownRequest.js';
 
-async function sever(context, request, byId) {
+/** Gives the booking, if it is cancelled past the cut-off. */
+async function sever(context, request, byId, isBlock) {
   if (request.status === 'open') {
     const action = roleIn(request, byId) === 'asker' ? 'withdraw' : 'decline';
     await transitionRequest(context, request, action, { byId });
-    return;
+    return null;
   }
   const { booking } = await withBooking(request);
-  if (holdsTime(booking)) {
-    // A call that has already lasted long enough has earned its honorarium.
-    const action = closingAction(booking) === 'complete' ? 'complete' : 'sever';
-    await transitionBooking(context, booking, action, { byId });
-  }
+  // A call that has already lasted long enough has earned its honorarium.
+  const action =
+    holdsTime(booking) && (closingAction(booking) === 'complete' ? 'complete' : 'sever');
+  const late = action === 'sever' && context.clock.now() > changeableUntil(booking);
+  // An early block passes for an ordinary cancellation, which the other side may have silenced.
+  const evenIfSilenced = late || !isBlock;
+  if (action) await transitionBooking(context, booking, action, { byId, evenIfSilenced });
   await Request.updateOne({ _id: request.id }, { closesAt: context.clock.now() });
   await appendCard(context, request, null, { type: 'thread_closed' });
+  return late ? booking : null;
 }
 
 /**
  * Closes a person's requests and threads and cancels their bookings, in the open transaction:
  * those with `otherId`, or else all. The other side sees ordinary cards, and is not told why.
+ * Gives the bookings that it cancelled past the cut-off.
  */
 export async function severThreads(context, userId, otherId) {
   const people = otherId ? [userId, otherId] : [userId];
@@ -34,9 +39,11 @@ export async function severThreads(context, userId, otherId) {
     participants: { $all: people },
     status: { $in: ['open', 'accepted'] },
   });
+  const late = [];
   for (const request of requests) {
     if (request.status === 'open' || isThreadWritable(request, context.clock.now())) {
-      await sever(context, request, userId);
+      late.push(await sever(context, request, userId, Boolean(otherId)));
     }
   }
+  return late.filter(Boolean);
 }

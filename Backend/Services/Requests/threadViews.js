@@ -1,8 +1,6 @@
 import { counterpartIn, requestStatus, roleIn } from '#shared/requestLifecycle.js';
 import Booking from '../../Models/Booking.js';
-import Child from '../../Models/Child.js';
-import { peopleByIds } from '../Accounts/people.js';
-import { bookingFields, childIn } from '../Bookings/bookingViews.js';
+import { bookingInSight, sightOfOthers } from '../Bookings/bookingViews.js';
 
 /** The class at exam time could identify a child, so it waits until the request is accepted. */
 function childView(request, child) {
@@ -16,9 +14,8 @@ function childView(request, child) {
 
 /** Requests as one of their two people sees them. */
 export async function threadViews(context, viewerId, requests) {
-  const [people, children, bookings] = await Promise.all([
-    peopleByIds(requests.map((request) => counterpartIn(request, viewerId))),
-    Child.mapByIds(requests.map(({ childId }) => childId)),
+  const [sight, bookings] = await Promise.all([
+    sightOfOthers(viewerId, requests),
     Booking.mapByIds(requests.map(({ bookingId }) => bookingId)),
   ]);
   return requests.map((request) => {
@@ -34,6 +31,7 @@ export async function threadViews(context, viewerId, requests) {
       price: request.price,
       status: requestStatus(request, context.clock.now()),
       declineReason: request.declineReason,
+      declinedAt: request.declinedAt ?? null,
       createdAt: request.createdAt,
       expiresAt: request.expiresAt,
       closesAt: request.closesAt,
@@ -42,9 +40,9 @@ export async function threadViews(context, viewerId, requests) {
       withdrawnSeqs: request.withdrawnSeqs,
       readSeq: request.readSeq[role],
       role,
-      counterpart: people.get(counterpartIn(request, viewerId)),
-      child: childView(request, childIn(request, children)),
-      booking: request.bookingId && bookingFields(bookings.get(request.bookingId)),
+      counterpart: sight.person(counterpartIn(request, viewerId)),
+      child: childView(request, sight.childIn(request)),
+      booking: request.bookingId && bookingInSight(bookings.get(request.bookingId), sight),
     };
   });
 }

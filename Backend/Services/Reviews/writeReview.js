@@ -6,9 +6,10 @@ import Booking from '../../Models/Booking.js';
 import Review from '../../Models/Review.js';
 import SharerProfile from '../../Models/SharerProfile.js';
 import { atomically } from '../../utils/database/transactions.js';
+import { accountIdsOf } from '../Accounts/identity.js';
 import { lockWithActor } from '../Accounts/people.js';
 import { ownBooking } from '../Bookings/ownBookings.js';
-import { publishBooking } from '../Bookings/publishBooking.js';
+import { publishRating } from '../Bookings/publishBooking.js';
 
 function tally({ ratingAvg, ratingCount }, { stars, topics }) {
   // The sum is a whole number, so rounding it keeps the average exact however many are added.
@@ -27,6 +28,13 @@ function repeatsWith({ repeatRatings = {} }, earlier, review) {
   return addRepeats(ofOtherAskers, repeatsIn([...earlier, review]));
 }
 
+/** Found through the bookings, since the reviews of an asker's deleted accounts name no author. */
+async function earlierReviews(askerId, sharerId) {
+  const askerIds = { $in: await accountIdsOf(askerId) };
+  const calls = { participants: askerIds, status: 'completed', sharerId };
+  return Review.find({ bookingId: { $in: await Booking.distinct('_id', calls) } }, 'stars topics');
+}
+
 /** Rates a completed call. A repeat of the same review gives the first one, and counts once. */
 export const writeReview = (context, actor, bookingId, { stars, comment }) =>
   atomically(async () => {
@@ -41,7 +49,7 @@ export const writeReview = (context, actor, bookingId, { stars, comment }) =>
     if (!profile || !canReview(booking, roleIn(booking, actor.id), now)) {
       throw new Refusal('review_closed');
     }
-    const earlier = await Review.find({ askerId, sharerId }, 'stars topics');
+    const earlier = await earlierReviews(askerId, sharerId);
     const review = await Review.add({
       bookingId,
       sharerId,
@@ -56,6 +64,7 @@ export const writeReview = (context, actor, bookingId, { stars, comment }) =>
       { _id: sharerId },
       { ...tally(profile, review), repeatRatings: repeatsWith(profile, earlier, review) },
     );
-    await publishBooking(context, await Booking.change({ _id: bookingId }, { reviewed: true }));
+    const rated = await Booking.change({ _id: bookingId }, { reviewed: true, reviewedAt: now });
+    await publishRating(context, rated);
     return review;
   });

@@ -1,52 +1,73 @@
 import { Refusal } from '#shared/errors.js';
 import { MAX_BLOCKS } from '#shared/limits.js';
 import Block from '../../Models/Block.js';
+import Request from '../../Models/Request.js';
 import { findPage } from '../../utils/database/paging.js';
 import { announce } from '../../utils/database/invalidations.js';
 import { atomically } from '../../utils/database/transactions.js';
-import { lockWithActor, peopleByIds } from '../Accounts/people.js';
+import { accountIdsOf, lastingIdOf } from '../Accounts/identity.js';
+import { lockWithActor } from '../Accounts/people.js';
+import { lastSeenOf, sightOf } from '../Accounts/sight.js';
 import { severThreads } from '../Requests/severThreads.js';
 import { knownPerson } from './knownPerson.js';
+import { storeReport } from './storeReport.js';
 
-const blockOf = (actor, personId) => ({ blockerId: actor.id, blockedId: personId });
+const blockOf = async (actor, personId) => ({
+  blockerId: await lastingIdOf(actor.id),
+  blockedId: await lastingIdOf(personId),
+});
 
 export async function listBlocks(actor, query) {
-  const page = await findPage(Block, { blockerId: actor.id }, query);
-  const people = await peopleByIds(page.items.map(({ blockedId }) => blockedId));
-  const view = ({ blockedId, createdAt }) => ({ ...people.get(blockedId), blockedAt: createdAt });
+  const page = await findPage(Block, { blockerId: await lastingIdOf(actor.id) }, query);
+  const idIn = ({ chosenId, blockedId }) => chosenId ?? blockedId;
+  const sight = await sightOf(actor.id, page.items.map(idIn));
+  const view = (one) => ({ ...sight.person(idIn(one)), blockedAt: one.createdAt });
   return { ...page, items: page.items.map(view) };
 }
 
 /** Only the actor's own block shows. Nothing tells a person that they are blocked. */
 export async function readBlock(actor, personId) {
   const person = await knownPerson(actor, personId);
-  return { ...person, blocked: Boolean(await Block.exists(blockOf(actor, personId))) };
+  return { ...person, blocked: Boolean(await Block.exists(await blockOf(actor, personId))) };
 }
 
+/** In the last hour only a report can resolve a booking, so a block is no way round the operator. */
+async function severAndReport(context, reporterId, targetUserId) {
+  for (const { id: bookingId } of await severThreads(context, reporterId, targetUserId)) {
+    await storeReport(context, { reporterId, targetUserId, bookingId, lateBlock: true });
+  }
+}
+
+/** Someone who has deleted their account can be blocked too, since they may come back. */
 export const block = (context, actor, personId) =>
   atomically(async () => {
-    const { deleted, blocked } = await readBlock(actor, personId);
-    if (deleted) throw new Refusal('not_found');
-    if (blocked) return;
+    if ((await readBlock(actor, personId)).blocked) return;
+    const theirIds = await accountIdsOf(personId);
     // A request, a confirmation or a deletion that races the block then runs before or after it.
-    await lockWithActor(actor, personId);
-    if ((await Block.countDocuments({ blockerId: actor.id })) >= MAX_BLOCKS) {
+    await lockWithActor(actor, ...theirIds);
+    const pair = await blockOf(actor, personId);
+    if ((await Block.countDocuments({ blockerId: pair.blockerId })) >= MAX_BLOCKS) {
       throw new Refusal('too_many_records', { limit: MAX_BLOCKS });
     }
-    await Block.add({ ...blockOf(actor, personId), createdAt: context.clock.now() });
-    await severThreads(context, actor.id, personId);
-    await announce('block', { userIds: [actor.id, personId] });
+    const asked = { participants: { $in: theirIds }, sharerId: actor.id };
+    await Block.add({
+      ...pair,
+      ...(personId !== pair.blockedId && { chosenId: personId }),
+      lastSeen: await lastSeenOf(actor.id, await Request.distinct('childId', asked)),
+      createdAt: context.clock.now(),
+    });
+    for (const theirId of theirIds) await severAndReport(context, actor.id, theirId);
+    await announce('block', { userIds: [actor.id, ...theirIds] });
   });
 
 /** What the block closed stays closed. */
 export const unblock = (actor, personId) =>
   atomically(async () => {
-    const { deletedCount } = await Block.deleteOne(blockOf(actor, personId));
-    if (deletedCount > 0) await announce('block', { userIds: [actor.id, personId] });
+    const { deletedCount } = await Block.deleteOne(await blockOf(actor, personId));
+    if (deletedCount === 0) return;
+    await announce('block', { userIds: [actor.id, ...(await accountIdsOf(personId))] });
   });
 
-/** For account deletion: removes the person's blocks, and those against them. */
-export async function forgetBlocks(userId) {
-  await Block.deleteMany({ blockerId: userId });
-  await Block.deleteMany({ blockedId: userId });
-}
+/** For account deletion. The blocks stay, without what they kept of the person. */
+export const forgetBlocker = async (userId) =>
+  Block.updateMany({ blockerId: await lastingIdOf(userId) }, { $unset: { lastSeen: 1 } });

@@ -2,13 +2,13 @@ import { Refusal } from '#shared/errors.js';
 import { isQuotable } from '#shared/reportLifecycle.js';
 import Booking from '../../Models/Booking.js';
 import ChatMessage from '../../Models/ChatMessage.js';
-import { newId } from '../../Models/defineModel.js';
 import Report from '../../Models/Report.js';
 import Request from '../../Models/Request.js';
-import { sameAsFirst } from '../../utils/database/repeats.js';
 import { atomically } from '../../utils/database/transactions.js';
 import { lockWithActor } from '../Accounts/people.js';
 import { knownPerson } from './knownPerson.js';
+import { ownReportViews } from './ownReports.js';
+import { newsIn, storeReport } from './storeReport.js';
 
 const notTheirs = (field) => new Refusal('invalid_input', { fields: { [field]: 'invalid' } });
 
@@ -26,40 +26,29 @@ async function copyQuotes(messageIds, between) {
     .map(({ senderId, body, sentAt }) => ({ senderId, body, sentAt }));
 }
 
-const sharedBy = (actor, targetUserId) => ({ participants: { $all: [actor.id, targetUserId] } });
-
-async function store(context, actor, { messageIds, ...report }) {
-  const { targetUserId, bookingId } = report;
+async function file(context, actor, { clientId, messageIds, ...fields }) {
+  const { targetUserId, bookingId } = fields;
   await knownPerson(actor, targetUserId);
-  // Also keeps a quote from being copied while its author's deletion is erasing it.
   await lockWithActor(actor, targetUserId);
-  const between = sharedBy(actor, targetUserId);
+  const between = { participants: { $all: [actor.id, targetUserId] } };
   if (bookingId && !(await Booking.exists({ _id: bookingId, ...between }))) {
     throw notTheirs('bookingId');
   }
-  const quotes = await copyQuotes(messageIds, between);
-  return Report.add({ ...report, quotes, reporterId: actor.id, createdAt: context.clock.now() });
+  const filing = { ...fields, reporterId: actor.id, quotes: await copyQuotes(messageIds, between) };
+  const first =
+    clientId &&
+    (await Report.findOne({
+      reporterId: actor.id,
+      $or: [{ clientId }, { 'additions.clientId': clientId }],
+    }));
+  if (!first) return storeReport(context, { ...filing, clientId });
+  // A retry files nothing, even once the report is resolved. One that was edited is not lost.
+  const isRetry = first.targetUserId === targetUserId && !newsIn(first, filing);
+  return isRetry ? first : storeReport(context, filing);
 }
 
-async function repeated(first, actor, { targetUserId, bookingId, reason, messageIds }) {
-  const quotes = await copyQuotes(messageIds, sharedBy(actor, targetUserId));
-  return sameAsFirst(first, { targetUserId, bookingId, reason, quotes }, { reportId: first.id });
+/** Its target is not told. */
+export async function fileReport(context, actor, input) {
+  const report = await atomically(() => file(context, actor, input));
+  return (await ownReportViews(actor, [report]))[0];
 }
-
-/** Its target is not told. A repeat of a `clientId` gives the first report. */
-export const fileReport = (context, actor, { clientId = newId(), ...input }) =>
-  atomically(async () => {
-    const first = await Report.findOne({ reporterId: actor.id, clientId });
-    const { id, reporterId, targetUserId, bookingId, reason, createdAt } = first
-      ? await repeated(first, actor, input)
-      : await store(context, actor, { ...input, clientId });
-    return { id, reporterId, targetUserId, bookingId, reason, createdAt };
-  });
-
-/** For account deletion: a quote is a message text too. The reports stay for the operator. */
-export const eraseQuotesOf = (userId) =>
-  Report.updateMany(
-    { $or: [{ reporterId: userId }, { targetUserId: userId }] },
-    { 'quotes.$[theirs].body': '' },
-    { arrayFilters: [{ 'theirs.senderId': userId }] },
-  );

@@ -1,18 +1,25 @@
 import { Refusal } from '#shared/errors.js';
+import Block from '../../Models/Block.js';
 import Request from '../../Models/Request.js';
 import SharerProfile from '../../Models/SharerProfile.js';
-import User from '../../Models/User.js';
-import { personView } from '../Accounts/people.js';
+import { lastingIdOf } from '../Accounts/identity.js';
+import { personSeenBy } from '../Accounts/sight.js';
+
+async function isOnBlockList(actor, personId) {
+  const blockerId = await lastingIdOf(actor.id);
+  return Block.exists({ blockerId, $or: [{ blockedId: personId }, { chosenId: personId }] });
+}
 
 /**
- * Someone whom the actor can have come across: a sharer, or the other side of a request. Anyone
- * else does not exist, or guessing ids would give away the nicknames of askers.
+ * Someone whom the actor can have come across: a sharer, the other side of a request, or a person
+ * on their block list. Anyone else does not exist, or guessing ids would give away askers' nicknames.
  */
 export async function knownPerson(actor, personId) {
   const known =
     personId !== actor.id &&
     ((await SharerProfile.exists({ _id: personId })) ||
-      (await Request.exists({ participants: { $all: [actor.id, personId] } })));
+      (await Request.exists({ participants: { $all: [actor.id, personId] } })) ||
+      (await isOnBlockList(actor, personId)));
   if (!known) throw new Refusal('not_found');
-  return personView(await User.findById(personId, 'nickname deleted'));
+  return personSeenBy(actor.id, personId);
 }

@@ -1,50 +1,92 @@
 import { shownTimeProblem } from '#shared/bookingLifecycle.js';
 import { Refusal, refuseIf } from '#shared/errors.js';
-import { reportActionProblem } from '#shared/reportLifecycle.js';
+import { EVIDENCE_KEPT } from '#shared/limits.js';
+import { reportActionProblem, SETTLEMENTS } from '#shared/reportLifecycle.js';
 import Booking from '../../Models/Booking.js';
 import Report from '../../Models/Report.js';
 import User from '../../Models/User.js';
 import { atomically } from '../../utils/database/transactions.js';
+import { accountIdsOf } from '../Accounts/identity.js';
 import { lockPeople } from '../Accounts/people.js';
 import { changeAccount, NO_SESSIONS } from '../Accounts/sessions.js';
 import { transitionBooking } from '../Bookings/transitionBooking.js';
+import { sharerChanged } from '../Listing/sharerChanged.js';
 import { recordOperatorAction } from '../Operator/recordOperatorAction.js';
 import { severThreads } from '../Requests/severThreads.js';
-import { sharerChanged } from '../Listing/sharerChanged.js';
 import { reportViews } from './reportViews.js';
+
+/** Marks all of a person's accounts, so that their address makes no new one. Gives the one in use. */
+async function setSuspended(accountIds, suspended) {
+  const theirs = { _id: { $in: accountIds } };
+  await User.updateMany(theirs, { suspended });
+  return User.findOne({ ...theirs, deleted: false }, '_id');
+}
 
 const EFFECTS = {
   dismiss() {},
   async suspend(context, { id, targetUserId }) {
-    await changeAccount(targetUserId, { suspended: true, ...NO_SESSIONS });
-    await severThreads(context, targetUserId);
-    await sharerChanged(context, targetUserId);
+    const current = await setSuspended(await accountIdsOf(targetUserId), true);
     await Report.updateOne({ _id: id }, { status: 'suspended' });
+    if (!current) return;
+    await changeAccount(current.id, NO_SESSIONS);
+    await severThreads(context, current.id);
+    await sharerChanged(context, current.id);
   },
   async restore(context, { targetUserId }) {
-    await changeAccount(targetUserId, { suspended: false });
-    await sharerChanged(context, targetUserId);
-    await Report.updateMany({ targetUserId, status: 'suspended' }, { status: 'resolved' });
+    const accountIds = await accountIdsOf(targetUserId);
+    const current = await setSuspended(accountIds, false);
+    const suspensions = { targetUserId: { $in: accountIds }, status: 'suspended' };
+    await Report.updateMany(suspensions, { status: 'resolved' });
+    if (current) await sharerChanged(context, current.id);
   },
   annul: (context, { booking }) => transitionBooking(context, booking, 'annul'),
   award: (context, { booking }) => transitionBooking(context, booking, 'award'),
 };
 
-/** Takes one of REPORT_ACTIONS, which also takes an open report off the queue. */
-export async function resolveReport(context, actor, reportId, action, { startAt } = {}) {
+async function readForAction(actor, reportId) {
+  const report = await Report.findById(reportId);
+  if (!report) throw new Refusal('not_found');
+  const people = [report.reporterId, report.targetUserId];
+  await lockPeople(people);
+  const ownIds = await accountIdsOf(actor.id);
+  if (people.some((id) => ownIds.includes(id))) throw new Refusal('own_record');
+  return {
+    ...report,
+    target: await User.findById(report.targetUserId, 'suspended'),
+    booking: report.bookingId && (await Booking.findById(report.bookingId)),
+  };
+}
+
+/**
+ * The reporter hears that the report is dealt with, and whenever their booking is settled. Every other
+ * action gives the same notice or none, so that it never shows what was done to the target.
+ */
+async function answerReporter(context, { id, status }, action) {
+  const now = context.clock.now();
+  const settlement = SETTLEMENTS.includes(action) ? action : null;
+  if (status === 'open') {
+    await Report.updateOne(
+      { _id: id },
+      { status: 'resolved', resolvedAt: now, keptUntil: now + EVIDENCE_KEPT },
+    );
+  } else if (!settlement) return;
+  if (settlement) await Report.updateOne({ _id: id }, { settlement });
+}
+
+/**
+ * Takes one of REPORT_ACTIONS, which also takes an open report off the queue. `shown` is what the
+ * operator saw: the booking's `startAt`, and the report's `revision`.
+ */
+export async function resolveReport(context, actor, reportId, action, shown = {}) {
   await atomically(async () => {
-    const stored = await Report.findById(reportId);
-    if (!stored) throw new Refusal('not_found');
-    await lockPeople([stored.reporterId, stored.targetUserId]);
-    const report = {
-      ...stored,
-      target: await User.findById(stored.targetUserId, 'suspended deleted'),
-      booking: stored.bookingId && (await Booking.findById(stored.bookingId)),
-    };
+    const report = await readForAction(actor, reportId);
     refuseIf(reportActionProblem(report, action, actor.id, context.clock.now()));
-    refuseIf(shownTimeProblem(report.booking, startAt));
+    refuseIf(shownTimeProblem(report.booking, shown.startAt));
+    if ((shown.revision ?? report.revision) !== report.revision) {
+      throw new Refusal('changed_since_shown');
+    }
+    await answerReporter(context, report, action);
     await EFFECTS[action](context, report);
-    await Report.updateOne({ _id: reportId, status: 'open' }, { status: 'resolved' });
     await recordOperatorAction(context, actor, `report_${action}`, [reportId]);
   });
   return (await reportViews([await Report.findById(reportId)]))[0];

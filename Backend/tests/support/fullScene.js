@@ -37,6 +37,9 @@ export async function fullScene(server) {
   const report = await succeeds(
     reportPerson(asker, sharer, { bookingId: booked.booking.id, messageIds: [message.id] }),
   );
+  const dueReport = await succeeds(
+    reportPerson(asker, live.sharer, { bookingId: live.booking.id }),
+  );
   const suspension = await suspend(server, operator, asker);
   const [payout] = (await succeeds(completed.sharer.get('/payouts'))).items;
   const [notice] = (await succeeds(asker.get('/notices'))).items;
@@ -52,7 +55,7 @@ export async function fullScene(server) {
   }
   return {
     ...{ server, asker, sharer, stranger, operator, unasked, ...threads },
-    ...{ seatId, proposal, message, child, report, suspension, payout, notice },
+    ...{ seatId, proposal, message, child, report, dueReport, suspension, payout, notice },
     jpeg: await sampleJpeg(),
   };
 }

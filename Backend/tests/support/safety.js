@@ -1,5 +1,5 @@
 import mongoose from 'mongoose';
-import { connect, succeeds } from './clients.js';
+import { connect, restClient, succeeds } from './clients.js';
 
 /** From here on, a query that no index serves fails. */
 export const forbidCollectionScans = () =>
@@ -22,3 +22,19 @@ export const reportPerson = (reporter, target, fields) =>
 
 export const signInAgain = (person, password = person.password) =>
   person.post('/auth/session', { email: person.email, password });
+
+/** Signs in with the address of a deleted account, which makes a new one. */
+export async function signUpAgain(server, { email, password }, nickname = 'Come back') {
+  const { token, user } = await succeeds(
+    restClient(server.url).post('/auth/session', { email, password }),
+  );
+  const person = { id: user.id, email, password, token, ...restClient(server.url, token) };
+  await succeeds(person.patch('/me', { nickname, role: 'asker' }));
+  return person;
+}
+
+/** Deletes the account, and gives a new one on its address. */
+export async function returnAs(server, person, nickname) {
+  await succeeds(person.delete('/me'));
+  return signUpAgain(server, person, nickname);
+}

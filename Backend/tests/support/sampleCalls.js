@@ -49,6 +49,7 @@ function accountCalls({ asker, sharer, booked, message, notice }) {
     'get /blocks/:id': [ownerOnly(404, 200), { params: { id: asker.id }, as: 'counterpart' }],
     'put /blocks/:id': [anyMember(204, { counterpart: 404 }), aboutSharer],
     'delete /blocks/:id': [anyMember(204), aboutSharer],
+    'get /reports': [anyMember(200), { query: PAGE }],
     'post /reports': [
       anyMember(400, { owner: 201, counterpart: 404 }),
       {
@@ -180,11 +181,11 @@ function arrangingCalls({ server, asker, unasked, open, booked, completed, live,
   };
 }
 
-function operatorCalls({ sharer, child, report, suspension, payout }) {
+function operatorCalls({ sharer, child, report, dueReport, suspension, payout }) {
   const ofChild = { params: { id: child.id } };
   const { revision } = child;
   const ofReport = { params: { id: report.id } };
-  const ofBooking = { ...ofReport, body: {} };
+  const ofBooking = { params: { id: dueReport.id }, body: {} };
   const calls = {
     'get /operator/children': { query: { ...PAGE, verification: 'pending' } },
     'get /operator/children/:id': ofChild,
@@ -195,7 +196,7 @@ function operatorCalls({ sharer, child, report, suspension, payout }) {
       body: { revision: 0, reason: 'A year has passed' },
     },
     'get /operator/reports': { query: { ...PAGE, status: 'open' } },
-    'post /operator/reports/:id/dismiss': ofReport,
+    'post /operator/reports/:id/dismiss': { ...ofReport, body: { revision: 0 } },
     'post /operator/reports/:id/suspend': ofReport,
     'post /operator/reports/:id/restore': { params: { id: suspension.report.id } },
     'post /operator/reports/:id/annul': ofBooking,

@@ -81,6 +81,7 @@ export function createArranging(world) {
       price: profile.pricePer30,
       status: 'open',
       declineReason: null,
+      declinedAt: null,
       booking: null,
       createdAt: toIso(now()),
       expiresAt: toIso(now() + REQUEST_LIFETIME),
