@@ -1,4 +1,4 @@
-// Draws the images in Frontend/assets: a mortarboard in a speech balloon.
+// Draws the images in Frontend/assets and Frontend/public: a mortarboard in a speech balloon.
 import path from 'node:path';
 import sharp from 'sharp';
 import { frontendDir } from '../Backend/utils/startup/paths.js';
@@ -28,18 +28,25 @@ function picture({ share, balloon, cap, ground = 'none' }) {
   </svg>`;
 }
 
+const ICON = { share: 0.62, balloon: onPrimary, ground: primary };
+
 const IMAGES = {
-  icon: { size: 1024, share: 0.62, balloon: onPrimary, ground: primary },
+  icon: { ...ICON, size: 1024 },
   // Android crops these two to a circle, which must hold the sharp corner.
   'icon-foreground': { size: 1024, share: 0.42, balloon: onPrimary },
   splash: { size: 1024, share: 0.7, balloon: primary, cap: onPrimary },
   notification: { size: 96, share: 0.86, balloon: onPrimary },
   favicon: { size: 64, share: 1, balloon: primary, cap: onPrimary },
+  'icon-180': { ...ICON, folder: 'public', size: 180 },
+  'icon-192': { ...ICON, folder: 'public', size: 192 },
+  'icon-512': { ...ICON, folder: 'public', size: 512 },
+  // A launcher may crop this one to a circle of 80%.
+  'icon-maskable': { ...ICON, folder: 'public', size: 512, share: 0.54 },
 };
 
-for (const [name, { size, ...look }] of Object.entries(IMAGES)) {
+for (const [name, { size, folder = 'assets', ...look }] of Object.entries(IMAGES)) {
   const image = sharp(Buffer.from(picture(look))).resize(size);
   // The App Store refuses an icon with an alpha channel.
   if (look.ground) image.removeAlpha();
-  await image.png().toFile(path.join(frontendDir, 'assets', `${name}.png`));
+  await image.png().toFile(path.join(frontendDir, folder, `${name}.png`));
 }

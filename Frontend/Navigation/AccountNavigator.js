@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import NoticeBanner from '../Screens/Common/Notices/NoticeBanner';
 import { useIsWide } from '../Src/Hooks/useIsWide';
@@ -43,7 +42,6 @@ function navigationTheme({ scheme, link, page, bar, text, border }) {
 }
 
 export default function AccountNavigator() {
-  const { t } = useTranslation();
   const { user, role, justJoined } = useSession();
   const palette = usePalette();
   const theme = useMemo(() => navigationTheme(palette), [palette]);
@@ -54,7 +52,7 @@ export default function AccountNavigator() {
       theme={theme}
       linking={linking}
       initialState={justJoined && role === 'sharer' ? NEW_SHARER : undefined}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
         layout={inFrame}

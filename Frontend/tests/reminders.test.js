@@ -1,44 +1,32 @@
-import { MINUTE, toMs } from '@advice/shared/time.js';
+import { HOUR, MINUTE, toMs } from '@advice/shared/time.js';
+import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { i18n } from '../Src/Locales';
+import { startNotifications } from '../Src/Services/Notifications';
 import { queryKeys } from '../Src/Services/queryKeys';
-import { startReminders } from '../Src/Services/reminders';
 import { setUser, signOut, whileSignedIn } from '../Src/Services/session';
 import { serverClock } from '../utils/network/serverTime';
 import { answerWith } from './support/network';
 import { sampleUser, signInAs } from './support/render';
 import { sampleBooking } from './support/threads';
 
-jest.mock('expo-notifications', () => {
-  const scheduled = new Map();
-  return {
-    scheduled,
-    AndroidImportance: { HIGH: 6 },
-    SchedulableTriggerInputTypes: { DATE: 'date' },
-    getPermissionsAsync: jest.fn(),
-    requestPermissionsAsync: jest.fn(),
-    scheduleNotificationAsync: async (request) => void scheduled.set(request.identifier, request),
-    cancelAllScheduledNotificationsAsync: async () => scheduled.clear(),
-    setNotificationChannelAsync: async () => null,
-    setNotificationHandler: () => {},
-    getLastNotificationResponse: () => null,
-    addNotificationResponseReceivedListener: () => ({ remove() {} }),
-  };
-});
-
-whileSignedIn(startReminders);
+whileSignedIn(startNotifications);
 
 const START = Math.ceil(Date.now() / MINUTE + 300) * MINUTE;
 const startingAt = (at, changes) => sampleBooking({ startAt: new Date(at).toJSON(), ...changes });
 
 const reminders = () => [...Notifications.scheduled.values()];
+const timesSet = () => reminders().map(({ trigger }) => toMs(trigger.date));
+/** Each call has one as Start talk opens, and one an hour before that. */
 const ringsAt = (...times) =>
-  waitFor(() => expect(reminders().map(({ trigger }) => toMs(trigger.date))).toEqual(times));
+  waitFor(() => expect(timesSet()).toEqual(times.flatMap((at) => [at - HOUR, at])));
 
 /** Signs in with these upcoming bookings. Gives a way to change them, as a socket event would. */
 async function withBookings(items) {
-  answerWith(() => ({ body: { items, nextCursor: null } }));
+  answerWith(({ path }) => ({
+    body: { items: path === '/bookings' ? items : [], nextCursor: null },
+  }));
   const { queryClient } = await signInAs(sampleUser());
   await queryClient.refetchQueries({ queryKey: queryKeys.bookings() });
   return (changed) => {
@@ -56,7 +44,7 @@ beforeEach(async () => {
 test('a reminder rings as Start talk opens, and follows a move and a cancellation', async () => {
   const change = await withBookings([startingAt(START)]);
   await ringsAt(START - 10 * MINUTE);
-  expect(reminders()[0].content.body).toBe('You can now start your talk with Sample sharer.');
+  expect(reminders()[1].content.body).toBe('You can now start your talk with Sample sharer.');
   await change([startingAt(START + 60 * MINUTE)]);
   await ringsAt(START + 50 * MINUTE);
   await change([]);
@@ -75,7 +63,7 @@ test('it follows the setting, the language and a sign-out', async () => {
   await ringsAt();
   await setUser(sampleUser({ notifications: { bookings: true } }));
   await i18n.changeLanguage('ja');
-  await waitFor(() => expect(reminders()[0].content.title).toBe('通話の10分前です'));
+  await waitFor(() => expect(reminders()[1].content.title).toMatch(/^\d+:\d\dから通話です$/));
   await signOut();
   await ringsAt();
 });
@@ -93,4 +81,26 @@ test('permission is asked for only once there is a call to remind of', async () 
   await change([startingAt(START)]);
   await ringsAt(START - 10 * MINUTE);
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('permission that is given in the phone’s settings counts from the return to the app', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  await withBookings([startingAt(START)]);
+  focusManager.setFocused(false);
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  expect(timesSet()).toEqual([]);
+  focusManager.setFocused(true);
+  await ringsAt(START - 10 * MINUTE);
+});
+
+test('one that Android has yet to deliver outlasts a refresh, and is not set twice', async () => {
+  const soon = startingAt(Date.now() + 30 * MINUTE, { id: 'soon' });
+  const change = await withBookings([soon]);
+  await waitFor(() => expect(reminders()).toHaveLength(1));
+  const [waiting] = reminders();
+  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 25 * MINUTE);
+  await change([{ ...soon, status: 'live' }, startingAt(START)]);
+  await waitFor(() => expect(reminders()).toHaveLength(3));
+  expect(reminders()[0]).toBe(waiting);
+  later.mockRestore();
 });

@@ -1,14 +1,20 @@
+import { focusManager } from '@tanstack/react-query';
+import { askToKeepStorage } from '../../utils/device/host';
 import { watchConnectivity } from '../../utils/network/connectivity';
 import { keepShell } from '../../utils/network/offlineShell';
 import { loadPreferences } from '../../utils/storage/preferences';
 import { loadServerTime } from '../../utils/network/serverTime';
+import { logFailure } from '../../utils/state/deviceLog';
+import { coalesced } from '../../utils/state/turns';
 import { hangUpAtSignOut } from './Call';
 import { startConnection } from './Connection';
 import { startChat } from './Conversation';
 import { followOtherTabs } from './otherTabs';
-import { startReminders } from './reminders';
 import { startNotices } from './Notices';
-import { restoreSession, watchForDeletions, whileSignedIn } from './session';
+import { prepareNotifications, startNotifications } from './Notifications';
+import { restoreSession, session, watchForDeletions, whileSignedIn } from './session';
+
+const keepStorage = () => void askToKeepStorage().catch(logFailure('storage', 'ask to keep'));
 
 /** What runs for the signed-in account: each is `(account) => stop`. */
 const ACCOUNT_SERVICES = [
@@ -16,16 +22,28 @@ const ACCOUNT_SERVICES = [
   startChat,
   startNotices,
   followOtherTabs,
-  startReminders,
+  startNotifications,
   hangUpAtSignOut,
+  keepStorage,
 ];
 
 /** Everything that happens once, before the first screen. None of it waits for the network. */
 export async function launch() {
   ACCOUNT_SERVICES.forEach(whileSignedIn);
   watchConnectivity();
-  await Promise.allSettled([loadPreferences(), loadServerTime()]);
-  await restoreSession();
+  const loaded = Promise.allSettled([loadPreferences(), loadServerTime()]);
+  // A phone can start the app in the background while its keychain is locked. That signs nobody out:
+  // the session is read again at the next background check, or when the app comes to the front.
+  let isRead = false;
+  const restore = coalesced(async () => {
+    await loaded;
+    if (!isRead && !session.getSnapshot().account) await restoreSession();
+    isRead = true;
+  });
+  const tryToRestore = () => restore().catch(logFailure('session', 'restore'));
+  prepareNotifications(restore);
+  focusManager.subscribe((focused) => focused && tryToRestore());
+  await tryToRestore();
   watchForDeletions();
   keepShell();
 }

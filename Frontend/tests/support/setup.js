@@ -28,16 +28,16 @@ jest.mock('react-native-webrtc', () => ({
 }));
 // `serveStandIn` gives it its body.
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
+jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+  unregisterTaskAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-    deleteItemAsync: async (key) => void keychain.delete(key),
-  };
-});
+jest.mock('expo-secure-store', () => jest.requireActual('./keychain'));
 
 // FlashList's own Jest set-up is broken. It only needs sizes, which Jest has no layout to give.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

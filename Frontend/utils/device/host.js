@@ -27,3 +27,11 @@ export const onStoredElsewhere = () => () => {};
 
 /** A phone closes an app without asking it. */
 export const askBeforeUnload = () => () => {};
+
+/** A phone app has no tab to name. */
+export function labelTab() {}
+
+/** A phone keeps an app's storage until the app is removed. */
+export async function askToKeepStorage() {}
+
+export const canAddToHomeScreen = () => false;

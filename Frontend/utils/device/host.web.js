@@ -1,3 +1,5 @@
+import { logFailure } from '../state/deviceLog';
+
 /** The address bar keeps the link through Sign-in, and the navigator reads it from there. */
 export const linkOptions = {};
 
@@ -13,6 +15,7 @@ export function applyThemeToSystem({ palette, language }) {
   root.style.lineBreak = 'strict';
   root.style.colorScheme = palette.scheme;
   root.style.backgroundColor = palette.page;
+  document.querySelector('meta[name=theme-color]').content = palette.page;
 }
 
 /** NetInfo ignores these two events in browsers that have `navigator.connection`. */
@@ -34,3 +37,16 @@ export function askBeforeUnload(wouldLose) {
   window.addEventListener('beforeunload', ask);
   return () => window.removeEventListener('beforeunload', ask);
 }
+
+/** Puts the unread count before the title, and on the icon of an installed page. */
+export function labelTab({ title, unread }) {
+  document.title = unread > 0 ? `(${unread}) ${title}` : title;
+  navigator.setAppBadge?.(unread).catch(logFailure('device', 'set badge'));
+}
+
+/** Unasked, a browser that is short of space may clear the sign-in and the unsent messages. */
+export const askToKeepStorage = async () => navigator.storage?.persist();
+
+/** Whether this is a phone's browser tab, and not a page opened from the Home Screen. */
+export const canAddToHomeScreen = () =>
+  window.matchMedia('(pointer: coarse) and (display-mode: browser)').matches;

@@ -1,1 +1,2 @@
 export const openAppSettings = null;
+export const openAlarmSettings = null;

@@ -28,6 +28,8 @@ export function watchConnectivity() {
     else if (isInternetReachable != null) onlineManager.setOnline(isInternetReachable);
   });
   onHostNetworkChange(recheckConnection);
+  // A background check, or a tab that opens behind another, starts with nobody looking.
+  if (AppState.currentState === 'background') focusManager.setFocused(false);
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state === 'active') recheckConnection();

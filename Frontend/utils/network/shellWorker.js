@@ -37,3 +37,16 @@ self.addEventListener('fetch', (event) => {
     event.respondWith(kept(pathname).then((file) => file ?? fetch(request)));
   }
 });
+
+/** Brings the app forward, or opens it, and has it show what the notification was about. */
+async function openNotification({ data }) {
+  const [open] = await self.clients.matchAll({ type: 'window' });
+  open?.postMessage(data);
+  if (open) await open.focus();
+  else (await self.clients.openWindow('/app/'))?.postMessage(data);
+}
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openNotification(event.notification));
+});

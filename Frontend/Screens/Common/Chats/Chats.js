@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyView, PagedList, Screen } from '../../../components';
+import DeviceHint from '../../../components/DeviceHint';
 import { useOpenTab } from '../../../Src/Hooks/useOpenTab';
 import { useSession } from '../../../Src/Hooks/useSession';
 import { useThreads } from '../../../Src/Hooks/useThreads';
@@ -24,6 +25,7 @@ export default function Chats() {
   );
   return (
     <Screen title={t('common.tabs.Chats')} scroll={false}>
+      <DeviceHint />
       <PagedList
         query={useThreads()}
         renderItem={renderThread}

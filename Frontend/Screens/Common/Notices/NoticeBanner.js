@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton, Tap } from '../../../components';
 import SpringIn from '../../../components/SpringIn';
 import { useNoticeFeed } from '../../../Src/Hooks/useNotices';
+import { useTappedNotice } from '../../../Src/Hooks/useSystemNotifications';
 import { radius, size, useStyles } from '../../../Src/Theme';
 import NoticeSummary, { useNoticeWords } from './NoticeSummary';
 import { useOpenNotice } from './useOpenNotice';
@@ -22,6 +23,7 @@ export default function NoticeBanner() {
   useEffect(() => attach(() => navigation.getCurrentRoute()), [attach, navigation]);
   // Reaching a notice's subject by any other way reads it too.
   useEffect(() => navigation.addListener('state', present), [present, navigation]);
+  useTappedNotice(useOpenNotice());
   return (
     <View aria-live="polite" style={[styles.place, { top: top + size.bar + 8 }]}>
       {banner && <Banner key={banner.notice.id} {...banner} onGone={dismiss} />}

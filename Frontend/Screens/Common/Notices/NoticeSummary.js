@@ -1,23 +1,12 @@
-import { schoolById } from '@advice/shared/schools.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Column, Icon, Row } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { tones, usePalette } from '../../../Src/Theme';
+import { noticeWords } from '../../../utils/noticeWords';
 import { NOTICE_ICONS } from './noticeIcons';
 
-/** A notice in words: what happened, and the time or school that it concerns. */
-export function useNoticeWords({ kind, data }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const name = data.nickname
-    ? t('notices.person', { name: data.nickname })
-    : t('common.deletedUser');
-  return {
-    title: t(`notices.kinds.${kind}`, { name }),
-    detail: data.startAt ? format.dayTime(data.startAt) : schoolById(data.schoolId)?.name,
-  };
-}
+export const useNoticeWords = (notice) => noticeWords(notice, useTranslation().t, useFormat());
 
 /** What the banner and the list both show. `children` go under the words. */
 export default function NoticeSummary({ notice, children }) {

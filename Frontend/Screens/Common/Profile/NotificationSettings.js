@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorNote, Note, Screen, SwitchRow } from '../../../components';
 import { useNotificationSwitch } from '../../../Src/Hooks/useSettings';
 import Section from './Section';
+import ThisDevice from './ThisDevice';
 
 function Setting({ name }) {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export default function NotificationSettings() {
         ))}
       </Section>
       <Note tone="quiet" icon="call" text={t('settings.notifications.always')} />
-      <Note tone="quiet" icon="phone-portrait" text={t('settings.notifications.inApp')} />
+      <ThisDevice />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyView, PagedList, Screen } from '../../../components';
+import DeviceHint from '../../../components/DeviceHint';
 import { useOpenRequests } from '../../../Src/Hooks/useRequests';
 import { useSharerStanding } from '../../../Src/Hooks/useSharerStanding';
 import DeclineSheet from '../../Common/Chats/DeclineSheet';
@@ -31,6 +32,7 @@ export default function Requests({ navigation }) {
   );
   return (
     <Screen title={t('common.tabs.Requests')} scroll={false}>
+      <DeviceHint />
       <PagedList {...{ query, header, empty }} renderItem={renderRequest} />
       {declining && <DeclineSheet request={declining} onClose={() => setDeclining(null)} />}
     </Screen>

@@ -3,6 +3,7 @@ export { default as call } from './call';
 export { default as chats } from './chats';
 export { default as common } from './common';
 export { default as connection } from './connection';
+export { default as device } from './device';
 export { default as entry } from './entry';
 export { default as errors } from './errors';
 export { default as notices } from './notices';

@@ -34,7 +34,6 @@ export default {
     bookings: { title: 'Bookings', detail: 'Booked, moved or cancelled calls, and reminders' },
     savedSchools: { title: 'Saved schools', detail: 'A sharer joins at a school you saved' },
     always: 'You are always told when a call starts, and of decisions on your proof.',
-    inApp: 'Banners appear while the app is open. What you miss is shown when you return.',
   },
   password: {
     title: 'Change password',

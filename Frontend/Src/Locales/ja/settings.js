@@ -34,8 +34,6 @@ export default {
     bookings: { title: '予約', detail: '予約の確定・変更・キャンセルとリマインダー' },
     savedSchools: { title: '保存した学校', detail: '先輩保護者が加わったとき' },
     always: '通話の開始と在籍確認の結果は、常にお知らせします。',
-    inApp:
-      'バナーはアプリを開いている間に表示されます。閉じている間のお知らせは、次に開いたときに届きます。',
   },
   password: {
     title: 'パスワードを変更',

@@ -1,0 +1,12 @@
+import { schoolById } from '@advice/shared/schools.js';
+
+/** A notice in words: what happened, and the time or school that it concerns. */
+export function noticeWords({ kind, data }, t, format) {
+  const name = data.nickname
+    ? t('notices.person', { name: data.nickname })
+    : t('common.deletedUser');
+  return {
+    title: t(`notices.kinds.${kind}`, { name }),
+    detail: data.startAt ? format.dayTime(data.startAt) : schoolById(data.schoolId)?.name,
+  };
+}
