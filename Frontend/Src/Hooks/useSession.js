@@ -1,7 +1,9 @@
+import { MINUTE } from '@advice/shared/time.js';
 import { useQuery } from '@tanstack/react-query';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
+import { deviceUtcOffset, fetchFreshUser } from '../Services/freshUser';
 import { queryKeys } from '../Services/queryKeys';
-import { refreshUser, session } from '../Services/session';
+import { session } from '../Services/session';
 import { useStore } from './useStore';
 
 export {
@@ -26,7 +28,23 @@ export const useSession = () => useContext(SessionContext);
 
 export const useMe = () => useSession().user;
 
-/** Refreshes the user record at launch, on return and whenever `queryKeys.me()` is invalidated. */
+/**
+ * Refreshes the user record at launch, on return, when the device's UTC offset changes, and whenever
+ * `queryKeys.me()` is invalidated.
+ */
 export function useFreshUser() {
-  useQuery({ queryKey: queryKeys.me(), queryFn: refreshUser, notifyOnChangeProps: [] });
+  const { refetch } = useQuery({
+    queryKey: queryKeys.me(),
+    queryFn: ({ client }) => fetchFreshUser(client),
+    notifyOnChangeProps: [],
+  });
+  // No platform tells an app that is open of summer time or a new zone.
+  useEffect(() => {
+    let offset = deviceUtcOffset();
+    const timer = setInterval(() => {
+      if (offset !== deviceUtcOffset()) refetch();
+      offset = deviceUtcOffset();
+    }, MINUTE);
+    return () => clearInterval(timer);
+  }, [refetch]);
 }

@@ -51,6 +51,7 @@ export const AFTER_ACTION = {
   block: ({ failed }) => (failed ? [blocks()] : EVERYTHING),
   ownListing: () => [...OWN_LISTING, me()],
   settings: ({ failed }) => (failed ? [me()] : []),
+  ownHours: ({ failed }) => [sharers(), sharer(), freeTimes(), ...(failed ? [me()] : [])],
   savedSchools: () => [savedSchools()],
   search: () => [sharers()],
   verification: () => [operator('verification')],

@@ -1,0 +1,26 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { useFreshUser } from '../Src/Hooks/useSession';
+import { answerWith } from './support/network';
+import { renderScreen, sampleUser } from './support/render';
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+test('the account learns the device’s UTC offset at launch, and when it changes', async () => {
+  jest.useFakeTimers();
+  const zone = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(300);
+  let user = sampleUser();
+  const requests = answerWith(({ body }) => ({ body: (user = { ...user, ...body }) }));
+  const sent = () => requests.filter(({ method }) => method === 'PATCH').map(({ body }) => body);
+  await renderScreen(function Launch() {
+    return useFreshUser();
+  });
+  await waitFor(() => expect(sent()).toEqual([{ utcOffset: -300 }]));
+
+  await act(() => jest.advanceTimersByTimeAsync(120_000));
+  zone.mockReturnValue(240);
+  await act(() => jest.advanceTimersByTimeAsync(120_000));
+  expect(sent()).toEqual([{ utcOffset: -300 }, { utcOffset: -240 }]);
+});
