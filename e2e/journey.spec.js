@@ -73,7 +73,7 @@ test('the whole journey: find a sharer, arrange a time, talk and rate', async ({
   await test.step('an asker finds the sharer and sends a request', async () => {
     await join(asker, 'asker@example.com', 'Asker', ASKER);
     await textbox(asker, 'Search for a school').fill('shibumaku');
-    await row(asker, '^渋谷教育学園幕張中学校').click();
+    await row(asker, '渋谷教育学園幕張中学校 · Chiba').click();
     await row(asker, SHARER).click();
     await button(asker, 'Request').click();
     await textbox(asker, 'First message').fill(QUESTION);

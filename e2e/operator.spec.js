@@ -33,7 +33,9 @@ test('Acceptance 3: approval puts the sharer in search with the school badge', a
   const sharer = await newSharer(server, { nickname: 'Hinata’s mum' });
   await childAwaitingVerification(server, { sharer, schoolId: 'tokyo-azabu' });
   const desk = await openDesk(server, openApp, 'review');
-  await desk.getByRole('button', { name: /麻布中学校 Grade 1 · Hinata’s mum/ }).click();
+  await desk
+    .getByRole('button', { name: /麻布中学校 \(Azabu\) 1st year.* · Hinata’s mum/ })
+    .click();
 
   const proof = desk.getByLabel('The submitted document');
   const fitted = (await proof.boundingBox()).width;
@@ -45,9 +47,9 @@ test('Acceptance 3: approval puts the sharer in search with the school badge', a
 
   const page = await openApp(await createPerson(server));
   await page.getByRole('textbox', { name: 'Search for a school' }).fill('麻布');
-  await page.getByRole('button', { name: /^麻布中学校/ }).click();
+  await page.getByRole('button', { name: /^Azabu 麻布中学校/ }).click();
   await expect(page.getByText('Hinata’s mum')).toBeVisible();
-  await expect(page.getByLabel('Verified school: 麻布中学校').first()).toBeVisible();
+  await expect(page.getByLabel('Verified school: Azabu').first()).toBeVisible();
 });
 
 test('a proof that was replaced while it was shown has to be checked again', async ({

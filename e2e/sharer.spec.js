@@ -72,7 +72,7 @@ test('Acceptance 2: a child with proof is under review, and its sharer is not in
   expect(child).toMatchObject({ verification: 'pending', grade: 2, cramSchool: 'SAPIX' });
   const search = await openApp(await createPerson(server));
   await search.getByRole('textbox', { name: 'Search for a school' }).fill('桜蔭');
-  await search.getByRole('button', { name: /^桜蔭中学校/ }).click();
+  await search.getByRole('button', { name: /^Oin 桜蔭中学校/ }).click();
   await expect(search.getByText('No sharers for this school yet')).toBeVisible();
 });
 
@@ -172,7 +172,7 @@ test('a sharer previews their card, pauses, and resumes from Requests', async ({
   const sharer = await createSharer(server);
   const page = await openApp(sharer, { path: '/app/profile' });
   await button(page, 'Preview as askers see it').click();
-  await expect(page.getByLabel('Verified school: 開成中学校').first()).toBeVisible();
+  await expect(page.getByLabel('Verified school: Kaisei').first()).toBeVisible();
   await button(page, 'Back').click();
   await page.getByRole('switch', { name: 'Pause new requests' }).click();
   await expect.poll(async () => (await succeeds(sharer.get('/profile'))).active).toBe(false);

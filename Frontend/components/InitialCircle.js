@@ -3,22 +3,26 @@ import { usePalette } from '../Src/Theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-/** A person's first letter. Without a name, as for a deleted account, a silhouette. */
+const hashOf = (name) => [...name].reduce((sum, one) => (31 * sum + one.codePointAt(0)) % 9973, 0);
+
+/** A person's first letter, in a tint that follows from the name. Without one, a silhouette. */
 export default function InitialCircle({ name, size = 44 }) {
   const [initial] = name?.trim() ?? '';
+  const { people } = usePalette();
+  const { ink, fill } = people[hashOf(name ?? '') % people.length];
   const circle = {
     width: size,
     height: size,
     borderRadius: size / 2,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: usePalette().selected,
+    backgroundColor: fill,
   };
-  const letter = { fontSize: Math.max(12, size * 0.36), lineHeight: size * 0.6 };
+  const letter = { fontSize: Math.max(12, size * 0.36), lineHeight: size * 0.6, color: ink };
   return (
     <View aria-hidden style={circle}>
       {initial ? (
-        <AppText variant="strong" color="link" allowFontScaling={false} style={letter}>
+        <AppText variant="strong" allowFontScaling={false} style={letter}>
           {initial.toUpperCase()}
         </AppText>
       ) : (

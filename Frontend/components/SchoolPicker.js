@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../Src/Hooks/useFormat';
 import { useSchoolSuggestions } from '../Src/Hooks/useSchoolSuggestions';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -6,10 +7,6 @@ import { Column } from './layout';
 import Panel from './Panel';
 import { ListRow } from './rows';
 import TextBox from './TextBox';
-
-/** "東京都 · Boys": what tells two schools of one name apart. */
-export const schoolDetail = (t, { prefecture, type }) =>
-  type ? `${prefecture} · ${t(`search.schoolTypes.${type}`)}` : prefecture;
 
 /** The box of a `useSchoolSuggestions`. Other props go to the TextBox. */
 export function SchoolBox({ suggestions, ...rest }) {
@@ -37,6 +34,7 @@ export function SchoolBox({ suggestions, ...rest }) {
 /** The schools of a `useSchoolSuggestions`, or why there are none. */
 export function SchoolSuggestions({ suggestions, onPick }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { schools, clear } = suggestions;
   if (!schools) return null;
   if (schools.length === 0) {
@@ -56,8 +54,8 @@ export function SchoolSuggestions({ suggestions, onPick }) {
         <ListRow
           key={school.id}
           icon="school-outline"
-          title={school.name}
-          detail={schoolDetail(t, school)}
+          title={format.school(school.id)}
+          detail={format.schoolFacts(school.id)}
           end={null}
           onPress={() => pick(school)}
         />

@@ -44,3 +44,12 @@ test('lengths of time and money', () => {
   ]);
   expect([0, 500, 1234500].map(en.yen)).toEqual(['¥0', '¥500', '¥1,234,500']);
 });
+
+test('schools and years read as each language’s parents say them', () => {
+  const id = 'kanagawa-senzoku-gakuen';
+  expect([ja.grade(2), en.grade(2)]).toEqual(['中2', '2nd year of junior high']);
+  expect([ja.school(id), ja.shortSchool(id)]).toEqual(['洗足学園中学校', '洗足学園']);
+  expect(en.school(id)).toBe('Senzoku Gakuen');
+  expect(en.schoolFacts(id)).toBe('洗足学園中学校 · Kanagawa · Girls');
+  expect(en.school('from-a-later-release')).toBeUndefined();
+});

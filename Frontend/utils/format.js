@@ -1,4 +1,10 @@
 import { SLOT_LENGTH } from '@advice/shared/limits.js';
+import {
+  englishPrefectureName,
+  englishSchoolName,
+  schoolById,
+  shortSchoolName,
+} from '@advice/shared/schools.js';
 import { DAY, HOUR, JAPAN_OFFSET, MINUTE, SECOND, toMs } from '@advice/shared/time.js';
 import dayjs from 'dayjs';
 import 'dayjs/locale/ja.js';
@@ -40,7 +46,35 @@ function zoneFormats(t, language, wallClock) {
   };
 }
 
-/** Every figure and date that people read. Instants are anything that `new Date()` takes. */
+/** Schools by id. One that this release does not know is undefined. */
+function schoolFormats(t, language) {
+  const isJapanese = language === 'ja';
+  const byId = (inJapanese, inEnglish) => (id) => {
+    const school = schoolById(id);
+    return school && (isJapanese ? inJapanese : inEnglish)(school);
+  };
+  const official = ({ name }) => name;
+  const prefecture = (name) => (isJapanese ? name : englishPrefectureName(name));
+  const facts = (school) => [
+    prefecture(school.prefecture),
+    school.type && t(`search.schoolTypes.${school.type}`),
+  ];
+  const joined = (parts) => parts.filter(Boolean).join(' · ');
+  return {
+    prefecture,
+    school: byId(official, englishSchoolName),
+    shortSchool: byId(shortSchoolName, englishSchoolName),
+    /** With the name that its documents bear. */
+    officialSchool: byId(official, (school) => `${school.name} (${englishSchoolName(school)})`),
+    /** What tells two schools of one name apart. */
+    schoolFacts: byId(
+      (school) => joined(facts(school)),
+      (school) => joined([school.name, ...facts(school)]),
+    ),
+  };
+}
+
+/** Every figure, date and school name that people read. Instants are anything that `new Date()` takes. */
 export function createFormat(t, language) {
   const device = zoneFormats(t, language, onDevice);
   const japan = zoneFormats(t, language, inJapan);
@@ -63,12 +97,14 @@ export function createFormat(t, language) {
 
   return {
     ...device,
+    ...schoolFormats(t, language),
     japan,
     differsFromJapan,
     relativeDay,
     number: grouped,
     yen: (amount) => `¥${grouped(amount)}`,
-    grade: (grade) => t('common.grade', { grade }),
+    grade: (grade) => t('common.grade', { year: t(`common.grades.${grade}`) }),
+    shortGrade: (grade) => t(`common.grades.${grade}`),
     /** A month as the server names it: "2027-02". */
     month: (month) => dayjs(`${month}-01`).locale(language).format(t('common.formats.month')),
     /** 0 is Sunday. */

@@ -1,4 +1,3 @@
-import { schoolById } from '@advice/shared/schools.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './useFormat';
 
@@ -9,7 +8,7 @@ export function useCounterpart(record) {
   if (!record) return {};
   const { counterpart, child, role } = record;
   const nickname = counterpart.deleted ? null : counterpart.nickname;
-  const schoolName = schoolById(child.schoolId)?.name;
+  const schoolName = format.school(child.schoolId);
   // The child is the sharer's own, so to the sharer it is the subject, not who the asker is.
   const school =
     role === 'sharer'

@@ -21,6 +21,15 @@ export const palettes = {
     redTint: '#2e1b26',
     incoming: '#1e2130',
     scrim: 'rgba(2, 6, 12, 0.72)',
+    people: [
+      { ink: '#93c5fd', fill: '#16335f' },
+      { ink: '#5eead4', fill: '#0d3b3d' },
+      { ink: '#fcd34d', fill: '#41330f' },
+      { ink: '#f9a8d4', fill: '#471d3a' },
+      { ink: '#c4b5fd', fill: '#2f2663' },
+      { ink: '#bef264', fill: '#263a14' },
+      { ink: '#fdba74', fill: '#472713' },
+    ],
   },
   light: {
     ...fills,
@@ -42,6 +51,15 @@ export const palettes = {
     redTint: '#fdecec',
     incoming: '#d4e4f5',
     scrim: 'rgba(13, 31, 53, 0.48)',
+    people: [
+      { ink: '#1e40af', fill: '#d6e4fd' },
+      { ink: '#0f5f59', fill: '#c9f0e9' },
+      { ink: '#7c4a03', fill: '#fdeab4' },
+      { ink: '#9d174d', fill: '#fcdcec' },
+      { ink: '#5b21b6', fill: '#e6dffd' },
+      { ink: '#3f6212', fill: '#e0f2c0' },
+      { ink: '#9a3412', fill: '#fee0c8' },
+    ],
   },
 };
 

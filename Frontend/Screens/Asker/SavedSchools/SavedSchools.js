@@ -1,4 +1,3 @@
-import { schoolById } from '@advice/shared/schools.js';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -11,7 +10,6 @@ import {
   SchoolPicker,
   Screen,
 } from '../../../components';
-import { schoolDetail } from '../../../components/SchoolPicker';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
 import { useOpenTab } from '../../../Src/Hooks/useOpenTab';
@@ -32,7 +30,6 @@ export default function SavedSchools() {
     openTab('Search');
   };
   function drawSchool({ schoolId, sharerCount: count }) {
-    const school = schoolById(schoolId);
     const people =
       count > 0
         ? t('search.people', { count, number: format.number(count) })
@@ -40,8 +37,8 @@ export default function SavedSchools() {
     return (
       <Row key={schoolId} gap={0} style={{ marginRight: -10 }}>
         <ListRow
-          title={school.name}
-          detail={`${schoolDetail(t, school)} · ${people}`}
+          title={format.school(schoolId)}
+          detail={`${format.schoolFacts(schoolId)} · ${people}`}
           end={null}
           onPress={() => search([schoolId])}
           style={{ flex: 1 }}

@@ -1,6 +1,6 @@
-import { schoolById } from '@advice/shared/schools.js';
 import { useTranslation } from 'react-i18next';
 import { IconButton, toast } from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useSavedSchoolIds, useSetSchoolsSaved } from '../../../Src/Hooks/useSavedSchools';
 
 /** The saving action, with `isSaved(schoolId)` and `set(schoolId, saved)`. */
@@ -18,7 +18,7 @@ export function useSchoolSaving() {
 export function SaveToggle({ saving, schoolId }) {
   const { t } = useTranslation();
   const saved = saving.isSaved(schoolId);
-  const { name } = schoolById(schoolId);
+  const name = useFormat().school(schoolId);
   return (
     <IconButton
       icon={saved ? 'bookmark' : 'bookmark-outline'}

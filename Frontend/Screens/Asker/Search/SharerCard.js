@@ -1,4 +1,3 @@
-import { schoolById } from '@advice/shared/schools.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -38,7 +37,7 @@ export function TrackRecord({ sharer: { ratingAvg, ratingCount, callCount } }) {
 /** The school and grade. Only an approved child has the badge, as a preview may show another. */
 export function SchoolLine({ child }) {
   const format = useFormat();
-  const { name } = schoolById(child.schoolId);
+  const name = format.school(child.schoolId);
   return (
     <Row wrap>
       {child.verified ? <SchoolTag name={name} /> : <Tag tone="neutral" title={name} />}

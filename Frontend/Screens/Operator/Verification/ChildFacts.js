@@ -27,9 +27,9 @@ export default function ChildFacts({ child }) {
       <Row top>
         <Column grow gap={2}>
           <AppText role="heading" aria-level={2} variant="bar">
-            {school?.name}
+            {format.officialSchool(child.schoolId)}
           </AppText>
-          <AppText variant="heading">{`${format.grade(child.grade)} · ${school?.prefecture}`}</AppText>
+          <AppText variant="heading">{`${format.grade(child.grade)} · ${school && format.prefecture(school.prefecture)}`}</AppText>
         </Column>
         <StatusTag kind="child" status={child.archived ? 'archived' : child.verification} />
       </Row>

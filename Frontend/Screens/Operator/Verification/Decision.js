@@ -1,5 +1,4 @@
 import { childState, PROOF_CHECKS } from '@advice/shared/childLifecycle.js';
-import { schoolById } from '@advice/shared/schools.js';
 import { DAY } from '@advice/shared/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +48,7 @@ function Checks({ child, checks, setChecks, disabled }) {
   const { t } = useTranslation();
   const format = useFormat();
   const expected = {
-    schoolName: schoolById(child.schoolId)?.name,
+    schoolName: format.officialSchool(child.schoolId),
     issueDate: t('operator.checks.since', { date: format.japan.fullDate(serverNow() - 365 * DAY) }),
     grade: format.grade(child.grade),
   };

@@ -1,4 +1,3 @@
-import { schoolById } from '@advice/shared/schools.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -70,7 +69,7 @@ function QueueCard({ child, onPress }) {
     <Panel onPress={onPress}>
       <Row gap={12}>
         <Column grow gap={2}>
-          <AppText variant="heading">{schoolById(child.schoolId)?.name}</AppText>
+          <AppText variant="heading">{format.officialSchool(child.schoolId)}</AppText>
           <AppText>{`${format.grade(child.grade)} · ${child.sharer.nickname}`}</AppText>
           <AppText variant="caption" color="secondary">
             {since}

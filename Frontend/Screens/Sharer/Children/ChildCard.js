@@ -1,5 +1,4 @@
 import { childState } from '@advice/shared/childLifecycle.js';
-import { schoolById } from '@advice/shared/schools.js';
 import { useTranslation } from 'react-i18next';
 import { AppText, Column, Panel, Row, StatusTag } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
@@ -20,7 +19,7 @@ export default function ChildCard({ child, children }) {
       <Row top>
         <Column grow gap={2}>
           <AppText role="heading" aria-level={2} variant="heading">
-            {schoolById(child.schoolId)?.name}
+            {format.school(child.schoolId)}
           </AppText>
           <AppText variant="small" color="secondary">
             {facts.filter(Boolean).join(' · ')}

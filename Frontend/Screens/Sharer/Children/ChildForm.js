@@ -27,7 +27,7 @@ import {
   useGoBack,
   useLeaveGuard,
 } from '../../../components';
-import SchoolPicker, { schoolDetail } from '../../../components/SchoolPicker';
+import SchoolPicker from '../../../components/SchoolPicker';
 import { useSaveChild } from '../../../Src/Hooks/useChildren';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
@@ -116,6 +116,7 @@ export default function ChildForm({ title, child, onSubmitted }) {
 
 function SchoolField({ form }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const label = t(LABELS.schoolId);
   const school = schoolById(useWatch({ control: form.control, name: 'schoolId' }));
   return (
@@ -125,8 +126,8 @@ function SchoolField({ form }) {
           <Panel flush>
             <ListRow
               icon="school"
-              title={school.name}
-              detail={schoolDetail(t, school)}
+              title={format.school(school.id)}
+              detail={format.schoolFacts(school.id)}
               end={
                 <Button
                   kind="text"
@@ -153,7 +154,7 @@ function GradeFields({ form }) {
     onChange(grade);
     form.setValue('entryYear', usualEntryYear(grade, now), { shouldValidate: true });
   };
-  const grades = GRADES.map((value) => ({ value, title: format.grade(value) }));
+  const grades = GRADES.map((value) => ({ value, title: format.shortGrade(value) }));
   const years = entryYears(now).map((value) => ({ value, title: String(value) }));
   return (
     <>
