@@ -1,40 +1,23 @@
 import assert from 'node:assert/strict';
-import dgram from 'node:dgram';
-import { once } from 'node:events';
 import test from 'node:test';
-import { Attribute, decodeMessage } from '../Embedded/Relay/stun.js';
 import { readLiveCalls } from '../Services/Calls/pings.js';
 import { severThreads } from '../Services/Requests/severThreads.js';
 import { atomically } from '../utils/database/transactions.js';
 import { dueCall, takeSeat } from './support/calls.js';
+import { relayDevice } from './support/relayDevice.js';
 import { serverForTests } from './support/suite.js';
-import { createTurnClient, sendIndication } from './support/turnClient.js';
 
 const server = await serverForTests();
 
-/** A device on the built-in relay, with the credentials that joining gave it. */
-async function onRelay(t, { rtcConfiguration }) {
-  const socket = dgram.createSocket('udp4');
-  t.after(() => socket.close());
-  const send = (bytes) => socket.send(bytes, server.context.config.relayPort, '127.0.0.1');
+async function onRelay(t, seat) {
   const heard = [];
-  const answers = new EventTarget();
-  socket.on('message', (bytes) => {
-    const data = decodeMessage(bytes).attributes.get(Attribute.data);
-    if (data) heard.push(String(data));
-    else answers.dispatchEvent(Object.assign(new Event('answer'), { bytes }));
-  });
-  const client = createTurnClient(rtcConfiguration.iceServers[0], async (bytes) => {
-    send(bytes);
-    return (await once(answers, 'answer'))[0].bytes;
-  });
-  const { relayed } = await client.allocate();
-  await client.permit(relayed);
-  return { ...client, relayed, send, heard };
+  const device = await relayDevice(seat, (text) => heard.push(text));
+  t.after(device.close);
+  return { ...device, heard };
 }
 
 async function say(from, to, text) {
-  from.send(sendIndication(to.relayed, text));
+  from.sendTo(to, text);
   // The relay works in order, so once both are answered the packet has arrived or never will.
   await from.refresh();
   await to.refresh();
