@@ -21,24 +21,15 @@ import { keepActive } from '../Threads/threadSummaries.js';
 // is safe because whatever closes a thread also takes a number, in any process: the insert then
 // collides, and the thread is read again. A refusal is never given from the cache alone.
 
+const CACHED_THREADS = 5000;
+
 export const createChatState = (context) => ({
-  threads: new LRUCache({ max: 5000 }),
-  turns: new Map(),
+  threads: new LRUCache({ max: CACHED_THREADS }),
+  // One thread's sends run one after another, in the order in which they arrived.
+  turns: new LRUCache({ max: CACHED_THREADS, memoMethod: () => pLimit(1) }),
   insert: createGroupedInserts(ChatMessage),
   alert: createMessageAlerts(context),
 });
-
-/** Runs one thread's sends one after another, in the order in which they arrived. */
-async function inTurn(turns, requestId, work) {
-  if (!turns.has(requestId)) turns.set(requestId, { run: pLimit(1), sends: 0 });
-  const turn = turns.get(requestId);
-  turn.sends += 1;
-  try {
-    return await turn.run(work);
-  } finally {
-    if (--turn.sends === 0) turns.delete(requestId);
-  }
-}
 
 async function readThread(actor, requestId) {
   // Messages first: if the thread changes between the two reads, the number is the stale part.
@@ -113,5 +104,5 @@ async function post(context, actor, input) {
 /** Stores a text or a proposal exactly once, and sends it to both people. */
 export function postMessage(context, actor, input) {
   const { requestId } = parseInput(sendIdentitySchema, input);
-  return inTurn(context.chat.turns, requestId, () => post(context, actor, input));
+  return context.chat.turns.memo(requestId)(post, context, actor, input);
 }

@@ -5,11 +5,13 @@ import { migrate } from '../../Migrations/migrate.js';
 mongoose.set('transactionAsyncLocalStorage', true);
 mongoose.set('bufferCommands', false);
 
+/** Nothing is acknowledged to anyone before it is in the journal. */
+export const WRITE_CONCERN = { w: 'majority', j: true };
+
 /** Connects, and brings the format, collections and indexes up to date. */
 export async function connectDatabase(uri) {
   await mongoose.connect(uri, {
-    // Nothing is acknowledged to anyone before it is in the journal.
-    writeConcern: { w: 'majority', journal: true },
+    writeConcern: WRITE_CONCERN,
     // Well inside the app's 15 seconds, so that people hear "unavailable" rather than nothing.
     serverSelectionTimeoutMS: 4000,
   });

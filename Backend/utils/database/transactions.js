@@ -10,6 +10,14 @@ const PATIENCE_MS = 12_000;
 
 const pendingEffects = new AsyncLocalStorage();
 
+let open = 0;
+
+/** Node 20 slows every promise of the process for as long as any AsyncLocalStorage is enabled. */
+function restStorages() {
+  pendingEffects.disable();
+  mongoose.transactionAsyncLocalStorage.disable();
+}
+
 const retries = pLimit(1);
 
 /**
@@ -45,9 +53,13 @@ export async function atomically(work, { patienceMs = PATIENCE_MS } = {}) {
       throw error;
     }
   }
+  open += 1;
   const result = await mongoose.connection
     .transaction(attempt, { readConcern: { level: 'snapshot' } })
-    .finally(() => endTurn?.());
+    .finally(() => {
+      endTurn?.();
+      if (--open === 0) restStorages();
+    });
   for (const effect of effects) await runEffect(effect);
   return result;
 }
