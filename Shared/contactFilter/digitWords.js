@@ -48,11 +48,14 @@ function sumOf(kanji) {
 }
 
 /** The digits that a match of `ANY_DIGITS` stands for. */
-export function valueOf([, numerals, thousands, kanji, teen, tens, unitFollows, repeat, ...words]) {
+export function valueOf(match) {
+  // By index, which is several times quicker than iterating.
+  const { 1: numerals, 2: thousands, 3: kanji, 4: teen, 5: tens, 6: unitFollows, 7: repeat } = match;
   if (numerals) return numerals;
   if (thousands) return String(sumOf(thousands));
   if (kanji) return [...kanji].map(kanjiValue).join('');
   if (teen) return `1${TEENS.indexOf(teen.toLowerCase())}`;
   if (tens) return `${TENS.indexOf(tens.toLowerCase()) + 2}${unitFollows ? '' : '0'}`;
-  return String(words.findIndex(Boolean)).repeat(REPEATS[repeat?.toLowerCase()] ?? 1);
+  const digit = String(match.slice(8).findIndex(Boolean));
+  return repeat ? digit.repeat(REPEATS[repeat.toLowerCase()]) : digit;
 }

@@ -76,11 +76,19 @@ export function readAllDigits(text) {
   return withGaps(text, chains.map(withoutParticles).filter(isNumber).flat());
 }
 
-export const hasDigits = (text) => readAllDigits(text).length > 0;
+export const hasDigits = (text) => /\d/.test(text) || readAllDigits(text).length > 0;
 
 /** Even when it is all in words, a number has a zero or a plus sign. */
 const NUMERAL_OR_ZERO = pattern`[\d〇零○◯+] | ${eitherKana('ぜろ|れ(?:い|ー)|まる|おー|ぷらす')} | zero | plus | \boh?\b`;
 
-/** A quick estimate, on the high side, of the digits that could make up a phone number. */
-export const estimateDigits = (text) =>
-  NUMERAL_OR_ZERO.test(text) ? (text.match(ANY_DIGITS)?.join('').length ?? 0) : 0;
+/** A quick check, on the generous side, that there are `fewest` digits to make up a phone number. */
+export function mayHaveDigits(text, fewest) {
+  if (!NUMERAL_OR_ZERO.test(text)) return false;
+  ANY_DIGITS.lastIndex = 0;
+  for (let count = 0; count < fewest;) {
+    const match = ANY_DIGITS.exec(text);
+    if (!match) return false;
+    count += match[0].length;
+  }
+  return true;
+}

@@ -1,4 +1,4 @@
-import { estimateDigits, Gap, isApart, readAllDigits, readNumerals } from './digits.js';
+import { Gap, isApart, mayHaveDigits, readAllDigits, readNumerals } from './digits.js';
 import { hideMarkedNumbers } from './everydayNumbers.js';
 import { textAfter, textBefore } from './patterns.js';
 import { isPhoneNumber } from './phoneRules.js';
@@ -10,9 +10,9 @@ const countDigits = (groups) => groups.reduce((sum, { digits }) => sum + digits.
 
 /** Phone numbers as `{ start, end, parts }`, where `parts` are the groups of digits. */
 export function findPhones(text) {
-  if (estimateDigits(text) < FEWEST_DIGITS) return [];
+  if (!mayHaveDigits(text, FEWEST_DIGITS)) return [];
   const rest = hideMarkedNumbers(text);
-  if (estimateDigits(rest) < FEWEST_DIGITS) return [];
+  if (!mayHaveDigits(rest, FEWEST_DIGITS)) return [];
   // Numerals are also read alone, since the 一 in "090一1234" is a dash and に is often a particle.
   const readings = [readNumerals(rest)];
   const withWords = readAllDigits(rest);
