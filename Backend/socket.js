@@ -7,6 +7,7 @@ import { MINUTE } from '#shared/time.js';
 import { admit, bearerToken } from './Middleware/access.js';
 import { SOCKET_EVENTS } from './Routes/index.js';
 import { asRefusal } from './utils/network/asRefusal.js';
+import { joinWrites } from './utils/network/joinWrites.js';
 import { onInvalidation } from './utils/database/invalidations.js';
 
 /**
@@ -104,6 +105,7 @@ export function serveSockets(io, context) {
 
   io.on('connection', (socket) => {
     const { userId } = socket.data;
+    joinWrites(socket);
     // The oldest gives way, since a phone that changes networks leaves dead sockets behind.
     const [oldest, ...others] = socketsOf(userId);
     if (others.length + 1 >= MAX_SOCKETS_PER_PERSON)
