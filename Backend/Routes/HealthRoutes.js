@@ -1,3 +1,10 @@
 import { checkHealth } from '../Services/health.js';
 
-export default [{ method: 'get', path: '/health', access: 'public', handle: checkHealth }];
+export default [
+  {
+    method: 'get',
+    path: '/health',
+    access: 'public',
+    handle: ({ context }) => checkHealth(context),
+  },
+];

@@ -1,6 +1,4 @@
-import { pingDatabase } from '../utils/database/database.js';
-
-export async function checkHealth() {
-  await pingDatabase();
+export async function checkHealth({ databaseWatch }) {
+  await databaseWatch.ping();
   return { status: 'ok' };
 }

@@ -27,10 +27,14 @@ export function watchDatabase() {
   let pinging = null;
   const isAway = () => ticks - answeredAt > AWAY_AFTER;
 
+  async function ping() {
+    await pingDatabase();
+    answeredAt = ticks;
+  }
+
   const timer = setInterval(() => {
     ticks += 1;
-    pinging ??= pingDatabase()
-      .then(() => (answeredAt = ticks))
+    pinging ??= ping()
       // A ping that fails counts as silence.
       .catch(() => {})
       .finally(() => (pinging = null));
@@ -62,5 +66,5 @@ export function watchDatabase() {
   /** Comes before new work, so that none piles up behind a silent database. */
   const refuseIfAway = () => refuseIf(isAway() && 'unavailable');
 
-  return { waitFor, refuseIfAway, stop: () => clearInterval(timer) };
+  return { ping, waitFor, refuseIfAway, stop: () => clearInterval(timer) };
 }
