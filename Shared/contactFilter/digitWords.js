@@ -50,7 +50,15 @@ function sumOf(kanji) {
 /** The digits that a match of `ANY_DIGITS` stands for. */
 export function valueOf(match) {
   // By index, which is several times quicker than iterating.
-  const { 1: numerals, 2: thousands, 3: kanji, 4: teen, 5: tens, 6: unitFollows, 7: repeat } = match;
+  const {
+    1: numerals,
+    2: thousands,
+    3: kanji,
+    4: teen,
+    5: tens,
+    6: unitFollows,
+    7: repeat,
+  } = match;
   if (numerals) return numerals;
   if (thousands) return String(sumOf(thousands));
   if (kanji) return [...kanji].map(kanjiValue).join('');
