@@ -13,7 +13,7 @@ const GROUP_PATIENCE_MS = 500;
  * write and share its wait for the journal. Each succeeds or fails alone. A duplicate may be the
  * record itself, stored by a group that then ran out of time.
  */
-export function createGroupedInserts(model) {
+export function createGroupedInserts(model, { waitFor }) {
   const waiting = [];
   let writing = 0;
   let scheduled = false;
@@ -25,13 +25,14 @@ export function createGroupedInserts(model) {
     try {
       // The bare command, since `insertMany` sizes each record first and has the database log the
       // write for a retry. Senders retry by themselves.
-      const { writeErrors = [] } = await model.db.db.command({
+      const inserting = model.db.db.command({
         insert: model.collection.name,
         documents: group.map(({ record }) => record),
         ordered: false,
         maxTimeMS: GROUP_PATIENCE_MS,
         writeConcern: WRITE_CONCERN,
       });
+      const { writeErrors = [] } = await waitFor(inserting);
       if (writeErrors.some(ranOutOfTime)) return group.forEach(writeAside);
       for (const { index, code } of writeErrors) {
         group[index].reject(Object.assign(new Error('The insert failed.'), { code }));

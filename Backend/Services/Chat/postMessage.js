@@ -27,7 +27,7 @@ export const createChatState = (context) => ({
   threads: new LRUCache({ max: CACHED_THREADS }),
   // One thread's sends run one after another, in the order in which they arrived.
   turns: new LRUCache({ max: CACHED_THREADS, memoMethod: () => pLimit(1) }),
-  insert: createGroupedInserts(ChatMessage),
+  insert: createGroupedInserts(ChatMessage, context.databaseWatch),
   alert: createMessageAlerts(context),
 });
 
@@ -104,5 +104,6 @@ async function post(context, actor, input) {
 /** Stores a text or a proposal exactly once, and sends it to both people. */
 export function postMessage(context, actor, input) {
   const { requestId } = parseInput(sendIdentitySchema, input);
-  return context.chat.turns.memo(requestId)(post, context, actor, input);
+  const inTurn = context.chat.turns.memo(requestId);
+  return inTurn(() => context.databaseWatch.waitFor(post(context, actor, input)));
 }

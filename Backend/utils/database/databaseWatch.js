@@ -2,8 +2,9 @@ import { Refusal, refuseIf } from '#shared/errors.js';
 import { SECOND } from '#shared/time.js';
 import { pingDatabase } from './database.js';
 
-// Both are counted in ticks of a second, so that a pause of this process is not the database's.
+// All are counted in ticks of a second, so that a pause of this process is not the database's.
 const AWAY_AFTER = 5;
+const PING_ANEW_EVERY = 3;
 /** A database whose disk has stalled still answers pings. The app gives up at 15. */
 const WRITE_GIVEN_UP_AFTER = 14;
 
@@ -16,9 +17,9 @@ export function refuserAfterOutage() {
 }
 
 /**
- * A database that is frozen or cut off keeps its connections open, and the driver would wait for
- * minutes. This pings it, and once it is silent turns all waiting and new work into `unavailable`.
- * A write that was already sent may still be stored, as it may when a reply is lost.
+ * The driver waits minutes for a frozen database, and for ever if a connection closes just as it
+ * writes. This pings the database, and once it is silent turns all waiting and new work into
+ * `unavailable`. A write that was already sent may still be stored, as when a reply is lost.
  */
 export function watchDatabase() {
   const waiting = new Set();
@@ -34,10 +35,12 @@ export function watchDatabase() {
 
   const timer = setInterval(() => {
     ticks += 1;
-    pinging ??= ping()
-      // A ping that fails counts as silence.
-      .catch(() => {})
-      .finally(() => (pinging = null));
+    // A ping that fails counts as silence. One that hangs is followed by another in time.
+    if (!pinging || ticks % PING_ANEW_EVERY === 0) {
+      pinging = ping()
+        .catch(() => {})
+        .finally(() => (pinging = null));
+    }
     if (isAway()) secondsAway += 1;
     for (const waiter of waiting) {
       if (!isAway() && ticks < waiter.until) continue;
