@@ -2,10 +2,12 @@
 import sharp from 'sharp';
 import { PROOF_MAX_PIXELS, PROOF_MAX_SIDE } from '#shared/limits.js';
 import { proofWidth } from '#shared/proofImage.js';
+import { lowerOwnPriority } from '../../utils/work/lowPriority.js';
 
 /** An interlaced PNG is decoded whole. This is the largest picture at 8 bits, with transparency. */
 const MAX_DECODED_BYTES = PROOF_MAX_PIXELS * 4;
 
+lowerOwnPriority();
 // Its cache would keep people's documents in memory, and no image is read twice.
 sharp.cache(false);
 sharp.concurrency(1);
