@@ -41,6 +41,10 @@ test('an English plural has both forms, and Japanese has the bare key', () => {
   expect(keysOf('ja').filter((key) => PLURAL.test(key))).toEqual([]);
 });
 
+test('the Japanese never says トーク, which means text chat to people who use LINE', () => {
+  expect(flatten(sentences.ja).filter(([, sentence]) => /トーク(?!ン)/.test(sentence))).toEqual([]);
+});
+
 test('every refusal, field problem and topic has its words', () => {
   const needed = [
     ...Object.keys(ERRORS).map((code) => `errors.codes.${code}`),

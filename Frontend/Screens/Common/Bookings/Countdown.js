@@ -10,6 +10,8 @@ import { useMe } from '../../../Src/Hooks/useSession';
 function TimeToGo({ ms, label }) {
   const { t } = useTranslation();
   const format = useFormat();
+  // Without it, Japanese reads 「10日 16時間」 as a date.
+  const lead = t('bookings.beforeCountdown');
   const figure = (value, unit) => (
     <>
       <AppText variant="countdown" maxFontSizeMultiplier={1.2} style={styles.figures}>
@@ -23,7 +25,8 @@ function TimeToGo({ ms, label }) {
       <AppText variant="small" color="secondary">
         {label}
       </AppText>
-      <Row role="timer" gap={6} style={styles.clock}>
+      <Row wrap role="timer" gap={6} style={styles.clock}>
+        {lead ? <AppText variant="heading">{lead}</AppText> : null}
         {ms >= DAY ? (
           <>
             {figure(Math.floor(ms / DAY), 'days')}
@@ -87,7 +90,7 @@ export default function Countdown({ booking, name, now }) {
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', paddingVertical: 26 },
   tag: { alignSelf: 'center', marginBottom: 2 },
-  clock: { alignItems: 'baseline' },
+  clock: { alignItems: 'baseline', justifyContent: 'center' },
   figures: { fontVariant: ['tabular-nums'] },
   outcome: { marginVertical: 8 },
 });

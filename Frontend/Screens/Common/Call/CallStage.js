@@ -81,7 +81,7 @@ export default function CallStage({ booking, call }) {
         </View>
         <AppText center variant="small" color="secondary" style={styles.line}>
           {now >= talkOpensAt(booking) &&
-            t(`call.hintKey.${hintKey(booking, call)}`, { name, time: format.time(deadline) })}
+            t(`call.situation.${hintKey(booking, call)}`, { name, time: format.time(deadline) })}
         </AppText>
       </Column>
 

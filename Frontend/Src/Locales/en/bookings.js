@@ -17,6 +17,7 @@ export default {
   startsIn: 'Starts in',
   closesIn: 'Time left to join',
   endsIn: 'The call ends in',
+  beforeCountdown: '',
   days_one: 'day',
   days_other: 'days',
   hours_one: 'hour',

@@ -13,13 +13,14 @@ export default {
   },
   openChats: 'チャットを見る',
   inSpan: 'あと{{span}}',
-  canStart: 'トークを始められます',
+  canStart: '通話を始められます',
   rate: 'この通話を評価する',
 
   detailTitle: '予約の詳細',
   startsIn: '開始まで',
   closesIn: '参加の締め切りまで',
   endsIn: '通話の終了まで',
+  beforeCountdown: 'あと',
   days: '日',
   hours: '時間',
   outcome: {
@@ -54,6 +55,6 @@ export default {
   reminder: {
     channel: '通話のリマインダー',
     title: '通話の10分前です',
-    body: '{{name}}さんとのトークを始められます。',
+    body: '{{name}}さんとの通話を始められます。',
   },
 };

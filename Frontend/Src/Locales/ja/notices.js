@@ -20,7 +20,7 @@ export default {
     booking_confirmed: '{{name}}との通話が決まりました',
     booking_moved: '{{name}}との通話の日時が変わりました',
     booking_cancelled: '{{name}}との通話がキャンセルされました',
-    call_started: '{{name}}がトークを始めました',
+    call_started: '{{name}}が通話を始めました',
     sharer_joined: '保存した学校に先輩保護者が加わりました',
     child_approved: '在籍確認が完了しました',
     child_rejected: '在籍確認の書類が差し戻されました',

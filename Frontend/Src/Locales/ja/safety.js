@@ -69,7 +69,7 @@ export default {
   booking: {
     sharer: '先輩保護者',
     price: '謝礼',
-    joined: 'トークを始めた人',
+    joined: '通話を始めた人',
     nobody: 'なし',
     connected: '接続時間',
     cancelledBy: 'キャンセルした人',
