@@ -36,6 +36,7 @@ function narrow(offers) {
       next.spans = offer.spans;
       return false;
     }
+    if (offer.isFloating && next.hasDay && String(offer.spans) === String(next.spans)) return false;
     if (!offer.isFloating || next.hasTime) return !isNarrowedBy(offer, next);
     next.spans = offer.spans;
     return false;

@@ -130,7 +130,10 @@ export function readMentions(mentions, { today, minute, earlier }) {
       if (reading.hasDay) talk.spoken = reading.days;
       if (reading.hasDay || reading.hasTime) talk.spans = reading.hasTime ? reading.spans : [];
       // After 「来週は無理です」, 金曜 is not next week's.
-      if (mention.stance === 'refusal' && !mention.tokens.some(({ weekdays }) => weekdays))
+      if (
+        mention.stance === 'refusal' &&
+        !mention.tokens.some(({ weekdays, date }) => weekdays ?? date)
+      )
         talk.monday = undefined;
     }
     talk.isFramed = mention.tokens.some(({ framed }) => framed);

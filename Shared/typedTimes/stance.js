@@ -69,6 +69,13 @@ function stanceOfList(list, previous, next) {
   return isAlone && closing === undefined && (isWhole || isOpen || isAsked) ? 'offer' : undefined;
 }
 
+/** Whether the mention corrects the one before it: 「あ、間違えました、金曜です」. */
+function retracts({ before, above = '', isJapanese }, previous) {
+  if (previous?.stance === 'replaced') return true;
+  const { RETRACTS } = isJapanese ? japanese : english;
+  return (before !== '' && RETRACTS.test(before)) || (above !== '' && RETRACTS.test(above));
+}
+
 /** Gives each mention its `stance`. */
 export function judgeMentions(mentions) {
   const marksLead = mentions.some(
@@ -76,11 +83,7 @@ export function judgeMentions(mentions) {
   );
   mentions.forEach((mention, at) => {
     const previous = mentions[at - 1];
-    const { RETRACTS } = mention.isJapanese ? japanese : english;
-    mention.retracts =
-      previous?.stance === 'replaced' ||
-      RETRACTS.test(mention.before) ||
-      RETRACTS.test(mention.above ?? '');
+    mention.retracts = retracts(mention, previous);
     mention.stance = judge(mention, previous, marksLead);
     if (mention.retracts && previous && previous.stance !== 'refusal') previous.stance = 'replaced';
   });

@@ -55,6 +55,7 @@ const named = (entries, opening, closing) => ({
   ),
   nameOf: (match) => entries[match.indexOf(match[0], 1) - 1][0],
 });
+const PREFIX_ENDS = [' ', '~', '@', 'の'];
 const SUFFIX = named(SUFFIXES, '^', '');
 const PREFIX = named(PREFIXES, '', '$');
 const LINK = named(LINKS, '^', '$');
@@ -73,7 +74,7 @@ function attach(text, tokens) {
   tokens.forEach((token, at) => {
     const previous = tokens[at - 1];
     const lead = text.slice(Math.max(previous?.end ?? 0, token.start - AFFIX_LENGTH), token.start);
-    token.start -= takeAffixes(token, lead, PREFIX);
+    if (PREFIX_ENDS.includes(lead.at(-1))) token.start -= takeAffixes(token, lead, PREFIX);
     // "Any day but Friday"
     if (previous?.broad && /^ but (?:not )?$/.test(text.slice(previous.end, token.start))) {
       token.except = 'but';
