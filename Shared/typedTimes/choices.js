@@ -117,7 +117,7 @@ function choicesOf(pieces) {
   return choices;
 }
 
-/** 「今週か来週の土曜」 is two Saturdays. */
+/** 「来週か再来週の木曜」 is two Thursdays. */
 function spreadWeekdays(pieces) {
   for (let at = pieces.length - 2; at >= 0; at -= 1) {
     const { day, times } = pieces[at];

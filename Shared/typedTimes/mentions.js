@@ -34,7 +34,7 @@ export function mentionsIn(text, tokens) {
     const isJapanese = JAPANESE.test(
       text.slice(run[0].start - before.length, run.at(-1).end + after.length),
     );
-    // "Mornings are fine, apart from Mondays" refuses Mondays.
+    // "Evenings work, other than Fridays" refuses Fridays.
     const isException = !isJapanese && run[0].except && at > 0 && lead.length === 1;
     if (isException) run[0].except = undefined;
     return {

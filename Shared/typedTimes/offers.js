@@ -30,7 +30,7 @@ function narrow(offers) {
   return offers.filter((offer, at) => {
     const next = offers[at + 1];
     if (!next || next.mention === offer.mention) return true;
-    // 「15日から19日の午前でお願いします（17日以外）」
+    // 「来週の夜が希望です（水曜以外）」
     if (!next.hasDay && !next.hasTime) {
       next.days = offer.days.filter((day) => next.days.includes(day));
       next.spans = offer.spans;

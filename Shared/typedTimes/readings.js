@@ -49,7 +49,7 @@ function spansIn(times, mention, talk, { hasDay, earliest }) {
   return found.slice(0, MOST_SPANS);
 }
 
-/** 「それ以外」 after days, or after 「来週の夜は18日だけ」, means the other days at the same hours. */
+/** 「それ以外」 after days, or after 「今週の午前は木曜だけ」, means the other days at the same hours. */
 function readOtherDays(choice, mention, talk) {
   const week =
     talk.monday === undefined ? undefined : [0, 1, 2, 3, 4, 5, 6].map((at) => talk.monday + at);
