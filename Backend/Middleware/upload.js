@@ -12,6 +12,14 @@ const readForm = multer({
 
 const badFile = (problem) => new Refusal('invalid_input', { fields: { proof: problem } });
 
+/** One chunk in each turn of the event loop. On a fast link Node would read 2 MB, while chat waits. */
+function readInTurns(request) {
+  request.on('data', () => {
+    request.pause();
+    setImmediate(() => request.resume());
+  });
+}
+
 /** Reads a form's one file into `request.file`. Its field, name and stated type are ignored. */
 export function readProofUpload(request, response, next) {
   if (Number(request.headers['content-length']) > PROOF_MAX_BYTES + ROOM_FOR_HEADERS) {
@@ -23,4 +31,5 @@ export function readProofUpload(request, response, next) {
     request.file = request.files?.[0];
     next(request.file ? undefined : badFile('required'));
   });
+  readInTurns(request);
 }
