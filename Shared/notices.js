@@ -23,6 +23,9 @@ export const NOTICE_KINDS = {
   request_withdrawn: { setting: 'requests', gravity: 'setback', opens: THREAD },
   request_expired: { setting: 'requests', gravity: 'setback', opens: THREAD },
 
+  // requestId, nickname, startAt
+  proposal_taken: { setting: 'bookings', gravity: 'setback', opens: THREAD },
+
   // bookingId, requestId, nickname, startAt
   booking_confirmed: { setting: 'bookings', gravity: 'newTime', opens: BOOKING },
   booking_moved: { setting: 'bookings', gravity: 'newTime', opens: BOOKING },

@@ -131,6 +131,9 @@ async function play(side) {
   await send(askerSocket, 'text', { body: 'Thank you' });
   await send(askerSocket, 'text', { body: 'Thank you' });
   await send(askerSocket, 'phone', { body: 'Call 090-0000-0000' });
+  const unwanted = await send(sharerSocket, 'try', { kind: 'proposal', slotAt: second });
+  for (const by of [sharer, asker, asker])
+    await call(by, `POST ${at}/proposals/${unwanted.id}/decline`);
   const proposal = await send(sharerSocket, 'move', { kind: 'proposal', slotAt: second });
   await call(sharer, `POST ${at}/proposals/${proposal.id}/confirm`);
   await call(asker, `POST ${at}/proposals/${proposal.id}/confirm`);

@@ -20,6 +20,7 @@ export default defineModel(
   [
     [{ requestId: 1, seq: 1 }, { unique: true }],
     [{ senderId: 1, clientId: 1 }, { unique: true }],
+    [{ requestId: 1, slotAt: 1 }, { partialFilterExpression: { kind: 'proposal' } }],
     [{ 'card.bookingId': 1 }, { sparse: true }],
   ],
 );

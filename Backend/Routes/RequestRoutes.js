@@ -4,7 +4,7 @@ import {
   newRequestSchema,
   requestListQuery,
 } from '#shared/schemas/arranging.js';
-import { withdrawProposal } from '../Services/Bookings/proposals.js';
+import { closeProposal } from '../Services/Bookings/proposals.js';
 import {
   acceptRequest,
   declineRequest,
@@ -63,11 +63,11 @@ export default [
     path: '/requests/:id/withdraw',
     ...threadRoute(({ context, actor, params }) => withdrawRequest(context, actor, params.id)),
   },
-  {
+  ...['withdraw', 'decline'].map((action) => ({
     method: 'post',
-    path: '/requests/:id/proposals/:proposalId/withdraw',
+    path: `/requests/:id/proposals/:proposalId/${action}`,
     ...threadRoute(({ context, actor, params }) =>
-      withdrawProposal(context, actor, params.id, params.proposalId),
+      closeProposal(context, actor, params.id, params.proposalId, action),
     ),
-  },
+  })),
 ];

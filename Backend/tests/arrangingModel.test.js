@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { threadStanding } from '#shared/threadStanding.js';
 import { DAY, HOUR, MINUTE, toIso, toMs } from '#shared/time.js';
 import Booking from '../Models/Booking.js';
 import Request from '../Models/Request.js';
@@ -119,6 +120,19 @@ async function assertSameState() {
   }
 }
 
+/** As each of its people is told it by the server. */
+async function assertBothKnowWhoseTurn(thread) {
+  const views = await Promise.all(
+    [thread.asker, thread.sharer].map((person) => person.get(`/requests/${thread.id}`)),
+  );
+  const [hers, theirs] = views.map(({ body }) => threadStanding(body, model.now));
+  assert.deepEqual(hers, theirs);
+  const offers = model.offersIn(thread);
+  assert.deepEqual(...[hers.offers, offers].map((list) => list.map(({ id }) => id)));
+  const side = offers.at(-1)?.side;
+  if (side) assert.equal(hers.waitingOn, thread[side === 'asker' ? 'sharer' : 'asker'].id);
+}
+
 test('random actions and clock jumps keep every rule, and go as the model says', async () => {
   const refusals = new Set();
   // It opens with one person asking everyone, so that the limit is in play from the start.
@@ -129,6 +143,8 @@ test('random actions and clock jumps keep every rule, and go as the model says',
     assert.equal(actual, expected, `step ${index}, ${name}: ${actual} where ${expected} was due`);
     refusals.add(actual);
     await Promise.all([assertSameState(), assertRulesHold(model.now)]);
+    const offering = model.threads.filter(({ proposals }) => proposals.length > 0).slice(-4);
+    if (offering.length > 0) await assertBothKnowWhoseTurn(pick(offering, index));
   }
   // The run is worth something only if it met every rule.
   assert.deepEqual([...refusals].filter(Boolean).sort(), [

@@ -132,7 +132,7 @@ test('accepting with a slot that has been taken changes nothing', async () => {
     'invalid_input',
   );
   assert.equal((await succeeds(sharer.get(route))).status, 'open');
-  assert.deepEqual(await threadOf(sharer, requestId), ['text', 'proposal']);
+  assert.deepEqual(await threadOf(sharer, requestId), ['text', 'proposal', 'proposal_taken']);
 });
 
 test('a request expires at 72 hours, once, also if the server was down then', async () => {

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { bookingActions, canReview } from '#shared/bookingLifecycle.js';
-import { caughtUp, threadStanding } from '#shared/threadStanding.js';
+import { threadStanding } from '#shared/threadStanding.js';
 import { DAY, HOUR } from '#shared/time.js';
 import User from '../../Backend/Models/User.js';
 import { allCards } from '../../Backend/tests/support/searching.js';
@@ -53,9 +53,7 @@ test('the demo', async (t) => {
     const threads = await itemsAt(asker, '/threads');
     const waiting = threads.filter((thread) => thread.lastMessage.kind === 'proposal');
     assert.deepEqual(
-      waiting.map(
-        (thread) => threadStanding(caughtUp(thread, [thread.lastMessage]), now).waitingOn,
-      ),
+      waiting.map((thread) => threadStanding(thread, now).waitingOn),
       [asker.id],
     );
     assert.ok(canReview((await itemsAt(asker, '/bookings?when=past'))[0], 'asker', now));

@@ -10,6 +10,7 @@ import { appendCard, appendMessages } from '../Threads/appendMessage.js';
 import { lockOwnThread } from '../Threads/ownRequest.js';
 import { requireFreeSlot } from './freeTimes.js';
 import { publishBooking, tellOfBooking } from './publishBooking.js';
+import { tellOtherThreads } from './tellOtherThreads.js';
 
 function bookOrMove(thread, startAt, now) {
   const time = { startAt, deadlineAt: bookingDeadline({ startAt }) };
@@ -37,12 +38,13 @@ export async function bookProposal(context, actor, thread, proposal) {
   const state = proposalState(proposal, thread, now);
   if (state === 'confirmed' && holdsTime(thread.booking)) return thread.booking;
   refuseIf(arrangingProblem(thread, now));
-  // A lapsed one goes on, to be refused with the nearest free times.
-  if (state !== 'open' && state !== 'lapsed') throw new Refusal('proposal_closed');
-  await requireFreeSlot(thread, proposal.slotAt, now);
+  // One whose time has come too close is refused with the nearest free times.
+  if (state === 'open' || state === 'lapsed') await requireFreeSlot(thread, proposal.slotAt, now);
+  if (state !== 'open') throw new Refusal('proposal_closed');
 
   const booking = await bookOrMove(thread, proposal.slotAt, now);
-  const type = holdsTime(thread.booking) ? 'booking_moved' : 'booking_confirmed';
+  const from = holdsTime(thread.booking) && thread.booking.startAt;
+  const type = from ? 'booking_moved' : 'booking_confirmed';
   const confirmation = {
     senderId: actor.id,
     kind: 'confirm',
@@ -56,6 +58,7 @@ export async function bookProposal(context, actor, thread, proposal) {
   );
   await publishBooking(context, booking);
   await tellOfBooking(context, booking, type, actor.id);
+  await tellOtherThreads(context, booking, { from, to: booking.startAt, byId: actor.id });
   return booking;
 }
 
@@ -72,13 +75,19 @@ export const confirmProposal = (context, actor, requestId, proposalId) =>
     bookProposal(context, actor, thread, proposal),
   );
 
-export const withdrawProposal = (context, actor, requestId, proposalId) =>
+/** The two ways to close a proposal without booking it: its sender's, and the other side's. */
+const CLOSINGS = {
+  withdraw: { bySender: true, type: 'proposal_withdrawn', list: 'withdrawnSeqs' },
+  decline: { bySender: false, type: 'proposal_declined', list: 'declinedSeqs' },
+};
+
+export const closeProposal = (context, actor, requestId, proposalId, action) =>
   withProposal(actor, requestId, proposalId, async (thread, proposal) => {
+    const { bySender, type, list } = CLOSINGS[action];
     const now = context.clock.now();
-    if (proposal.senderId !== actor.id) throw new Refusal('forbidden');
+    if ((proposal.senderId === actor.id) !== bySender) throw new Refusal('forbidden');
     refuseIf(arrangingProblem(thread, now));
     if (proposalState(proposal, thread, now) !== 'open') throw new Refusal('proposal_closed');
-    const card = { type: 'proposal_withdrawn', startAt: proposal.slotAt };
-    await appendCard(context, thread, actor.id, card);
-    return Request.change({ _id: requestId }, { $push: { withdrawnSeqs: proposal.seq } });
+    await appendCard(context, thread, actor.id, { type, startAt: proposal.slotAt });
+    return Request.change({ _id: requestId }, { $push: { [list]: proposal.seq } });
   });

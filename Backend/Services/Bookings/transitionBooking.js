@@ -14,6 +14,7 @@ import Request from '../../Models/Request.js';
 import SharerProfile from '../../Models/SharerProfile.js';
 import { appendCard } from '../Threads/appendMessage.js';
 import { publishBooking, tellOfBooking } from './publishBooking.js';
+import { tellOtherThreads } from './tellOtherThreads.js';
 
 async function grantHonorarium({ id, sharerId, askerId, price, startAt }) {
   await Payout.add({
@@ -62,6 +63,10 @@ export async function transitionBooking(context, booking, action, how = {}) {
     ? await Booking.change({ _id: booking.id }, { status })
     : await end(context, booking, status, how);
   await publishBooking(context, changed);
+  // Not after `sever`, which may be about to close those threads too.
+  if (holdsTime(booking) && ['cancel', 'annul'].includes(action)) {
+    await tellOtherThreads(context, changed, { from: booking.startAt, byId: how.byId });
+  }
   return changed;
 }
 

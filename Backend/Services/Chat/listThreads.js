@@ -50,10 +50,8 @@ export async function listThreads(context, actor, query) {
     // One moment for all three, or a thread that wakes meanwhile could be missed or counted twice.
     .readConcern('snapshot');
   const { items, nextCursor } = toPage(page.map(withId), 'activeAt', query.limit);
-  const [views, lastMessages] = await Promise.all([
-    threadViews(context, actor.id, items),
-    ChatMessage.mapByIds(items.map(({ lastId }) => lastId)),
-  ]);
+  const lastMessages = await ChatMessage.mapByIds(items.map(({ lastId }) => lastId));
+  const views = await threadViews(context, actor.id, items, [...lastMessages.values()]);
   return {
     items: items.map((thread, index) => ({
       ...views[index],

@@ -13,7 +13,7 @@ import { bookProposal } from '../Bookings/proposals.js';
 import { appendCard } from '../Threads/appendMessage.js';
 import { notify } from '../Notices/notify.js';
 import { requestChanged } from '../Listing/sharerChanged.js';
-import { lockOwnThread } from '../Threads/ownRequest.js';
+import { lockOwnThread, withBooking } from '../Threads/ownRequest.js';
 
 /** Takes an open request through a transition, leaving a card. `byId` is null for the server. */
 export async function transitionRequest(context, request, action, { byId = null, changes } = {}) {
@@ -21,7 +21,10 @@ export async function transitionRequest(context, request, action, { byId = null,
   const dated = action === 'decline' && { declinedAt: context.clock.now() };
   const changed = await Request.change({ _id: request.id }, { ...changes, ...dated, status });
   await requestChanged(request);
-  await appendCard(context, changed, byId, { type: `request_${status}` });
+  const [card] = await appendCard(context, changed, byId, { type: `request_${status}` });
+  // A request is declined from its list, and its thread is then never opened.
+  if (action === 'decline')
+    await Request.updateOne({ _id: request.id }, { 'readSeq.sharer': card.seq });
   for (const userId of request.participants.filter((id) => id !== byId)) {
     await notify(context, userId, {
       kind: `request_${status}`,
@@ -52,7 +55,7 @@ export const acceptRequest = (context, actor, requestId, { slotAt }) =>
     if (!slotAt) return request;
     const proposal = await ChatMessage.findOne({ requestId, kind: 'proposal', slotAt });
     if (!proposal) throw new Refusal('invalid_input', { fields: { slotAt: 'invalid_time' } });
-    await bookProposal(context, actor, request, proposal);
+    await bookProposal(context, actor, await withBooking(request), proposal);
     return Request.findById(requestId);
   });
 

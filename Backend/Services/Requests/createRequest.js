@@ -1,7 +1,6 @@
 import { Refusal, refuseIf } from '#shared/errors.js';
 import { REQUEST_LIFETIME } from '#shared/limits.js';
 import { newRequestProblem } from '#shared/requestLifecycle.js';
-import Booking from '../../Models/Booking.js';
 import Child from '../../Models/Child.js';
 import { newId } from '../../Models/defineModel.js';
 import Request from '../../Models/Request.js';
@@ -11,12 +10,13 @@ import { atomically } from '../../utils/database/transactions.js';
 import { lockPeople } from '../Accounts/people.js';
 import { requireFreeSlot } from '../Bookings/freeTimes.js';
 import { appendMessages } from '../Threads/appendMessage.js';
+import { asThreads } from '../Threads/ownRequest.js';
 import { activeFrom } from '../Threads/threadSummaries.js';
 import { notify } from '../Notices/notify.js';
 import { requestChanged } from '../Listing/sharerChanged.js';
 import { visibleSharer } from '../Listing/visibleSharer.js';
 
-/** The asker's open requests, and their accepted ones to this sharer, each with its `booking`. */
+/** The asker's open requests, and their accepted ones to this sharer, `asThreads`. */
 export async function threadsLimitingRequest(askerId, sharerId) {
   const requests = await Request.find({
     participants: askerId,
@@ -24,8 +24,7 @@ export async function threadsLimitingRequest(askerId, sharerId) {
     status: { $in: ['open', 'accepted'] },
     $or: [{ status: 'open' }, { sharerId }],
   });
-  const bookings = await Booking.mapByIds(requests.map(({ bookingId }) => bookingId));
-  return requests.map((request) => ({ ...request, booking: bookings.get(request.bookingId) }));
+  return asThreads(requests);
 }
 
 /** Sends a request. Its first message and slots open the thread. A repeat gives the first one. */

@@ -5,7 +5,7 @@ import { threadViews } from './threadViews.js';
 // Naming every status lets one index serve the list, with a status or without.
 const ANY_STATUS = { $in: Request.schema.path('status').enumValues };
 
-/** Newest first; open ones oldest first, since those expire soonest. */
+/** Newest first; open ones oldest first, since those expire soonest, and with their `total`. */
 export async function listRequests(context, actor, { role, status, cursor, limit }) {
   const filter = {
     participants: actor.id,
@@ -14,5 +14,8 @@ export async function listRequests(context, actor, { role, status, cursor, limit
     ...(status === 'open' && { expiresAt: { $gt: context.clock.now() } }),
   };
   const page = await findPage(Request, filter, { order: status ? 1 : -1, cursor, limit });
-  return { ...page, items: await threadViews(context, actor.id, page.items) };
+  const items = await threadViews(context, actor.id, page.items);
+  if (!status) return { ...page, items };
+  const total = cursor || page.nextCursor ? await Request.countDocuments(filter) : items.length;
+  return { ...page, items, total };
 }

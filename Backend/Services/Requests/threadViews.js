@@ -1,6 +1,11 @@
-import { counterpartIn, requestStatus, roleIn } from '#shared/requestLifecycle.js';
-import Booking from '../../Models/Booking.js';
+import {
+  counterpartIn,
+  isThreadWritable,
+  requestStatus,
+  roleIn,
+} from '#shared/requestLifecycle.js';
 import { bookingInSight, sightOfOthers } from '../Bookings/bookingViews.js';
+import { withStanding } from '../Bookings/offers.js';
 
 /** The class at exam time could identify a child, so it waits until the request is accepted. */
 function childView(request, child) {
@@ -12,13 +17,14 @@ function childView(request, child) {
   };
 }
 
-/** Requests as one of their two people sees them. */
-export async function threadViews(context, viewerId, requests) {
-  const [sight, bookings] = await Promise.all([
+/** Requests as one of their two people sees them. `lastMessages` are theirs, if already read. */
+export async function threadViews(context, viewerId, requests, lastMessages) {
+  const now = context.clock.now();
+  const [sight, threads] = await Promise.all([
     sightOfOthers(viewerId, requests),
-    Booking.mapByIds(requests.map(({ bookingId }) => bookingId)),
+    withStanding(requests, now, lastMessages),
   ]);
-  return requests.map((request) => {
+  return threads.map((request) => {
     const role = roleIn(request, viewerId);
     return {
       id: request.id,
@@ -29,7 +35,7 @@ export async function threadViews(context, viewerId, requests) {
       topics: request.topics,
       proposedSlots: request.proposedSlots,
       price: request.price,
-      status: requestStatus(request, context.clock.now()),
+      status: requestStatus(request, now),
       declineReason: request.declineReason,
       declinedAt: request.declinedAt ?? null,
       createdAt: request.createdAt,
@@ -38,11 +44,18 @@ export async function threadViews(context, viewerId, requests) {
       confirmedSeq: request.confirmedSeq,
       settledSeq: request.settledSeq,
       withdrawnSeqs: request.withdrawnSeqs,
+      declinedSeqs: request.declinedSeqs ?? [],
+      offers: request.offers,
+      latest: request.latest,
+      // Not once the thread has closed, since a block closes it and then nothing may change.
+      childUnverified:
+        request.childUnverified &&
+        (requestStatus(request, now) === 'open' || isThreadWritable(request, now)),
       readSeq: request.readSeq[role],
       role,
       counterpart: sight.person(counterpartIn(request, viewerId)),
       child: childView(request, sight.childIn(request)),
-      booking: request.bookingId && bookingInSight(bookings.get(request.bookingId), sight),
+      booking: request.booking && bookingInSight(request.booking, sight),
     };
   });
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '#shared/errors.js';
 import Booking from '../../Models/Booking.js';
+import Child from '../../Models/Child.js';
 import Request from '../../Models/Request.js';
 import { lockPeople } from '../Accounts/people.js';
 
@@ -10,11 +11,28 @@ export async function ownRequest(actor, requestId) {
   return request;
 }
 
-/** A thread, as the shared rules read it: a request with its latest `booking`. */
-export const withBooking = async (request) => ({
-  ...request,
-  booking: request.bookingId && (await Booking.findById(request.bookingId)),
-});
+const mapOfAny = (model, ids, projection) =>
+  ids.some(Boolean) ? model.mapByIds(ids, projection) : new Map();
+
+/**
+ * Threads, as the shared rules read them: requests with their latest `booking`, and whether the
+ * operator's approval of their child has stopped standing. An archived child's still stands.
+ */
+export async function asThreads(requests) {
+  const idsOf = (field) => requests.map((request) => request[field]);
+  const bookings = await mapOfAny(Booking, idsOf('bookingId'));
+  const children = await mapOfAny(Child, idsOf('childId'), 'schoolId verification');
+  return requests.map((request) => {
+    const child = children.get(request.childId);
+    return {
+      ...request,
+      booking: bookings.get(request.bookingId) ?? null,
+      childUnverified: child?.verification !== 'approved' || child.schoolId !== request.schoolId,
+    };
+  });
+}
+
+export const withBooking = async (request) => (await asThreads([request]))[0];
 
 export const ownThread = async (actor, requestId) =>
   withBooking(await ownRequest(actor, requestId));

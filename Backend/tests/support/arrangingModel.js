@@ -17,6 +17,9 @@ export class ArrangingModel {
     for (const thread of this.threads) {
       if (thread.status === 'open' && this.now >= thread.sentAt + 72 * HOUR)
         thread.status = 'expired';
+      if (thread.bookedAt && thread.bookedAt - this.now < HOUR) {
+        for (const one of thread.proposals) if (one.state === 'open') one.state = 'lapsed';
+      }
       const windowCloses = thread.bookedAt + 15 * MINUTE;
       if (thread.bookedAt && this.now > windowCloses) this.endBooking(thread, windowCloses);
     }
@@ -27,6 +30,13 @@ export class ArrangingModel {
   }
 
   isWritable = (thread) => thread.status === 'accepted' && this.now < thread.closesAt;
+
+  /** The proposals that can be confirmed. */
+  offersIn = (thread) =>
+    thread.proposals.filter(
+      ({ state, at }) =>
+        state === 'open' && !this.threadProblem(thread) && !this.timeProblem(thread, at),
+    );
 
   request(asker, sharer) {
     if (asker === sharer) return 'request_to_self';
@@ -69,7 +79,8 @@ export class ArrangingModel {
     if (proposal.state === 'confirmed' && thread.bookedAt) return undefined;
     const problem =
       this.threadProblem(thread) ??
-      (proposal.state === 'open' ? this.timeProblem(thread, proposal.at) : 'proposal_closed');
+      (/open|lapsed/.test(proposal.state) ? this.timeProblem(thread, proposal.at) : null) ??
+      (proposal.state === 'open' ? undefined : 'proposal_closed');
     if (problem) return problem;
     for (const other of thread.proposals)
       other.state = other === proposal ? 'confirmed' : 'replaced';

@@ -142,6 +142,10 @@ function arrangingCalls({ server, asker, unasked, open, booked, completed, live,
       ownerOnly(403, 200),
       { ...proposal, as: 'counterpart' },
     ],
+    'post /requests/:id/proposals/:proposalId/decline': [
+      ownerOnly(403, 200),
+      { ...proposal, as: 'counterpart' },
+    ],
     'get /threads': [anyMember(200), { query: PAGE }],
     'get /requests/:id/messages': [
       bothSides(200),

@@ -13,6 +13,7 @@ import {
 } from '@advice/shared/requestLifecycle.js';
 import { acceptSchema, newRequestSchema } from '@advice/shared/schemas/arranging.js';
 import { isFree, nearestSlots, slotProblem } from '@advice/shared/slots.js';
+import { offerOf } from '@advice/shared/threadStanding.js';
 import { toIso } from '@advice/shared/time.js';
 import { createViews } from './views.js';
 
@@ -20,8 +21,8 @@ const peopleIn = ({ askerId, sharerId }) => [askerId, sharerId];
 
 export function createArranging(world) {
   const { profiles, requests, messages, bookings, newId, now, sockets } = world;
-  const views = createViews(world);
   const messagesIn = ({ id }) => messages.filter(({ requestId }) => requestId === id);
+  const views = createViews(world, { messagesIn, offersIn });
 
   function ownThread(user, id) {
     const thread = requests.find((one) => one.id === id && roleIn(one, user.id));
@@ -44,6 +45,28 @@ export function createArranging(world) {
       .filter((one) => holdsTime(one) && one.requestId !== thread.id)
       .filter((one) => people.some((userId) => roleIn(one, userId)))
       .map(({ startAt }) => startAt);
+
+  function offersIn(thread) {
+    const busy = bookedTimes(thread, peopleIn(thread));
+    return messagesIn(thread)
+      .filter((one) => one.kind === 'proposal' && proposalState(one, thread, now()) === 'open')
+      .map((one) => offerOf(one, !isFree(one.slotAt, busy)));
+  }
+
+  /** Gives the function that leaves a card for each time on offer that has been taken since. */
+  function watchOffers(user) {
+    const free = requests.flatMap(offersIn).filter(({ taken }) => !taken);
+    const isLost = ({ id, taken }) => taken && free.some((one) => one.id === id);
+    return () => {
+      for (const thread of requests) {
+        for (const { slotAt, senderId } of offersIn(thread).filter(isLost)) {
+          const nearest = nearestSlots(freeTimes(thread).free, slotAt);
+          const card = { type: 'proposal_taken', startAt: slotAt, proposerId: senderId, nearest };
+          append(thread, roleIn(thread, user.id) ? user : { id: null }, { kind: 'system', card });
+        }
+      }
+    };
+  }
 
   function freeTimes(thread) {
     const [asker, sharer] = peopleIn(thread).map((id) => world.users.find((one) => one.id === id));
@@ -89,6 +112,8 @@ export function createArranging(world) {
       confirmedSeq: 0,
       settledSeq: 0,
       withdrawnSeqs: [],
+      declinedSeqs: [],
+      childUnverified: false,
       readSeq: {},
     };
     requests.push(thread);
@@ -148,6 +173,7 @@ export function createArranging(world) {
     const startAt = proposal.slotAt;
     requireFree(thread, startAt);
 
+    const tellOtherThreads = watchOffers(user);
     const type = thread.booking ? 'booking_moved' : 'booking_confirmed';
     const booking = Object.assign(thread.booking ?? newBooking(thread), { startAt });
     const card = { type, bookingId: booking.id, startAt };
@@ -156,8 +182,18 @@ export function createArranging(world) {
     for (const id of peopleIn(thread)) {
       sockets.tell(id, EVENTS.bookingUpdated, views.booking(booking, { id }));
     }
+    tellOtherThreads();
     return booking;
   }
 
-  return { views, ownThread, messagesIn, freeTimes, ask, accept, send, confirm };
+  function decline(user, thread, proposalId) {
+    const proposal = offersIn(thread).find(({ id }) => id === proposalId);
+    refuseIf(proposal ? proposal.senderId === user.id && 'forbidden' : 'proposal_closed');
+    thread.declinedSeqs.push(proposal.seq);
+    const card = { type: 'proposal_declined', startAt: proposal.slotAt };
+    append(thread, user, { kind: 'system', card });
+    return thread;
+  }
+
+  return { views, ownThread, messagesIn, freeTimes, ask, accept, send, confirm, decline };
 }

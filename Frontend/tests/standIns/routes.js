@@ -23,19 +23,21 @@ function routesOf({ accounts, sharers, arranging, children, requests, bookings, 
     'GET /sharers/:id': ({ user, id, query }) => sharers.detail(user, id, query),
 
     'POST /requests': ({ user, body }) => views.request(arranging.ask(user, body), user),
-    'GET /requests': ({ user, query: { role, status } }) =>
-      page(
-        own(requests, user)
-          .filter((one) => !role || roleIn(one, user.id) === role)
-          .filter((one) => !status || requestStatus(one, now()) === status)
-          .map((one) => views.request(one, user)),
-      ),
+    'GET /requests'({ user, query: { role, status } }) {
+      const items = own(requests, user)
+        .filter((one) => !role || roleIn(one, user.id) === role)
+        .filter((one) => !status || requestStatus(one, now()) === status)
+        .map((one) => views.request(one, user));
+      return { ...page(items), ...(status && { total: items.length }) };
+    },
     'GET /requests/:id': ({ user, id }) => views.request(ownThread(user, id), user),
     'POST /requests/:id/accept': ({ user, id, body }) =>
       views.request(arranging.accept(user, ownThread(user, id), body), user),
     'GET /requests/:id/free-times': ({ user, id }) => arranging.freeTimes(ownThread(user, id)),
     'POST /requests/:id/proposals/:id/confirm': ({ user, id, innerId }) =>
       views.booking(arranging.confirm(user, ownThread(user, id), innerId), user),
+    'POST /requests/:id/proposals/:id/decline': ({ user, id, innerId }) =>
+      views.request(arranging.decline(user, ownThread(user, id), innerId), user),
 
     'GET /threads'({ user }) {
       const threads = own(requests, user).map((one) => views.thread(one, user));

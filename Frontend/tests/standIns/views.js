@@ -1,7 +1,13 @@
-import { counterpartIn, requestStatus, roleIn } from '@advice/shared/requestLifecycle.js';
+import {
+  counterpartIn,
+  isUnderWay,
+  requestStatus,
+  roleIn,
+} from '@advice/shared/requestLifecycle.js';
+import { latestOf } from '@advice/shared/threadStanding.js';
 
 /** Requests and bookings as one of their two people sees them. */
-export function createViews({ users, children, messages, requests, now }) {
+export function createViews({ users, children, requests, now }, { messagesIn, offersIn }) {
   function sideOf(record, user) {
     const { id, nickname } = users.find((one) => one.id === counterpartIn(record, user.id));
     return { role: roleIn(record, user.id), counterpart: { id, nickname, deleted: false } };
@@ -15,6 +21,8 @@ export function createViews({ users, children, messages, requests, now }) {
       ...record,
       ...sideOf(record, user),
       status: requestStatus(record, now()),
+      offers: offersIn(record),
+      latest: isUnderWay(record, now()) ? latestOf(messagesIn(record).at(-1)) : null,
       readSeq: record.readSeq[user.id] ?? 0,
       child: { schoolId, grade, cramSchool, examClass: shown },
     };
@@ -22,7 +30,7 @@ export function createViews({ users, children, messages, requests, now }) {
 
   function thread(record, user) {
     const view = request(record, user);
-    const all = messages.filter(({ requestId }) => requestId === record.id);
+    const all = messagesIn(record);
     const unread = all.filter(({ seq, senderId }) => seq > view.readSeq && senderId !== user.id);
     return { ...view, lastMessage: all.at(-1), unread: unread.length };
   }

@@ -6,6 +6,7 @@ export const NOTICE_ICONS = {
   request_declined: { icon: 'remove-circle', tone: 'amber' },
   request_withdrawn: { icon: 'arrow-undo', tone: 'amber' },
   request_expired: { icon: 'hourglass', tone: 'amber' },
+  proposal_taken: { icon: 'calendar-clear', tone: 'amber' },
   booking_confirmed: { icon: 'calendar', tone: 'teal' },
   booking_moved: { icon: 'swap-horizontal', tone: 'teal' },
   booking_cancelled: { icon: 'close-circle', tone: 'red' },

@@ -19,6 +19,7 @@ export default {
     request_declined: '{{name}} declined your request',
     request_withdrawn: '{{name}} withdrew their request',
     request_expired: 'The request between you and {{name}} expired',
+    proposal_taken: 'A time that you proposed to {{name}} is no longer free',
     booking_confirmed: 'Your call with {{name}} is booked',
     booking_moved: 'Your call with {{name}} has a new time',
     booking_cancelled: 'Your call with {{name}} was cancelled',

@@ -16,6 +16,7 @@ export default {
     request_accepted: '{{name}}がリクエストを承諾しました',
     request_declined: '{{name}}へのリクエストは見送りになりました',
     request_withdrawn: '{{name}}がリクエストを取り下げました',
+    proposal_taken: '{{name}}に提案した日時が埋まりました',
     request_expired: '{{name}}とのリクエストが期限切れになりました',
     booking_confirmed: '{{name}}との通話が決まりました',
     booking_moved: '{{name}}との通話の日時が変わりました',

@@ -1,0 +1,168 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { EVENTS } from '#shared/events.js';
+import { PAGE_SIZE } from '#shared/limits.js';
+import { threadStanding } from '#shared/threadStanding.js';
+import Child from '../Models/Child.js';
+import {
+  acceptedThread,
+  askSharer,
+  bookedCall,
+  connect,
+  createSharer,
+  openRequest,
+  refused,
+  serverForTests,
+  slotIn,
+  succeeds,
+} from './support/suite.js';
+
+const server = await serverForTests();
+
+const itemsAt = async (person, route) => (await succeeds(person.get(route))).items;
+const recordOf = ({ asker, requestId }) => succeeds(asker.get(`/requests/${requestId}`));
+const cardsIn = async ({ asker, requestId }, prefix) =>
+  (await itemsAt(asker, `/requests/${requestId}/messages`))
+    .map(({ card }) => card)
+    .filter((card) => card?.type.startsWith(prefix));
+const answer = (person, { requestId }, { id }, action) =>
+  person.post(`/requests/${requestId}/proposals/${id}/${action}`);
+
+/** Holds that the record and the Chats row of both people all say the same. */
+async function stands(made, expected) {
+  for (const person of [made.asker, made.sharer]) {
+    const row = (await itemsAt(person, '/threads')).find(({ id }) => id === made.requestId);
+    for (const copy of [row, await succeeds(person.get(`/requests/${made.requestId}`))]) {
+      const { stage, waitingOn, lost } = threadStanding(copy, server.clock.now());
+      const side = ['asker', 'sharer'].find((role) => made[role].id === waitingOn);
+      assert.equal([stage, side, lost].filter(Boolean).join(' '), expected);
+    }
+  }
+}
+
+test('a time on offer holds the turn, however many messages follow it', async () => {
+  const made = await acceptedThread(server, { proposedSlots: [slotIn(server, 2)] });
+  await stands(made, 'offered sharer');
+  const socket = await connect(server, made.sharer);
+  for (let sent = 0; sent < 70; sent += 1) await socket.say(made.requestId, 'One more thing');
+  await stands(made, 'offered sharer');
+});
+
+test('the other side declines each candidate, and then the turn passes back', async () => {
+  const proposedSlots = [slotIn(server, 2), slotIn(server, 3)];
+  const made = await acceptedThread(server, { proposedSlots });
+  const [first, second] = (await recordOf(made)).offers;
+  await refused(answer(made.asker, made, first, 'decline'), 403, 'forbidden');
+  await succeeds(answer(made.sharer, made, first, 'decline'));
+  await stands(made, 'offered sharer');
+  await refused(answer(made.sharer, made, first, 'decline'), 409, 'proposal_closed');
+  await refused(answer(made.sharer, made, first, 'confirm'), 409, 'proposal_closed');
+  await succeeds(answer(made.sharer, made, second, 'decline'));
+  await stands(made, 'choosing asker declined');
+  assert.deepEqual(
+    (await cardsIn(made, 'proposal_declined')).map(({ startAt }) => startAt),
+    proposedSlots,
+  );
+});
+
+test('whoever proposed a time that goes to someone else hears at once, and again if it is freed', async () => {
+  const slotAt = slotIn(server, 2, '20:15');
+  const made = await acceptedThread(server, { proposedSlots: [slotAt] });
+  const { asker, sharer } = made;
+  const backToBack = await openRequest(server, {
+    sharer,
+    proposedSlots: [slotIn(server, 2, '21:00')],
+  });
+  const socket = await connect(server, asker);
+  const other = await bookedCall(server, { sharer, slotAt: slotIn(server, 2, '20:30') });
+
+  const { card } = await socket.hears(EVENTS.messageNew);
+  const nearest = ['20:00', '21:00', '21:30'].map((time) => slotIn(server, 2, time));
+  assert.deepEqual(card, {
+    type: 'proposal_taken',
+    startAt: slotAt,
+    proposerId: asker.id,
+    nearest,
+  });
+  const [notice] = await itemsAt(asker, '/notices');
+  assert.deepEqual([notice.kind, notice.data.startAt], ['proposal_taken', slotAt]);
+  await stands(made, 'choosing asker taken');
+  assert.deepEqual(await cardsIn(backToBack, 'proposal_'), []);
+
+  await succeeds(other.asker.post(`/bookings/${other.booking.id}/cancel`));
+  assert.equal((await cardsIn(made, 'proposal_')).at(-1).type, 'proposal_freed');
+  await stands(made, 'offered sharer');
+});
+
+test('a move takes one time and frees another, and a time that stays taken is told once', async () => {
+  const sharer = await createSharer(server);
+  const [before, after, held] = [2, 3, 4].map((days) => slotIn(server, days));
+  const made = await openRequest(server, { sharer, proposedSlots: [before, after, held] });
+  await bookedCall(server, { asker: made.asker, slotAt: held });
+  const moving = await bookedCall(server, { sharer, slotAt: before });
+  const socket = await connect(server, moving.asker);
+  for (const slotAt of [after, held]) {
+    const { message } = await socket.propose(moving.requestId, slotAt);
+    await stands(moving, 'moving sharer');
+    await succeeds(answer(sharer, moving, message, 'confirm'));
+  }
+  assert.deepEqual(
+    (await cardsIn(made, 'proposal_')).map(({ type, startAt }) => [type, startAt]),
+    [
+      ['proposal_taken', held],
+      ['proposal_taken', before],
+      ['proposal_freed', before],
+      ['proposal_taken', after],
+      ['proposal_freed', after],
+    ],
+  );
+});
+
+const UNVERIFIED = {
+  deleted: (_id) => Child.deleteOne({ _id }),
+  rejected: (_id) => Child.updateOne({ _id }, { verification: 'rejected' }),
+  'pulled for new proof': (_id) => Child.updateOne({ _id }, { verification: 'pending' }),
+  'approved at another school': (_id) => Child.updateOne({ _id }, { schoolId: 'tokyo-musashi' }),
+};
+for (const [how, change] of Object.entries(UNVERIFIED)) {
+  test(`nothing new is booked on a child who is ${how}`, async () => {
+    const slotAt = slotIn(server, 2);
+    const made = await acceptedThread(server, { proposedSlots: [slotAt] });
+    const { sharer } = made;
+    const open = await openRequest(server, { sharer, proposedSlots: [slotAt] });
+    const booked = await bookedCall(server, { sharer, slotAt: slotIn(server, 3) });
+    const [offer] = (await recordOf(made)).offers;
+    await change(sharer.childId);
+
+    await refused(answer(sharer, made, offer, 'confirm'), 409, 'child_unverified');
+    const accept = sharer.post(`/requests/${open.requestId}/accept`, { slotAt });
+    await refused(accept, 409, 'child_unverified');
+    const socket = await connect(server, made.asker);
+    assert.equal((await socket.propose(made.requestId, slotAt)).error.code, 'child_unverified');
+    assert.equal((await socket.say(made.requestId, 'Thank you anyway')).ok, true);
+    await stands(made, 'halted');
+    await stands(booked, 'booked');
+  });
+}
+
+test('a halted thread does not stop a request about another child, and an archived child’s goes on', async () => {
+  const { asker, sharer } = await acceptedThread(server);
+  const { id: _, _id, ...child } = await Child.findById(sharer.childId);
+  await Child.deleteOne({ _id });
+  const { id: childId } = await Child.add(child);
+  const slotAt = slotIn(server, 2);
+  const { id } = await succeeds(askSharer(asker, { childId }, { proposedSlots: [slotAt] }));
+  await Child.updateOne({ _id: childId }, { archived: true });
+  assert.ok((await succeeds(sharer.post(`/requests/${id}/accept`, { slotAt }))).booking);
+});
+
+test('open requests are counted past the first page, and a declined one is read', async () => {
+  const sharer = await createSharer(server);
+  const sent = [];
+  while (sent.length < PAGE_SIZE + 2) sent.push(await openRequest(server, { sharer }));
+  await succeeds(sharer.post(`/requests/${sent[0].requestId}/decline`));
+  const { items, total } = await succeeds(sharer.get('/requests?role=sharer&status=open'));
+  assert.deepEqual([items.length, total], [PAGE_SIZE, PAGE_SIZE + 1]);
+  assert.equal((await succeeds(sharer.get('/threads'))).unread, PAGE_SIZE + 1);
+  assert.equal((await succeeds(sent[0].asker.get('/threads'))).unread, 1);
+});
