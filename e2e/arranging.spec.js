@@ -47,6 +47,7 @@ test('a request with times is accepted and booked in two taps', async ({ server,
   expect((await succeeds(asker.get('/requests'))).items).toHaveLength(1);
 
   await expect(sharing.getByText(QUESTION)).toBeVisible();
+  await expect(sharing.getByRole('radio', { name: 'Wed 3 Feb 20:00–20:30' })).toBeChecked();
   await sharing.getByRole('radio', { name: 'Wed 3 Feb 21:00–21:30' }).click();
   await button(sharing, 'Accept and book').click();
   for (const page of [sharing, asking]) {
@@ -120,6 +121,47 @@ test('Acceptance 6: a confirmed slot is a scheduled booking in both lists', asyn
   await expect(listed(sharing, 'Test asker')).toContainText('30 minutes');
 });
 
+test('a date agreed in words becomes a booking with one tap from each side', async ({
+  server,
+  openApp,
+}) => {
+  const { asker, sharer, requestId } = await acceptedThread(server);
+  const options = { path: `/app/chats/${requestId}`, locale: 'ja-JP' };
+  const [asking, sharing] = [await openApp(asker, options), await openApp(sharer, options)];
+  const chips = (page) => page.getByRole('group', { name: 'タップして提案' }).getByRole('button');
+  const notBooked = (page) => page.getByText('通話はまだ予約されていません');
+  async function say(page, text) {
+    await page.getByRole('textbox', { name: 'メッセージ', exact: true }).fill(text);
+    await button(page, '送信').click();
+    for (const reader of [asking, sharing]) await expect(conversation(reader)).toContainText(text);
+  }
+
+  await say(sharing, '来週の火曜21時以降なら大丈夫です');
+  await expect(chips(asking)).toHaveText([
+    /2月9日（火）21:00/,
+    /2月9日（火）21:30/,
+    /2月9日（火）22:00/,
+    'ほかの時間…',
+  ]);
+  await expect(notBooked(asking)).toHaveCount(0);
+  await say(asking, 'では17日の10時でお願いします！');
+  await say(sharing, '承知しました');
+  for (const page of [asking, sharing]) {
+    await expect(notBooked(page)).toBeVisible();
+    await expect(chips(page)).toHaveText([/2月17日（水）10:00/, 'ほかの時間…']);
+  }
+
+  await chips(asking).first().dblclick();
+  await button(sharing, '確定').click();
+  for (const page of [asking, sharing]) {
+    await expect(button(page, '予約済み · 2月17日（水）10:00')).toBeVisible();
+    await expect(notBooked(page)).toHaveCount(0);
+    await expect(chips(page)).toHaveCount(0);
+  }
+  const { items } = await succeeds(asker.get('/bookings'));
+  expect(items).toMatchObject([{ status: 'scheduled', startAt: '2027-02-17T01:00:00.000Z' }]);
+});
+
 test('a taken slot says so, and offers the nearest free times', async ({ server, openApp }) => {
   const { asker, sharer, requestId } = await acceptedThread(server);
   const slotAt = slotIn(server, 2, '20:30');
@@ -133,19 +175,20 @@ test('a taken slot says so, and offers the nearest free times', async ({ server,
   await button(page, 'Propose this time').click();
   await expect(page.getByRole('alert')).toContainText('Not sent. That time is no longer free.');
   await button(page, 'Thu 4 Feb 20:30').click();
-  await expect(proposal(page, '4 Feb 20:30')).toContainText('Awaiting reply');
+  await expect(button(proposal(page, '4 Feb 20:30'), 'Withdraw')).toBeVisible();
   await expect(proposal(page, '4 Feb 20:00')).toHaveCount(0);
 
   await bookedCall(server, { sharer, slotAt });
-  await button(card, 'Confirm').click();
   await expect(card).toContainText('This time is no longer free');
-  const nearest = card.getByRole('group', { name: 'Nearest free times' }).getByRole('button');
+  await expect(button(card, 'Confirm')).toHaveCount(0);
+  const nearest = page.getByRole('group', { name: 'Nearest free times' }).getByRole('button');
   await expect(nearest).toHaveText([/^20:00Wed 3 Feb/, /^21:00Wed 3 Feb/, /^21:30Wed 3 Feb/]);
-  await button(card, 'Wed 3 Feb 21:00').click();
-  await expect(proposal(page, '3 Feb 21:00')).toContainText('Awaiting reply');
+  await button(page, 'Wed 3 Feb 21:00').click();
+  await expect(button(proposal(page, '3 Feb 21:00'), 'Withdraw')).toBeVisible();
   await expect(nearest.nth(1)).toBeDisabled();
 
-  await button(card, 'Another time').click();
+  await button(page, 'Propose a time').click();
+  await chooseTimes(page, 'Wed 3 Feb');
   await expect(page.getByRole('checkbox', { name: '20:30 Not free' })).toBeDisabled();
 });
 
@@ -155,7 +198,7 @@ test('a sharer can accept from the thread without taking a proposed time', async
 }) => {
   const { sharer, requestId } = await openRequest(server, { proposedSlots: [slotIn(server, 2)] });
   const page = await openApp(sharer, { path: `/app/chats/${requestId}` });
-  await expect(button(page, 'Accept with this time')).toBeVisible();
+  await expect(button(page, 'Accept and book')).toBeVisible();
   await button(page, 'Accept only').click();
   await expect(button(proposal(page, '3 Feb 20:00'), 'Confirm')).toBeVisible();
   await expect(page.getByText('A time is waiting for your answer')).toBeVisible();

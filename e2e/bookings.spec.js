@@ -110,7 +110,9 @@ test('a booking is moved in one step, then cancelled', async ({ server, openApp 
   await chooseTimes(asking, 'Thu 4 Feb', '21:00');
   await button(asking, 'Propose this time').click();
   const card = proposal(sharing, '4 Feb 21:00');
-  await expect(card).toContainText('Confirming moves the call from Wed 3 Feb 20:00.');
+  await expect(conversation(sharing)).toContainText(
+    'Confirming moves the call from Wed 3 Feb 20:00.',
+  );
   await expect(button(sharing, 'Scheduled · Wed 3 Feb 20:00')).toBeVisible();
   await button(card, 'Confirm').click();
   await expect(conversation(asking)).toContainText('Moved to Thu 4 Feb 21:00');
@@ -162,7 +164,9 @@ test('Tokyo, Singapore and New York see one instant, across New York’s change 
     'Friday · Sat 20 Mar 10:00 Japan time',
   );
   await expect(proposal(singapore, '13 Mar 09:00')).toContainText('Saturday · 10:00 Japan time');
-  await expect(tokyo.getByRole('group', { name: '候補：3月13日 10:00' })).toContainText('土曜日');
+  await expect(tokyo.getByRole('group', { name: '候補：3月13日 10:00' })).toContainText(
+    '3月13日（土）10:00〜10:30',
+  );
 
   await button(proposal(singapore, '20 Mar 09:00'), 'Confirm').click();
   await expect(newYork.getByText('Scheduled · Fri 19 Mar 21:00')).toBeVisible();

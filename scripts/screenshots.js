@@ -33,7 +33,7 @@ const phoneScreens = ({ asker, chatRequestId, bookingSoonId }) =>
       address: `chats/${chatRequestId}`,
       locale: 'ja-JP',
       colorScheme: 'light',
-      prepare: (page) => visible(page, '候補：'),
+      prepare: (page) => visible(page, 'からの候補'),
     },
     {
       address: `chats/${chatRequestId}`,

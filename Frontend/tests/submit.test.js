@@ -6,7 +6,8 @@ import { Modal } from 'react-native';
 import { Button, ErrorNote } from '../components';
 import RequestFields from '../Screens/Asker/RequestForm/RequestFields';
 import BookingDetail from '../Screens/Common/Bookings/BookingDetail';
-import ProposalCard from '../Screens/Common/Chats/ProposalCard';
+import CandidateRow from '../Screens/Common/Chats/CandidateRow';
+import { useSlotNotes } from '../Screens/Common/Slots/useSlotNotes';
 import NicknameSheet from '../Screens/Common/Profile/NicknameSheet';
 import ReportForm from '../Screens/Common/Safety/ReportForm';
 import Requests from '../Screens/Sharer/Requests/Requests';
@@ -62,8 +63,9 @@ describe('a proposal’s card', () => {
   const route = `/requests/${open.id}`;
   function TheProposal() {
     const thread = useThread(open.id).data;
-    const chat = { thread, myId: open.askerId, now: NOW, words: () => 'Proposed' };
-    return thread ? <ProposalCard message={message} chat={chat} /> : null;
+    const notes = useSlotNotes({ role: 'asker', now: NOW });
+    const chat = { thread, notes, myId: open.askerId, now: NOW, words: () => 'Proposed' };
+    return thread ? <CandidateRow proposal={message} chat={chat} /> : null;
   }
   async function pressConfirm(reply, routes) {
     serve({ [`POST ${route}/proposals/p/confirm`]: () => reply, ...routes });

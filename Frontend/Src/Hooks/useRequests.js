@@ -66,7 +66,7 @@ export function useAnswerRequest(id, answer) {
   return useTakenEnd(action, { requestId: id });
 }
 
-/** `run(answer)`: confirm, withdraw, or accept the open request with this proposal's time. */
+/** `run(answer)`: confirm, decline, withdraw, or accept the open request with this proposal's time. */
 export function useAnswerProposal(proposal) {
   const { requestId, seq, slotAt } = proposal;
   const send = (answer) =>
@@ -74,8 +74,9 @@ export function useAnswerProposal(proposal) {
       ? answerRequest(requestId, answer, { slotAt })
       : answerProposal(proposal, answer);
   function isDone(answer, { records }) {
-    const { confirmedSeq, withdrawnSeqs } = records.get('thread', requestId);
-    return answer === 'withdraw' ? withdrawnSeqs.includes(seq) : confirmedSeq === seq;
+    const { confirmedSeq, withdrawnSeqs, declinedSeqs = [] } = records.get('thread', requestId);
+    const closed = { withdraw: withdrawnSeqs, decline: declinedSeqs }[answer];
+    return closed ? closed.includes(seq) : confirmedSeq === seq;
   }
   return useTakenEnd(useAction(send, { refreshes: 'arranging', isDone }), { requestId });
 }

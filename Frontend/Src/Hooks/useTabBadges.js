@@ -12,7 +12,7 @@ export function useTabBadges() {
   const { fresh } = useFreshNotices();
   return {
     Chats: threads.data?.pages[0].unread ?? 0,
-    Requests: itemsOf(requests).length,
+    Requests: (requests.hasNextPage && requests.data.pages[0].total) || itemsOf(requests).length,
     Profile: fresh.length,
   };
 }

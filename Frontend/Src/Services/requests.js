@@ -19,7 +19,7 @@ export const sendRequest = (request) => api.post('/requests', request);
 /** action: accept (`{ slotAt? }`), decline (`{ reason? }`) or withdraw. */
 export const answerRequest = (id, action, body = {}) => api.post(`/requests/${id}/${action}`, body);
 
-/** action: confirm or withdraw. */
+/** action: confirm, decline or withdraw. */
 export const answerProposal = ({ requestId, id }, action) =>
   api.post(`/requests/${requestId}/proposals/${id}/${action}`);
 

@@ -18,6 +18,7 @@ import Counterpart from '../Chats/Counterpart';
 import BookingChanges from './BookingChanges';
 import BookingFooter from './BookingFooter';
 import Countdown from './Countdown';
+import PendingMove from './PendingMove';
 
 export default function BookingDetail({ route, navigation }) {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export default function BookingDetail({ route, navigation }) {
         {() => (
           <>
             <Countdown {...{ booking, name, now }} />
+            {holdsTime(booking) && <PendingMove booking={booking} now={now} />}
             <Panel>
               <Counterpart record={booking}>
                 <IconButton

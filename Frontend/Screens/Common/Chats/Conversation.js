@@ -1,49 +1,36 @@
 import { holdsTime } from '@advice/shared/bookingLifecycle.js';
-import { isThreadWritable, isUnderWay } from '@advice/shared/requestLifecycle.js';
+import { isThreadWritable } from '@advice/shared/requestLifecycle.js';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorNote, QueryView } from '../../../components';
 import { useAction } from '../../../Src/Hooks/useAction';
-import { useConversation } from '../../../Src/Hooks/useConversation';
 import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useOnline } from '../../../Src/Hooks/useOnline';
-import { useFreeTimes } from '../../../Src/Hooks/useRequests';
 import { useMe } from '../../../Src/Hooks/useSession';
 import SlotPicker from '../Slots/SlotPicker';
+import { useSlotNotes } from '../Slots/useSlotNotes';
 import Announcer from './Announcer';
 import Composer from './Composer';
 import LockedFooter from './LockedFooter';
 import MessageList from './MessageList';
 import MessageRow from './MessageRow';
-import { openProposals } from './proposalView';
+import OffersSheet from './OffersSheet';
 import { threadRows } from './threadRows';
+import { useArranging } from './useArranging';
 import { useMessageWords } from './useMessageWords';
 
-/** The times that there is no point in proposing: the booked one, and those already on offer. */
-function slotMarks({ messages, pending }, thread, now) {
-  const onOffer = [
-    ...openProposals(messages, thread, now),
-    ...pending.filter(({ kind, state }) => kind === 'proposal' && state !== 'failed'),
-  ];
-  return {
-    ...Object.fromEntries(onOffer.map(({ slotAt }) => [slotAt, 'proposed'])),
-    ...(holdsTime(thread.booking) && { [thread.booking.startAt]: 'booked' }),
-  };
-}
-
-/** The body of a thread: its messages, what stands below them, and the picker. */
-export default function Conversation({ thread, picker, now }) {
+/** The body of a thread: its messages, what stands below them, and its sheets. */
+export default function Conversation({ record, sheets, now }) {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
   const { id: myId } = useMe();
-  const { name } = useCounterpart(thread);
-  const conversation = useConversation(thread.id, thread);
+  const { name } = useCounterpart(record);
+  const { conversation, thread, standing, times, typed, marks } = useArranging(record, now);
   const { messages, status, error, retry, send, discard, resend } = conversation;
   const source = { requestId: thread.id };
-  const { data: times } = useFreeTimes(source, { enabled: isUnderWay(thread, now) });
   const list = useRef(null);
   const composer = useRef(null);
   const instead = useAction((slotAt) => send({ kind: 'proposal', slotAt }));
@@ -56,14 +43,13 @@ export default function Conversation({ thread, picker, now }) {
   const propose = (slots) => post(...slots.map((slotAt) => ({ kind: 'proposal', slotAt })));
 
   const writable = isThreadWritable(thread, now);
-  const marks = slotMarks(conversation, thread, now);
   const chat = {
-    ...{ thread, times, myId, name, now, discard, resend },
+    ...{ thread, standing, times, typed, myId, name, now, discard, resend },
     words: useMessageWords(thread),
     writable,
     marks,
-    lastProposalSeq: messages.findLast(({ kind }) => kind === 'proposal')?.seq,
-    openPicker: picker.open,
+    notes: useSlotNotes({ ...source, times, role: thread.role, now }),
+    openPicker: sheets.openPicker,
     proposeInstead: (slotAt, refusedId) =>
       instead.run(slotAt, () => {
         if (refusedId) discard(refusedId);
@@ -71,7 +57,7 @@ export default function Conversation({ thread, picker, now }) {
       }),
     edit(item) {
       if (item.kind === 'text') composer.current.restore(item.body);
-      else picker.open(item.slotAt);
+      else sheets.openPicker(item.slotAt);
       discard(item.clientId);
     },
   };
@@ -106,21 +92,22 @@ export default function Conversation({ thread, picker, now }) {
           ref={composer}
           requestId={thread.id}
           onSend={(body) => post({ kind: 'text', body })}
-          onPropose={picker.open}
+          onPropose={sheets.openPicker}
         />
       ) : (
-        <LockedFooter {...{ thread, name, now }} hasTimes={Object.keys(marks).length > 0} />
+        <LockedFooter {...{ thread, standing, name, now }} />
       )}
-      {picker.shown && (
+      {sheets.shown.name === 'offers' && <OffersSheet chat={chat} onClose={sheets.close} />}
+      {sheets.shown.name === 'picker' && (
         <SlotPicker
           source={source}
           title={t(bookedAt ? 'bookings.changeTime' : 'slots.proposeTitle')}
           note={bookedAt && t('slots.keepsBooking', { name, time: format.dayTime(bookedAt) })}
-          around={picker.shown.around ?? bookedAt}
+          around={sheets.shown.around ?? bookedAt}
           marks={marks}
           actionTitle={(count) => t('slots.propose', { count })}
           onPick={propose}
-          onClose={picker.close}
+          onClose={sheets.close}
         />
       )}
     </>

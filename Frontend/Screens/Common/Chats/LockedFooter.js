@@ -10,7 +10,7 @@ import { size, useStyles } from '../../../Src/Theme';
 import DeclineSheet from './DeclineSheet';
 
 /** In the composer's place while nobody can write: why not, and what can be done. */
-export default function LockedFooter({ thread, name, now, hasTimes }) {
+export default function LockedFooter({ thread, standing, name, now }) {
   const { t } = useTranslation();
   const styles = useStyles(build);
   const format = useFormat();
@@ -18,6 +18,7 @@ export default function LockedFooter({ thread, name, now, hasTimes }) {
   const answer = useAnswerRequest(thread.id, thread.role === 'sharer' ? 'accept' : 'withdraw');
   const [declining, setDeclining] = useState(false);
   const { role } = thread;
+  const hasTimes = standing.offers.length > 0;
   const status = requestStatus(thread, now);
   const actions = requestActions(thread, role, now);
 

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Column, Note, Row, Rule, TopicPills } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { size } from '../../../Src/Theme';
+import CandidatesCard from './CandidatesCard';
 import TextMessage from './TextMessage';
 import PendingState from './PendingState';
-import ProposalCard from './ProposalCard';
 import SystemCard from './SystemCard';
+import TakenTime from './TakenTime';
+import TypedTimes from './TypedTimes';
 
 function DayLine({ at, now }) {
   return (
@@ -41,19 +43,24 @@ function Opening({ thread, at, now }) {
   );
 }
 
-const KINDS = { text: TextMessage, proposal: ProposalCard };
+const KINDS = { text: TextMessage, proposal: CandidatesCard };
 
 /** `chat` is what every row shares: the thread, the time, and the things that rows can do. */
 export default function MessageRow({ row, chat }) {
-  const { message, mine, dayAfter, joinsNext } = row;
+  const { message, messages, mine, dayAfter, joinsNext } = row;
   const { thread, now } = chat;
   const Content = KINDS[message.kind] ?? SystemCard;
+  const typed = chat.typed.find(
+    ({ message: text }) => text.clientId === message.clientId && text.senderId === message.senderId,
+  );
   return (
     <View style={[styles.row, joinsNext && styles.joined]}>
       {message.seq === 1 && <Opening thread={thread} at={message.sentAt} now={now} />}
       {/* The list reuses rows, and a card's own state must not pass to another message. */}
-      <Content key={row.key} {...{ message, mine, chat }} />
+      <Content key={row.key} {...{ message, messages, mine, chat }} />
       {message.state && <PendingState item={message} chat={chat} />}
+      {typed && <TypedTimes slots={typed.slots} mine={mine} chat={chat} />}
+      {message.card?.type === 'proposal_taken' && <TakenTime card={message.card} chat={chat} />}
       {dayAfter && <DayLine at={dayAfter} now={now} />}
     </View>
   );

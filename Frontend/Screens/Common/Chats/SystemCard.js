@@ -12,11 +12,12 @@ const ICONS = {
   booking_cancelled: 'close-circle-outline',
   booking_completed: 'call',
   request_accepted: 'checkmark',
+  proposal_taken: 'alert-circle',
   thread_closed: 'lock-closed',
 };
 
 /** Something that happened to the request or its booking. */
-export default function SystemCard({ message, chat }) {
+export default function SystemCard({ message, messages, chat }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(build);
@@ -24,7 +25,7 @@ export default function SystemCard({ message, chat }) {
   const { type, startAt, bookingId } = message.card;
   const { booking, counterpart, role, declineReason } = chat.thread;
   const booked = message.kind === 'confirm';
-  const color = booked ? 'teal' : 'secondary';
+  const color = booked ? 'teal' : type === 'proposal_taken' ? 'amber' : 'secondary';
   const japanNote = booked && format.japanNote(startAt);
   const reason = type === 'request_declined' && declineReason;
   const rateable =
@@ -34,7 +35,7 @@ export default function SystemCard({ message, chat }) {
       <AppText center variant={booked ? 'label' : 'small'} color={color}>
         {ICONS[type] && <Icon name={ICONS[type]} size={13} color={color} />}
         {ICONS[type] && '\u00a0'}
-        {chat.words(message)}
+        {chat.words(message, messages)}
       </AppText>
       {japanNote ? (
         <AppText variant="caption" color={color}>

@@ -10,7 +10,7 @@ import { useThread } from '../../../Src/Hooks/useThreads';
 import Conversation from './Conversation';
 import ThreadStatus from './ThreadStatus';
 
-/** The param `open: 'picker'` opens it ready to propose a time. */
+/** The param `open` is the sheet to start with: 'picker', or 'offers' for the times on offer. */
 export default function Thread({ route, navigation }) {
   const { t } = useTranslation();
   const { requestId, open } = route.params;
@@ -21,9 +21,10 @@ export default function Thread({ route, navigation }) {
   const [opened, setOpened] = useState(null);
 
   const canArrange = Boolean(thread) && !arrangingProblem(thread, now);
-  const picker = {
-    shown: canArrange && (opened ?? (open === 'picker' && {})),
-    open: canArrange ? (around) => setOpened({ around }) : null,
+  const sheets = {
+    shown: canArrange ? (opened ?? { name: open }) : {},
+    openPicker: canArrange ? (around) => setOpened({ name: 'picker', around }) : null,
+    openOffers: () => setOpened({ name: 'offers' }),
     close() {
       setOpened(null);
       if (open) navigation.setParams({ open: undefined });
@@ -35,10 +36,12 @@ export default function Thread({ route, navigation }) {
       subtitle={school}
       start={thread && <InitialCircle name={nickname} size={34} />}
       actions={<SafetyMenu person={thread?.counterpart} requestId={requestId} />}
-      pinned={thread && <ThreadStatus thread={thread} now={now} onPropose={picker.open} />}
+      pinned={thread && <ThreadStatus record={thread} now={now} sheets={sheets} />}
       scroll={false}
     >
-      <QueryView query={query}>{() => <Conversation {...{ thread, picker, now }} />}</QueryView>
+      <QueryView query={query}>
+        {() => <Conversation record={thread} now={now} sheets={sheets} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { holdsTime } from '@advice/shared/bookingLifecycle.js';
-import { isThreadWritable, requestStatus } from '@advice/shared/requestLifecycle.js';
+import { requestStatus } from '@advice/shared/requestLifecycle.js';
 import { caughtUp, threadStanding } from '@advice/shared/threadStanding.js';
 import { MINUTE } from '@advice/shared/time.js';
 import { useNavigation } from '@react-navigation/native';
@@ -20,9 +20,9 @@ function Standing({ thread, unsent, now }) {
   const format = useFormat();
   const me = useMe();
   const { booking } = thread;
-  const turn = threadStanding(caughtUp(thread, [thread.lastMessage]), now).waitingOn;
+  const { stage, waitingOn: turn } = threadStanding(caughtUp(thread, [thread.lastMessage]), now);
   const status = requestStatus(thread, now);
-  const closed = status === 'accepted' && !isThreadWritable(thread, now);
+  const closed = status === 'accepted' && stage === 'closed';
   const failed = unsent.some(({ state }) => state === 'failed');
   const yourTurn = turn === me.id && unsent.length === 0;
   return (
@@ -36,10 +36,14 @@ function Standing({ thread, unsent, now }) {
       {holdsTime(booking) && (
         <Tag tone="teal" icon="calendar" title={format.dayTime(booking.startAt)} />
       )}
+      {stage === 'moving' && (
+        <Tag tone="amber" icon="swap-horizontal" title={t('chats.standing.movingTag')} />
+      )}
+      {stage === 'halted' && <Tag tone="amber" title={t('chats.standing.haltedTag')} />}
       {booking && !holdsTime(booking) && !closed && (
         <StatusTag kind="booking" status={booking.status} />
       )}
-      {(closed || !['open', 'accepted'].includes(status)) && (
+      {stage === 'closed' && (
         <Tag
           tone="neutral"
           icon="lock-closed"

@@ -1,68 +1,102 @@
 import { holdsTime } from '@advice/shared/bookingLifecycle.js';
-import { isThreadWritable, requestStatus } from '@advice/shared/requestLifecycle.js';
 import { toMs } from '@advice/shared/time.js';
+import { isSpecificTime } from '@advice/shared/typedTimes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Column, Icon, Tap } from '../../../components';
-import { useConversation } from '../../../Src/Hooks/useConversation';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { size, useStyles } from '../../../Src/Theme';
-import { openProposals } from './proposalView';
+import { useArranging } from './useArranging';
+import { useOfferWords } from './useOfferWords';
 
-/** The strip under a thread's title: the booking's status, or what comes before there is one. */
-export default function ThreadStatus({ thread, now, onPropose }) {
-  const { t } = useTranslation();
+function Strip({ icon, color, title, detail, onPress }) {
   const styles = useStyles(build);
-  const format = useFormat();
-  const navigation = useNavigation();
-  const { messages } = useConversation(thread.id, thread);
-  const { booking, closesAt, expiresAt } = thread;
-
-  function describe() {
-    if (booking) {
-      const closing = closesAt && isThreadWritable(thread, now);
-      return {
-        icon: 'calendar',
-        color: holdsTime(booking) ? 'teal' : 'muted',
-        words: [t(`common.status.booking.${booking.status}`), format.dayTime(booking.startAt)],
-        detail: closing
-          ? t('chats.closesAt', { time: format.dayTime(closesAt) })
-          : format.japanNote(booking.startAt),
-        onPress: () =>
-          navigation.navigate('BookingDetail', { bookingId: booking.id }, { pop: true }),
-      };
-    }
-    if (requestStatus(thread, now) === 'open') {
-      const words = [t('common.status.request.open'), format.timeLeft(toMs(expiresAt) - now)];
-      return { icon: 'hourglass-outline', color: 'amber', words };
-    }
-    if (!onPropose) return null;
-    const offer = openProposals(messages, thread, now).at(-1);
-    if (offer) {
-      const side = offer.senderId === thread.counterpart.id ? 'theirs' : 'yours';
-      return { icon: 'hourglass-outline', color: 'amber', words: [t(`chats.onOffer.${side}`)] };
-    }
-    const words = [t('chats.noTimeYet')];
-    return { icon: 'calendar-outline', color: 'link', words, onPress: () => onPropose() };
-  }
-
-  const summary = describe();
-  if (!summary) return null;
-  const Frame = summary.onPress ? Tap : View;
+  const Frame = onPress ? Tap : View;
   return (
-    <Frame onPress={summary.onPress} style={styles.strip}>
-      <Icon name={summary.icon} size={17} color={summary.color} />
+    <Frame onPress={onPress} style={styles.strip}>
+      <Icon name={icon} size={17} color={color} />
       <Column grow gap={0}>
-        <AppText variant="strong">{summary.words.join(' · ')}</AppText>
-        {summary.detail ? (
+        <AppText variant="strong">{title}</AppText>
+        {detail ? (
           <AppText variant="caption" color="secondary">
-            {summary.detail}
+            {detail}
           </AppText>
         ) : null}
       </Column>
-      {summary.onPress && <Icon name="chevron-forward" size={16} color="text" />}
+      {onPress && <Icon name="chevron-forward" size={16} color="text" />}
     </Frame>
+  );
+}
+
+const WAITING = { icon: 'hourglass-outline', color: 'amber' };
+const WARNING = { icon: 'alert-circle', color: 'amber' };
+
+/** The strips under a thread's title: its booking, and whose turn it is. */
+export default function ThreadStatus({ record, now, sheets }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const offerWords = useOfferWords();
+  const { thread, standing, unsent, typed } = useArranging(record, now);
+  const { booking, closesAt, expiresAt, counterpart, childUnverified } = thread;
+  const { stage, waitingOn, lost } = standing;
+  const myTurn = waitingOn !== null && waitingOn !== counterpart.id;
+  const unverified = childUnverified && t('errors.codes.child_unverified');
+
+  function whileChoosing() {
+    if (unsent.length > 0) return { ...WAITING, title: t('chats.standing.unsent') };
+    if (typed.some(({ windows }) => windows.some(isSpecificTime))) {
+      const words = t('chats.standing.notBooked', { returnObjects: true });
+      return { ...WARNING, ...words };
+    }
+    const onPress = () => sheets.openPicker();
+    if (lost) {
+      const detail = t(`chats.standing.next.${myTurn ? 'mine' : 'theirs'}`);
+      return {
+        ...(myTurn ? WARNING : WAITING),
+        title: t(`chats.standing.lost.${lost}`),
+        detail,
+        onPress,
+      };
+    }
+    if (booking && !myTurn) return null;
+    return { icon: 'calendar-outline', color: 'link', title: t('chats.noTimeYet'), onPress };
+  }
+
+  function turn() {
+    if (stage === 'requested') {
+      const whose = t(myTurn ? 'chats.yourTurn' : 'common.status.request.open');
+      const title = `${whose} · ${format.timeLeft(toMs(expiresAt) - now)}`;
+      return { ...WAITING, title, detail: unverified };
+    }
+    if (stage === 'offered' || stage === 'moving') {
+      return { ...WAITING, ...offerWords(standing), onPress: sheets.openOffers };
+    }
+    if (stage === 'halted') return { ...WARNING, title: unverified };
+    return stage === 'choosing' ? whileChoosing() : null;
+  }
+
+  const strip = turn();
+  return (
+    <>
+      {booking && (
+        <Strip
+          icon="calendar"
+          color={holdsTime(booking) ? 'teal' : 'muted'}
+          title={`${t(`common.status.booking.${booking.status}`)} · ${format.dayTime(booking.startAt)}`}
+          detail={
+            closesAt && stage !== 'closed'
+              ? t('chats.closesAt', { time: format.dayTime(closesAt) })
+              : format.japanNote(booking.startAt)
+          }
+          onPress={() =>
+            navigation.navigate('BookingDetail', { bookingId: booking.id }, { pop: true })
+          }
+        />
+      )}
+      {strip && <Strip {...strip} />}
+    </>
   );
 }
 

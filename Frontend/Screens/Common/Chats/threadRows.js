@@ -1,22 +1,51 @@
+import { MINUTE, toMs } from '@advice/shared/time.js';
 import { dayOf } from '../Slots/pickerDays';
 
+const TOGETHER_WITHIN = 5 * MINUTE;
+const LISTED_CARDS = ['proposal_declined', 'proposal_withdrawn'];
+
+/** A message keeps its key when the server's copy takes the pending one's place. */
+export const keyOf = (message) => message.clientId ?? message.id;
+
+const timeOf = (message, now) => (message.state ? now : toMs(message.sentAt));
+
+/** Times that were proposed together share a row, and so do the answers to them. */
+function sharesRow(one, next, now) {
+  const joins = ({ kind, card, state }) =>
+    kind === 'proposal'
+      ? state !== 'failed' && kind
+      : LISTED_CARDS.includes(card?.type) && card.type;
+  return (
+    Boolean(joins(one)) &&
+    joins(one) === joins(next) &&
+    one.senderId === next.senderId &&
+    timeOf(next, now) - timeOf(one, now) < TOGETHER_WITHIN
+  );
+}
+
 /**
- * The list's rows: stored messages, then pending ones. A row carries the divider that follows it,
- * not the one above it, so that earlier history never changes the height of a row on screen.
+ * The list's rows: stored messages, then pending ones. A row has its `messages`, of which `message` is
+ * the last. It carries the divider that follows it, not the one above it, so that earlier history
+ * never changes the height of a row on screen.
  */
 export function threadRows({ messages, pending }, myId, now) {
-  const all = [...messages, ...pending.map((item) => ({ ...item, senderId: myId }))];
-  return all.map((message, index) => {
-    const next = all[index + 1];
+  const groups = [];
+  for (const message of [...messages, ...pending.map((item) => ({ ...item, senderId: myId }))]) {
+    const group = groups.at(-1);
+    if (group && sharesRow(group.at(-1), message, now)) group.push(message);
+    else groups.push([message]);
+  }
+  return groups.map((group, index) => {
+    const message = group.at(-1);
+    const next = groups[index + 1]?.[0];
     const mine = message.senderId === myId;
-    const nextAt = next && (next.state ? now : next.sentAt);
-    const newDay = next && !message.state && dayOf(nextAt) !== dayOf(message.sentAt);
+    const newDay = next && !message.state && dayOf(timeOf(next, now)) !== dayOf(message.sentAt);
     return {
-      // A message keeps its row when the server's copy takes the pending one's place.
-      key: (mine && message.clientId) || message.id,
+      key: mine ? keyOf(group[0]) : group[0].id,
+      messages: group,
       message,
       mine,
-      dayAfter: newDay ? nextAt : null,
+      dayAfter: newDay ? timeOf(next, now) : null,
       joinsNext: !newDay && next?.senderId === message.senderId && next.kind === message.kind,
     };
   });

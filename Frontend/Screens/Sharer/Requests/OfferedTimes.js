@@ -4,8 +4,8 @@ import { AppText, CheckRow, Column, Icon, Row } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { size } from '../../../Src/Theme';
 
-/** A request's times, one of which can be booked on accepting. `obstacleTo` greys a time out. */
-export default function OfferedTimes({ slots, value, obstacleTo, onChange }) {
+/** A request's `{ slotAt, state }`, of which an open one can be booked on accepting. */
+export default function OfferedTimes({ slots, value, notes, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   if (slots.length === 0) return <AppText color="secondary">{t('chats.requests.noTimes')}</AppText>;
@@ -20,7 +20,12 @@ export default function OfferedTimes({ slots, value, obstacleTo, onChange }) {
       {...words}
     />
   );
-  const gone = (slotAt) => (
+  const remarksOn = (slotAt) =>
+    [format.japanNote, notes.theirClock, notes.hint, notes.elsewhere]
+      .map((remark) => remark(slotAt))
+      .filter(Boolean)
+      .join(' · ');
+  const gone = (slotAt, state) => (
     <Row key={slotAt} gap={12} style={styles.row}>
       <Icon name="remove-circle-outline" size={24} color="muted" />
       <Column grow gap={2}>
@@ -28,17 +33,17 @@ export default function OfferedTimes({ slots, value, obstacleTo, onChange }) {
           {format.dayRange(slotAt)}
         </AppText>
         <AppText variant="caption" color="secondary">
-          {t(`chats.proposal.${obstacleTo(slotAt)}`)}
+          {t(`chats.proposal.${state}`)}
         </AppText>
       </Column>
     </Row>
   );
   return (
     <Column gap={0} role="radiogroup" aria-label={t('chats.requests.times')} style={styles.list}>
-      {slots.map((slotAt) =>
-        obstacleTo(slotAt)
-          ? gone(slotAt)
-          : choice(slotAt, { title: format.dayRange(slotAt), detail: format.japanNote(slotAt) }),
+      {slots.map(({ slotAt, state }) =>
+        state === 'open'
+          ? choice(slotAt, { title: format.dayRange(slotAt), detail: remarksOn(slotAt) })
+          : gone(slotAt, state),
       )}
       {choice(null, { title: t('chats.requests.later') })}
     </Column>

@@ -1,5 +1,6 @@
 import { requestActions } from '@advice/shared/requestLifecycle.js';
 import { slotProblem } from '@advice/shared/slots.js';
+import { candidateState } from '@advice/shared/threadStanding.js';
 import { DAY, SECOND, toMs } from '@advice/shared/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -9,6 +10,7 @@ import {
   AppText,
   Button,
   ErrorNote,
+  Note,
   Panel,
   Row,
   Rule,
@@ -21,7 +23,15 @@ import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useAnswerRequest, useFreeTimes } from '../../../Src/Hooks/useRequests';
 import { useServerNow } from '../../../Src/Hooks/useServerNow';
 import Counterpart from '../../Common/Chats/Counterpart';
+import { useSlotNotes } from '../../Common/Slots/useSlotNotes';
 import OfferedTimes from './OfferedTimes';
+
+function stateOf(slotAt, request, now) {
+  // A copy stored in format 1 lists no offers.
+  if (!request.offers) return slotProblem(slotAt, now) ? 'lapsed' : 'open';
+  const offer = request.offers.find((one) => one.slotAt === slotAt);
+  return offer ? candidateState(offer, request, now) : 'lapsed';
+}
 
 export default function RequestCard({ request, onDecline }) {
   const { t } = useTranslation();
@@ -32,15 +42,21 @@ export default function RequestCard({ request, onDecline }) {
   const { id: requestId, proposedSlots, topics } = request;
   const answer = useAnswerRequest(requestId, 'accept');
   const { data: times } = useFreeTimes({ requestId }, { enabled: proposedSlots.length > 0 });
-  const [picked, setPicked] = useState(null);
+  const [picked, setPicked] = useState(undefined);
+  const notes = useSlotNotes({ times, role: 'sharer', requestId, now });
 
   const isOpen = requestActions(request, 'sharer', now).includes('accept');
   const left = toMs(request.expiresAt) - now;
-  const obstacleTo = (slotAt) =>
-    slotProblem(slotAt, now) ? 'lapsed' : times?.taken.includes(slotAt) && 'taken';
-  const slotAt = picked && !obstacleTo(picked) ? picked : null;
+  const slots = proposedSlots.map((slotAt) => ({ slotAt, state: stateOf(slotAt, request, now) }));
+  const open = slots.filter(({ state }) => state === 'open').map(({ slotAt }) => slotAt);
+  // Until she chooses, it is the first time that nothing speaks against.
+  const wanted = picked === undefined ? open.find((one) => !notes.hint(one)) : picked;
+  const slotAt = open.includes(wanted) ? wanted : null;
 
-  const accept = () => answer.run({ slotAt }, () => navigation.navigate('Thread', { requestId }));
+  function accept() {
+    setPicked(slotAt);
+    answer.run({ slotAt }, () => navigation.navigate('Thread', { requestId }));
+  }
   function pick(other) {
     answer.clear();
     setPicked(other);
@@ -68,7 +84,8 @@ export default function RequestCard({ request, onDecline }) {
           <StatusTag kind="request" status="expired" />
         )}
       </Row>
-      <OfferedTimes slots={proposedSlots} value={slotAt} obstacleTo={obstacleTo} onChange={pick} />
+      <OfferedTimes slots={slots} value={slotAt} notes={notes} onChange={pick} />
+      {request.childUnverified && <Note tone="warn" text={t('errors.codes.child_unverified')} />}
       <ErrorNote error={answer.error} />
       {isOpen && (
         <Row wrap gap={10}>
@@ -81,7 +98,7 @@ export default function RequestCard({ request, onDecline }) {
           />
           <Button
             compact
-            title={t(slotAt ? 'chats.requests.acceptAndBook' : 'chats.actions.acceptOnly')}
+            title={t(slotAt ? 'chats.actions.accept' : 'chats.actions.acceptOnly')}
             busy={answer.busy}
             onPress={accept}
             style={styles.accept}

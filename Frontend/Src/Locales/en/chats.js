@@ -24,10 +24,44 @@ export default {
     'For everyone’s safety, phone numbers, e-mail addresses, links and messenger IDs can’t be sent.',
   background: 'Prepared for the exam at {{background}}',
   noTimeYet: 'No time set yet. Choose one',
-  onOffer: {
-    theirs: 'A time is waiting for your answer',
-    yours: 'Waiting for an answer to your proposal',
+  standing: {
+    offered: {
+      mine: 'A time is waiting for your answer',
+      theirs: 'Waiting for an answer to your proposal',
+    },
+    moving: {
+      mine: 'A new time is waiting for your answer',
+      theirs: 'Waiting for an answer to your new time',
+    },
+    andMore: '{{time}} and {{count}} more',
+    see: 'View',
+    movingTag: 'New time proposed',
+    haltedTag: 'Can’t be booked',
+    unsent: 'Your proposal has not been sent yet',
+    notBooked: {
+      title: 'No call is booked yet',
+      detail: 'Tap the time under the message. The other side then confirms it.',
+    },
+    lost: {
+      declined: 'None of the proposed times works',
+      taken: 'The proposed time is no longer free',
+      lapsed: 'The proposed time can no longer be booked',
+    },
+    next: {
+      mine: 'Your turn to choose another',
+      theirs: 'Wait for another, or propose one yourself',
+    },
   },
+  typed: {
+    title: 'Tap to propose',
+    other: 'Other times…',
+    slot_taken: 'Not free',
+    slot_too_soon: 'Less than 2 hours away',
+    slot_too_far: 'More than 30 days away',
+  },
+  and: ', ',
+  nearestLater:
+    'Free nearby: {{times}}. Once the request is accepted, either of you can propose one.',
   closesAt: 'This chat stays open until {{time}}',
   newMessages_one: '{{count}} new message',
   newMessages_other: '{{count}} new messages',
@@ -47,7 +81,11 @@ export default {
 
   proposed: 'Proposed: {{time}}',
   confirmed: 'Confirmed',
+  candidates: { yours: 'Your times', theirs: 'Times from {{name}}', all: 'Times on offer' },
   proposal: {
+    declined: 'Does not work',
+    same_time: 'This time was booked',
+    too_late: 'Not confirmed by 1 hour before the booked call, so the call did not move',
     replaced: 'Replaced by another time',
     withdrawn: 'Withdrawn',
     lapsed: 'This time can no longer be booked',
@@ -55,11 +93,12 @@ export default {
     moves: 'Confirming moves the call from {{time}}.',
   },
   actions: {
-    accept: 'Accept with this time',
+    accept: 'Accept and book',
     acceptOnly: 'Accept',
     acceptWithoutTime: 'Accept only',
     decline: 'Decline',
     confirm: 'Confirm',
+    cannotMake: 'I can’t make it',
     counter: 'Another time',
     withdraw: 'Withdraw',
     calendar: 'Add to calendar',
@@ -121,7 +160,6 @@ export default {
     times: 'Proposed times',
     noTimes: 'No times proposed. You can arrange one in the chat.',
     later: 'Decide in the chat',
-    acceptAndBook: 'Accept and book',
   },
 
   form: {

@@ -28,6 +28,7 @@ export const ON_EVENT = {
   [EVENTS.messageNew]: (message) => [
     threads(),
     ...(changesThread(message) ? [thread(message.requestId), requests()] : []),
+    ...(/^proposal_(taken|freed)$/.test(message.card?.type) ? [freeTimes(message.requestId)] : []),
   ],
   [EVENTS.threadRead]: () => [threads()],
   [EVENTS.bookingUpdated]: ({ id, requestId }) => [

@@ -1,0 +1,90 @@
+import { holdsTime } from '@advice/shared/bookingLifecycle.js';
+import { nearestSlots, slotProblem } from '@advice/shared/slots.js';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Button, Row, Rule, StatusTag } from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { radius, usePalette, useStyles } from '../../../Src/Theme';
+import NearestTimes from '../Slots/NearestTimes';
+import CandidateRow, { stateOfRow } from './CandidateRow';
+import { keyOf } from './threadRows';
+
+/** The edge takes the colour of the first of these that any row has. */
+const EDGES = { confirmed: 'teal', open: 'primary', unsent: 'primary', taken: 'amber' };
+
+/** The times that one person proposed together, a row each. */
+export default function CandidatesCard({ messages, mine, chat }) {
+  const { t } = useTranslation();
+  const styles = useStyles(build);
+  const palette = usePalette();
+  const format = useFormat();
+  const { thread, standing, times, name, now, openPicker } = chat;
+  const states = messages.map((proposal) => stateOfRow(proposal, chat));
+  const isOpen = states.includes('open');
+  const { slotAt, seq, state } = messages.at(-1);
+  const edge =
+    state === 'failed' ? 'red' : EDGES[Object.keys(EDGES).find((one) => states.includes(one))];
+  const title = t(mine ? 'chats.candidates.yours' : 'chats.candidates.theirs', { name });
+  const ranOut = standing.lost === 'lapsed' && seq === thread.latest.seq;
+  const free = ranOut ? (times?.free ?? []).filter((one) => !slotProblem(one, now)) : [];
+
+  return (
+    <View
+      role="group"
+      aria-label={title}
+      style={[styles.card, { borderLeftColor: palette[edge ?? 'muted'] }]}
+    >
+      <Row between>
+        <AppText variant="caption" color="secondary" numberOfLines={1}>
+          {title}
+        </AppText>
+        {isOpen && mine && <StatusTag kind="request" status="open" />}
+      </Row>
+      {messages.map((proposal, index) => (
+        <Fragment key={keyOf(proposal)}>
+          {index > 0 && <Rule />}
+          <CandidateRow proposal={proposal} chat={chat} />
+        </Fragment>
+      ))}
+      {isOpen && holdsTime(thread.booking) && (
+        <AppText variant="caption" color="secondary" style={styles.below}>
+          {t('chats.proposal.moves', { time: format.dayTime(thread.booking.startAt) })}
+        </AppText>
+      )}
+      {isOpen && !mine && openPicker && (
+        <Button
+          kind="text"
+          title={t('chats.actions.counter')}
+          onPress={() => openPicker(slotAt)}
+          style={styles.counter}
+        />
+      )}
+      {free.length > 0 && (
+        <View style={styles.below}>
+          <NearestTimes
+            slots={nearestSlots(free, slotAt)}
+            marks={chat.marks}
+            title={t('slots.proposeNearest')}
+            onPick={chat.proposeInstead}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const build = (palette) => ({
+  card: {
+    paddingHorizontal: 12,
+    paddingTop: 10,
+    paddingBottom: 4,
+    borderRadius: radius.slot,
+    borderWidth: 1,
+    borderLeftWidth: 3,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  below: { marginBottom: 8 },
+  counter: { alignSelf: 'flex-start', marginTop: -6 },
+});

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, Column, Icon, Row, Tap } from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { radius, size, useStyles } from '../../../Src/Theme';
+import SlotRemarks from './SlotRemarks';
+
+function TimeChip({ slotAt, problem, chat }) {
+  const { t } = useTranslation();
+  const styles = useStyles(build);
+  const format = useFormat();
+  const { notes, marks } = chat;
+  const refusal = marks[slotAt]
+    ? t(`slots.states.${marks[slotAt]}`)
+    : problem && t(`chats.typed.${problem}`);
+  const remarks = refusal
+    ? { plain: [refusal] }
+    : {
+        plain: [format.japanNote(slotAt), notes.theirClock(slotAt)],
+        warns: [notes.hint(slotAt), notes.elsewhere(slotAt)],
+      };
+  const ink = refusal ? 'secondary' : 'link';
+  return (
+    <Tap
+      haptic
+      disabled={Boolean(refusal)}
+      onPress={() => chat.proposeInstead(slotAt)}
+      style={[styles.chip, refusal && styles.refused]}
+    >
+      <Icon name="calendar-outline" size={16} color={ink} />
+      <Column gap={0} style={styles.words}>
+        <AppText variant="strong" color={ink}>
+          {format.dayTime(slotAt)}
+        </AppText>
+        <SlotRemarks {...remarks} />
+      </Column>
+    </Tap>
+  );
+}
+
+/** Under a text that offers times: one tap proposes one. It goes once they are all on offer. */
+export default function TypedTimes({ slots, mine, chat }) {
+  const { t } = useTranslation();
+  const styles = useStyles(build);
+  if (slots.every(({ slotAt }) => slotAt in chat.marks)) return null;
+  const title = t('chats.typed.title');
+  return (
+    <Column gap={6} role="group" aria-label={title} style={[styles.frame, mine && styles.own]}>
+      <AppText variant="caption" color="secondary">
+        {title}
+      </AppText>
+      <Row wrap gap={6} style={[styles.chips, mine && styles.ownChips]}>
+        {slots.map((slot) => (
+          <TimeChip key={slot.slotAt} {...slot} chat={chat} />
+        ))}
+        <Button
+          kind="text"
+          title={t('chats.typed.other')}
+          onPress={() => chat.openPicker(slots[0].slotAt)}
+          style={styles.other}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const build = (palette) => ({
+  frame: { alignItems: 'flex-start', marginTop: 6, marginBottom: 4 },
+  own: { alignItems: 'flex-end' },
+  chips: { maxWidth: '100%', alignItems: 'stretch' },
+  ownChips: { justifyContent: 'flex-end' },
+  chip: {
+    minHeight: size.target,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: palette.link,
+    backgroundColor: palette.card,
+  },
+  refused: { borderColor: palette.muted, borderStyle: 'dashed', backgroundColor: palette.clear },
+  words: { flexShrink: 1 },
+  other: { paddingHorizontal: 6 },
+});

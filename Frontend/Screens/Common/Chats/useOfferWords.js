@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useMe } from '../../../Src/Hooks/useSession';
+
+/** `offerWords(standing)`: what is on offer, and for whose answer, as `{ title, detail }`. */
+export function useOfferWords() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  return ({ stage, waitingOn, offers }) => {
+    const awaited = offers.filter(({ senderId }) => senderId !== waitingOn);
+    const time = format.dayTime(awaited[0].slotAt);
+    const count = awaited.length - 1;
+    return {
+      title: t(`chats.standing.${stage}.${waitingOn === me.id ? 'mine' : 'theirs'}`),
+      detail: count > 0 ? t('chats.standing.andMore', { time, count }) : time,
+    };
+  };
+}

@@ -1,0 +1,125 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+import Chats from '../Screens/Common/Chats/Chats';
+import PendingMove from '../Screens/Common/Bookings/PendingMove';
+import Thread from '../Screens/Common/Chats/Thread';
+import Requests from '../Screens/Sharer/Requests/Requests';
+import { startConnection } from '../Src/Services/Connection';
+import { startChat } from '../Src/Services/Conversation';
+import { whileSignedIn } from '../Src/Services/session';
+import { FIXED_USER, tokenOf } from './standIns/accounts';
+import { renderScreen } from './support/render';
+import { serveStandIn } from './support/standIn';
+import { NOW } from './support/threads';
+
+[startConnection, startChat].forEach(whileSignedIn);
+
+const [WEDNESDAY, LATER_THAT_DAY, THURSDAY] = ['03T11', '03T12', '04T11'].map(
+  (hour) => `2027-02-${hour}:00:00.000Z`,
+);
+const MESSAGE = 'Could you tell me about the interview?';
+const asker = { ...FIXED_USER, token: tokenOf(FIXED_USER) };
+
+// On the device's clock, so that these tests hold in any zone.
+const rowOf = (slotAt) => screen.getByLabelText(`Proposed: ${dayjs(slotAt).format('D MMM HH:mm')}`);
+const press = (scope, name) =>
+  act(async () => fireEvent.press(scope.getByRole('button', { name })));
+
+let server;
+let sharer;
+beforeEach(() => {
+  server = serveStandIn();
+  sharer = server.addSharer();
+});
+
+async function ask(from, proposedSlots, acceptance) {
+  const { childId } = sharer;
+  const { id } = await server.post(from, '/requests', { childId, message: MESSAGE, proposedSlots });
+  if (acceptance) await server.post(sharer, `/requests/${id}/accept`, acceptance);
+  return id;
+}
+
+async function openThread(requestId, user, params) {
+  await renderScreen(Thread, { user, params: { requestId, ...params } });
+  await screen.findByText(MESSAGE, { includeHiddenElements: true });
+}
+
+test('times proposed together share a card, and × on each passes the turn back', async () => {
+  await openThread(await ask(asker, [WEDNESDAY, THURSDAY], {}), sharer);
+  expect(screen.getAllByText(/^Times from /)).toHaveLength(1);
+  await press(within(rowOf(WEDNESDAY)), 'I can’t make it');
+  await within(rowOf(WEDNESDAY)).findByText('Does not work');
+  expect(screen.getByText('A time is waiting for your answer')).toBeOnTheScreen();
+  await press(within(rowOf(THURSDAY)), 'I can’t make it');
+  await screen.findByText('None of the proposed times works');
+  expect(screen.getByText(/^Wait for another/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/^You can’t make .+, .+/)).toHaveLength(1);
+});
+
+test('a row tells of the sharer’s limit, of the other clock, and of her other threads', async () => {
+  const [rival, booked] = [server.addSharer(), server.addSharer()];
+  server.records.profiles.find(({ userId }) => userId === sharer.id).maxCallsPerDay = 1;
+  const twoAtNight = (2 - 11) * 60;
+  server.records.users.find(({ id }) => id === asker.id).utcOffset = twoAtNight;
+  await ask(booked, [LATER_THAT_DAY], { slotAt: LATER_THAT_DAY });
+  await ask(rival, [THURSDAY]);
+  await openThread(await ask(asker, [WEDNESDAY, THURSDAY], {}), sharer);
+  await within(rowOf(WEDNESDAY)).findByText('Your call no. 2 that day');
+  expect(rowOf(WEDNESDAY)).toHaveTextContent(/2:00 at night for them/);
+  expect(rowOf(WEDNESDAY)).not.toHaveTextContent(/asks for this time too/);
+  await within(rowOf(THURSDAY)).findByText(/asks for this time too/);
+});
+
+test('a request starts on its first free time, which one tap books', async () => {
+  await ask(asker, [WEDNESDAY, THURSDAY]);
+  await ask(server.addSharer(), [WEDNESDAY], { slotAt: WEDNESDAY });
+  await renderScreen(Requests, { user: sharer });
+  await screen.findByText('This time is no longer free');
+  await press(screen, 'Accept and book');
+  await waitFor(() => expect(server.records.bookings[1]).toMatchObject({ startAt: THURSDAY }));
+});
+
+describe('a pending move, with a text after it', () => {
+  let requestId;
+  beforeEach(async () => {
+    requestId = await ask(asker, [WEDNESDAY], { slotAt: WEDNESDAY });
+    server.send(sharer, { requestId, kind: 'proposal', slotAt: THURSDAY });
+    server.send(asker, { requestId, kind: 'text', body: 'Let me check.' });
+  });
+
+  test('stays in the Chats row', async () => {
+    await renderScreen(Chats);
+    await screen.findByText('New time proposed');
+    expect(screen.getByText('Your turn')).toBeOnTheScreen();
+  });
+
+  test('is named beside its booking, which leads to the times on offer', async () => {
+    const [booking] = server.records.bookings;
+    const { opened } = await renderScreen(() => <PendingMove booking={booking} now={NOW} />);
+    await screen.findByText('A new time is waiting for your answer');
+    await press(screen, 'View');
+    expect(opened).toMatchObject([{ name: 'Thread', params: { requestId, open: 'offers' } }]);
+  });
+
+  test('is confirmed from the sheet of times on offer, which then closes', async () => {
+    await openThread(requestId, asker, { open: 'offers' });
+    await screen.findByText('Times on offer');
+    await act(async () =>
+      fireEvent.press(screen.getAllByRole('button', { name: 'Confirm' }).at(-1)),
+    );
+    await waitFor(() => expect(screen.queryByText('Times on offer')).toBeNull());
+    expect(server.records.bookings[0].startAt).toBe(THURSDAY);
+  });
+});
+
+test('a typed time is read on its writer’s clock', async () => {
+  const requestId = await ask(asker, [], {});
+  server.records.users.find(({ id }) => id === sharer.id).utcOffset = -300;
+  server.send(sharer, { requestId, kind: 'text', body: 'How about Wednesday at 6am?' });
+  await openThread(requestId, asker);
+  await screen.findByText(/6:00 for them/);
+  expect(screen.getByText('No call is booked yet')).toBeOnTheScreen();
+  await press(screen, /6:00 for them/);
+  await waitFor(() => expect(server.records.messages.at(-1).slotAt).toBe(WEDNESDAY));
+  await screen.findByText('Waiting for an answer to your proposal');
+});

@@ -1,0 +1,79 @@
+// From the times that people type to the times that one tap proposes.
+import { holdsTime } from './bookingLifecycle.js';
+import { judgeSlot } from './freeTime.js';
+import { MAX_REQUEST_SLOTS, SLOT_LENGTH, SLOT_MAX_AHEAD } from './limits.js';
+import { slotProblem } from './slots.js';
+import { toIso, toMs } from './time.js';
+import { isSpecificTime, timesInMessages } from './typedTimes.js';
+
+/** How many of a thread's latest messages count as recent. */
+const RECENT = 20;
+
+/** These answer whatever was typed before them. */
+const settlesTyped = ({ card }) => /^booking_|^proposal_(declined|withdrawn)/.test(card?.type);
+
+/**
+ * The recent texts whose times are still being spoken of, as `{ message, windows }`, oldest first:
+ * the last to offer any, and those that its writer sent since the other side last offered one.
+ * @param offsetOf Gives a text's writer's minutes ahead of UTC, or nothing for Japan's.
+ */
+export function typedOffers(messages, offsetOf) {
+  const recent = messages.slice(-RECENT);
+  const texts = recent.filter(({ kind }) => kind === 'text');
+  const read = timesInMessages(
+    texts.map((one) => ({ text: one.body, sentAt: one.sentAt, offset: offsetOf(one) })),
+  );
+  const unsettled = new Set(recent.slice(recent.findLastIndex(settlesTyped) + 1));
+  const offers = texts
+    .map((message, index) => ({ message, windows: read[index] }))
+    .filter(({ message, windows }) => windows.length > 0 && unsettled.has(message));
+  const writerId = offers.at(-1)?.message.senderId;
+  return offers.slice(offers.findLastIndex(({ message }) => message.senderId !== writerId) + 1);
+}
+
+/** A window's start, and each half-hour after it that is not too far ahead. */
+function startsIn({ from, to }, now) {
+  const starts = [from];
+  const last = Math.min(to, now + SLOT_MAX_AHEAD);
+  for (let at = from - (from % SLOT_LENGTH) + SLOT_LENGTH; at <= last; at += SLOT_LENGTH) {
+    starts.push(at);
+  }
+  return starts;
+}
+
+/** Lower is better: free for both, only outside weekly hours, past a limit, and then refused. */
+function rankOf({ problem, obstacle, usual }) {
+  const tier = problem ? 3 : obstacle ? (obstacle === 'outside_hours' ? 1 : 2) : 0;
+  return 2 * tier + (usual ? 0 : 1);
+}
+
+/**
+ * Up to three times inside the windows, as `{ slotAt, problem }`: those free for both first, and one
+ * from each window before a second from any. A time that cannot be proposed has a `problem`, and is
+ * given only if it was typed exactly, so that the reader learns why.
+ * @param [diary] Without one, no time is known to be better than another.
+ */
+export function suggestedSlots(windows, { diary, booking }, now) {
+  const bookedAt = holdsTime(booking) && toMs(booking.startAt);
+  if (windows.some(({ from, to }) => from <= bookedAt && bookedAt <= to)) return [];
+
+  function judge(at) {
+    const { obstacle = null, usual = true } = diary ? judgeSlot(diary, at) : {};
+    const problem = slotProblem(at, now) ?? (obstacle === 'taken' ? 'slot_taken' : null);
+    return { at, problem, rank: rankOf({ problem, obstacle, usual }) };
+  }
+  const candidates = windows
+    .filter(({ to }) => to > now)
+    .flatMap((window) =>
+      startsIn(window, now)
+        .map(judge)
+        .filter(({ problem }) => !problem || isSpecificTime(window))
+        .sort((one, other) => one.rank - other.rank || one.at - other.at)
+        .map((candidate, place) => ({ ...candidate, place })),
+    );
+  return candidates
+    .sort((one, other) => one.rank - other.rank || one.place - other.place || one.at - other.at)
+    .slice(0, MAX_REQUEST_SLOTS)
+    .sort((one, other) => one.rank - other.rank || one.at - other.at)
+    .map(({ at, problem }) => ({ slotAt: toIso(at), problem }));
+}
