@@ -64,6 +64,16 @@ export const OFFERS = {
     ['仕事が18時に終わるので、明日の19時からお願いします', '7 19:00'],
     ['My son has a mock exam on Sunday, so Saturday at 2pm would be easier', '9 14:00'],
   ],
+  'words that no cue lists, beside an exact time': [
+    ['金曜の21時に予定しておきますね', '8 21:00'],
+    ['金曜日の午後3時に集まれますか？', '8 15:00'],
+    ['あさってなら昼間ずっと家です', '8 10:00-16:30'],
+    ['月曜21時がダメなら火曜21時で', '11 21:00', '12 21:00'],
+    ['火曜は夫の帰りが早いので、20時から時間を作れます', '12 20:00'],
+    ['Saturday at 10am is the only time I have this week', '9 10:00'],
+    ['Can I drop by tomorrow at 3?', '7 15:00'],
+    ["If it's Friday at 3pm, I can make it.", '8 15:00'],
+  ],
   'the office register': [
     ['来週の月曜日の午後3時に御社に伺ってもよろしいでしょうか。', '11 15:00'],
     ['では、金曜日の10時に会議室でお会いしましょう。', '8 10:00'],
@@ -77,6 +87,14 @@ export const SILENT = {
     '見学は土曜日も可能です',
     '説明会の日程です\n1/16(土) 10:00\n1/23(土) 14:00',
     'The entrance exam is on Feb 1 at 8:30.',
+  ],
+  'thanks, and other people’s time': [
+    '今日はお越しいただきありがとうございました',
+    '金曜の夜は本当に助かりました',
+    '土曜日は自習室が20時まで空いています',
+    '平日の18時以降は校内に残れません',
+    'Can parents visit the school on Saturday mornings?',
+    'Could you print these before the 2 pm meeting?',
   ],
   'the past': ['昨日の21時は出られずすみません', 'I was free on Monday but nobody called.'],
   'routines and advice': [

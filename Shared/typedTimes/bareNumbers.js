@@ -2,7 +2,7 @@
 
 const INVITES_HOUR = /\b(?:about|make it|say|do|for|to|is|does|would|maybe) $/;
 const ENDS_HOUR =
-  /^(?: ?(?:[?!,。\n)]|\.(?!\d)|$)| (?:is|works?|would|then|if|please|instead|ok|okay|be|suits?|sounds?|for|but|so|i|should|to|at|in)\b)/;
+  /^(?: ?(?:[?!,。\n)]|\.(?!\d)|$)| (?:is|are|works?|would|then|if|please|instead|ok|okay|be|suits?|sounds?|for|but|so|i|should|to|at|in)\b)/;
 
 const isListed = (link) => link && link !== 'tight';
 const isHour = ({ hour }) => hour !== undefined;

@@ -47,7 +47,9 @@ function piecesOf(tokens) {
     if (token.type === 'time') {
       const last = piece?.times.at(-1);
       const narrows = token.link === 'comma' && (!last || (last.hour === undefined && !token.part));
-      const goesOn = token.link === 'tight' || token.link === 'to' || narrows;
+      // 「午前も午後も」
+      const isOtherPart = token.part && last?.part && token.part[0] >= last.part[1];
+      const goesOn = (token.link === 'tight' && !isOtherPart) || token.link === 'to' || narrows;
       if (!piece || !goesOn || (token.except && last && token.link !== 'to')) open();
       piece.times.push(token);
       continue;

@@ -66,7 +66,7 @@ export const JAPANESE_DAY_WORDS = [
   [/明日|あした|あす(?=[のはな、\d])|明(?=[晩朝])/, fixed({ inDays: 1 })],
   [/今日|本日|きょう(?!だい|み)|今(?=[夜晩])|こん(?=や)/, fixed({ inDays: 0 })],
   [/翌日|次の日|翌(?=朝)/, fixed({ fromSpoken: 1 })],
-  [/前日|前の日/, fixed({ fromSpoken: -1 })],
+  [/(?<![一-鿿])前日|前の日/, fixed({ fromSpoken: -1 })],
   [/その日|同じ日|同日/, fixed({ fromSpoken: 0 })],
   [/翌週|(?:その)?次の週(?!末)/, fixed({ fromSpoken: 7 })],
   [/(?:今週|今度の週|次の週|この週)末/, fixed({ weekdays: WEEKEND, broad: true })],

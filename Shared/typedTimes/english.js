@@ -5,7 +5,7 @@ const CLAUSE =
   /[,;:()]| - |\b(?=(?:but|so|though|although|however|because|since|while|if|unless|when)\b|(?:and|or|as) (?:i|we|you|my|it|then|free|busy|not)\b)/;
 const AND = /\b(?:and|or)\b/;
 const FILLER =
-  /\b(?:[a-z]{2,}ly|or|and|also|too|maybe|perhaps|either|so|ok|okay|yes|sure|great|sorry|well|say|like|option \w|all day|any ?time)\b|[\s,:;()・*•>.-]/g;
+  /\b(?:[a-z]{2,}ly|but|or|and|also|too|maybe|perhaps|either|so|ok|okay|yes|sure|great|sorry|well|say|like|option \w|all day|any ?time)\b|[\s,:;()・*•>.-]/g;
 const TRAILS_OFF = /^§(?:then|please|instead|if(?:possible|that|you|it).*)$|^then§$/;
 /** What the call would be about has no bearing on when it is. */
 const SUBJECT_OF_CALL = /(?<!how |what )\b(?:about|regarding|to discuss|to go over)\b[^§]*/g;
@@ -14,6 +14,7 @@ function judgeClause(clause, { hasDay, hasTime, hasClock, isVague }) {
   const asksIfTooLate = /^(?:is|would) § (?:be )?too/.test(clause);
   if (cues.REFUSAL.test(clause) && !asksIfTooLate) return 'refusal';
   if (cues.PAST.test(clause) && !/^if\b/.test(clause)) return 'aside';
+  if (cues.THANKS.test(clause) || cues.NAMES_EVENT.test(clause)) return 'aside';
   if (cues.AVAILABLE.test(clause)) return 'offer';
   if (cues.OTHER_MATTER.test(clause.replace(SUBJECT_OF_CALL, ''))) return 'aside';
   if (cues.SUITS.test(clause)) return 'offer';
@@ -21,7 +22,7 @@ function judgeClause(clause, { hasDay, hasTime, hasClock, isVague }) {
   if (wish) {
     const wished = clause.slice(wish.index + wish[0].length);
     // "Today I'd like to talk about…" opens a speech, and "at tomorrow's meeting" is already set.
-    const isAgenda = (isVague && /\b(?:about|discuss)\b/.test(wished)) || wished.includes("§'s");
+    const isAgenda = (isVague && !cues.JUST_MEETS.test(wished)) || wished.includes("§'s");
     if ((cues.MEET.test(wished) && !isAgenda) || cues.MOVE.test(wished)) return 'offer';
   }
   if (hasClock && (cues.SETTLES.test(clause) || cues.PROPOSES.test(clause))) return 'offer';
@@ -66,7 +67,11 @@ export function judgeEnglish(mention, facts, previous) {
     );
   }
   // "Can we meet tomorrow for coffee at 3?" is one clause with two mentions.
-  if (!opensSentence && leads.length === 1 && !AND.test(before)) return previous.stance;
+  const continues = !opensSentence && leads.length === 1 && !AND.test(before);
+  if (continues && previous.stance) return previous.stance;
+  // "I can come if it's tomorrow" keeps the verb before the condition.
+  const isCondition = /^if it(?:'s| is) §$/.test(clause);
+  if (isCondition && cues.WISH.test(`${leads.at(-2)} ${tails[1]}`)) return 'offer';
   const followUp = endsSentence && !facts.isVague ? tails.slice(1).join(' ') : '';
   return cues.FREE_THEN.test(followUp) && !cues.REFUSAL.test(followUp) ? 'offer' : undefined;
 }

@@ -14,20 +14,21 @@ const WE =
   /\b(?:i|we|you|both of us|my (?:schedule|calendar|diary))(?:'m|'re|'ll|'d|'s| am| are| is| guys| both| all)? /;
 const MEET_WORDS = anyOf(
   /talk(?:ing)?|chat|speak|call(?! it)|ring|phone|discuss|catch up|set (?:something|it|that) up|touch base|hop on|jump on|connect/,
-  /meet|meeting|appointment|interview|get together|see (?:you|me)|(?:re)?schedule|(?:fit|squeeze) you in/,
-  /come(?= §| by| over| in| to| and| and see)|(?:stop|drop|swing) by|visit|lunch|dinner|coffee|drinks?/,
+  /meet|meeting|appointment|interview|get together|see (?:you|me)|(?<!the |my |your |our )(?:re)?schedule|(?:fit|squeeze) you in/,
+  /c[ao]me(?= §| by| over| in| to| and)|(?:stop|drop|swing) by|visit|lunch|dinner|coffee|drinks?|your time|answer your/,
 );
 export const MEET = pattern`\b${MEET_WORDS}\b`;
+export const JUST_MEETS = pattern`\b${MEET_WORDS}(?: (?:to|with|you|me|again|later|sometime|briefly|quickly))* §`;
 export const PROPOSES =
   /\b(?:shall (?:we|i)|should we|let's|why don't (?:we|you)|why not|(?:how|what) about|what if we|what do you say)\b/;
 export const WISH = anyOf(
   PROPOSES,
-  /\b(?:can|could|may i|able to|up for|would you mind|do you mind|if (?:i|we))\b/,
+  /\b(?:(?:can|could)(?! (?:parents|students|kids|children|they|s?he|the|my|your)\b)|may i|able to|up for|would you mind|do you mind|if (?:i|we))\b/,
   /\b(?:like|love|happy|glad|want|hoping|possible|ok|okay|convenient|free|prefer) (?:for you )?to\b/,
 );
 
 export const REFUSAL = anyOf(
-  /\b(?:can't|cannot|couldn't|won't|unable|(?<!why )don't|doesn't|isn't|aren't|wouldn't|(?<!why |if )not|never|no good|no longer)\b(?! (?:mind|a problem|too (?:late|early)|have (?:any|other) plans|have anything|busy))/,
+  /\b(?:can't|cannot|couldn't|won't|unable|(?<!why )don't|doesn't|isn't|aren't|wouldn't|(?<!why |if )not|never|no good|no longer)\b(?! (?:mind|a problem|too (?:late|early)|have (?:any(?! time| free| open| slot| avail)|other plans)|busy))/,
   /(?<!not |n't |are you )\b(?:busy|away|booked|unavailable|tied up|swamped|packed|full|tough|tricky|difficult|hard|tight|impossible|bad)\b/,
   /\b(?:cancel|travell?ing|working|came up|i wish|no time)\b|\bon (?:holiday|vacation|leave|a (?:business )?trip)/,
   /(?:\bis|\bare|'m|'re|'s|\bbe) out\b|§ (?:is|would be) (?:a (?:bit|little) )?(?:too )?(?:late|early)|§ (?:no|ng)$/,
@@ -38,11 +39,11 @@ export const BUSY =
 export const AVAILABLE = anyOf(
   pattern`${WE}${SOFT}(?:free|available|around|open|flexible|good|fine|ok|okay|home|at home)\b(?! (?:to (?!${MEET})|at \w|with (?!§|either|any)))`,
   pattern`^(?:(?:and|but|or) )?${SOFT}(?:free|available) §`,
-  /\b(?:have|got|spare|make|find|there's|there is) (?:(?:some|any|an?|little|bit of|free|open|the) ){0,3}(?:time|slot|opening|availability|moment|minute|few minutes|window|gap|\d+ min\w*|half an hour|hour)\b(?! (?:off|difference|to (?!talk|chat|speak|meet|discuss)))/,
-  /\bhave nothing\b|\bdon't have (?:any plans|other plans|anything)|(?:'m|\bam) not busy/,
+  /\b(?:have|(?<=if you )had|got|spare|make|find|there's|there is) (?:(?:some|any|an?|little|bit of|free|open|the) ){0,3}(?:time|slot|opening|availability|moment|minute|few minutes|window|gap|\d+ min\w*|half an hour|hour)\b(?! (?:off|difference|to (?!talk|chat|speak|meet|discuss)))/,
+  /\ball yours\b|\bhave (?:nothing|no plans)\b|\bdon't have (?:any(?! time| free| open| slot| avail)|other plans)|(?:'m|\bam) not busy/,
 );
 export const SUITS = anyOf(
-  pattern`§ ?(?:\w+ (?=is|works))?${SOFT}(?:works?\b|suits?\b|(?:is|are|'s|be|looks?|sounds?|seems?) ${SOFT}${GOOD}|it is\b|(?:should|would|could|does|will)$|is the (?:only|earliest|best) (?:time|slot|day)|${GOOD}(?: for| with| by|$))`,
+  pattern`§ ?(?:\w+ (?=is|works))?${SOFT}(?:works?\b|suits?\b|(?:is|are|'s|be|looks?|sounds?|seems?) ${SOFT}${GOOD}|it is\b|do(?: fine| nicely)?$|(?:should|would|could|does|will)$|is the (?:only|earliest|best) (?:time|slot|day)|${GOOD}(?: for| with| by|$))`,
   pattern`\b(?:would|does|will|is|are|could|might) § ${SOFT}(?:work|suit|do\b|sound|too (?:late|early)|${GOOD})`,
   /\b(?:how|what) about (?:\w+ )?§(?!'s)|\bhow(?:'s| is| does| would| are) (?:your )?§ ?(?:for you|sound|look|work|suit|$)/,
   pattern`(?:\b(?:can|could|let's|shall we|why don't we|if we|happy to|able to|will|rather)|'ll) (?:(?:i|we|you|${ADVERB}) ){0,3}(?:do|make|manage|say|try|take|go with|go for|aim for|plan (?:on|for)|start|pencil|book|set)(?: it| that| this)?(?: up)?(?: for| is)? §`,
@@ -57,20 +58,23 @@ export const MOVE =
 /** These settle a time, but beside a day alone they are only a farewell or a plan. */
 export const SETTLES = anyOf(
   /\b(?:see|seeing|talk to|talking to|speak to|speak with|expect|expecting|waiting for|meeting) you\b/,
-  pattern`(?:'ll|\bwill|\bplease) (?:give you a )?(?:${MEET}|be there|be at your)`,
+  pattern`(?:'ll|\bwill|\bplease) (?:give you a )?(?:${MEET}|be there|(?:be at|go to) your)`,
   /\b(?:talk|speak) §|^call me|\bconfirm(?:ed|ing)? (?:for )?§/,
 );
 export const WILLING =
   /\b(?:(?:i|we) (?:can|could)|(?:can|could|would) (?:i|we|you)|(?:like|happy) to)\b.*(?<!for )\b(?:you|us|me|together)\b|^(?:can|could|are|should) we\b/;
 export const FREE_THEN =
-  /\b(?:happy|free|available|glad) to (?:talk|chat|speak)|\b(?:talk|chat|speak|call|meet|free) then|\b(?:that|it) (?:works|suits|would work)|\bis that (?:ok|all ?right)/;
+  /\b(?:happy|free|available|glad) to (?:talk|chat|speak)|\b(?:talk|chat|speak|call|meet|free) then|\b(?:that|it) (?:works|suits|would work)|\bis that (?:ok|all ?right)|\b(?:does|would) that (?:work|suit)/;
 
 export const RETRACTS = /\b(?:i meant?|oops|scratch that|make that|no wait|correction)\b/;
 export const PAST = /\b(?:was|were|had|did|went)\b(?! (?:thinking|hoping|wondering))/;
+/** "The 2 pm meeting" is already set. */
+export const NAMES_EVENT = /§ meeting\b/;
+export const THANKS = /\bthank(?:s| you)(?: \w+ much)? for/;
 export const OTHER_MATTER = anyOf(
   /\b(?:send|sent|submit|finish|deliver|delivery|ship|due|deadline|ready|e-?mail|get back|book an? (?:table|room|taxi)|remind|wake)\b/,
   /\b(?:exams?|tests?|festival|results?|applications?|open (?:day|house|campus)|class(?:es)?|lessons?|homework)\b/,
-  /\b(?:practice|club|tour|tickets?|flight|weather|ceremony|check[ -]?(?:in|out))\b|\bthank(?:s| you) for|§ off\b(?! work)/,
+  /\b(?:practice|club|tour|tickets?|flight|weather|ceremony|check[ -]?(?:in|out))\b|§ off\b(?! work)/,
 );
 export const HEADS_OFFER = anyOf(
   /\b(?:options?|availab\w+|free|works?|suits?|slots?|candidates?|easier|convenient|pick|choose)\b/,

@@ -12,7 +12,7 @@ const LISTED =
   /^(?:[\s、,()\]」】:・/]|の?(?:終日|いつでも)|\(?\d+分間?|ですね?|[にと]なります|[かとや]|または|もしくは|あるいは|それか|それが(?:難しければ|無理なら|だめなら|ダメなら)|あと|など|[(が]?第[\d一二三](?:希望|候補)で?)*$/;
 /** 「では21時で」 and 「金曜の夜なら！」 leave the rest unsaid. */
 const TRAILS_OFF =
-  /^(?:とか|の?(?:どれか|どちらか|どっちか|いずれか))?(?:で[はも]?|ならば?|でしたら|であれば)[\s.~ー]*$/;
+  /^(?:とか|の?(?:どれか|どちらか|どっちか|いずれか))?(?:で[はも]?|ならば?|でしたら|であれば)[\s.~ー)]*$/;
 /** 「じゃあ6時に駅前で」 */
 const SO_THEN = /じゃ|では/;
 const MEETS_AT = /^に(?:.*で)?$/;
@@ -22,7 +22,7 @@ function judgeClause(clause, isIf, { hasDay, hasClock, hasTime, isVague }) {
   const doubt = cues.DOUBTS.exec(clause);
   if (doubt && hasDay && isAboutUs(clause.slice(0, doubt.index))) return 'offer';
   if (cues.REFUSAL.test(clause)) return 'refusal';
-  if (cues.NOT_MEANT.test(clause)) return undefined;
+  if (cues.NOT_MEANT.test(clause) || cues.OVER.test(clause)) return undefined;
   const holds = (cue, accepts) => {
     const match = cue.exec(clause);
     return match && accepts(clause.slice(0, match.index));
@@ -36,6 +36,7 @@ function judgeClause(clause, isIf, { hasDay, hasClock, hasTime, isVague }) {
     holds(cues.AGREEABLE, isOurs) ||
     (!isVague && holds(cues.INVITES, hasClock ? isOnTopic : isOurs)) ||
     (hasClock && holds(cues.SETTLES, isOurs)) ||
+    (!isVague && /^ということで/.test(clause)) ||
     ((isIf || (hasClock && /^は/.test(clause))) && holds(cues.AT_HOME, isOurs)) ||
     ((isIf || (isExact && /^が/.test(clause))) && holds(cues.PLEASED, isAboutUs));
   return isOffer ? 'offer' : undefined;
@@ -48,9 +49,18 @@ const isForSomethingElse = (reason, result = '') =>
   (cues.OTHER_MATTER.test(result) || (/(?:で|ても)いいので/.test(reason) && !isAboutUs(result)));
 
 /** The more exact the mention, the less its sentence has to say. */
-function isOfferByShape(after, { hasDay, hasTime, hasClock, isVague }) {
+function isOfferByShape(after, facts) {
+  const { hasDay, hasTime, hasClock, isVague, isOpenEnded, isConditional } = facts;
   if (isVague || cues.OTHER_MATTER.test(after) || cues.NOT_MEANT.test(after)) return false;
-  if (hasDay && hasTime && /^(?:なら|でしたら|であれば)/.test(after)) return true;
+  if (hasDay && hasTime) {
+    const isIf = isConditional || /^(?:なら|でしたら|であれば)/.test(after);
+    if (cues.ASKS_IF_ABLE.test(after) || (isIf && !/くれ|もらえ/.test(after))) return true;
+    const isOurs = isAboutUs(after) || (isOpenEnded && cues.hasNoOtherSubject(after));
+    if (isOurs && !cues.TELLS.test(after)) return true;
+  }
+  const ending = after.split(CLAUSE).at(-1);
+  if (hasClock && cues.BECKONS.test(ending) && cues.hasNoOtherSubject(ending)) return true;
+  if (hasDay && hasClock && /伺います$/.test(ending)) return true;
   return hasTime && (hasDay || hasClock) && cues.MEETING.test(after) && cues.REQUESTS.test(after);
 }
 
@@ -95,6 +105,7 @@ export function judgeJapanese(mention, facts) {
   const { before, endsSentence, isQuestion } = mention;
   const after = mention.after.replace(/^[)」】]/, '');
   if (cues.CORRECTED.test(after)) return 'replaced';
+  if (cues.THANKS_FOR.test(after) || cues.PLACE_AS_SUBJECT.test(before)) return 'aside';
   const isIf = cues.IF.test(after);
   const isListed = LISTED.test(after);
   const topic = TOPIC.exec(before)?.[1];

@@ -3,6 +3,7 @@ import { JAPANESE } from './patterns.js';
 
 const CONTEXT_LENGTH = 120;
 const SENTENCE_END = /[。!?\n]|(?<!\.|\bmrs?|\bms)\.(?= |$)/;
+const CONDITION = /なら|でしたら|であれば/;
 
 function runsOf(tokens) {
   const runs = [];
@@ -43,6 +44,7 @@ export function mentionsIn(text, tokens) {
       retracts: false,
       isJapanese,
       isException,
+      isConditional: run.length > 1 && CONDITION.test(text.slice(run[0].end, run.at(-1).start)),
       sentence,
       before,
       after,

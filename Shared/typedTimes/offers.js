@@ -2,6 +2,7 @@
 import { overlaps, WHOLE_DAY, without } from './clock.js';
 
 const FOR_EVERY_DAY = /いずれも|どちらも|どれも|どの日も|両日|時間は|\b(?:all|each|both)\b/;
+const ANY_HOUR = /いつでも|何時でも|終日|any ?time|all day/;
 const ALL_HOURS = [0, Infinity];
 
 /** Whether `next` says more exactly what `reading` began: 「明日は空いています。21時はどうですか」. */
@@ -43,6 +44,15 @@ function narrow(offers) {
   });
 }
 
+/** 「今週末の夜なら土日どちらでも」 and "Saturday at 10 is all I have this week" add no hours. */
+const restates = (offer, previous) =>
+  previous?.hasTime &&
+  previous.hasDay &&
+  !offer.hasTime &&
+  offer.mention.sentence === previous.mention.sentence &&
+  !ANY_HOUR.test(offer.mention.after) &&
+  previous.days.every((day) => offer.days.includes(day));
+
 /** An offer loses what is refused, unless that is all of it: 「平日は無理ですが金曜なら」. */
 function lessRefusals({ days, spans }, refusals) {
   const left = [];
@@ -62,7 +72,8 @@ export function offersIn(readings, earlier) {
   const taking = (stance) => readings.filter(({ mention }) => mention.stance === stance);
   const refusals = taking('refusal');
   const offers = [];
-  for (const offer of narrow(shareTimes(taking('offer')))) {
+  const made = narrow(shareTimes(taking('offer')));
+  for (const offer of made.filter((one, at) => !restates(one, made[at - 1]))) {
     // 「では木曜で」 takes the times that were offered for that day.
     const isPick = offer.days.length === 1 && offer.spans[0] === WHOLE_DAY;
     const picked = isPick ? earlier.filter(({ day, span }) => span && day === offer.days[0]) : [];

@@ -13,7 +13,7 @@ const MARKS = { '○': 'offer', '△': 'offer', '×': 'refusal', x: 'refusal' };
 const judgeHeading = (sentence = '') =>
   JAPANESE.test(sentence) ? judgeJapaneseHeading(sentence) : judgeEnglishHeading(sentence);
 
-function factsOf({ tokens }) {
+function factsOf({ tokens, isConditional }) {
   const hasClock = tokens.some(({ hour }) => hour !== undefined);
   const hasDay = tokens.some(({ type }) => type === 'day');
   const hasTime = tokens.some(({ type }) => type === 'time');
@@ -21,7 +21,9 @@ function factsOf({ tokens }) {
   const isCommon = ({ inDays, month, date, portion }) =>
     inDays === 0 || ((month ?? portion) && !date);
   const isVague = !hasClock && (!hasDay || (!hasTime && tokens.every(isCommon)));
-  return { hasClock, hasDay, hasTime, isVague };
+  // Events have a start, but only free time is 「21時以降」.
+  const isOpenEnded = tokens.some(({ type, after }) => type === 'time' && after);
+  return { hasClock, hasDay, hasTime, isVague, isOpenEnded, isConditional };
 }
 
 function judge(mention, previous, marksLead) {
@@ -64,7 +66,7 @@ function stanceOfList(list, previous, next) {
     facts.hasDay &&
     facts.hasTime &&
     (!/です/.test(last.after) || list.length > 1 || first.tokens[0].date);
-  const isOpen = facts.hasDay && /いつでも|any ?time/.test(last.after);
+  const isOpen = facts.hasDay && /いつでも|希望|候補|any ?time/.test(last.after);
   const isAsked = last.isQuestion && !facts.isVague && !/です/.test(last.after);
   return isAlone && closing === undefined && (isWhole || isOpen || isAsked) ? 'offer' : undefined;
 }

@@ -6,9 +6,9 @@ import { findWords } from './words.js';
 const AFFIX_LENGTH = 40;
 
 const VAGUE =
-  /ごろ|頃|くらい|ぐらい|あたり|辺り|前後|ちょうど|の?(?:間|あいだ)|にかけて|の?時間帯?|の(?:どこか|うち)|の?遅め|の?早め| ?-?ish\b| sharp\b| or so\b/;
+  /ごろ|頃|くらい|ぐらい|あたり|辺り|前後|ちょうど|の?(?:間|あいだ)|にかけて|の?時間帯|の時間|の(?:どこか|うち)|の?遅め|の?早め| ?-?ish\b| sharp\b| or so\b/;
 const SUFFIXES = [
-  ['deadline', /までに|迄に|中に(?!お?話|お?時間|[1一]度|お?電話)/],
+  ['deadline', /までに|迄に|中に(?!お?話|お?時間|[1一]度|どこか|お?電話)/],
   [
     'after',
     /以降|以後|いこう|より(?:後|あと)|(?:過ぎ|すぎ)(?=なら|でしたら|であれば|は)| (?:onwards?|or later|and (?:after|later))\b/,
@@ -25,12 +25,12 @@ const SUFFIXES = [
 
 const PREFIXES = [
   ['except', /\b(?:except(?: for)?|apart from|other than|excluding) /],
-  ['deadline', /\b(?:by|due|since) /],
+  ['deadline', /\b(?:(?<!drop |stop |swing |come |pop )by|due|since) /],
   ['after', /\b(?:after|past|later than) /],
   ['before', /\b(?:before|until|till?|up to|earlier than) |(?<![ぁ-んー])~ ?/],
   ['since', /\b(?:from|starting) /],
   ['between', /\bbetween /],
-  ['at', /\b(?:at|(?<!'m |'re |be |am |are |you |ly )around|(?<!how |what )about) |@ ?/],
+  ['at', /\b(?:at|(?<!'m |'re |\bbe |am |are |you |ly )around|(?<!how |what )about) |@ ?/],
   [
     'vague',
     /\b(?:on|in|the|this|coming|all|during|over|either|both|any|(?<!have |got )(?:some|any) ?time) |今度の|次の|この/,
