@@ -4,13 +4,16 @@ import {
   covers,
   cramPoints,
   fineRating,
+  freeTimePoints,
   mentions,
   ratingPoints,
-  readinessPoints,
-  soonness,
+  recordPoints,
   turn,
 } from './matchingMeasures.js';
-import { japanDayStart } from './time.js';
+import { soonness } from './matchingTimes.js';
+import { afresh } from './measure.js';
+import { japanDayStart, schoolYear } from './time.js';
+import { JAPAN_UTC_OFFSET } from './usualHours.js';
 
 /**
  * @typedef {object} Search The values of FILTERS (searchFilters.js), and also:
@@ -26,7 +29,7 @@ import { japanDayStart } from './time.js';
 /** A clock matters only to someone with usual hours, so all the others share their measures. */
 export const hoursOf = ({ usualHours, utcOffset }) => ({
   usualHours,
-  utcOffset: usualHours.length > 0 ? utcOffset : null,
+  utcOffset: usualHours.length > 0 ? (utcOffset ?? JAPAN_UTC_OFFSET) : null,
 });
 
 export const topicsCovered = ({ topics }) => topics.map((topic) => covers(topic));
@@ -51,7 +54,8 @@ export function scoreOf(search) {
   return {
     measures: [
       ...rated.map((topic) => ratingPoints(topic, rated.length)),
-      readinessPoints(hoursOf(search), at),
+      freeTimePoints(hoursOf(search), at),
+      recordPoints(schoolYear(at)),
       ...(cramKeys.length > 0 ? [cramPoints(cramKeys)] : []),
     ],
   };
@@ -61,7 +65,11 @@ export function scoreOf(search) {
 export const rankingOf = (search) =>
   [
     { measures: [...new Set(search.words.map(wordKey))].map((word) => mentions(word)) },
-    { measures: topicsToCompare(search), atLeast: search.topics.length },
+    // The recommended order's own lead puts them first already.
+    {
+      measures: search.order === 'recommended' ? [] : topicsToCompare(search),
+      atLeast: search.topics.length,
+    },
     { measures: LEADS[search.order](search) },
     scoreOf(search),
     { measures: [turn(japanDayStart(search.at))] },
@@ -69,7 +77,7 @@ export const rankingOf = (search) =>
 
 /** A sum for one listing, worked out afresh. */
 export function sumFor(listing, { measures, atLeast }) {
-  const total = measures.reduce((sum, { reader }) => sum + reader()(listing), 0);
+  const total = measures.reduce((sum, measure) => sum + afresh(measure)(listing), 0);
   return atLeast ? Number(total >= atLeast) : total;
 }
 

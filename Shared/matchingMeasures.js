@@ -1,17 +1,8 @@
 import { wordTest } from './introWords.js';
-import { SLOT_MAX_AHEAD } from './limits.js';
 import { OVERALL } from './matchingRatings.js';
-import { bestTimeFor, firstFreeFor } from './matchingTimes.js';
-import { DAY, HOUR, MINUTE, schoolYear } from './time.js';
-
-/**
- * All that search asks of a listing is a measure: a whole number that depends on nothing but the
- * listing and the measure's arguments. The server keeps the answers under `key`.
- * @param makeReader Takes the arguments, and gives a function of a listing.
- */
-const measure =
-  (name, makeReader) =>
-  (...args) => ({ key: name + JSON.stringify(args), reader: () => makeReader(...args) });
+import { NEVER, OUTSIDE_HOURS, waitFor } from './matchingTimes.js';
+import { measure } from './measure.js';
+import { DAY, HOUR, MINUTE } from './time.js';
 
 // docs/matching.md explains the figures. A point is a hundredth of a star.
 const POINTS_PER_STAR = 100;
@@ -53,11 +44,6 @@ export const mentions = measure('mentions', (word) => {
   return ({ foldedIntro }) => Number(holdsWord(foldedIntro));
 });
 
-export const isFreeIn = measure('isFreeIn', (hours, at) => {
-  const firstFree = firstFreeFor(hours, at);
-  return (listing) => Number(firstFree(listing) !== null);
-});
-
 /** One of `shares` equal parts of the rating's points, for a topic or with null for none. */
 export const ratingPoints = measure(
   'ratingPoints',
@@ -77,21 +63,21 @@ function answeringPoints({ answeredCount, expiredCount, waitingCount }) {
   return Math.round((POINTS.answering * answered) / (answered + expired)) + waiting;
 }
 
-function freeTimePoints(time, { usualHours }, at) {
-  if (!time?.usual) return time ? 0 : POINTS.noFreeTime;
-  return (
-    (usualHours.length > 0 ? POINTS.usualHours : 0) + (time.at - at <= SOON ? POINTS.freeSoon : 0)
-  );
-}
+/** For answering, and for a recent exam. */
+export const recordPoints = measure(
+  'recordPoints',
+  (year) => (listing) =>
+    answeringPoints(listing) + (POINTS.examByYearsAgo[yearsSinceExam(listing, year)] ?? 0),
+);
 
-/** For answering, for being free, and for a recent exam. */
-export const readinessPoints = measure('readinessPoints', (hours, at) => {
-  const bestTime = bestTimeFor(hours, at);
-  const year = schoolYear(at);
-  return (listing) =>
-    answeringPoints(listing) +
-    freeTimePoints(bestTime(listing), hours, at) +
-    (POINTS.examByYearsAgo[yearsSinceExam(listing, year)] ?? 0);
+export const freeTimePoints = measure('freeTimePoints', (hours, at, use) => {
+  const waitOf = waitFor(hours, at, use);
+  const forSharing = hours.usualHours.length > 0 ? POINTS.usualHours : 0;
+  return (listing, row) => {
+    const wait = waitOf(listing, row);
+    if (wait >= OUTSIDE_HOURS) return wait === NEVER ? POINTS.noFreeTime : 0;
+    return forSharing + (wait <= SOON / MINUTE ? POINTS.freeSoon : 0);
+  };
 });
 
 export const fineRating = measure(
@@ -100,18 +86,6 @@ export const fineRating = measure(
 );
 
 export const callCount = measure('callCount', () => (listing) => listing.callCount);
-
-const LONGER_THAN_ANY_WAIT = (2 * SLOT_MAX_AHEAD) / MINUTE;
-
-/** Minutes to wait, negated. A time in the asker's usual hours comes before any time outside them. */
-export const soonness = measure('soonness', (asker, at) => {
-  const bestTime = bestTimeFor(asker, at);
-  return (listing) => {
-    const time = bestTime(listing);
-    if (!time) return -2 * LONGER_THAN_ANY_WAIT;
-    return (at - time.at) / MINUTE - (time.usual ? 0 : LONGER_THAN_ANY_WAIT);
-  };
-});
 
 /** Fixed for one listing on the day that begins at `dayStart`, and unrelated to the next day's. */
 export const turn = measure('turn', (dayStart) => ({ child: { id } }) => {

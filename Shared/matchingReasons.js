@@ -9,11 +9,12 @@ const RELIABLE = { requests: 5, percent: 90 };
 function bestRatedTopic({ ratings }, matched) {
   let best = null;
   for (const topic of matched) {
-    const { count = 0, stars } = ratings[topic] ?? {};
+    if (!(ratings[topic]?.count >= PRAISE.askers)) continue;
+    const { count, stars } = ratings[topic];
     const average = stars / count;
-    const isPraise = count >= PRAISE.askers && average >= PRAISE.average;
-    if (isPraise && !(best?.average >= average))
+    if (average >= PRAISE.average && (!best || average > best.average)) {
       best = { kind: 'topic_rating', topic, count, average };
+    }
   }
   return best;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { schoolId, setOf, text, topicList } from './fields.js';
 import { LENGTH, MAX_SEARCH_SCHOOLS } from './limits.js';
 import { hoursOf, topicsCovered } from './matching.js';
-import { isFreeIn } from './matchingMeasures.js';
+import { isFreeIn } from './matchingTimes.js';
 import { PREFECTURES } from './prefectures.js';
 import { SCHOOLS, schoolById } from './schools.js';
 import { USUAL_HOURS } from './usualHours.js';
@@ -77,52 +77,56 @@ export const withoutChip = (filters, { name, value }) => ({
     : NO_FILTERS[name],
 });
 
-/** What a listing must pass to be a result: sums (matching.js), each with its `countWithout`. */
+/** What a listing must pass to be a result: sums (matching.js) above 0, each with its `countWithout`. */
 export const testsOf = (search) =>
   OF_SHARER.map(({ needs, countWithout }) => ({
     measures: needs(search),
-    atLeast: 1,
     countWithout,
   })).filter(({ measures }) => measures.length > 0);
 
 export const COUNTS_WITHOUT = OF_SHARER.map(({ countWithout }) => countWithout);
 
-/**
- * The ids of the schools that pass the filters on schools. Where one is not set, a school must be
- * the same in that respect as one of `like`, if any is given.
- */
-function schoolsPassing(search, like) {
-  const passing = OF_SCHOOL.filter(({ name }) => search[name].length > 0).reduce(
-    (schools, { name, ofSchool }) => schools.filter((one) => search[name].includes(ofSchool(one))),
-    SCHOOLS,
-  );
-  const unset = OF_SCHOOL.filter(({ name }) => search[name].length === 0);
-  const isLike = (school, model) =>
-    unset.every(({ ofSchool }) => !ofSchool(model) || ofSchool(model) === ofSchool(school));
-  return passing
-    .filter((school) => like.length === 0 || like.some((model) => isLike(school, model)))
-    .map(({ id }) => id);
+// A place is a name under which listings are found: a school that the child attends, one whose exam
+// they sat, or a kind of school. Schools are of one kind if no filter tells them apart.
+const ANYWHERE = 'anywhere';
+export const attending = (id) => `attends ${id}`;
+const havingSat = (id) => `sat ${id}`;
+const ofKind = (school) => OF_SCHOOL.map(({ ofSchool }) => ofSchool(school)).join(' ');
+
+export const placesOf = (schoolId, satSchoolIds) => [
+  ANYWHERE,
+  attending(schoolId),
+  ofKind(schoolById(schoolId)),
+  ...satSchoolIds.map(havingSat),
+];
+
+let kinds;
+
+/** The kinds of school that pass the filters. Where one is not set, they must be as in `model`. */
+function kindsPassing(search, model) {
+  kinds ??= [...new Map(SCHOOLS.map((school) => [ofKind(school), school]))];
+  let passing = kinds;
+  for (const { name, ofSchool } of OF_SCHOOL) {
+    const wanted = search[name].length > 0 ? search[name] : [model && ofSchool(model)];
+    if (wanted[0]) passing = passing.filter(([, school]) => wanted.includes(ofSchool(school)));
+  }
+  return passing.map(([kind]) => kind);
 }
 
 /**
- * The groups of results, in order, as `{ group, relation, schoolIds }`: those whose child 'attends'
- * or 'sat' one of the schools, where null means any. A listing is in the first that it fits.
+ * The groups of results, in order, as `{ group, places }`. A listing is in the first that it fits.
  * Chosen schools are never narrowed by a prefecture or a type. Those say where else to look.
  */
 export function* groupsOf(search) {
   const { schoolIds, related } = search;
-  const isPlaced = OF_SCHOOL.some(({ name }) => search[name].length > 0);
   if (schoolIds.length === 0) {
-    yield {
-      group: 'match',
-      relation: 'attends',
-      schoolIds: isPlaced ? schoolsPassing(search, []) : null,
-    };
+    const isNarrowed = OF_SCHOOL.some(({ name }) => search[name].length > 0);
+    yield { group: 'match', places: isNarrowed ? kindsPassing(search) : [ANYWHERE] };
     return;
   }
-  yield { group: 'match', relation: 'attends', schoolIds };
+  yield { group: 'match', places: schoolIds.map(attending) };
   if (!related) return;
-  yield { group: 'sat_exam', relation: 'sat', schoolIds };
-  const similar = schoolsPassing(search, schoolIds.map(schoolById));
-  yield { group: 'similar', relation: 'attends', schoolIds: similar };
+  yield { group: 'sat_exam', places: schoolIds.map(havingSat) };
+  const similar = schoolIds.flatMap((id) => kindsPassing(search, schoolById(id)));
+  yield { group: 'similar', places: [...new Set(similar)] };
 }

@@ -43,11 +43,17 @@ function entryAt(byHour, ms, utcOffset) {
 export const usualHourOf = (instant, utcOffset) =>
   entryAt(NAMES_BY_HOUR, toMs(instant), utcOffset ?? JAPAN_UTC_OFFSET) ?? null;
 
+// There are only 63 choices of usual hours.
+const tablesByChoice = new Map();
+
 /** Gives a test of whether epoch ms are in `usualHours`. With none chosen, every time passes. */
 export function usualHoursTest(usualHours, utcOffset) {
   if (!usualHours?.length) return () => true;
-  const byHour = NAMES_BY_HOUR.map((names) =>
-    [0, 1].map((kind) => usualHours.includes(names[kind])),
-  );
+  const choice = USUAL_HOURS.filter((name) => usualHours.includes(name)).join();
+  if (!tablesByChoice.has(choice)) {
+    const isChosen = (names) => [0, 1].map((kind) => usualHours.includes(names[kind]));
+    tablesByChoice.set(choice, NAMES_BY_HOUR.map(isChosen));
+  }
+  const byHour = tablesByChoice.get(choice);
   return (ms) => entryAt(byHour, ms, utcOffset ?? JAPAN_UTC_OFFSET);
 }

@@ -16,6 +16,8 @@ import SharerProfileRoutes from './SharerProfileRoutes.js';
 
 /** Every REST route. Middleware/mountRoute.js describes an entry. */
 export const ROUTES = [
+  // Express tries routes in order, and search is the busiest.
+  ...SearchRoutes,
   ...HealthRoutes,
   ...AuthRoutes,
   ...AccountRoutes,
@@ -24,7 +26,6 @@ export const ROUTES = [
   ...SharerProfileRoutes,
   ...ChildRoutes,
   ...PayoutRoutes,
-  ...SearchRoutes,
   ...RequestRoutes,
   ...ChatRoutes,
   ...BookingRoutes,

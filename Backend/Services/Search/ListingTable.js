@@ -1,21 +1,21 @@
 import { LRUCache } from 'lru-cache';
+import { placesOf } from '#shared/searchFilters.js';
+import { Column } from './Column.js';
 
-const UNKNOWN = -(2 ** 31);
 const COLUMN_BYTES = 64 * 1024 * 1024;
 const FIRST_CAPACITY = 1024;
 const NO_ROWS = [];
 
 /**
- * Listings in numbered rows, with a column for each measure that was lately asked for. A cell is
- * worked out when it is first read, and a row's listing never changes, so no cell goes stale.
+ * Listings in numbered rows, with a column for each measure that was lately asked for. A listing
+ * that changes gets a new row, so no cell goes stale.
  * Reading a few columns of numbers is what makes it quick to rank everyone.
  */
 export class ListingTable {
   #listings = [];
   #vacantRows = [];
   #isGone = new Uint8Array(FIRST_CAPACITY);
-  #allRows = [];
-  #rowsBySchool = { attends: new Map(), sat: new Map() };
+  #rowsByPlace = new Map();
   #columns = new LRUCache({
     maxSize: COLUMN_BYTES,
     sizeCalculation: ({ cells }) => cells.byteLength,
@@ -25,15 +25,13 @@ export class ListingTable {
     return this.#listings[row];
   }
 
-  /** The rows whose child 'attends' or 'sat' a school, or with null all rows. Some may be gone. */
-  rowsOf(relation, schoolId) {
-    return schoolId === null
-      ? this.#allRows
-      : (this.#rowsBySchool[relation].get(schoolId) ?? NO_ROWS);
+  /** The rows under one of `placesOf`. Some may be retired. */
+  rowsIn(place) {
+    return this.#rowsByPlace.get(place) ?? NO_ROWS;
   }
 
-  schoolIds() {
-    return [...this.#rowsBySchool.attends.keys()];
+  isRetired(row) {
+    return this.#isGone[row] === 1;
   }
 
   /** A flag for each row, set where it is retired or vacant. The copy is the caller's to change. */
@@ -41,48 +39,36 @@ export class ListingTable {
     return this.#isGone.slice();
   }
 
-  /** The value of a sum (Shared/matching.js) for each of these rows. */
-  valuesOf({ measures, atLeast }, rows) {
-    const values = new Int32Array(rows.length);
-    for (const measure of measures) {
-      const { cells, read } = this.#column(measure);
-      for (let index = 0; index < rows.length; index += 1) {
-        const row = rows[index];
-        if (cells[row] === UNKNOWN) cells[row] = read(this.#listings[row]);
-        values[index] += cells[row];
-      }
-    }
-    for (let index = 0; atLeast && index < values.length; index += 1) {
-      values[index] = +(values[index] >= atLeast);
-    }
-    return values;
+  /** A sum (Shared/matching.js) as columns. Use them at once: they do not follow later changes. */
+  columnsOf({ measures, atLeast = 0, countWithout }) {
+    return { columns: measures.map(this.#columnOf), atLeast, countWithout };
   }
 
-  #column({ key, reader }) {
-    let column = this.#columns.get(key);
+  #columnOf = (measure) => {
+    let column = this.#columns.get(measure.key);
     if (!column) {
-      column = { cells: new Int32Array(this.#isGone.length).fill(UNKNOWN), read: reader() };
-      this.#columns.set(key, column);
+      const [listings, capacity] = [this.#listings, this.#isGone.length];
+      column = new Column(measure, { listings, capacity, columnOf: this.#columnOf });
+      this.#columns.set(measure.key, column);
     }
     return column;
-  }
+  };
 
   #listsOf({ child, satSchoolIds }) {
-    const listIn = (lists, schoolId) =>
-      lists.get(schoolId) ?? lists.set(schoolId, []).get(schoolId);
-    const { attends, sat } = this.#rowsBySchool;
-    return [listIn(attends, child.schoolId), ...satSchoolIds.map((id) => listIn(sat, id))];
+    const lists = this.#rowsByPlace;
+    return placesOf(child.schoolId, satSchoolIds).map(
+      (place) => lists.get(place) ?? lists.set(place, []).get(place),
+    );
   }
 
   #newRow() {
-    const row = this.#allRows.length;
+    const row = this.#listings.length;
     if (row === this.#isGone.length) {
       const larger = new Uint8Array(Math.ceil(1.25 * row));
       larger.set(this.#isGone);
       this.#isGone = larger;
       this.#columns.clear();
     }
-    this.#allRows.push(row);
     return row;
   }
 
@@ -91,7 +77,7 @@ export class ListingTable {
     const row = this.#vacantRows.pop() ?? this.#newRow();
     this.#listings[row] = listing;
     this.#isGone[row] = 0;
-    for (const { cells } of this.#columns.values()) cells[row] = UNKNOWN;
+    for (const column of this.#columns.values()) column.forget(row);
     for (const rows of this.#listsOf(listing)) rows.push(row);
     return row;
   }

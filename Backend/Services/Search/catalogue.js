@@ -68,6 +68,7 @@ class Catalogue {
 
   /** The present listing of the sharer and school in a row, if they still have one. */
   presentListing(row) {
+    if (!this.table.isRetired(row)) return this.table.listingAt(row);
     const { sharerId, child } = this.table.listingAt(row);
     return this.#rowsOf(sharerId)
       .map((present) => this.table.listingAt(present))

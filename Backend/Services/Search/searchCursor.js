@@ -19,8 +19,10 @@ export const basisOf = (ranking) =>
   crc32(ranking.map(({ measures }) => measures.map(({ key }) => key)).join(';'));
 
 /** The search's ranking time, the `stamp` of its first page, its basis, and its last result. */
-export const writeCursor = (position) =>
-  Buffer.from(JSON.stringify(position)).toString('base64url');
+export function writeCursor({ at, since, basis, after: { group, rank, id } }) {
+  const position = { at, since, basis, after: { group, rank, id } };
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
 
 export function readCursor(cursor, now) {
   let position;

@@ -1,6 +1,7 @@
 import { Refusal } from '#shared/errors.js';
 import { rankingOf, sumFor } from '#shared/matching.js';
-import { testsOf } from '#shared/searchFilters.js';
+import { SCHOOLS } from '#shared/schools.js';
+import { attending, testsOf } from '#shared/searchFilters.js';
 import { USUAL_HOURS } from '#shared/usualHours.js';
 import { stamp } from './catalogue.js';
 import { findResults } from './findResults.js';
@@ -60,10 +61,10 @@ export async function searchSharers(context, actor, query) {
 
   const cardOf = cardMaker(search, asker, now);
   const page = results.slice(0, query.limit);
-  const { row: _row, ...last } = page.at(-1) ?? {};
   return {
     items: page.map(({ row, group }) => cardOf(catalogue.presentListing(row), group)),
-    nextCursor: results.length === size ? writeCursor({ at, since, basis, after: last }) : null,
+    nextCursor:
+      results.length === size ? writeCursor({ at, since, basis, after: page.at(-1) }) : null,
     ...counts,
   };
 }
@@ -73,9 +74,9 @@ export async function countSharers(context, actor, schoolIds) {
   const { catalogue } = context;
   const [hidden] = await Promise.all([context.hiddenFrom(actor.id), catalogue.upToDate()]);
   const gone = catalogue.goneFor(hidden);
-  const counts = (schoolIds ?? catalogue.table.schoolIds()).map((schoolId) => ({
+  const counts = (schoolIds ?? SCHOOLS.map(({ id }) => id)).map((schoolId) => ({
     schoolId,
-    sharerCount: catalogue.table.rowsOf('attends', schoolId).filter((row) => !gone[row]).length,
+    sharerCount: catalogue.table.rowsIn(attending(schoolId)).filter((row) => !gone[row]).length,
   }));
   const items = schoolIds ? counts : counts.filter(({ sharerCount }) => sharerCount > 0);
   return { items, nextCursor: null };

@@ -8,7 +8,7 @@ import { imageKind, SIGNATURE_BYTES } from '@advice/shared/proofImage.js';
 import { isUnderWay } from '@advice/shared/requestLifecycle.js';
 import { searchQuery, sharerQuery } from '@advice/shared/schemas/search.js';
 import { newChildSchema } from '@advice/shared/schemas/sharers.js';
-import { groupsOf } from '@advice/shared/searchFilters.js';
+import { groupsOf, placesOf } from '@advice/shared/searchFilters.js';
 import { schoolYear, toIso } from '@advice/shared/time.js';
 
 const EVENINGS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
@@ -123,11 +123,11 @@ export function createSharers(world) {
   function search(user, query) {
     const filters = parseInput(searchQuery, query);
     const found = new Map();
-    for (const { group, relation, schoolIds } of groupsOf(filters)) {
+    for (const { group, places } of groupsOf(filters)) {
       for (const listing of listings().filter(({ child }) => !found.has(child))) {
         const { child } = listing;
-        const theirs = relation === 'sat' ? child.satSchoolIds : [child.schoolId];
-        if (schoolIds && !theirs.some((id) => schoolIds.includes(id))) continue;
+        const theirs = placesOf(child.schoolId, child.satSchoolIds);
+        if (!theirs.some((place) => places.includes(place))) continue;
         found.set(child, {
           ...card(user, listing, filters.schoolIds),
           group,
