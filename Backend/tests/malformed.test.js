@@ -74,7 +74,11 @@ async function spoilAddress(call, seed) {
   }
   for (const name of Object.keys(call.query ?? {})) {
     const { [name]: value, ...query } = call.query;
-    const spoils = [`${name}[$ne]=1`, `${name}=${value}&${name}=${value}`, `__proto__[${name}]=1`];
+    const spoils = [
+      `${name}[$ne]=1`,
+      `${name}=${encodeURIComponent(value)}&${name}=${encodeURIComponent(value)}`,
+      `__proto__[${name}]=1`,
+    ];
     for (const spoil of [...spoils, ...oddUrlParts(seed).map((part) => `${name}=${part}`)]) {
       const path = `${routeOf({ ...call, query })}&${spoil}`;
       const answer = await send(call, { path });
