@@ -70,8 +70,9 @@ function scannerOf(rules) {
     groups.push(rules.slice(at, at + RULES_A_GROUP));
   }
   const sources = groups.map((group) => `(${group.map(withoutGroups).join('|')})`);
-  // A word can only start with a letter that some rule spells out.
-  const letters = [...new Set(sources.join('').match(/[ぁ-ヶ一-鿿]/g))].join('');
+  // A word can only start with a letter that some rule spells out. The app's bundler writes each as
+  // an escape.
+  const letters = [...new Set(sources.join('').match(/[ぁ-ヶ一-鿿]|\\u[\da-f]{4}/gi))].join('');
   const start = `(?=[\\d(a-z${letters}])(?!${NO_WORD_STARTS.source})`;
   return {
     finder: new RegExp(`${start}(?:${sources.join('|')})`, 'g'),
