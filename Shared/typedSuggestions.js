@@ -9,12 +9,18 @@ import { isSpecificTime, timesInMessages } from './typedTimes.js';
 /** How many of a thread's latest messages count as recent. */
 const RECENT = 20;
 
-/** These answer whatever was typed before them. */
-const settlesTyped = ({ card }) => /^booking_|^proposal_(declined|withdrawn)/.test(card?.type);
+const isAboutBooking = ({ card }) => card?.type.startsWith('booking_');
+
+/** The times that cards among `messages` say have fallen through, in epoch ms. */
+const fallenThrough = (messages) =>
+  messages
+    .filter(({ card }) => /^proposal_(declined|withdrawn|taken)$/.test(card?.type))
+    .map(({ card }) => toMs(card.startAt));
 
 /**
- * The recent texts whose times are still being spoken of, as `{ message, windows }`, oldest first:
- * the last to offer any, and those that its writer sent since the other side last offered one.
+ * The texts whose times are still being spoken of, oldest first: since any change to the booking, the
+ * last to offer times, and those that its writer sent since the other side last offered one. Each is
+ * `{ message, windows, ruledOut }`, the last being the times that have fallen through since.
  * @param offsetOf Gives a text's writer's minutes ahead of UTC, or nothing for Japan's.
  */
 export function typedOffers(messages, offsetOf) {
@@ -23,12 +29,17 @@ export function typedOffers(messages, offsetOf) {
   const read = timesInMessages(
     texts.map((one) => ({ text: one.body, sentAt: one.sentAt, offset: offsetOf(one) })),
   );
-  const unsettled = new Set(recent.slice(recent.findLastIndex(settlesTyped) + 1));
+  const settled = recent.findLastIndex(isAboutBooking);
   const offers = texts
     .map((message, index) => ({ message, windows: read[index] }))
-    .filter(({ message, windows }) => windows.length > 0 && unsettled.has(message));
+    .filter(({ message, windows }) => windows.length > 0 && recent.indexOf(message) > settled);
   const writerId = offers.at(-1)?.message.senderId;
-  return offers.slice(offers.findLastIndex(({ message }) => message.senderId !== writerId) + 1);
+  return offers
+    .slice(offers.findLastIndex(({ message }) => message.senderId !== writerId) + 1)
+    .map((offer) => ({
+      ...offer,
+      ruledOut: fallenThrough(recent.slice(recent.indexOf(offer.message))),
+    }));
 }
 
 /** A window's start, and each half-hour after it that is not too far ahead. */
@@ -48,12 +59,12 @@ function rankOf({ problem, obstacle, usual }) {
 }
 
 /**
- * Up to three times inside the windows, as `{ slotAt, problem }`: those free for both first, and one
- * from each window before a second from any. A time that cannot be proposed has a `problem`, and is
- * given only if it was typed exactly, so that the reader learns why.
+ * Up to three times for one of `typedOffers`, as `{ slotAt, exact, problem }`: those free for both
+ * first, and one from each window before a second from any. A time that cannot be proposed has a
+ * `problem`, and is given only if it was typed `exact`ly, so that the reader learns why.
  * @param [diary] Without one, no time is known to be better than another.
  */
-export function suggestedSlots(windows, { diary, booking }, now) {
+export function suggestedSlots({ windows, ruledOut = [] }, { diary, booking }, now) {
   const bookedAt = holdsTime(booking) && toMs(booking.startAt);
   if (windows.some(({ from, to }) => from <= bookedAt && bookedAt <= to)) return [];
 
@@ -66,8 +77,9 @@ export function suggestedSlots(windows, { diary, booking }, now) {
     .filter(({ to }) => to > now)
     .flatMap((window) =>
       startsIn(window, now)
-        .map(judge)
-        .filter(({ problem }) => !problem || isSpecificTime(window))
+        .filter((at) => !ruledOut.includes(at))
+        .map((at) => ({ ...judge(at), exact: isSpecificTime(window) }))
+        .filter(({ problem, exact }) => !problem || exact)
         .sort((one, other) => one.rank - other.rank || one.at - other.at)
         .map((candidate, place) => ({ ...candidate, place })),
     );
@@ -75,5 +87,5 @@ export function suggestedSlots(windows, { diary, booking }, now) {
     .sort((one, other) => one.rank - other.rank || one.place - other.place || one.at - other.at)
     .slice(0, MAX_REQUEST_SLOTS)
     .sort((one, other) => one.rank - other.rank || one.at - other.at)
-    .map(({ at, problem }) => ({ slotAt: toIso(at), problem }));
+    .map(({ at, exact, problem }) => ({ slotAt: toIso(at), exact, problem }));
 }

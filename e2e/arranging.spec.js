@@ -198,7 +198,7 @@ test('a sharer can accept from the thread without taking a proposed time', async
 }) => {
   const { sharer, requestId } = await openRequest(server, { proposedSlots: [slotIn(server, 2)] });
   const page = await openApp(sharer, { path: `/app/chats/${requestId}` });
-  await expect(button(page, 'Accept and book')).toBeVisible();
+  await expect(button(page, 'Book')).toBeVisible();
   await button(page, 'Accept only').click();
   await expect(button(proposal(page, '3 Feb 20:00'), 'Confirm')).toBeVisible();
   await expect(page.getByText('A time is waiting for your answer')).toBeVisible();

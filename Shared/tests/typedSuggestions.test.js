@@ -19,7 +19,7 @@ const lateEvenings = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
 const diary = { availability: lateEvenings };
 
 const chips = (text, facts = { diary }) =>
-  suggestedSlots(timesInText(text, { now }), facts, now).map(({ slotAt, problem }) =>
+  suggestedSlots({ windows: timesInText(text, { now }) }, facts, now).map(({ slotAt, problem }) =>
     [shown(slotAt), problem].filter(Boolean).join(' '),
   );
 
@@ -64,7 +64,7 @@ const spokenOf = (messages, offsets = {}) =>
     shown(windows[0].from),
   );
 
-test('the last side to name times has the word, until a card settles it', () => {
+test('the last side to name times has the word, until a booking settles it', () => {
   const talk = [
     say('sharer', '火曜21時以降なら大丈夫です'),
     say('sharer', '木曜の20時も空いています'),
@@ -76,6 +76,19 @@ test('the last side to name times has the word, until a card settles it', () => 
     spokenOf([...talk, { kind: 'confirm', card: { type: 'booking_confirmed' } }]),
     [],
   );
+});
+
+test('× on a time takes away that suggestion, and no other', () => {
+  const declined = (time) => ({
+    kind: 'system',
+    card: { type: 'proposal_declined', startAt: inJapan(time) },
+  });
+  const left = (...cards) =>
+    typedOffers([say('sharer', '木曜の20時はいかがですか'), ...cards], () => undefined)
+      .flatMap((offer) => suggestedSlots(offer, { diary }, now))
+      .map(({ slotAt }) => shown(slotAt));
+  assert.deepEqual(left(declined('03 20:00')), ['04 20:00']);
+  assert.deepEqual(left(declined('04 20:00')), []);
 });
 
 test('a text is read on its writer’s clock', () => {

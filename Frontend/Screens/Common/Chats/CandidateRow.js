@@ -17,7 +17,6 @@ import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useAnswerProposal } from '../../../Src/Hooks/useRequests';
 import { useShownError } from '../../../Src/Hooks/useShownError';
 import { size } from '../../../Src/Theme';
-import { useSlotWords } from '../Slots/useSlotWords';
 import SlotRemarks from './SlotRemarks';
 
 const VOID = ['declined', 'replaced', 'withdrawn', 'lapsed', 'too_late', 'taken'];
@@ -58,7 +57,6 @@ function BookedLinks({ slotAt, chat }) {
 export default function CandidateRow({ proposal, chat }) {
   const { t, i18n } = useTranslation();
   const format = useFormat();
-  const words = useSlotWords();
   const { thread, myId, now, notes } = chat;
   const { slotAt, body } = proposal;
   const answer = useAnswerProposal(proposal);
@@ -81,7 +79,9 @@ export default function CandidateRow({ proposal, chat }) {
       const reason = [t(`chats.proposal.${state}`)];
       return state === 'taken' ? { warns: reason } : { plain: reason };
     }
-    const when = whole ? format.japanNote(slotAt) : words.detail(slotAt);
+    const when = whole
+      ? format.japanNote(slotAt)
+      : `${format.weekdayLong(slotAt)} · ${format.japanNote(slotAt) ?? format.timeRange(slotAt)}`;
     if (state === 'ended') return { plain: [when] };
     const warns = state === 'open' ? [books && notes.hint(slotAt), notes.elsewhere(slotAt)] : [];
     return { plain: [when, notes.theirClock(slotAt)], warns };
@@ -103,7 +103,7 @@ export default function CandidateRow({ proposal, chat }) {
         {books && (
           <Button
             compact
-            title={t(`chats.actions.${books}`)}
+            title={t(`chats.candidates.${books}`)}
             style={styles.book}
             {...pressable(books)}
           />

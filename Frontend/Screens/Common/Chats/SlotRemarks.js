@@ -1,16 +1,10 @@
 import { AppText } from '../../../components';
 
-/** The small print under a time: `plain` facts, and in amber what `warns` against it. */
+/** The small print under a time, a line each: `plain` facts, and in amber what `warns` against it. */
 export default function SlotRemarks({ plain = [], warns = [] }) {
-  return [
-    ['secondary', plain],
-    ['amber', warns],
-  ].map(
-    ([color, remarks]) =>
-      remarks.some(Boolean) && (
-        <AppText key={color} variant="caption" color={color}>
-          {remarks.filter(Boolean).join(' · ')}
-        </AppText>
-      ),
-  );
+  return [...plain, ...warns].filter(Boolean).map((remark) => (
+    <AppText key={remark} variant="caption" color={warns.includes(remark) ? 'amber' : 'secondary'}>
+      {remark}
+    </AppText>
+  ));
 }

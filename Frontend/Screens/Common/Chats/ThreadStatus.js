@@ -1,11 +1,11 @@
 import { holdsTime } from '@advice/shared/bookingLifecycle.js';
 import { toMs } from '@advice/shared/time.js';
-import { isSpecificTime } from '@advice/shared/typedTimes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Column, Icon, Tap } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useOpenTab } from '../../../Src/Hooks/useOpenTab';
 import { size, useStyles } from '../../../Src/Theme';
 import { useArranging } from './useArranging';
 import { useOfferWords } from './useOfferWords';
@@ -37,6 +37,7 @@ export default function ThreadStatus({ record, now, sheets }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const offerWords = useOfferWords();
   const { thread, standing, unsent, typed } = useArranging(record, now);
   const { booking, closesAt, expiresAt, counterpart, childUnverified } = thread;
@@ -46,11 +47,14 @@ export default function ThreadStatus({ record, now, sheets }) {
 
   function whileChoosing() {
     if (unsent.length > 0) return { ...WAITING, title: t('chats.standing.unsent') };
-    if (typed.some(({ windows }) => windows.some(isSpecificTime))) {
-      const words = t('chats.standing.notBooked', { returnObjects: true });
-      return { ...WARNING, ...words };
-    }
     const onPress = () => sheets.openPicker();
+    const agreed = typed.flatMap(({ slots }) => slots).filter(({ exact }) => exact);
+    if (agreed.length > 0) {
+      const title = t('chats.standing.notBooked');
+      if (agreed.some(({ problem }) => !problem))
+        return { ...WARNING, title, detail: t('chats.standing.howToBook') };
+      return { ...WARNING, title, detail: t('chats.standing.next.mine'), onPress };
+    }
     if (lost) {
       const detail = t(`chats.standing.next.${myTurn ? 'mine' : 'theirs'}`);
       return {
@@ -73,7 +77,18 @@ export default function ThreadStatus({ record, now, sheets }) {
     if (stage === 'offered' || stage === 'moving') {
       return { ...WAITING, ...offerWords(standing), onPress: sheets.openOffers };
     }
-    if (stage === 'halted') return { ...WARNING, title: unverified };
+    if (stage === 'halted') {
+      const onPress = () =>
+        thread.role === 'asker' ? openTab('Search') : navigation.navigate('Children');
+      return {
+        ...WARNING,
+        title: unverified,
+        detail: t(`chats.standing.halted.${thread.role}`),
+        onPress,
+      };
+    }
+    if (stage === 'booked' && unverified)
+      return { ...WARNING, title: t('chats.standing.stays'), detail: unverified };
     return stage === 'choosing' ? whileChoosing() : null;
   }
 

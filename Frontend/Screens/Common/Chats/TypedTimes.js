@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Column, Icon, Row, Tap } from '../../../components';
+import { AppText, Button, Column, Row, Tap } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { radius, size, useStyles } from '../../../Src/Theme';
 import SlotRemarks from './SlotRemarks';
@@ -18,7 +18,6 @@ function TimeChip({ slotAt, problem, chat }) {
         plain: [format.japanNote(slotAt), notes.theirClock(slotAt)],
         warns: [notes.hint(slotAt), notes.elsewhere(slotAt)],
       };
-  const ink = refusal ? 'secondary' : 'link';
   return (
     <Tap
       haptic
@@ -26,13 +25,10 @@ function TimeChip({ slotAt, problem, chat }) {
       onPress={() => chat.proposeInstead(slotAt)}
       style={[styles.chip, refusal && styles.refused]}
     >
-      <Icon name="calendar-outline" size={16} color={ink} />
-      <Column gap={0} style={styles.words}>
-        <AppText variant="strong" color={ink}>
-          {format.dayTime(slotAt)}
-        </AppText>
-        <SlotRemarks {...remarks} />
-      </Column>
+      <AppText variant="strong" color={refusal ? 'secondary' : 'link'}>
+        {format.dayTime(slotAt)}
+      </AppText>
+      <SlotRemarks {...remarks} />
     </Tap>
   );
 }
@@ -71,9 +67,7 @@ const build = (palette) => ({
   chip: {
     minHeight: size.target,
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    justifyContent: 'center',
     paddingHorizontal: 10,
     paddingVertical: 4,
     borderRadius: radius.control,
@@ -82,6 +76,5 @@ const build = (palette) => ({
     backgroundColor: palette.card,
   },
   refused: { borderColor: palette.muted, borderStyle: 'dashed', backgroundColor: palette.clear },
-  words: { flexShrink: 1 },
   other: { paddingHorizontal: 6 },
 });

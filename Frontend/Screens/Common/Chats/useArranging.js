@@ -12,7 +12,7 @@ import { useMe } from '../../../Src/Hooks/useSession';
 
 const isOnItsWay = ({ state }) => state !== 'failed';
 
-/** The texts that have times under them, as `{ message, windows, slots }`. */
+/** The texts that have times under them, each with its `message` and `slots`. */
 function useTyped({ messages, pending }, { thread, times, myId, now }) {
   const canArrange = !arrangingProblem(thread, now);
   const theirOffset = times?.[`${roleIn(thread, thread.counterpart.id)}UtcOffset`];
@@ -32,7 +32,7 @@ function useTyped({ messages, pending }, { thread, times, myId, now }) {
       offers
         .map((one) => ({
           ...one,
-          slots: suggestedSlots(one.windows, { diary: times, booking }, now),
+          slots: suggestedSlots(one, { diary: times, booking }, now),
         }))
         .filter(({ slots }) => slots.length > 0),
     [offers, times, booking, now],

@@ -23,12 +23,5 @@ export function useSlotWords() {
       format.differsFromJapan(at)
         ? t('slots.shownIn', { city: deviceCity() })
         : t('slots.shownInJapan'),
-
-    /** The second line of a proposal's card. */
-    detail: (at) =>
-      [
-        format.weekdayLong(at),
-        format.japanNote(at) ?? t('common.japanTime', { time: format.timeRange(at) }),
-      ].join(' · '),
   };
 }

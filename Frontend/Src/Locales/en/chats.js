@@ -38,17 +38,17 @@ export default {
     movingTag: 'New time proposed',
     haltedTag: 'Can’t be booked',
     unsent: 'Your proposal has not been sent yet',
-    notBooked: {
-      title: 'No call is booked yet',
-      detail: 'Tap the time under the message. The other side then confirms it.',
-    },
+    notBooked: 'No call is booked yet',
+    howToBook: 'Tap the time below, and they confirm it',
+    halted: { asker: 'Find another sharer', sharer: 'Check your child’s registration' },
+    stays: 'This call goes ahead',
     lost: {
       declined: 'None of the proposed times works',
       taken: 'The proposed time is no longer free',
       lapsed: 'The proposed time can no longer be booked',
     },
     next: {
-      mine: 'Your turn to choose another',
+      mine: 'Choose another time',
       theirs: 'Wait for another, or propose one yourself',
     },
   },
@@ -81,7 +81,13 @@ export default {
 
   proposed: 'Proposed: {{time}}',
   confirmed: 'Confirmed',
-  candidates: { yours: 'Your times', theirs: 'Times from {{name}}', all: 'Times on offer' },
+  candidates: {
+    yours: 'Your times',
+    theirs: 'Times from {{name}}',
+    all: 'Times on offer',
+    confirm: 'Confirm',
+    accept: 'Book',
+  },
   proposal: {
     declined: 'Does not work',
     same_time: 'This time was booked',
@@ -97,7 +103,6 @@ export default {
     acceptOnly: 'Accept',
     acceptWithoutTime: 'Accept only',
     decline: 'Decline',
-    confirm: 'Confirm',
     cannotMake: 'I can’t make it',
     counter: 'Another time',
     withdraw: 'Withdraw',

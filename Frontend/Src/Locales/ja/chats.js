@@ -28,10 +28,10 @@ export default {
     movingTag: '変更を相談中',
     haltedTag: '予約できません',
     unsent: '候補はまだ送信されていません',
-    notBooked: {
-      title: '通話はまだ予約されていません',
-      detail: '下の日時をタップし、お相手が確定すると予約になります',
-    },
+    notBooked: '通話はまだ予約されていません',
+    howToBook: '日時をタップし、お相手が確定すると予約完了',
+    halted: { asker: 'ほかの先輩保護者をさがす', sharer: 'お子さまの登録を確認する' },
+    stays: 'この予約はそのまま有効です',
     lost: {
       declined: '候補の日時は都合が合いませんでした',
       taken: '候補の日時は埋まりました',
@@ -69,7 +69,13 @@ export default {
 
   proposed: '候補：{{time}}',
   confirmed: '確定',
-  candidates: { yours: 'あなたの候補', theirs: '{{name}}さんからの候補', all: '提案中の候補' },
+  candidates: {
+    yours: 'あなたの候補',
+    theirs: '{{name}}さんからの候補',
+    all: '提案中の候補',
+    confirm: '確定',
+    accept: '承諾して予約',
+  },
   proposal: {
     declined: '都合が合いません',
     same_time: 'この日時に決まりました',
@@ -85,7 +91,6 @@ export default {
     acceptOnly: '承諾する',
     acceptWithoutTime: '日時未定で承諾',
     decline: '見送る',
-    confirm: '確定',
     cannotMake: '都合が合わない',
     counter: '別の日時を提案',
     withdraw: '取り下げる',
