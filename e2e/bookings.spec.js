@@ -28,11 +28,8 @@ async function openBooking({ server, openApp }, person, booking, out = 0) {
   return { page, passTo };
 }
 
-async function downloadCalendar(page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Add to calendar').click(),
-  ]);
+async function downloadCalendar(page, name = 'Add to calendar') {
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
   return readFile(await download.path(), 'utf8');
 }
 
@@ -118,6 +115,11 @@ test('a booking is moved in one step, then cancelled', async ({ server, openApp 
   await expect(conversation(asking)).toContainText('Moved to Thu 4 Feb 21:00');
   await expect(card).toContainText('Confirmed');
   expect(await downloadCalendar(sharing)).toContain('DTSTART:20270204T120000Z');
+  const outdated = (page) => page.getByRole('main').getByText('your calendar may still show');
+  await expect(outdated(asking)).toContainText('Wed 3 Feb 20:00');
+  expect(await downloadCalendar(asking, 'Add the new time')).toContain('DTSTART:20270204T120000Z');
+  await button(asking, 'Deleted it').click();
+  await expect(outdated(asking)).toHaveCount(0);
 
   await button(asking, 'Scheduled · Thu 4 Feb 21:00').click();
   await expect(asking).toHaveURL(new RegExp(booking.id));
@@ -129,6 +131,11 @@ test('a booking is moved in one step, then cancelled', async ({ server, openApp 
   await expect(sharing.getByText('Cancelled · Thu 4 Feb 21:00')).toBeVisible();
   await expect(conversation(sharing)).toContainText(
     'Test asker cancelled the call on Thu 4 Feb 21:00',
+  );
+  await sharing.reload();
+  await expect(outdated(sharing)).toContainText('Thu 4 Feb 21:00');
+  expect(await downloadCalendar(sharing, 'Download the cancellation')).toContain(
+    'STATUS:CANCELLED',
   );
 });
 

@@ -32,10 +32,9 @@ const endingIn = (id, changes, kind = 'text') =>
   });
 
 let server;
-let quit;
+const sessions = [];
 
 function launch(state = 'background') {
-  quit?.();
   jest.resetModules();
   KEPT.forEach((name, index) => jest.doMock(name, () => kept[index]));
   const load = jest.requireActual;
@@ -57,7 +56,7 @@ function launch(state = 'background') {
   });
   const launched = load('../Src/Services/launch').launch();
   const { session } = load('../Src/Services/session');
-  quit = () => session.getSnapshot().account?.queryClient.clear();
+  sessions.push(session);
   // The system may call before the launch has read anything.
   const [[, check]] = jest.requireMock('expo-task-manager').defineTask.mock.calls;
   const { focusManager, onlineManager } = load('@tanstack/react-query');
@@ -81,9 +80,9 @@ beforeEach(async () => {
   keychain.phone.lock = 'locked';
 });
 
-afterEach(() => {
+afterEach(async () => {
   keychain.phone.lock = 'open';
-  quit();
+  for (const session of sessions.splice(0)) await session.getSnapshot().account?.expire();
 });
 
 test('a locked phone hears of a request and a message, once each and without their text', async () => {

@@ -1,14 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
-import { saveFile } from '../../utils/files/saveFile';
-import {
-  bookingsQuery,
-  cancelBooking,
-  fetchBooking,
-  fetchCalendarFile,
-} from '../Services/bookings';
+import { bookingsQuery, cancelBooking, fetchBooking } from '../Services/bookings';
+import { addToCalendar } from '../Services/calendar';
 import { useAction } from './useAction';
 import { useRecord } from './useRecord';
+import { useSession } from './useSession';
 
 /** when: upcoming or past. */
 export const useBookings = (when) => useInfiniteQuery(bookingsQuery(when));
@@ -26,9 +21,6 @@ export const useCancelBooking = (id) =>
   );
 
 export function useAddToCalendar(id) {
-  const { i18n } = useTranslation();
-  return useAction(async () => {
-    const text = await fetchCalendarFile(id, i18n.language);
-    await saveFile({ name: 'school-advice-call.ics', mimeType: 'text/calendar', text });
-  });
+  const { account } = useSession();
+  return useAction(() => addToCalendar(account, id));
 }

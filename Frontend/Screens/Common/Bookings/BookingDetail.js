@@ -17,6 +17,7 @@ import { useServerNow } from '../../../Src/Hooks/useServerNow';
 import Counterpart from '../Chats/Counterpart';
 import BookingChanges from './BookingChanges';
 import BookingFooter from './BookingFooter';
+import CalendarNote from './CalendarNote';
 import Countdown from './Countdown';
 import PendingMove from './PendingMove';
 
@@ -40,6 +41,7 @@ export default function BookingDetail({ route, navigation }) {
           <>
             <Countdown {...{ booking, name, now }} />
             {holdsTime(booking) && <PendingMove booking={booking} now={now} />}
+            <CalendarNote booking={booking} />
             <Panel>
               <Counterpart record={booking}>
                 <IconButton

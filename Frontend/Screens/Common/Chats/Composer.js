@@ -4,6 +4,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
 import { AppText, IconButton, Row } from '../../../components';
+import { useGrowth } from '../../../components/useGrowth';
 import { useDraft } from '../../../Src/Hooks/useDraft';
 import { size, usePalette, useStyles } from '../../../Src/Theme';
 import SendFailure from './SendFailure';
@@ -27,6 +28,7 @@ export default function Composer({ ref, requestId, onSend, onPropose }) {
   const [refusal, setRefusal] = useState(null);
   const [focused, setFocused] = useState(false);
   const input = useRef(null);
+  useGrowth(input, draft);
   const sending = useRef(null);
   const body = tidyText(draft);
   const length = body.length >= COUNTER_FROM ? countCharacters(body) : 0;
@@ -134,8 +136,6 @@ const build = (palette) => ({
     color: palette.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
-    // A phone's field grows with its text by itself.
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
   focused: { borderColor: palette.link, boxShadow: `0 0 0 1px ${palette.link}` },
   refused: { borderColor: palette.red, boxShadow: `0 0 0 0 ${palette.red}` },

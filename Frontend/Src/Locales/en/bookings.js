@@ -50,10 +50,4 @@ export default {
   pastCutoff: 'Cancelling closes 1 hour before the start.',
   wentWrong: 'Did something go wrong?',
   report: 'Report to the operator',
-
-  reminder: {
-    channel: 'Call reminders',
-    title: 'Your call starts in 10 minutes',
-    body: 'You can now start your talk with {{name}}.',
-  },
 };

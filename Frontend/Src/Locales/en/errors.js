@@ -3,6 +3,7 @@ export default {
   codes: {
     offline: 'This needs a connection. Check yours and try again.',
     timeout: 'The server took too long to answer. Please try again.',
+    calendar_denied: 'Allow access to Calendars in Settings to add this call.',
     cancelled: 'That was interrupted. Please try again.',
     storage_failed: 'This device could not save it. Free some space and try again.',
     outbox_full: 'Up to 200 messages can wait to be sent. Reconnect, or discard some.',

@@ -51,10 +51,4 @@ export default {
   pastCutoff: 'キャンセルは開始1時間前までです。',
   wentWrong: 'お困りのことがありましたか？',
   report: '運営に報告',
-
-  reminder: {
-    channel: '通話のリマインダー',
-    title: '通話の10分前です',
-    body: '{{name}}さんとの通話を始められます。',
-  },
 };

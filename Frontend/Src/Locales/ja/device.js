@@ -3,7 +3,7 @@ export default {
   channels: { calls: '通話のリマインダー', news: 'メッセージとお知らせ' },
   reminders: {
     early: { title: '{{time}}から通話の予定です', body: '{{name}}さんとの通話が近づいています。' },
-    opens: { title: '{{time}}から通話です', body: '{{name}}さんとのトークを始められます。' },
+    opens: { title: '{{time}}から通話です', body: '{{name}}さんとの通話を始められます。' },
   },
   section: 'この端末',
   hideHint: 'このヒントを非表示にする',
@@ -41,7 +41,7 @@ export default {
       '通話はキャンセルされました。カレンダーに{{time}}の予定が残っていたら、削除してください。',
     open: 'カレンダーを開く',
     addNew: '新しい日時を追加',
-    cancellation: '取り消し用ファイルを保存',
+    cancellation: '取り消しファイル',
     done: '削除しました',
   },
 };

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Column, ErrorNote, Note, Row } from '../../../components';
+import { useAddToCalendar } from '../../../Src/Hooks/useBookings';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useOutdatedEvent } from '../../../Src/Hooks/useOutdatedEvent';
+import { radius, size, useStyles } from '../../../Src/Theme';
+
+/** After a move or a cancellation, helps to correct the calendar. `strip` runs it edge to edge. */
+export default function CalendarNote({ booking, strip }) {
+  const { t } = useTranslation();
+  const styles = useStyles(build);
+  const format = useFormat();
+  const event = useOutdatedEvent(booking);
+  const add = useAddToCalendar(booking?.id);
+  if (!event) return null;
+
+  const { remove, opensCalendar, hasNewTime } = event;
+  const isOff = booking.status === 'cancelled';
+  const offer = (name, action) => (
+    <Button
+      kind="text"
+      title={t(`device.calendar.${name}`)}
+      busy={action.busy}
+      onPress={() => action.run()}
+    />
+  );
+  return (
+    <Column gap={0} style={[styles.frame, !strip && styles.rounded]}>
+      <Note
+        strip
+        tone="warn"
+        icon="calendar"
+        text={t(`device.calendar.${isOff ? 'cancelled' : 'moved'}`, {
+          time: format.dayTime(event.at),
+        })}
+        style={styles.words}
+      />
+      <Row wrap gap={0} style={styles.actions}>
+        {!isOff && !hasNewTime && offer('addNew', add)}
+        {(opensCalendar || isOff) && offer(opensCalendar ? 'open' : 'cancellation', remove)}
+        <Button kind="text" title={t('device.calendar.done')} onPress={event.forget} />
+      </Row>
+      <ErrorNote error={add.error ?? remove.error} />
+    </Column>
+  );
+}
+
+const build = (palette) => ({
+  frame: { backgroundColor: palette.amberTint, overflow: 'hidden' },
+  rounded: { borderRadius: radius.control },
+  words: { paddingTop: 12, paddingBottom: 0, backgroundColor: palette.clear },
+  // Under the words, past their icon.
+  actions: { columnGap: 20, paddingLeft: size.gutter + 24, paddingRight: size.gutter },
+});
