@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { EVENTS } from '#shared/events.js';
 import { PAGE_SIZE } from '#shared/limits.js';
 import { threadStanding } from '#shared/threadStanding.js';
+import { DAY } from '#shared/time.js';
 import Child from '../Models/Child.js';
 import {
   acceptedThread,
@@ -116,6 +117,14 @@ test('a move takes one time and frees another, and a time that stays taken is to
       ['proposal_freed', after],
     ],
   );
+});
+
+test('a thread that has been quiet for weeks hears that its time was taken', async () => {
+  const slotAt = slotIn(server, 29);
+  const made = await acceptedThread(server, { proposedSlots: [slotAt] });
+  await server.travel({ by: 28 * DAY });
+  await bookedCall(server, { sharer: made.sharer, slotAt });
+  await stands(made, 'choosing asker taken');
 });
 
 const UNVERIFIED = {

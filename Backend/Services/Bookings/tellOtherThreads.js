@@ -1,5 +1,6 @@
-import { isFree, slotsOverlap } from '#shared/slots.js';
+import { SLOT_MAX_AHEAD } from '#shared/limits.js';
 import { counterpartIn } from '#shared/requestLifecycle.js';
+import { isFree, slotsOverlap } from '#shared/slots.js';
 import Request from '../../Models/Request.js';
 import { notify } from '../Notices/notify.js';
 import { appendCard } from '../Threads/appendMessage.js';
@@ -12,7 +13,8 @@ const otherThreadsOf = async ({ participants, requestId }, now) =>
     await Request.find({
       _id: { $ne: requestId },
       participants: { $in: participants },
-      status: { $in: ['open', 'accepted'] },
+      // A thread that has been quiet for longer has no time on offer, and a sharer has years of them.
+      'summary.activeAt': { $not: { $lt: now - SLOT_MAX_AHEAD } },
       closesAt: { $not: { $lte: now } },
     }),
   );

@@ -83,7 +83,9 @@ export default function CandidateRow({ proposal, chat }) {
       ? format.japanNote(slotAt)
       : `${format.weekdayLong(slotAt)} · ${format.japanNote(slotAt) ?? format.timeRange(slotAt)}`;
     if (state === 'ended') return { plain: [when] };
-    const warns = state === 'open' ? [books && notes.hint(slotAt), notes.elsewhere(slotAt)] : [];
+    // A time past her limits needs no hint where the sharer proposed it herself.
+    const hint = books && thread.role === 'sharer' && notes.hint(slotAt);
+    const warns = state === 'open' ? [hint, notes.elsewhere(slotAt)] : [];
     return { plain: [when, notes.theirClock(slotAt)], warns };
   }
 

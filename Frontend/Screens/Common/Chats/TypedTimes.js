@@ -4,7 +4,7 @@ import { useFormat } from '../../../Src/Hooks/useFormat';
 import { radius, size, useStyles } from '../../../Src/Theme';
 import SlotRemarks from './SlotRemarks';
 
-function TimeChip({ slotAt, problem, chat }) {
+function TimeChip({ slotAt, problem, hinted, chat }) {
   const { t } = useTranslation();
   const styles = useStyles(build);
   const format = useFormat();
@@ -16,7 +16,7 @@ function TimeChip({ slotAt, problem, chat }) {
     ? { plain: [refusal] }
     : {
         plain: [format.japanNote(slotAt), notes.theirClock(slotAt)],
-        warns: [notes.hint(slotAt), notes.elsewhere(slotAt)],
+        warns: [hinted && notes.hint(slotAt), notes.elsewhere(slotAt)],
       };
   return (
     <Tap
@@ -38,6 +38,8 @@ export default function TypedTimes({ slots, mine, chat }) {
   const { t } = useTranslation();
   const styles = useStyles(build);
   if (slots.every(({ slotAt }) => slotAt in chat.marks)) return null;
+  // An asker needs no hint about a time that the sharer has offered.
+  const hinted = mine || chat.thread.role === 'sharer';
   const title = t('chats.typed.title');
   return (
     <Column gap={6} role="group" aria-label={title} style={[styles.frame, mine && styles.own]}>
@@ -46,7 +48,7 @@ export default function TypedTimes({ slots, mine, chat }) {
       </AppText>
       <Row wrap gap={6} style={[styles.chips, mine && styles.ownChips]}>
         {slots.map((slot) => (
-          <TimeChip key={slot.slotAt} {...slot} chat={chat} />
+          <TimeChip key={slot.slotAt} {...slot} hinted={hinted} chat={chat} />
         ))}
         <Button
           kind="text"
