@@ -1,4 +1,4 @@
-// `npm test` runs every step, `npm run test:quick` the quick ones, and `npm test -- NAME...` those named.
+// `npm test` runs the suite, `npm run test:quick` the quick ones, and `npm test -- NAME...` those named.
 import { StartupError } from '../Backend/utils/startup/StartupError.js';
 import { runToEnd } from './lib/entryPoint.js';
 import { installMissingLibraries } from './lib/install.js';
@@ -10,7 +10,7 @@ const SKIP_REASON = /^\s*﹣ .*$/gm;
 const secondsSince = (start) => `${((performance.now() - start) / 1000).toFixed(1)} s`;
 
 function chooseSteps(args) {
-  if (args.length === 0) return testSteps;
+  if (args.length === 0) return testSteps.filter((step) => !step.onRequest);
   if (args.join() === '--quick') return testSteps.filter((step) => step.quick);
   const names = testSteps.map((step) => step.name);
   const unknown = args.find((name) => !names.includes(name));

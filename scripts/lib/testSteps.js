@@ -22,7 +22,16 @@ function nodeTests(folder) {
 // Hermes ships no compiler for Linux on Arm. Elsewhere, compiling finds syntax that phones refuse.
 const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
 
-/** Longest first, so that the cores finish together. A step marked `alone` runs after the rest. */
+// Node 20 keeps its WebSocket client behind a flag.
+const BROWSER_FLAGS = [
+  '--test-reporter=spec',
+  ...(globalThis.WebSocket ? [] : ['--experimental-websocket']),
+];
+
+/**
+ * Longest first, so that the cores finish together. A step marked `alone` runs after the rest, and
+ * one marked `onRequest` only when it is named.
+ */
 export const testSteps = [
   { name: 'web', run: () => runCommand([process.execPath, 'scripts/buildWeb.js']) },
   { name: 'backend', quick: true, needs: 'mongod', run: () => nodeTests('Backend/tests') },
@@ -50,5 +59,12 @@ export const testSteps = [
     alone: true,
     needs: 'browser',
     run: () => runCommand(toolCommand('@playwright/test', 'test'), { stdio: 'inherit' }),
+  },
+  {
+    name: 'browsers',
+    alone: true,
+    onRequest: true,
+    needs: 'mongod',
+    run: () => runCommand([process.execPath, ...BROWSER_FLAGS, 'e2e/otherBrowsers/journey.js']),
   },
 ];
