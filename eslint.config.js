@@ -23,7 +23,7 @@ const serviceRows = [
   ['Notices', 'Operator'],
   ['Listing', 'Threads'],
   ['Bookings', 'Payouts'],
-  ['Requests', 'Calls', 'Reviews', 'Search'],
+  ['Requests', 'Calls', 'Reviews', 'Search', 'Reminders'],
   ['Chat', 'Safety', 'Sharers'],
   ['Children'],
 ];

@@ -28,9 +28,17 @@ export default defineModel(
     endedAt: { type: Date, default: null },
     // `bookingDeadline`, stored for the sweep; null once the booking has ended.
     deadlineAt: Date,
+    // See Shared/reminders.js.
+    remindAt: Date,
+    timeSetAt: Date,
+    reminded: [String],
     reviewed: { type: Boolean, default: false },
     reviewedAt: Date,
     createdAt: required(Date),
   },
-  [[{ participants: 1, status: 1, startAt: 1, _id: 1 }], [{ deadlineAt: 1 }]],
+  [
+    [{ participants: 1, status: 1, startAt: 1, _id: 1 }],
+    [{ deadlineAt: 1 }],
+    [{ remindAt: 1 }, { sparse: true }],
+  ],
 );

@@ -34,6 +34,9 @@ export default defineModel(
     withdrawnSeqs: [Number],
     declinedSeqs: [Number],
     readSeq: { asker: { type: Number, default: 0 }, sharer: { type: Number, default: 0 } },
+    // See Shared/reminders.js.
+    remindAt: Date,
+    wait: Object,
     // A thread has one of these two: see Services/Threads/threadSummaries.js.
     activeUntil: Date,
     summary: new Schema(
@@ -46,6 +49,7 @@ export default defineModel(
     [{ participants: 1, status: 1, createdAt: 1, _id: 1 }],
     [{ expiresAt: 1 }, { partialFilterExpression: { status: 'open' } }],
     [{ activeUntil: 1 }, { sparse: true }],
+    [{ remindAt: 1 }, { sparse: true }],
     [{ participants: 1, 'summary.activeAt': 1, _id: 1 }],
     [{ 'summary.unread.userId': 1 }, { sparse: true }],
   ],

@@ -2,6 +2,7 @@ import { dateDeclines } from './dateDeclines.js';
 import { dropSignals } from './dropSignals.js';
 import { freezeBlockers } from './freezeBlockers.js';
 import { keepEvidence } from './keepEvidence.js';
+import { planReminders } from './planReminders.js';
 import { reshapeCalls } from './reshapeCalls.js';
 import { weighRepeatReviews } from './weighRepeatReviews.js';
 
@@ -12,4 +13,5 @@ export default [
   freezeBlockers,
   keepEvidence,
   dateDeclines,
+  planReminders,
 ];

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { bookingDeadline, holdsTime } from '#shared/bookingLifecycle.js';
 import { Refusal, refuseIf } from '#shared/errors.js';
 import { arrangingProblem, proposalState } from '#shared/proposalLifecycle.js';
+import { unreminded } from '#shared/reminders.js';
 import Booking from '../../Models/Booking.js';
 import ChatMessage from '../../Models/ChatMessage.js';
 import Request from '../../Models/Request.js';
@@ -13,7 +14,7 @@ import { publishBooking, tellOfBooking } from './publishBooking.js';
 import { tellOtherThreads } from './tellOtherThreads.js';
 
 function bookOrMove(thread, startAt, now) {
-  const time = { startAt, deadlineAt: bookingDeadline({ startAt }) };
+  const time = { startAt, deadlineAt: bookingDeadline({ startAt }), ...unreminded(startAt, now) };
   if (holdsTime(thread.booking)) return Booking.change({ _id: thread.booking.id }, time);
   const { askerId, sharerId, participants, childId, schoolId, topics, price } = thread;
   return Booking.add({

@@ -2,6 +2,7 @@
 // needs no second write. Once it has been quiet for a day the sweep stores both as its `summary`,
 // so that listing years of threads costs no more than a page. A writer first renews `activeUntil`,
 // which drops the summary and keeps the sweep away.
+import { isUnderWay } from '#shared/requestLifecycle.js';
 import { DAY, HOUR, toMs } from '#shared/time.js';
 import ChatMessage from '../../Models/ChatMessage.js';
 import Request from '../../Models/Request.js';
@@ -65,13 +66,17 @@ export const threadSummary = {
   model: Request,
   perSweep: 50,
   due: (now) => ({ activeUntil: { $lt: now } }),
-  async act(_context, { id, participants }) {
+  async act(context, request) {
+    const { id, participants } = request;
+    const now = context.clock.now();
     const summary = { unread: [] };
     for (const userId of participants) {
       const [read] = await Request.aggregate([{ $match: { _id: id } }, ...readActivity(userId)]);
       Object.assign(summary, { activeAt: read.activeAt, lastId: read.lastId });
       if (read.unread > 0) summary.unread.push({ userId, count: read.unread });
     }
-    await Request.updateOne({ _id: id }, { summary, $unset: { activeUntil: 1 } });
+    // It may be waiting on someone: see Services/Reminders.
+    const reminder = isUnderWay(request, now) && { $min: { remindAt: new Date(now) } };
+    await Request.updateOne({ _id: id }, { summary, ...reminder, $unset: { activeUntil: 1 } });
   },
 };

@@ -11,6 +11,7 @@ export default {
     title: 'No notices yet',
     text: 'News of your requests, bookings and schools is kept here.',
   },
+  replyBy: 'Reply by {{time}}',
   person: '{{name}}',
   kinds: {
     message: '{{name}} sent you a message',
@@ -23,6 +24,10 @@ export default {
     booking_confirmed: 'Your call with {{name}} is booked',
     booking_moved: 'Your call with {{name}} has a new time',
     booking_cancelled: 'Your call with {{name}} was cancelled',
+    call_coming: 'Your call with {{name}} is coming up',
+    call_open: 'It is time for your call with {{name}}',
+    request_expiring: 'The request from {{name}} expires soon',
+    reply_awaited: 'It is your turn to arrange the call with {{name}}',
     call_started: '{{name}} has started the call',
     sharer_joined: 'A sharer joined at a school you saved',
     child_approved: 'Your proof of enrollment was approved',

@@ -9,6 +9,7 @@ export default {
     title: 'お知らせはまだありません',
     text: 'リクエストや予約、保存した学校のお知らせがここに届きます。',
   },
+  replyBy: '返答期限 {{time}}',
   person: '{{name}}さん',
   kinds: {
     message: '{{name}}からメッセージが届きました',
@@ -21,6 +22,10 @@ export default {
     booking_confirmed: '{{name}}との通話が決まりました',
     booking_moved: '{{name}}との通話の日時が変わりました',
     booking_cancelled: '{{name}}との通話がキャンセルされました',
+    call_coming: '{{name}}との通話が近づいています',
+    call_open: 'まもなく{{name}}との通話の時間です',
+    request_expiring: '{{name}}からのリクエストの返答期限が近づいています',
+    reply_awaited: '{{name}}との日程調整は、あなたのお返事待ちです',
     call_started: '{{name}}が通話を始めました',
     sharer_joined: '保存した学校に先輩保護者が加わりました',
     child_approved: '在籍確認が完了しました',

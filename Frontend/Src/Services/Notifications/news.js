@@ -38,6 +38,9 @@ const isOvertaken = ({ kind, data }) =>
   Boolean(data.startAt) &&
   serverNow() > bookingDeadline(data);
 
+/** A phone has set its own reminder for that moment. */
+const isAlreadyTold = ({ kind }) => kind === 'call_open' && Boolean(systemNotifications.schedule);
+
 function notificationOf(notice) {
   const { title, detail } = noticeWords(notice, i18n.t, createFormat(i18n.t, i18n.language));
   // A thread's next message takes the place of its last.
@@ -66,7 +69,7 @@ export const newsTellerOf = perAccount((account) =>
     const ids = [...new Set([...unread.map(({ id }) => id), ...told])];
     await storage.write(TOLD, ids.slice(0, unread.length + TOLD_BEYOND_UNREAD));
     if (inFront || (await systemNotifications.permission()) !== 'granted') return;
-    for (const notice of untold) {
+    for (const notice of untold.filter((one) => !isAlreadyTold(one))) {
       const { user, account: open } = session.getSnapshot();
       if (open === account && wantsNotice(user.notifications, notice.kind) && !isOvertaken(notice))
         await systemNotifications.raise(notificationOf(notice));

@@ -1,0 +1,48 @@
+// A booking or a thread stores in `remindAt` when to look at it next. A booking gets one with its
+// time. A thread gets one with its summary, at most a day after its last message, so that sending
+// a text writes nothing for it.
+import { callReminders, threadReminders } from '#shared/reminders.js';
+import { counterpartIn } from '#shared/requestLifecycle.js';
+import Booking from '../../Models/Booking.js';
+import Request from '../../Models/Request.js';
+import User from '../../Models/User.js';
+import { withStanding } from '../Bookings/offers.js';
+import { notify } from '../Notices/notify.js';
+
+async function offsetsOf({ participants }) {
+  const people = await User.mapByIds(participants, 'utcOffset');
+  return Object.fromEntries([...people].map(([id, { utcOffset }]) => [id, utcOffset]));
+}
+
+/** A deadline job. `read(record, now)` gives what `rule` judges, and `dataOf` a notice's data. */
+const reminderJob = ({ model, read = (record) => record, rule, dataOf }) => ({
+  model,
+  perSweep: 50,
+  due: (now) => ({ remindAt: { $lte: now } }),
+  async act(context, record) {
+    const now = context.clock.now();
+    const { due, remindAt, ...kept } = rule(await read(record, now), await offsetsOf(record), now);
+    const next = remindAt ? { remindAt } : { $unset: { remindAt: 1 } };
+    await model.updateOne({ _id: record.id }, { ...kept, ...next });
+    for (const { kind, userId } of due) {
+      const aboutId = counterpartIn(record, userId);
+      await notify(context, userId, { kind, data: dataOf(record), aboutId });
+    }
+  },
+});
+
+export const callReminder = reminderJob({
+  model: Booking,
+  rule: callReminders,
+  dataOf: ({ id, requestId, startAt }) => ({ bookingId: id, requestId, startAt }),
+});
+
+export const threadReminder = reminderJob({
+  model: Request,
+  read: async (request, now) => (await withStanding([request], now))[0],
+  rule: threadReminders,
+  dataOf: ({ id, status, expiresAt }) => ({
+    requestId: id,
+    ...(status === 'open' && { expiresAt }),
+  }),
+});
