@@ -6,7 +6,7 @@ import { TOPICS } from '@advice/shared/topics.js';
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import { STACK, TABS } from '../Navigation/screens';
 import { NOTICE_ICONS } from '../Screens/Common/Notices/noticeIcons';
-import { sentences } from '../Src/Locales';
+import { i18n, sentences } from '../Src/Locales';
 import { tones } from '../Src/Theme';
 
 const PLURAL = /_(one|other)$/;
@@ -53,6 +53,17 @@ test('every refusal, field problem and topic has its words', () => {
   ];
   const english = keysOf('en');
   expect(needed.filter((key) => !english.includes(key))).toEqual([]);
+});
+
+test('no sentence calls a deleted account 退会したユーザーさん', () => {
+  const t = i18n.getFixedT('ja');
+  const name = t('common.deletedUser');
+  const said = keysOf('ja').map((key) => t(key, { name, nickname: name, sharer: name }));
+  expect(said.filter((sentence) => sentence.includes(`${name}さん`))).toEqual([]);
+  expect(t('safety.block.dialog', { returnObjects: true, name }).title).toMatch(
+    /^退会したユーザーを/,
+  );
+  expect(t('bookings.chatWith', { name: 'さくら' })).toBe('さくらさんとのチャット');
 });
 
 test('every type of card has its words, and no others have', () => {

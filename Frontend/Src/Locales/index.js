@@ -13,16 +13,29 @@ function wantedLanguage() {
   return wanted.find((language) => language in sentences) ?? 'en';
 }
 
+const FORMER_MEMBER = ja.common.deletedUser;
+
+/** Japanese sentences put さん after a name, and what stands in for a deleted account is no name. */
+const withoutHonorific = {
+  type: 'postProcessor',
+  name: 'withoutHonorific',
+  process: (sentence) => sentence.replaceAll(`${FORMER_MEMBER}さん`, FORMER_MEMBER),
+};
+
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
-  lng: wantedLanguage(),
-  fallbackLng: 'en',
-  resources: { en: { translation: sentences.en }, ja: { translation: sentences.ja } },
-  initAsync: false,
-  // React escapes what it draws.
-  interpolation: { escapeValue: false },
-});
+i18n
+  .use(initReactI18next)
+  .use(withoutHonorific)
+  .init({
+    lng: wantedLanguage(),
+    fallbackLng: 'en',
+    resources: { en: { translation: sentences.en }, ja: { translation: sentences.ja } },
+    postProcess: withoutHonorific.name,
+    initAsync: false,
+    // React escapes what it draws.
+    interpolation: { escapeValue: false },
+  });
 
 preferences.subscribe(() => {
   if (i18n.language !== wantedLanguage()) i18n.changeLanguage(wantedLanguage());
