@@ -122,6 +122,10 @@ export function serveSockets(io, context) {
   const recheckAll = () => recheck([...io.sockets.sockets.keys()]);
   onInvalidation('account', ({ userId }) => recheck(socketsOf(userId)));
   onInvalidation('reset', recheckAll);
+  // From a command, which holds no sockets. An app catches up when it reconnects.
+  onInvalidation('missedEvents', ({ userIds }) =>
+    userIds.flatMap(socketsOf).forEach((id) => io.sockets.sockets.get(id).conn.close()),
+  );
   // Catches tokens that expire on a socket which only listens.
   const timer = setInterval(recheckAll, 10 * MINUTE);
   return () => clearInterval(timer);

@@ -32,6 +32,8 @@ const beforeCutoff = (booking, now) =>
 const inCallWindow = (booking, now) =>
   talkOpensAt(booking) <= now && now <= bookingDeadline(booking) ? null : 'outside_call_window';
 
+const afterStart = (booking, now) => (now >= toMs(booking.startAt) ? null : 'call_not_started');
+
 /** Each action: who takes it, the statuses that it leads from and to, and its condition. */
 export const BOOKING_TRANSITIONS = {
   move: { by: 'parent', from: HOLDING_STATUSES, to: 'scheduled', problem: beforeCutoff },
@@ -42,7 +44,12 @@ export const BOOKING_TRANSITIONS = {
   // Blocking, suspension and deletion cancel whatever the time.
   sever: { by: 'server', from: HOLDING_STATUSES, to: 'cancelled' },
   annul: { by: 'operator', from: [...HOLDING_STATUSES, 'no_show'], to: 'cancelled' },
-  award: { by: 'operator', from: [...HOLDING_STATUSES, 'no_show', 'cancelled'], to: 'completed' },
+  award: {
+    by: 'operator',
+    from: [...HOLDING_STATUSES, 'no_show', 'cancelled'],
+    to: 'completed',
+    problem: afterStart,
+  },
 };
 
 /** Why the action cannot be taken now, or null. */

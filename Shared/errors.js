@@ -20,6 +20,7 @@ export const ERRORS = {
 
   request_limit: [409, 'An asker may have at most 5 open requests.'],
   request_exists: [409, 'A request to this sharer is already under way.'],
+  request_too_soon: [409, 'This sharer cannot be asked again yet; see details.askAgainAt.'],
   request_to_self: [409, 'Nobody can send a request to themselves.'],
   request_not_open: [409, 'This request is no longer open.'],
   sharer_unavailable: [409, 'This sharer is not taking requests.'],
@@ -30,6 +31,7 @@ export const ERRORS = {
   already_talked: [409, 'Another call needs a new request.'],
   too_late_to_change: [409, 'A booking can be moved or cancelled until 1 hour before it starts.'],
   booking_ended: [409, 'This booking has ended.'],
+  call_not_started: [409, 'A call cannot be awarded before its start.'],
   outside_call_window: [409, 'The call cannot be started now.'],
   not_in_call: [409, 'This device is not in the call.'],
   search_expired: [409, 'This cursor is too old. Start from the first page.'],
@@ -38,6 +40,7 @@ export const ERRORS = {
   changed_since_shown: [409, 'The record changed after it was shown.'],
   already_sent: [409, 'This clientId was first sent with other content, which stands.'],
   child_archived: [409, 'This child has moved past grade 3.'],
+  report_full: [409, 'Nothing more can be added to the open report.'],
   too_many_records: [409, 'No more of these can be added.'],
 
   too_large: [413, 'The request is too large.'],

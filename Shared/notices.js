@@ -8,6 +8,7 @@ export const GRAVITIES = ['chat', 'news', 'task', 'setback', 'newTime', 'cancell
 const THREAD = { screen: 'Thread', params: ['requestId'] };
 const BOOKING = { screen: 'BookingDetail', params: ['bookingId'] };
 const CHILDREN = { screen: 'Children', params: [] };
+const REPORTS = { screen: 'OwnReports', params: [] };
 const SCHOOL = { tab: 'Search', params: ['schoolId'] };
 
 /**
@@ -39,6 +40,9 @@ export const NOTICE_KINDS = {
   child_approved: { setting: null, gravity: 'news', opens: CHILDREN },
   child_rejected: { setting: null, gravity: 'setback', opens: CHILDREN },
   proof_requested: { setting: null, gravity: 'task', opens: CHILDREN },
+
+  // reportId, settlement
+  report_resolved: { setting: null, gravity: 'news', opens: REPORTS },
 };
 
 export const wantsNotice = (settings, kind) => settings?.[NOTICE_KINDS[kind].setting] !== false;

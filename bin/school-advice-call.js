@@ -9,6 +9,8 @@ const USAGE = `Usage:
   school-advice-call operator grant EMAIL             Make an account an operator
   school-advice-call operator reset-password EMAIL    Give an account a new password
   school-advice-call operator contact USER_ID         Print an account's e-mail address
+  school-advice-call operator reports                 Print the reports that no operator may act on
+  school-advice-call operator resolve ID ACTION       Act on one of them
   school-advice-call operator backup FOLDER           Copy the private database
 
 Settings come from the environment or .env: PORT, HOST, DATA_DIR and those in docs/production.md.`;

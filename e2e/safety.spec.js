@@ -103,6 +103,11 @@ test('a report quotes a message, and the operator suspends and restores', async 
   await answer(desk, 'Suspend Salesperson?', 'Suspend');
   await expect(card).toContainText('Account suspended · Test operator');
 
+  await page.getByRole('button', { name: 'Your report has been dealt with' }).click();
+  const own = page.getByRole('article', { name: 'Report about Salesperson' });
+  await expect(own).toContainText('Dealt with');
+  await expect(own).not.toContainText(/suspend/i);
+
   await theirs.getByLabel('Password', { exact: true }).fill(sharer.password);
   await theirs.getByRole('button', { name: /^Sign in/ }).click();
   await expect(theirs.getByText(/This account is suspended/)).toBeVisible();
@@ -128,10 +133,11 @@ test('a report names its booking, and the operator awards the honorarium', async
   await page.getByLabel('What happened?').fill('I waited and nobody came.');
   await button(page, 'Send report').click();
   await expect(page.getByText('Report sent')).toBeVisible();
-  await succeeds(reportPerson(sharer, asker, { bookingId: booking.id }));
+  await succeeds(reportPerson(asker, sharer, { bookingId: booking.id }));
+  await server.travel(booking.startAt);
 
   const desk = await openApp(await createOperator(server), { path: '/app/operator/reports' });
-  const cards = desk.getByRole('article', { name: 'Report about Absent' });
+  const cards = desk.getByRole('article', { name: /^Report about (Absent|Test sharer)/ });
   await button(cards.filter({ hasText: 'nobody came' }), 'Award honorarium').click();
   await answer(desk, 'Award ¥3,000 to Test sharer?', 'Award');
   await expect(cards.filter({ hasText: 'Completed' })).toHaveCount(2);

@@ -10,6 +10,7 @@ import { startPrivateDatabase } from '../Embedded/privateDatabase.js';
 import { FORMAT_VERSION } from '../Migrations/migrate.js';
 import Arrival from '../Models/Arrival.js';
 import Format from '../Models/Format.js';
+import User from '../Models/User.js';
 import { connectDatabase } from '../utils/database/database.js';
 import { connect, restClient, succeeds } from './support/clients.js';
 import { assertRulesHold } from './support/invariants.js';
@@ -94,6 +95,25 @@ test('its sharers are found, and its proofs open', async () => {
   const [child] = await listed(operator, '/operator/children');
   const proof = await succeeds(operator.get(`/children/${child.id}/proof`));
   assert.equal((await sharp(proof).metadata()).width, 300);
+});
+
+test('its block holds from the upgrade on, and its report outlives its target', async () => {
+  const [{ blockedId }] = fixture.collections.blocks;
+  const { email } = fixture.collections.users.find(({ _id }) => _id === blockedId);
+  const blocked = await signIn(email.split('@')[0]);
+  const { nickname } = await succeeds(asker.get('/me'));
+  await succeeds(asker.patch('/me', { nickname: 'Renamed' }));
+  assert.equal((await listed(blocked, '/threads'))[0].counterpart.nickname, nickname);
+
+  await succeeds(blocked.delete('/me'));
+  const [{ target, quotes }] = await listed(operator, '/operator/reports');
+  assert.deepEqual(
+    [target.nickname, quotes[0].body],
+    ['Sample blocked', 'A sample remark to report'],
+  );
+  assert.equal((await listed(asker, '/reports'))[0].status, 'open');
+  await signIn(email.split('@')[0]);
+  assert.equal(await User.countDocuments({ firstId: blockedId }), 1);
 });
 
 test('what was under way goes on: a chat, a proposal, and every deadline', async () => {

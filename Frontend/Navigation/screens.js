@@ -15,6 +15,7 @@ import DeleteAccount from '../Screens/Common/Profile/DeleteAccount';
 import DeviceLog from '../Screens/Common/Profile/DeviceLog';
 import NotificationSettings from '../Screens/Common/Profile/NotificationSettings';
 import Profile from '../Screens/Common/Profile/Profile';
+import OwnReports from '../Screens/Common/Safety/OwnReports';
 import Report from '../Screens/Common/Safety/Report';
 import Payouts from '../Screens/Operator/Payouts/Payouts';
 import Reports from '../Screens/Operator/Reports/Reports';
@@ -90,6 +91,7 @@ export const STACK = {
   },
   ChangePassword: { getComponent: () => ChangePassword, path: 'profile/password', tab: 'Profile' },
   BlockedPeople: { getComponent: () => BlockedPeople, path: 'profile/blocked', tab: 'Profile' },
+  OwnReports: { getComponent: () => OwnReports, path: 'profile/reports', tab: 'Profile' },
   DeleteAccount: { getComponent: () => DeleteAccount, path: 'profile/delete', tab: 'Profile' },
   DeviceLog: { getComponent: () => DeviceLog, path: 'profile/log', tab: 'Profile' },
   Report: { getComponent: () => Report, path: 'report' },

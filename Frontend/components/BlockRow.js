@@ -6,19 +6,21 @@ import { ListRow } from './rows';
 import { toast } from './Toast';
 
 /** `change(true)` blocks and `change(false)` unblocks, once the effects have been confirmed. */
-export function useBlockQuestion({ id, nickname: name }, onChanged) {
+export function useBlockQuestion({ id, nickname }, onChanged) {
   const { t } = useTranslation();
+  const name = nickname ?? t('common.deletedUser');
   const { run, busy, error } = useSetBlocked(id);
   async function change(blocked) {
     const words = blocked ? 'safety.block' : 'safety.unblock';
     const question = t(`${words}.dialog`, { returnObjects: true, name });
+    if (blocked && !nickname) question.message = t('safety.block.formerMember');
     if (!(await confirm({ ...question, danger: blocked }))) return;
     run(blocked, () => {
       toast(t(`${words}.done`, { name }));
       onChanged?.(blocked);
     });
   }
-  return { change, busy, error };
+  return { name, change, busy, error };
 }
 
 /** Block, or Unblock for someone who already is. */

@@ -50,12 +50,8 @@ export default function SafetyMenu({ person, requestId, bookingId }) {
             detail={t('safety.report.detail')}
             onPress={report}
           />
-          {person.nickname ? (
-            <>
-              <Rule />
-              <BlockRow person={person} onChanged={changed} />
-            </>
-          ) : null}
+          <Rule />
+          <BlockRow person={person} onChanged={changed} />
         </Column>
       </Sheet>
     </>

@@ -65,6 +65,7 @@ export function stopsOf(demo) {
       Notices: { path: 'notices', shows: SAMPLE },
       DeviceLog: { path: 'profile/log', shows: 'settings.log.about', local: true },
       Report: { path: 'report', shows: SAMPLE },
+      OwnReports: { path: 'profile/reports', shows: 'safety.own.empty.title' },
       BlockedPeople: { path: 'profile/blocked', shows: 'settings.blocked.empty.title' },
     },
     operator: {

@@ -15,10 +15,15 @@ import {
   grantOperator,
   resetPassword,
 } from '../../Backend/Services/Accounts/operatorCommands.js';
+import {
+  describeUnattendedReports,
+  resolveByCommand,
+} from '../../Backend/Services/Safety/reportCommands.js';
 import { checkSettings, environmentSettings } from '../../Backend/utils/startup/configuration.js';
 import { connectDatabase, disconnectDatabase } from '../../Backend/utils/database/database.js';
 import { requireUsableDatabase } from '../../Backend/utils/database/externalDatabase.js';
 import { StartupError } from '../../Backend/utils/startup/StartupError.js';
+import { systemClock } from '../../Backend/utils/time/clock.js';
 import { OPERATOR_COMMAND } from './launcher.js';
 
 /** Lends `work` the database's address: the running server's, or one started for the moment. */
@@ -71,6 +76,11 @@ const commands = {
 
   contact: (config, userId) => onAccounts(config, () => addressOf(userId)),
 
+  reports: (config) => onAccounts(config, () => describeUnattendedReports(systemClock)),
+
+  resolve: (config, reportId, action) =>
+    onAccounts(config, () => resolveByCommand(systemClock, reportId, action)),
+
   async backup(config, folder) {
     if (config.mongoUri) throw new StartupError('With MONGO_URI, back up with mongodump instead.');
     // npm runs scripts in the project's root, and INIT_CWD is where the person typed the command.
@@ -80,11 +90,13 @@ const commands = {
   },
 };
 
-export async function runOperatorCommand([name, argument, ...extra]) {
-  if (!Object.hasOwn(commands, name) || !argument || extra.length > 0) {
+export async function runOperatorCommand([name, ...args]) {
+  const command = Object.hasOwn(commands, name) && commands[name];
+  // Each command takes the settings, and then its own arguments.
+  if (!command || args.length !== command.length - 1 || args.includes('')) {
     throw new StartupError(
-      `Usage: ${OPERATOR_COMMAND} grant EMAIL | reset-password EMAIL | contact USER_ID | backup FOLDER`,
+      `Usage: ${OPERATOR_COMMAND} grant EMAIL | reset-password EMAIL | contact USER_ID | reports | resolve REPORT_ID ACTION | backup FOLDER`,
     );
   }
-  console.log(await commands[name](checkSettings(environmentSettings()), argument));
+  console.log(await command(checkSettings(environmentSettings()), ...args));
 }

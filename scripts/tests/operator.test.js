@@ -32,6 +32,10 @@ test('grant, contact and reset-password work on a running server, also through M
   assert.equal(unknown.code, 1);
   assert.match(unknown.output, /^.*nobody@example\.com.*\n$/);
 
+  assert.match(await assertSucceeds(operator(settings, 'reports')), /^Every open report has/);
+  assert.match((await operator(settings, 'resolve', user.id)).output, /^Usage:/);
+  assert.match((await operator(settings, 'resolve', user.id, 'dismiss')).output, /no such record/);
+
   const external = { MONGO_URI: await runningDatabaseUri(settings.DATA_DIR) };
   const wrongPassword = { MONGO_URI: external.MONGO_URI.replace('@', 'x@') };
   assert.deepEqual(await operator(wrongPassword, 'grant', EMAIL), {

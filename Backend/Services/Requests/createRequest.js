@@ -15,6 +15,7 @@ import { activeFrom } from '../Threads/threadSummaries.js';
 import { notify } from '../Notices/notify.js';
 import { requestChanged } from '../Listing/sharerChanged.js';
 import { visibleSharer } from '../Listing/visibleSharer.js';
+import { readAskAgainAt } from './requestPace.js';
 
 /** The asker's open requests, and their accepted ones to this sharer, `asThreads`. */
 export async function threadsLimitingRequest(askerId, sharerId) {
@@ -48,6 +49,8 @@ export const createRequest = (context, actor, input) =>
     }
     const { profile } = await visibleSharer(actor, sharerId, childId);
     refuseIf(...newRequestProblem(await threadsLimitingRequest(actor.id, sharerId), sharerId, now));
+    const askAgainAt = await readAskAgainAt(actor.id, sharerId, now);
+    if (askAgainAt) throw new Refusal('request_too_soon', { askAgainAt });
     for (const slotAt of slots) await requireFreeSlot(pair, slotAt, now);
 
     // After the checks, so that refusals hold nobody up. A change since the first read still conflicts.

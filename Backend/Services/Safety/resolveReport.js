@@ -11,6 +11,7 @@ import { lockPeople } from '../Accounts/people.js';
 import { changeAccount, NO_SESSIONS } from '../Accounts/sessions.js';
 import { transitionBooking } from '../Bookings/transitionBooking.js';
 import { sharerChanged } from '../Listing/sharerChanged.js';
+import { notify } from '../Notices/notify.js';
 import { recordOperatorAction } from '../Operator/recordOperatorAction.js';
 import { severThreads } from '../Requests/severThreads.js';
 import { reportViews } from './reportViews.js';
@@ -61,7 +62,7 @@ async function readForAction(actor, reportId) {
  * The reporter hears that the report is dealt with, and whenever their booking is settled. Every other
  * action gives the same notice or none, so that it never shows what was done to the target.
  */
-async function answerReporter(context, { id, status }, action) {
+async function answerReporter(context, { id, reporterId, status }, action) {
   const now = context.clock.now();
   const settlement = SETTLEMENTS.includes(action) ? action : null;
   if (status === 'open') {
@@ -71,6 +72,10 @@ async function answerReporter(context, { id, status }, action) {
     );
   } else if (!settlement) return;
   if (settlement) await Report.updateOne({ _id: id }, { settlement });
+  await notify(context, reporterId, {
+    kind: 'report_resolved',
+    data: { reportId: id, settlement },
+  });
 }
 
 /**

@@ -54,8 +54,6 @@ export async function storeReport(context, { clientId = newId(), ...fields }) {
   const news = newsIn(open, filing);
   if (!news) return open;
   // A block must never fail for the report that it files.
-  if (open.revision >= MAX_REPORT_ADDITIONS && !filing.lateBlock) {
-    throw new Refusal('too_many_records', { limit: MAX_REPORT_ADDITIONS });
-  }
+  if (open.revision >= MAX_REPORT_ADDITIONS && !filing.lateBlock) throw new Refusal('report_full');
   return Report.change({ _id: open.id }, news);
 }

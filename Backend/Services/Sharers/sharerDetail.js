@@ -5,6 +5,7 @@ import { bookingsFromToday } from '../Listing/diaries.js';
 import { isListed } from '../Listing/eligibility.js';
 import { visibleSharer } from '../Listing/visibleSharer.js';
 import { readAsker } from '../Search/askers.js';
+import { readAskAgainAt } from '../Requests/requestPace.js';
 import { toListing } from '../Search/listings.js';
 import { toSearch } from '../Search/searchSharers.js';
 import { cardMaker } from '../Search/sharerCard.js';
@@ -20,9 +21,10 @@ const firstWeekOf = (slots) =>
 export async function sharerDetail(context, actor, sharerId, { childId, schoolIds }) {
   const now = context.clock.now();
   const sharer = await visibleSharer(actor, sharerId, childId);
-  const [asker, bookings] = await Promise.all([
+  const [asker, bookings, askAgainAt] = await Promise.all([
     readAsker(actor.id, now),
     bookingsFromToday([sharerId], now),
+    readAskAgainAt(actor.id, sharerId, now),
   ]);
   const { profile, child } = sharer;
   const listing = toListing({ ...sharer, bookings }, now);
@@ -37,6 +39,7 @@ export async function sharerDetail(context, actor, sharerId, { childId, schoolId
     starCounts: [1, 2, 3, 4, 5].map((stars) => profile.starCounts?.[stars] ?? 0),
     freeTimes: firstWeekOf(free),
     usualFreeTimes: firstWeekOf(free.filter(({ usual }) => usual)),
+    askAgainAt,
     listed: Boolean(child) && isListed(sharer),
     requestId: card.contact && card.contact.state !== 'talked' ? card.contact.requestId : null,
   };

@@ -44,6 +44,10 @@ export class ArrangingModel {
     const live = sent.filter((thread) => thread.status === 'open' || this.isWritable(thread));
     if (live.some((thread) => thread.sharer === sharer)) return 'request_exists';
     if (sent.filter(({ status }) => status === 'open').length === 5) return 'request_limit';
+    const lately = (at) => this.now < at + 7 * DAY;
+    const theirs = sent.filter((thread) => thread.sharer === sharer);
+    if (theirs.filter(({ sentAt }) => lately(sentAt)).length >= 3) return 'request_too_soon';
+    if (theirs.some(({ declinedAt }) => lately(declinedAt))) return 'request_too_soon';
     const fresh = { status: 'open', sentAt: this.now, closesAt: Infinity, bookedAt: null };
     this.threads.push({ asker, sharer, proposals: [], ...fresh });
   }
@@ -51,6 +55,7 @@ export class ArrangingModel {
   answer(thread, status) {
     if (thread.status !== 'open') return 'request_not_open';
     thread.status = status;
+    if (status === 'declined') thread.declinedAt = this.now;
   }
 
   threadProblem(thread) {

@@ -188,7 +188,7 @@ function arrangingCalls({ server, asker, unasked, open, booked, completed, live,
 function operatorCalls({ sharer, child, report, dueReport, suspension, payout }) {
   const ofChild = { params: { id: child.id } };
   const { revision } = child;
-  const ofReport = { params: { id: report.id } };
+  const ofReport = { params: { id: report.id }, body: { revision: 0 } };
   const ofBooking = { params: { id: dueReport.id }, body: {} };
   const calls = {
     'get /operator/children': { query: { ...PAGE, verification: 'pending' } },
@@ -200,9 +200,9 @@ function operatorCalls({ sharer, child, report, dueReport, suspension, payout })
       body: { revision: 0, reason: 'A year has passed' },
     },
     'get /operator/reports': { query: { ...PAGE, status: 'open' } },
-    'post /operator/reports/:id/dismiss': { ...ofReport, body: { revision: 0 } },
+    'post /operator/reports/:id/dismiss': ofReport,
     'post /operator/reports/:id/suspend': ofReport,
-    'post /operator/reports/:id/restore': { params: { id: suspension.report.id } },
+    'post /operator/reports/:id/restore': { params: { id: suspension.report.id }, body: {} },
     'post /operator/reports/:id/annul': ofBooking,
     'post /operator/reports/:id/award': ofBooking,
     'get /operator/payouts/months': {},

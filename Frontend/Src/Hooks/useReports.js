@@ -1,12 +1,17 @@
 import { queryKeys } from '../Services/queryKeys';
-import { fetchReports, resolveReport, sendReport } from '../Services/safety';
+import { fetchOwnReports, fetchReports, resolveReport, sendReport } from '../Services/safety';
 import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
 const REPORTS = queryKeys.operator('reports');
 
 export const useSendReport = (targetUserId) =>
-  useAction((values, { clientId }) => sendReport({ ...values, targetUserId, clientId }));
+  useAction((values, { clientId }) => sendReport({ ...values, targetUserId, clientId }), {
+    refreshes: 'ownReport',
+  });
+
+export const useOwnReports = () =>
+  usePagedQuery({ queryKey: queryKeys.ownReports(), fetchPage: fetchOwnReports, staleTime: 0 });
 
 /** status: one of REPORT_STATUSES. */
 export const useReports = (status) =>
@@ -26,7 +31,7 @@ function updated(report, changed) {
   };
 }
 
-/** `run({ action, startAt })`, with the booking's time as shown if the action is on the booking. */
+/** `run({ action, revision, startAt })`, as shown. The time is for an action on the booking. */
 export function useResolveReport(id) {
   const show = (changed) => (list) =>
     list && {
@@ -36,8 +41,8 @@ export function useResolveReport(id) {
         items: page.items.map((report) => updated(report, changed)),
       })),
     };
-  async function resolve({ action, startAt }, { queryClient }) {
-    const changed = await resolveReport(id, action, startAt);
+  async function resolve({ action, ...shown }, { queryClient }) {
+    const changed = await resolveReport(id, action, shown);
     queryClient.setQueriesData({ queryKey: REPORTS }, show(changed));
   }
   return useAction(resolve, { refreshes: 'report' });

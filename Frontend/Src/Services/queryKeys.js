@@ -18,6 +18,7 @@ export const queryKeys = {
   earnings: withArgument('earnings'),
   notices: withArgument('notices'),
   blocks: withArgument('blocks'),
+  ownReports: withArgument('ownReports'),
   contact: withArgument('contact'),
   operator: withArgument('operator'),
 };

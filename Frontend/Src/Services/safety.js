@@ -9,9 +9,12 @@ export const setBlocked = (personId, blocked) =>
 
 export const sendReport = (report) => api.post('/reports', report);
 
+export const fetchOwnReports = (cursor, signal) =>
+  api.get('/reports', { params: { cursor }, signal });
+
 export const fetchReports = (status, cursor, signal) =>
   api.get('/operator/reports', { params: { status, cursor }, signal });
 
 /** action: one of REPORT_ACTIONS. */
-export const resolveReport = (id, action, startAt) =>
-  api.post(`/operator/reports/${id}/${action}`, { startAt });
+export const resolveReport = (id, action, shown) =>
+  api.post(`/operator/reports/${id}/${action}`, shown);

@@ -156,6 +156,7 @@ export function createSharers(world) {
       freeTimes: slots.map(({ slotAt }) => slotAt),
       usualFreeTimes: slots.filter(({ usual }) => usual).map(({ slotAt }) => slotAt),
       listed: true,
+      askAgainAt: null,
       requestId: contactWith(user, sharerId)?.requestId ?? null,
     };
   }

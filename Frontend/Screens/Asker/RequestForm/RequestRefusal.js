@@ -6,6 +6,7 @@ import { Button, FormFailure, Note } from '../../../components';
 import { useErrorText } from '../../../Src/Hooks/useErrorText';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useShownError } from '../../../Src/Hooks/useShownError';
+import AskAgainNote from '../../Common/Safety/AskAgainNote';
 import NearestTimes from '../../Common/Slots/NearestTimes';
 import OpenRequestsSheet from './OpenRequestsSheet';
 
@@ -18,7 +19,7 @@ export default function RequestRefusal({ form }) {
   const slots = useWatch({ control: form.control, name: 'proposedSlots' });
   const [listing, setListing] = useState(false);
   const { failure } = form;
-  const { slotAt, nearest = [], requestId } = failure?.details ?? {};
+  const { slotAt, nearest = [], requestId, askAgainAt } = failure?.details ?? {};
   useShownError(slotAt && failure);
   const openThread = (id) => {
     setListing(false);
@@ -46,6 +47,7 @@ export default function RequestRefusal({ form }) {
   return (
     <>
       <FormFailure form={form} />
+      {askAgainAt && <AskAgainNote at={askAgainAt} />}
       {requestId && way('chats.form.openExisting', () => openThread(requestId))}
       {failure?.code === 'request_limit' && way('chats.form.openOnes', () => setListing(true))}
       {listing && <OpenRequestsSheet onOpen={openThread} onClose={() => setListing(false)} />}

@@ -1,3 +1,4 @@
+import { MINUTE, toMs } from '@advice/shared/time.js';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
@@ -12,8 +13,10 @@ import {
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
 import { useRefetchOnFocus } from '../../../Src/Hooks/useRefetchOnFocus';
+import { useServerNow } from '../../../Src/Hooks/useServerNow';
 import { useMe } from '../../../Src/Hooks/useSession';
 import { useSharer } from '../../../Src/Hooks/useSharer';
+import AskAgainNote from '../../Common/Safety/AskAgainNote';
 import SharerCard from '../Search/SharerCard';
 import SharerGone, { isGone } from './SharerGone';
 import SharerProfile from './SharerProfile';
@@ -21,7 +24,9 @@ import SharerProfile from './SharerProfile';
 function RequestBar({ sharer, topics, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id: sharerId, child, requestId } = sharer;
+  const { id: sharerId, child, requestId, askAgainAt } = sharer;
+  const now = useServerNow(MINUTE);
+  if (!requestId && askAgainAt && toMs(askAgainAt) > now) return <AskAgainNote at={askAgainAt} />;
   const open = () =>
     requestId
       ? navigation.navigate('Thread', { requestId })

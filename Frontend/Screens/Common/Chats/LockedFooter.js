@@ -1,4 +1,5 @@
 import { requestActions, requestStatus } from '@advice/shared/requestLifecycle.js';
+import { declineLapsesAt } from '@advice/shared/requestPace.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useOpenTab } from '../../../Src/Hooks/useOpenTab';
 import { useAnswerRequest } from '../../../Src/Hooks/useRequests';
 import { size, useStyles } from '../../../Src/Theme';
+import AskAgainNote from '../Safety/AskAgainNote';
 import DeclineSheet from './DeclineSheet';
 
 /** In the composer's place while nobody can write: why not, and what can be done. */
@@ -34,9 +36,11 @@ export default function LockedFooter({ thread, standing, name, now }) {
       ? t(`chats.locked.${role}`, { name, time: format.dayTime(thread.expiresAt) })
       : t('errors.codes.thread_closed');
   const offersSearch = role === 'asker' && status !== 'open';
+  const waitsUntil = offersSearch && !thread.counterpart.deleted ? declineLapsesAt(thread) : 0;
   return (
     <View style={styles.frame}>
       <Note tone="quiet" text={text} />
+      {waitsUntil > now && <AskAgainNote at={waitsUntil} />}
       <ErrorNote error={answer.error} />
       {(actions.length > 0 || offersSearch) && (
         <Row wrap gap={10}>

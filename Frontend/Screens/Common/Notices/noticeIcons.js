@@ -18,5 +18,6 @@ export const NOTICE_ICONS = {
   sharer_joined: { icon: 'school', tone: 'blue' },
   child_approved: { icon: 'shield-checkmark', tone: 'teal' },
   child_rejected: { icon: 'alert-circle', tone: 'red' },
+  report_resolved: { icon: 'flag', tone: 'teal' },
   proof_requested: { icon: 'document-text', tone: 'amber' },
 };

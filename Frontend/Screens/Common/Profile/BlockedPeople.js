@@ -16,19 +16,19 @@ import { useFormat } from '../../../Src/Hooks/useFormat';
 function BlockedPerson({ person }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { change, busy, error } = useBlockQuestion(person);
+  const { name, change, busy, error } = useBlockQuestion(person);
   return (
     <Panel flush>
       <ListRow
         start={<InitialCircle name={person.nickname} />}
-        title={person.nickname}
+        title={name}
         detail={t('settings.blocked.since', { date: format.fullDate(person.blockedAt) })}
         end={
           <Button
             compact
             kind="outline"
             title={t('safety.unblock.dialog.action')}
-            aria-label={t('settings.blocked.unblock', { name: person.nickname })}
+            aria-label={t('settings.blocked.unblock', { name })}
             busy={busy}
             onPress={() => change(false)}
           />

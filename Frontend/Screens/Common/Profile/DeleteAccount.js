@@ -9,7 +9,6 @@ import {
   Screen,
   toast,
 } from '../../../components';
-import OperatorContact from '../../../components/OperatorContact';
 import { useAction } from '../../../Src/Hooks/useAction';
 import { useEarnings } from '../../../Src/Hooks/useEarnings';
 import { useFormat } from '../../../Src/Hooks/useFormat';
@@ -23,20 +22,22 @@ const EFFECTS = {
   reviews: 'star-outline',
 };
 
+const KEPT = { quotes: 'flag-outline', address: 'wallet-outline', hash: 'finger-print-outline' };
+
 export default function DeleteAccount() {
   const { t } = useTranslation();
   const format = useFormat();
   const { email } = useMe();
   const { unpaidTotal } = useEarnings();
   const deletion = useAction(deleteAccount);
-  const owed = unpaidTotal > 0;
-  const unpaid = owed
-    ? t('settings.deletion.owed', { amount: format.yen(unpaidTotal) })
-    : t('settings.deletion.unpaid');
+  const owed = unpaidTotal > 0 && t('safety.kept.owed', { amount: format.yen(unpaidTotal) });
 
   const ask = async () => {
     const question = t('settings.deletion.dialog', { returnObjects: true });
-    const message = `${unpaid}\n\n${question.message}`;
+    const kept = Object.keys(KEPT).map((name) => t(`safety.kept.${name}.brief`));
+    const message = [[t('safety.kept.lead'), ...kept].join('\n'), owed, question.message]
+      .filter(Boolean)
+      .join('\n\n');
     if (!(await confirm({ ...question, message, danger: true }))) return;
     deletion.run(undefined, () => toast(t('settings.deletion.done')));
   };
@@ -56,15 +57,19 @@ export default function DeleteAccount() {
         </>
       }
     >
-      <Note
-        tone={owed ? 'warn' : 'info'}
-        icon="wallet"
-        title={unpaid}
-        text={owed && t('settings.deletion.advice')}
-      />
-      {owed && <OperatorContact />}
       <AppText>{t('settings.deletion.intro', { email })}</AppText>
-      <Section>
+      {owed && <Note icon="wallet" text={owed} />}
+      <Section title={t('safety.kept.title')}>
+        {Object.entries(KEPT).map(([name, icon]) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`safety.kept.${name}.title`)}
+            detail={t(`safety.kept.${name}.detail`)}
+          />
+        ))}
+      </Section>
+      <Section title={t('safety.kept.otherwise')}>
         {Object.entries(EFFECTS).map(([name, icon]) => (
           <ListRow
             key={name}

@@ -48,6 +48,7 @@ export default function Profile({ navigation }) {
       <Section title={t('settings.sections.safety')}>
         {rowTo('BlockedPeople', 'ban-outline', 'settings.blocked.title')}
         {rowTo('Report', 'flag-outline', 'settings.reportUser')}
+        {rowTo('OwnReports', 'document-text-outline', 'safety.own.title')}
         {contact ? <OperatorContact /> : null}
         {rowTo('DeviceLog', 'pulse-outline', 'settings.log.title')}
       </Section>

@@ -33,11 +33,9 @@ function ReportPerson({ userId, ...subject }) {
               icon="checkmark-circle-outline"
               {...t('safety.report.sent', { returnObjects: true })}
             />
-            {!person.deleted && (
-              <Panel flush>
-                <BlockRow person={person} />
-              </Panel>
-            )}
+            <Panel flush>
+              <BlockRow person={person} />
+            </Panel>
           </>
         )}
       </QueryView>

@@ -34,7 +34,6 @@ export default function ReportForm({ person, requestId, bookingId, onSent }) {
     onSuccess: onSent,
   });
   useLeaveGuard(form.dirty);
-  const isAddition = form.failure?.code === 'already_sent';
   const name = person.nickname ?? t('common.deletedUser');
 
   return (
@@ -44,11 +43,7 @@ export default function ReportForm({ person, requestId, bookingId, onSent }) {
       footer={
         <>
           <FormFailure form={form} />
-          <Button
-            title={t(isAddition ? 'safety.report.sendAddition' : 'safety.report.send')}
-            busy={form.busy}
-            onPress={form.submit}
-          />
+          <Button title={t('safety.report.send')} busy={form.busy} onPress={form.submit} />
         </>
       }
     >

@@ -1,9 +1,8 @@
-import { BOOKING_TRANSITIONS } from '@advice/shared/bookingLifecycle.js';
+import { BOOKING_TRANSITIONS, bookingActionProblem } from '@advice/shared/bookingLifecycle.js';
 import { isOwnReport, reportActions } from '@advice/shared/reportLifecycle.js';
 import { MINUTE } from '@advice/shared/time.js';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, ErrorNote, Note, Row, toast } from '../../../components';
-import { useErrorText } from '../../../Src/Hooks/useErrorText';
+import { AppText, Button, confirm, ErrorNote, Note, Row, toast } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useResolveReport } from '../../../Src/Hooks/useReports';
 import { useServerNow } from '../../../Src/Hooks/useServerNow';
@@ -14,22 +13,25 @@ const SEVERE = ['suspend', 'annul'];
 export default function ReportActions({ report, nameOf }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const me = useMe();
   const now = useServerNow(MINUTE);
   const resolve = useResolveReport(report.id);
-  if (isOwnReport(report, me.id)) return <Note text={errorText('own_record')} />;
+  if (isOwnReport(report, me.id)) return <Note text={t('safety.queue.own')} />;
+  const { booking, target, revision } = report;
+  const isTooEarly = booking && bookingActionProblem(booking, 'award', now) === 'call_not_started';
 
   async function take(action) {
-    const { booking } = report;
     const question = t(`safety.actions.${action}.dialog`, {
       returnObjects: true,
       name: nameOf(report.targetUserId),
       ...(booking && { sharer: nameOf(booking.sharerId), amount: format.yen(booking.price) }),
     });
+    if (action === 'suspend' && target.deleted && !target.newAccount) {
+      question.message = t('safety.actions.suspend.formerMember');
+    }
     if (!(await confirm({ ...question, danger: SEVERE.includes(action) }))) return;
     const startAt = action in BOOKING_TRANSITIONS ? booking.startAt : undefined;
-    resolve.run({ action, startAt }, () => toast(t(`safety.actions.${action}.done`)));
+    resolve.run({ action, revision, startAt }, () => toast(t(`safety.actions.${action}.done`)));
   }
   return (
     <>
@@ -46,6 +48,11 @@ export default function ReportActions({ report, nameOf }) {
           />
         ))}
       </Row>
+      {isTooEarly && (
+        <AppText variant="caption" color="secondary">
+          {t('errors.codes.call_not_started')}
+        </AppText>
+      )}
       <ErrorNote error={resolve.error} />
     </>
   );

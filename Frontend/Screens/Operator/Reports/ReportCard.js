@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Column, InitialCircle, Panel, Row, Rule, Tag } from '../../../components';
+import { AppText, Column, InitialCircle, Note, Panel, Row, Rule, Tag } from '../../../components';
 import Quote from '../../../components/Quote';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useHasTwoColumns } from '../../../Src/Hooks/useIsWide';
+import ReportReasons from '../../Common/Safety/ReportReasons';
 import ReportActions from './ReportActions';
 import ReportedBooking from './ReportedBooking';
 
@@ -24,6 +25,9 @@ export default function ReportCard({ report }) {
             <AppText role="heading" aria-level={2} variant="heading">
               {named(target)}
             </AppText>
+            {target.deleted && target.nickname && (
+              <Tag tone="neutral" title={t('safety.queue.left')} />
+            )}
             {target.suspended && <Tag tone="red" title={t('safety.queue.status.suspended')} />}
             {target.reporterCount > 1 && (
               <Tag
@@ -46,7 +50,15 @@ export default function ReportCard({ report }) {
       <Rule />
       <Layout gap={beside ? 32 : 12} {...(beside && { top: true })}>
         <Column grow={beside}>
-          <AppText selectable>{report.reason}</AppText>
+          {target.newAccount && (
+            <Note
+              tone="warn"
+              text={t('safety.queue.cameBack', {
+                name: target.newAccount.nickname ?? t('safety.queue.unnamed'),
+              })}
+            />
+          )}
+          <ReportReasons report={report} lateBlockText={t('safety.queue.lateBlock')} />
           {report.quotes.map((quote, index) => (
             <Quote key={index} message={quote} author={nameOf(quote.senderId)} />
           ))}
@@ -58,7 +70,7 @@ export default function ReportCard({ report }) {
             <AppText key={index} variant="caption" color="secondary">
               {[
                 t(`safety.actions.${action}.done`),
-                named(operator),
+                operator ? named(operator) : t('safety.queue.byCommand'),
                 format.dateTime(createdAt),
               ].join(' · ')}
             </AppText>

@@ -6,6 +6,7 @@ import { useChildToVerify, useDecision, useProof } from '../../../Src/Hooks/useV
 import { useMe } from '../../../Src/Hooks/useSession';
 import ChildFacts from './ChildFacts';
 import Decision from './Decision';
+import EarlierHistory from './EarlierHistory';
 import ProofViewer from './ProofViewer';
 
 // The title bar, the page's padding and the viewer's own buttons.
@@ -57,7 +58,12 @@ function Examination({ child, onDecided }) {
       height={wide ? Math.max(360, height - AROUND_VIEWER) : 360}
     />
   );
-  const facts = <ChildFacts child={child} />;
+  const facts = (
+    <>
+      <ChildFacts child={child} />
+      <EarlierHistory earlier={child.earlier} />
+    </>
+  );
   const decision = (
     <Decision
       key={child.revision}

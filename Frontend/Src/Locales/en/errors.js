@@ -21,6 +21,8 @@ export default {
     not_found: 'This could not be found. It may have been removed.',
     request_limit: 'You can have up to 5 open requests at once. Wait for a reply, or withdraw one.',
     request_exists: 'You already have a request under way with this sharer.',
+    request_too_soon:
+      'One sharer can be asked 3 times in 7 days, and not for 7 days after declining.',
     request_to_self: 'You can’t send a request to yourself.',
     request_not_open: 'This request is no longer open.',
     sharer_unavailable: 'This sharer is not taking requests right now.',
@@ -32,6 +34,7 @@ export default {
     already_talked: 'This call is complete. To talk again, send a new request.',
     too_late_to_change: 'A booking can be moved or cancelled until 1 hour before it starts.',
     booking_ended: 'This booking has ended.',
+    call_not_started: 'An honorarium can be awarded only once the call’s start time has passed.',
     outside_call_window:
       'The call can start from 10 minutes before its time until 15 minutes after.',
     not_in_call: 'This device is no longer in the call.',
@@ -42,6 +45,8 @@ export default {
     already_sent:
       'Your first try had already gone through, so these changes were not sent. What you typed is still here.',
     child_archived: 'This child has moved past grade 3, so the details can’t be changed.',
+    report_full:
+      'Nothing more can be added to this report. The operator will read what you have sent.',
     too_many_records: 'No more can be added. Remove one first.',
     too_large: 'That is too large to send. An image can be up to 10 MB.',
     unsupported_image: 'Choose a JPEG or PNG image.',

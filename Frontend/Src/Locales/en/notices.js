@@ -32,6 +32,7 @@ export default {
     sharer_joined: 'A sharer joined at a school you saved',
     child_approved: 'Your proof of enrollment was approved',
     child_rejected: 'Your proof of enrollment was not accepted',
+    report_resolved: 'Your report has been dealt with',
     proof_requested: 'The operator asks for new proof of enrollment',
   },
 };

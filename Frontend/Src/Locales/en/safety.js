@@ -6,9 +6,11 @@ export default {
     dialog: {
       title: 'Block {{name}}?',
       message:
-        'You will no longer find each other in search. Your requests and chats with them close, and upcoming calls are cancelled.\n\nThey are not told why. You can unblock them from your Profile.',
+        'You will no longer find each other in search. Your requests and chats with them close, and upcoming calls are cancelled.\n\nThey are not told why. A call that is under an hour away is reported to the operator. You can unblock them from your Profile.',
       action: 'Block',
     },
+    formerMember:
+      'If they sign up again with the same e-mail address, they can neither find you nor send you a request.',
     done: '{{name}} is blocked',
   },
   unblock: {
@@ -26,6 +28,8 @@ export default {
     title: 'Report',
     detail: 'Tell the operator about a problem.',
     who: 'Who is it about?',
+    chats: '{{number}} chats',
+    which: 'Which chat is it about?',
     nobody: {
       title: 'No conversations yet',
       text: 'To report a sharer you have not written to, use ••• on their page.',
@@ -35,11 +39,11 @@ export default {
     aboutBooking: 'It is about the call on {{time}}',
     bookingHint: 'The operator also sees the booking’s record, and can settle it if needed.',
     privacy: 'Only the operator reads your report. The other person is not told of it.',
-    sendAddition: 'Send the changes too',
+    added: 'Added {{time}}',
     send: 'Send report',
     sent: {
       title: 'Report sent',
-      text: 'Thank you. The operator will look into it. If you want no more contact, you can also block this person.',
+      text: 'Thank you. The operator will look into it, and you will be told once it is dealt with. If you want no more contact, you can also block this person.',
     },
   },
   quotes: {
@@ -50,7 +54,55 @@ export default {
     earlier: 'Show earlier messages',
     erased: 'Erased when its author deleted their account',
   },
+  own: {
+    title: 'Your reports',
+    empty: {
+      title: 'No reports sent',
+      text: 'Each report that you send is listed here, with its state.',
+    },
+    sent: 'Sent {{date}}',
+    call: 'About the call on {{time}}',
+    status: { open: 'In review', resolved: 'Dealt with' },
+    lateBlock: 'Sent for you, because your block cancelled a call at short notice.',
+    resolved: 'Dealt with on {{date}}',
+    private: 'What is decided about the other person stays private.',
+    settled: {
+      annul: 'The booking was cancelled.',
+      award: 'The call counts as completed, and the sharer’s honorarium was awarded.',
+    },
+  },
+  askAgain: 'You can ask this sharer again from {{time}}.',
+  kept: {
+    title: 'What is kept',
+    otherwise: 'What else happens',
+    lead: 'Three things are kept:',
+    quotes: {
+      title: 'Messages quoted in a report',
+      detail: 'With your nickname, for the operator, until 90 days after the report is resolved.',
+      brief:
+        '1. Messages quoted in a report, with your nickname, until 90 days after it is resolved',
+    },
+    address: {
+      title: 'Your e-mail address',
+      detail: 'Only while an honorarium is still to be paid to you.',
+      brief: '2. Your e-mail address, while an honorarium is still to be paid',
+    },
+    hash: {
+      title: 'A code made from your address',
+      detail:
+        'It ties a new account on this address to your blocks, suspensions, reports, ratings and calls.',
+      brief: '3. A code made from your address, so that blocks and reports apply to a new account',
+    },
+    owed: 'The operator will write to your address about the {{amount}} still to be paid to you.',
+  },
 
+  earlier: {
+    title: 'This person has been here before',
+    text: 'Deleted accounts on the same e-mail address: {{number}}',
+    ratings: 'Earlier ratings: {{number}}, averaging {{average}} (lowest first)',
+    noRatings: 'Earlier ratings: none',
+    reports: 'Earlier reports: {{number}}',
+  },
   queue: {
     show: 'Reports to show',
     status: { open: 'Open', suspended: 'Suspended', resolved: 'Resolved' },
@@ -65,6 +117,13 @@ export default {
     about: 'Report about {{name}}',
     from: 'Reported by {{name}} · {{time}}',
     reporters: 'Reported by {{number}} people',
+    left: 'Account deleted',
+    cameBack:
+      'They have a new account on the same address ({{name}}). A suspension applies to it too.',
+    unnamed: 'no nickname yet',
+    lateBlock: 'The reporter’s block cancelled a call that was under an hour away.',
+    own: 'You made this report, so another operator, or whoever runs the server, must decide it.',
+    byCommand: 'Server command',
   },
   booking: {
     sharer: 'Sharer',
@@ -79,7 +138,8 @@ export default {
       title: 'Dismiss',
       dialog: {
         title: 'Dismiss this report?',
-        message: 'It moves to Resolved, where you can still act on it. Nobody is told.',
+        message:
+          'It moves to Resolved, where you can still act on it. The reporter hears only that it was dealt with.',
         action: 'Dismiss',
       },
       done: 'Report dismissed',
@@ -92,6 +152,8 @@ export default {
           'They are signed out everywhere and hidden from search. All their requests and chats close, and their upcoming calls are cancelled.',
         action: 'Suspend',
       },
+      formerMember:
+        'They have deleted their account. Their e-mail address will not make a new one.',
       done: 'Account suspended',
     },
     restore: {

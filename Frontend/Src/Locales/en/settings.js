@@ -67,9 +67,6 @@ export default {
   },
   deletion: {
     title: 'Delete account',
-    unpaid: 'Any unpaid honoraria stay with the operator.',
-    owed: 'Your unpaid honoraria of {{amount}} stay with the operator.',
-    advice: 'Your e-mail address is erased too, so arrange payment before you delete your account.',
     intro: 'Deleting the account of {{email}} cannot be undone.',
     effects: {
       bookings: {
@@ -78,14 +75,14 @@ export default {
       },
       chats: {
         title: 'Requests and chats close',
-        detail: 'The text of every message you sent is erased.',
+        detail: 'The text of your messages is erased, except where a report quotes it.',
       },
       profile: {
         title: 'Your details are erased',
         detail: 'Sign-in, profile, children, proofs and saved schools.',
       },
       reviews: {
-        title: 'Reviews and reports stay',
+        title: 'Reviews stay',
         detail: 'Those you wrote are kept without your nickname.',
       },
     },

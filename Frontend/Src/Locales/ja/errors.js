@@ -22,6 +22,7 @@ export default {
     request_limit:
       '返答待ちのリクエストは5件までです。返答を待つか、いずれかを取り下げてください。',
     request_exists: 'この方へのリクエストはすでに進行中です。',
+    request_too_soon: '同じ方へのリクエストは7日間に3回までです。見送りの後は7日間送れません。',
     request_to_self: 'ご自身にはリクエストを送れません。',
     request_not_open: 'このリクエストはすでに受付を終了しています。',
     sharer_unavailable: 'この方は現在リクエストを受け付けていません。',
@@ -33,6 +34,7 @@ export default {
       'この通話は完了しています。もう一度話すには、新しくリクエストを送ってください。',
     too_late_to_change: '予約の変更・キャンセルは開始1時間前までです。',
     booking_ended: 'この予約は終了しています。',
+    call_not_started: '謝礼を承認できるのは、通話の開始時刻を過ぎてからです。',
     outside_call_window: '通話を始められるのは、開始10分前から開始15分後までです。',
     not_in_call: 'この端末は通話に参加していません。',
     search_expired: '検索結果が古くなりました。もう一度検索してください。',
@@ -42,6 +44,7 @@ export default {
     already_sent:
       '変更前の内容がすでに届いていたため、今回の変更は送信されていません。入力内容はこの画面に残っています。',
     child_archived: '中学3年を修了したお子さまの情報は変更できません。',
+    report_full: 'この報告にはこれ以上追記できません。これまでの内容は運営が確認します。',
     too_many_records: 'これ以上追加できません。不要なものを削除してください。',
     too_large: 'サイズが大きすぎます。画像は10MBまでです。',
     unsupported_image: 'JPEGまたはPNGの画像を選んでください。',

@@ -5,7 +5,7 @@ import { queryKeys } from '../queryKeys';
 // What is read again, and when. A key without its argument stands for all of its kind.
 
 const { blocks, booking, bookings, children, earnings, freeTimes, me, notices } = queryKeys;
-const { operator, profile, requests, reviews, savedSchools } = queryKeys;
+const { operator, ownReports, profile, requests, reviews, savedSchools } = queryKeys;
 const { sharer, sharers, thread, threads } = queryKeys;
 
 export const EVERYTHING = [[]];
@@ -18,6 +18,7 @@ const ON_NOTICE = {
   child_approved: OWN_LISTING,
   child_rejected: OWN_LISTING,
   proof_requested: OWN_LISTING,
+  report_resolved: [ownReports()],
 };
 
 /** A request arrives as its first message, and every change to it leaves a card. */
@@ -50,6 +51,7 @@ export const AFTER_ACTION = {
   review: () => [booking(), bookings(), sharer(), reviews()],
   // Nearly every list can show a person.
   block: ({ failed }) => (failed ? [blocks()] : EVERYTHING),
+  ownReport: () => [ownReports()],
   ownListing: () => [...OWN_LISTING, me()],
   settings: ({ failed }) => (failed ? [me()] : []),
   ownHours: ({ failed }) => [sharers(), sharer(), freeTimes(), ...(failed ? [me()] : [])],

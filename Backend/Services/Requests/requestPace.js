@@ -1,0 +1,23 @@
+import { REQUEST_LIFETIME, REQUEST_PACE } from '#shared/limits.js';
+import { askAgainAt } from '#shared/requestPace.js';
+import { toIso } from '#shared/time.js';
+import Request from '../../Models/Request.js';
+import { accountIdsOf } from '../Accounts/identity.js';
+
+// A request can be declined until it expires.
+const COUNTS_FOR = Math.max(REQUEST_PACE.within, REQUEST_LIFETIME + REQUEST_PACE.afterDecline);
+
+// Naming every status lets the index reach `createdAt`.
+const ANY_STATUS = { $in: Request.schema.path('status').enumValues };
+
+/** When the asker may next send the sharer a request, counting their earlier accounts; null for now. */
+export async function readAskAgainAt(askerId, sharerId, now) {
+  const askerIds = { $in: await accountIdsOf(askerId) };
+  const recent = { status: ANY_STATUS, createdAt: { $gt: now - COUNTS_FOR } };
+  const requests = await Request.find(
+    { participants: askerIds, ...recent, askerId: askerIds, sharerId },
+    'createdAt declinedAt',
+  );
+  const at = askAgainAt(requests, now);
+  return at && toIso(at);
+}
