@@ -8,6 +8,7 @@ import {
   openMicrophones,
   talkFor,
   test,
+  unplugMicrophone,
 } from './support/voice.js';
 
 test.use({ serverName: 'call' });
@@ -34,12 +35,17 @@ test('Acceptance 8: a 6-minute call completes, the asker sees Rating and the sha
   await mute.click();
   await expectToHear(sharerPage, null);
   await talkFor(server, booking.id, 1);
+  // The microphone that follows an unplugged one is muted too.
+  await unplugMicrophone(askerPage);
+  await expectToHear(sharerPage, null);
   await mute.click();
   await expectToHear(sharerPage, 'asker');
   await talkFor(server, booking.id, 5);
   await expect(askerPage.getByRole('timer').last()).toHaveText(/^0[67]:\d\d$/);
 
   await button(sharerPage, 'End').click();
+  await expect(sharerPage.getByRole('dialog')).toContainText('will be completed');
+  await button(sharerPage, 'End call').click();
   await expect(askerPage).toHaveURL(`${path}/rating`);
   await expect(askerPage.getByRole('radio', { name: '5 stars' })).toBeVisible();
   await expect(sharerPage).toHaveURL(path);
@@ -107,12 +113,13 @@ test('a call comes back after a drop and a server restart, with its seconds', as
   await sharerPage.context().setOffline(true);
   await expectIndicator(sharerPage, 'Reconnecting');
   await button(sharerPage, 'End').click();
+  await button(sharerPage, 'End call').click();
   await expectHungUp(sharerPage);
   await sharerPage.context().setOffline(false);
   await expect(askerPage).toHaveURL(/rating$/);
 });
 
-test('a short call warns before it ends, and survives Back, a reload and a second device', async ({
+test('a short call warns before it ends, and survives the chat, Back, a reload and a second device', async ({
   server,
   openCaller,
 }) => {
@@ -122,10 +129,22 @@ test('a short call warns before it ends, and survives Back, a reload and a secon
   );
   await talkFor(server, booking.id, 0.5);
 
-  await button(askerPage, 'Back').click();
-  await expect(askerPage.getByRole('dialog')).toContainText('under 5 minutes');
-  await button(askerPage, 'Stay in the call').click();
+  const bar = askerPage.getByRole('region', { name: 'Your call' });
+  await button(askerPage, 'Open chat').click();
+  await expect(bar).toContainText('of the 5 minutes needed');
   await askerPage.goBack();
+  await expectIndicator(askerPage, 'Connected');
+  await askerPage.goBack();
+  await expect(askerPage).toHaveURL(path);
+  await expectToHearEachOther(...pages);
+  await bar.getByRole('button').click();
+
+  await askerPage.evaluate(() => window.seenAudio.players.forEach((player) => player.pause()));
+  await button(askerPage, 'Tap to hear').click();
+  await expectToHear(askerPage, 'sharer');
+
+  await button(askerPage, 'End').click();
+  await expect(askerPage.getByRole('dialog')).toContainText('under 5 minutes');
   await button(askerPage, 'End call').click();
   await expect(askerPage).toHaveURL(path);
   await expectHungUp(askerPage);

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { Platform, View } from 'react-native';
 import ConnectionStrip from '../components/ConnectionStrip';
 import Screen, { ScreenPlace } from '../components/Screen';
+import CallBar from '../Screens/Common/Call/CallBar';
 import { useIsWide } from '../Src/Hooks/useIsWide';
 import CrashGuard from './CrashGuard';
 
@@ -11,11 +12,17 @@ const inScreen = (title, message) => <Screen title={title}>{message}</Screen>;
 /** Wraps each screen: tells it where it sits, and keeps its crash from blanking the app. */
 export default function ScreenSlot({ isTab = false, children }) {
   const wide = useIsWide();
-  // On the web a tab that is left stays in the page, within the keyboard's reach.
-  const hidden = !useIsFocused() && isTab && Platform.OS === 'web';
+  // On the web a screen that is left stays in the page, and a tab within the keyboard's reach.
+  const left = !useIsFocused() && Platform.OS === 'web';
+  const hidden = left && isTab;
   const place = useMemo(
-    () => ({ isTab, hasTabBar: isTab && !wide, strip: <ConnectionStrip /> }),
-    [isTab, wide],
+    () => ({
+      isTab,
+      hasTabBar: isTab && !wide,
+      callBar: !left && <CallBar isTab={isTab} />,
+      strip: <ConnectionStrip />,
+    }),
+    [isTab, wide, left],
   );
   return (
     <ScreenPlace value={place}>

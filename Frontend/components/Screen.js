@@ -7,7 +7,7 @@ import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } fro
 import { Row } from './layout';
 import TopBar from './TopBar';
 
-/** What the navigator tells each screen: `{ isTab, hasTabBar, strip }`. */
+/** What the navigator tells each screen: `{ isTab, hasTabBar, callBar, strip }`. */
 export const ScreenPlace = createContext({});
 
 /**
@@ -27,7 +27,7 @@ export default function Screen({
 }) {
   const styles = useStyles(build);
   const insets = useSafeAreaInsets();
-  const { isTab, hasTabBar, strip } = useContext(ScreenPlace);
+  const { isTab, hasTabBar, callBar, strip } = useContext(ScreenPlace);
   const bottom = hasTabBar ? 0 : insets.bottom;
   const column = [styles.column, { maxWidth: wide ? size.wideColumn : size.column }];
   const [footerHeight, setFooterHeight] = useState(0);
@@ -53,6 +53,7 @@ export default function Screen({
       )}
       {(pinned || strip) && (
         <View style={column}>
+          {callBar}
           {pinned}
           {strip}
         </View>

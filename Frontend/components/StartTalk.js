@@ -1,8 +1,9 @@
 import { bookingActionProblem, holdsTime, talkOpensAt } from '@advice/shared/bookingLifecycle.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCall, useStartCall } from '../Src/Hooks/useCall';
+import { useCall, useCurrentCall, useStartCall } from '../Src/Hooks/useCall';
 import { useConnection } from '../Src/Hooks/useConnection';
+import { useCounterpart } from '../Src/Hooks/useCounterpart';
 import { useFormat } from '../Src/Hooks/useFormat';
 import { useServerNow } from '../Src/Hooks/useServerNow';
 import { useMe } from '../Src/Hooks/useSession';
@@ -12,6 +13,7 @@ import AppText from './AppText';
 import Button from './Button';
 import { confirm } from './Dialog';
 import { ErrorNote } from './Form';
+import IfCallEnded from './IfCallEnded';
 import { Column } from './layout';
 import Note from './Note';
 
@@ -35,36 +37,56 @@ function MicrophoneProblem({ problem }) {
   );
 }
 
+/** Start talk, for any layout: the `button`'s props, and the `problem` that the last press met. */
+export function useStartTalk(booking, now) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const me = useMe();
+  const offline = useConnection() === 'offline';
+  const current = useCurrentCall();
+  const { name } = useCounterpart(current.booking);
+  const { run, busy, error } = useStartCall(booking.id);
+  useShownError((error?.microphone || offline) && error);
+
+  const openCall = () => navigation.navigate('Call', { bookingId: booking.id }, { pop: true });
+  const confirmSwitch = () =>
+    confirm({
+      ...t('call.switchDialog', { name, returnObjects: true }),
+      message: <IfCallEnded />,
+      danger: true,
+    });
+  async function start() {
+    if (!current.phase || (await confirmSwitch())) run(null, openCall);
+  }
+
+  const shut = Boolean(bookingActionProblem(booking, 'start', now));
+  const rejoining = booking.connectedAt && booking.joined.includes(me.id);
+  const title = t(rejoining ? 'call.rejoin' : 'call.start');
+  const problem = error?.microphone ? (
+    <MicrophoneProblem problem={error.microphone} />
+  ) : (
+    error && !offline && <ErrorNote error={error} />
+  );
+  const button = { title, busy, disabled: shut || offline, onPress: start };
+  return { button, problem, shut, offline, openCall };
+}
+
 /** The way into a booking's call, with the reason whenever it is shut. */
 export default function StartTalk({ booking }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
   const now = useServerNow();
-  const me = useMe();
-  const offline = useConnection() === 'offline';
   const inCall = Boolean(useCall(booking.id).phase);
-  const openCall = () => navigation.navigate('Call', { bookingId: booking.id }, { pop: true });
-  const { run, busy, error } = useStartCall(booking.id);
-  useShownError((error?.microphone || offline) && error);
+  const { button, problem, shut, offline, openCall } = useStartTalk(booking, now);
   if (!holdsTime(booking)) return null;
   if (inCall) return <Button icon="call" title={t('call.return')} onPress={openCall} />;
 
-  const shut = Boolean(bookingActionProblem(booking, 'start', now));
   const opensAt = talkOpensAt(booking);
-  const rejoining = booking.connectedAt && booking.joined.includes(me.id);
   return (
     <Column>
       {offline && <Note tone="warn" icon="cloud-offline" text={t('call.needsConnection')} />}
-      {error?.microphone && <MicrophoneProblem problem={error.microphone} />}
-      {!error?.microphone && !offline && <ErrorNote error={error} />}
-      <Button
-        icon="call"
-        title={t(rejoining ? 'call.rejoin' : 'call.start')}
-        disabled={shut || offline}
-        busy={busy}
-        onPress={() => run(null, openCall)}
-      />
+      {problem}
+      <Button icon="call" {...button} />
       {shut && (
         <AppText center variant="small" color="secondary">
           {now < opensAt ? t('call.opensAt', { time: format.dayTime(opensAt) }) : t('call.shut')}

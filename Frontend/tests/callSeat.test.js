@@ -23,7 +23,8 @@ async function seated() {
       lookedAt = Date.now();
       return packets;
     }
-    world.peers.push({ packetsReceived, offer: jest.fn(), close: jest.fn() });
+    const player = { isPaused: () => false };
+    world.peers.push({ packetsReceived, player, offer: jest.fn(), close: jest.fn() });
     return world.peers.at(-1);
   });
   const listeners = {};
@@ -39,7 +40,7 @@ async function seated() {
       return { now: Date.now(), booking, seated: true, other };
     },
   };
-  const stop = runSeat({
+  const { stop } = runSeat({
     connection,
     seatId: 'mine',
     joined: { booking },
@@ -70,11 +71,11 @@ test('with timers stopped, pings alone check in, redial and warn', async () => {
   expect([world.shown.phase, world.peers.length]).toEqual(['reconnecting', 1]);
   await ping();
   expect(world.peers).toHaveLength(2);
-  expect(world.peers[0].close).toHaveBeenCalled();
   world.flowing = true;
   await ping();
   expect(world.claims).toEqual([true, false, false, false, true]);
   expect(world.shown.phase).toBe('connected');
+  expect(world.peers[0].close).toHaveBeenCalled();
 
   expect(vibrate).not.toHaveBeenCalled();
   await ping(24 * MINUTE);

@@ -1,14 +1,32 @@
+import { imminentBooking } from '@advice/shared/imminentBooking.js';
+import { SECOND } from '@advice/shared/time.js';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { bookingsQuery } from '../Services/bookings';
 import { callOf } from '../Services/Call';
 import { useAction } from './useAction';
+import { itemsOf } from './usePagedQuery';
+import { useServerNow } from './useServerNow';
 import { useSession } from './useSession';
 import { useStore } from './useStore';
 
-/** This device's call for one booking: its state, which is empty for any other, and its controls. */
+/** This device's call, whichever booking it is for: its state and its controls. */
+export function useCurrentCall() {
+  const call = callOf(useSession().account);
+  return { ...call, ...useStore(call.state) };
+}
+
+/** The same, with an empty state unless the call is for this booking. */
 export function useCall(bookingId) {
-  const { state, end, setMuted, setSpeaker } = callOf(useSession().account);
-  const snapshot = useStore(state);
-  return { ...(snapshot.booking?.id === bookingId && snapshot), end, setMuted, setSpeaker };
+  const call = callOf(useSession().account);
+  const snapshot = useStore(call.state);
+  return { ...call, ...(snapshot.booking?.id === bookingId && snapshot) };
+}
+
+/** The booking whose call is near, if any. The list is stored, and events keep it fresh. */
+export function useImminentBooking() {
+  const upcoming = useInfiniteQuery({ ...bookingsQuery('upcoming'), refetchOnMount: false });
+  return imminentBooking(itemsOf(upcoming), useServerNow(10 * SECOND));
 }
 
 /** An action. Its error has `microphone` if that was the obstacle, and else the server's `code`. */

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Panel, Row, StatusTag } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useMe } from '../../../Src/Hooks/useSession';
+import CountedTime from '../Call/CountedTime';
 
 /** Days and hours while the call is far off, then a running clock. */
 function TimeToGo({ ms, label }) {
@@ -75,6 +76,7 @@ export default function Countdown({ booking, name, now }) {
           })}
         </AppText>
       )}
+      <CountedTime booking={booking} />
       <AppText center variant="heading">
         {format.dayRange(booking.startAt)}
       </AppText>

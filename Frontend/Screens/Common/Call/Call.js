@@ -1,6 +1,6 @@
 import { holdsTime } from '@advice/shared/bookingLifecycle.js';
 import { useTranslation } from 'react-i18next';
-import { QueryView, Screen } from '../../../components';
+import { Button, IconButton, QueryView, Screen } from '../../../components';
 import StartTalk from '../../../components/StartTalk';
 import { useBooking } from '../../../Src/Hooks/useBookings';
 import { useCall } from '../../../Src/Hooks/useCall';
@@ -8,7 +8,7 @@ import CallControls from './CallControls';
 import CallStage from './CallStage';
 import { useHangUp } from './useHangUp';
 
-export default function Call({ route }) {
+export default function Call({ route, navigation }) {
   const { t } = useTranslation();
   const { bookingId } = route.params;
   const query = useBooking(bookingId);
@@ -16,14 +16,30 @@ export default function Call({ route }) {
   const booking = call.phase ? call.booking : query.data;
   const hangUp = useHangUp(bookingId, booking, call);
 
+  const openChat = () =>
+    navigation.navigate('Thread', { requestId: booking.requestId }, { pop: true });
+  const chat = booking && (
+    <IconButton
+      icon="chatbubble-outline"
+      color="link"
+      label={t('bookings.openChat')}
+      onPress={openChat}
+    />
+  );
+
   // After a reload the microphone is not opened unasked: rejoining takes a press.
   const footer = call.phase ? (
-    <CallControls call={call} onEnd={hangUp} />
+    <>
+      {call.phase === 'paused' && (
+        <Button icon="volume-high" title={t('call.tapToHear')} onPress={call.resumePlaying} />
+      )}
+      <CallControls call={call} onEnd={hangUp} />
+    </>
   ) : (
     holdsTime(booking) && <StartTalk booking={booking} />
   );
   return (
-    <Screen title={t('call.title')} subtitle={t('call.privacy')} footer={footer}>
+    <Screen title={t('call.title')} subtitle={t('call.privacy')} actions={chat} footer={footer}>
       <QueryView query={{ ...query, data: booking }}>
         {() => <CallStage booking={booking} call={call} />}
       </QueryView>

@@ -8,11 +8,13 @@ import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useServerNow } from '../../../Src/Hooks/useServerNow';
 import { tones, usePalette, useStyles } from '../../../Src/Theme';
+import CountedTime from './CountedTime';
 
 const INDICATORS = {
   waiting: { tone: 'blue', icon: 'hourglass-outline' },
   connecting: { tone: 'blue', icon: 'sync' },
   connected: { tone: 'teal', icon: 'cellular' },
+  paused: { tone: 'amber', icon: 'volume-mute' },
   reconnecting: { tone: 'amber', icon: 'sync' },
   ending: { tone: 'neutral', icon: 'call-outline' },
   out: { tone: 'neutral', icon: 'call-outline' },
@@ -23,7 +25,7 @@ function hintKey({ connectedAt }, { phase, over, stuck }) {
   if (!phase) return ['moved', 'microphone'].includes(over) ? over : 'out';
   if (stuck) return 'stuck';
   if (phase === 'waiting') return connectedAt ? 'otherLeft' : 'waiting';
-  if (phase === 'reconnecting') return 'reconnecting';
+  if (['paused', 'reconnecting'].includes(phase)) return phase;
   return connectedAt ? 'endsAt' : 'starting';
 }
 
@@ -79,6 +81,7 @@ export default function CallStage({ booking, call }) {
         <View aria-hidden style={styles.track}>
           <View style={[styles.gone, gone]} />
         </View>
+        <CountedTime booking={booking} />
         <AppText center variant="small" color="secondary" style={styles.line}>
           {now >= talkOpensAt(booking) &&
             t(`call.situation.${hintKey(booking, call)}`, { name, time: format.time(deadline) })}

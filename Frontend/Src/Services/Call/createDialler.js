@@ -8,54 +8,93 @@ const REDIAL_AFTER = 4000;
 const TIME_TO_CONNECT = 10_000;
 
 /**
- * Keeps one peer open to the other seat. The asker alone dials, so offers never cross, and a new
+ * Keeps a peer open to the other seat. The asker alone dials, so offers never cross, and a new
  * peer answers every mishap: a drop, a change of network, a reload, a restarted relay.
+ *
+ * The peer before it stays open until the new one carries packets. libwebrtc stops the audio device
+ * with the last negotiated peer, and iOS does not let it start again behind a locked screen.
  */
 export function createDialler({ dials, send, onPackets, ...peerOptions }) {
   let peer = null;
-  let heardAt = -Infinity;
+  let former = null;
+  let arrivedAt = -Infinity;
+  let playedAt = -Infinity;
   let wasHeardAt = 0;
 
-  function hangUp() {
-    peer?.close();
+  const openPeers = () => [peer, former].filter(Boolean);
+
+  function closeFormer() {
+    former?.close();
+    former = null;
+  }
+
+  function retire() {
+    if (!peer) return;
+    if (former?.negotiated) {
+      peer.close();
+    } else {
+      closeFormer();
+      former = peer;
+    }
     peer = null;
   }
 
   function open(lineId, seatId) {
     logEvent('call', peer ? 'peer replaced' : 'peer opened');
-    hangUp();
+    retire();
     const made = createPeer({ ...peerOptions, send: (signal) => send({ lineId, signal }) });
-    peer = { ...made, lineId, seatId, packets: 0, answered: false, openedAt: Date.now() };
+    peer = { ...made, lineId, seatId, packets: 0, negotiated: false, openedAt: Date.now() };
     return peer;
   }
 
   function needsRedial() {
     const now = Date.now();
     if (peer.packets === 0) {
-      return now - peer.openedAt > (peer.answered ? TIME_TO_CONNECT : REDIAL_AFTER);
+      return now - peer.openedAt > (peer.negotiated ? TIME_TO_CONNECT : REDIAL_AFTER);
     }
     const unheardFor = now - Math.max(wasHeardAt, peer.openedAt);
-    return now - heardAt > REDIAL_AFTER || unheardFor > TIME_TO_CONNECT;
+    return now - arrivedAt > REDIAL_AFTER || unheardFor > TIME_TO_CONNECT;
+  }
+
+  /** Resolves to how many packets the peer has played since it was last asked. */
+  async function newlyPlayed(asked) {
+    const count = (await asked.packetsReceived()) - asked.packets;
+    if (count <= 0) return 0;
+    asked.packets += count;
+    arrivedAt = Date.now();
+    return asked.player.isPaused() ? 0 : count;
   }
 
   return {
-    hangUp,
+    hangUp() {
+      peer?.close();
+      peer = null;
+      closeFormer();
+    },
 
-    /** Resolves to whether the other side's packets are arriving. */
+    resumePlaying: () => openPeers().forEach(({ player }) => player.resume()),
+
+    /** Packets that arrive are `hearing`, or `paused` while the browser does not play them. */
     async listen() {
-      const asked = peer;
-      const packets = (await asked?.packetsReceived()) ?? 0;
-      if (packets > asked?.packets) {
-        onPackets(packets - asked.packets);
-        asked.packets = packets;
-        heardAt = Date.now();
+      // Two peers carry the same talk, so their packets do not add up.
+      const played = Math.max(0, ...(await Promise.all(openPeers().map(newlyPlayed))));
+      if (played > 0) {
+        onPackets(played);
+        playedAt = Date.now();
       }
-      return peer !== null && Date.now() - heardAt < SILENCE;
+      if (peer?.packets > 0) closeFormer();
+      const isRecent = (at) => peer !== null && Date.now() - at < SILENCE;
+      const hearing = isRecent(playedAt);
+      return { hearing, paused: !hearing && isRecent(arrivedAt) };
     },
 
     /** Takes what the server knows of the other seat. */
     follow(other) {
-      if (!other) return hangUp();
+      if (!other) {
+        retire();
+        // The screen says that they have left, so nothing more may reach them.
+        return former?.stopSending();
+      }
       if (other.hearing || !other.present) wasHeardAt = Date.now();
       if (dials && other.present && (peer?.seatId !== other.seatId || needsRedial())) {
         open(newClientId(), other.seatId).offer();
@@ -65,7 +104,7 @@ export function createDialler({ dials, send, onPackets, ...peerOptions }) {
     receive({ lineId, signal }) {
       if (!dials && signal.type === 'offer') open(lineId);
       if (peer?.lineId !== lineId) return;
-      peer.answered = true;
+      peer.negotiated = true;
       peer.receive(signal);
     },
   };

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { playTrack, RTCPeerConnection } from '../../../utils/call/webrtc';
+import { createPlayer, RTCPeerConnection } from '../../../utils/call/webrtc';
 import { logEvent, logFailure } from '../../../utils/state/deviceLog';
 
 /**
@@ -8,7 +8,7 @@ import { logEvent, logFailure } from '../../../utils/state/deviceLog';
  */
 export function createPeer({ rtcConfiguration, microphone, send }) {
   const rtc = new RTCPeerConnection(rtcConfiguration);
-  let stopPlaying = () => {};
+  const player = createPlayer();
   let closed = false;
   // Both ways in order, because a candidate means nothing before its description.
   const steps = pLimit(1);
@@ -26,10 +26,11 @@ export function createPeer({ rtcConfiguration, microphone, send }) {
     if (type === 'offer') await describe(await rtc.createAnswer());
   }
 
-  for (const track of microphone.getTracks()) rtc.addTrack(track, microphone);
-  rtc.addEventListener('track', ({ track }) => {
-    stopPlaying = playTrack(track);
-  });
+  const first = microphone.getSnapshot();
+  const sender = rtc.addTrack(first.track, first.stream);
+  const sendTrack = (track) => sender.replaceTrack(track).catch(logFailure('call', 'change track'));
+  const stopFollowing = microphone.subscribe(({ track }) => sendTrack(track));
+  rtc.addEventListener('track', ({ track }) => player.play(track));
   rtc.addEventListener('icecandidate', ({ candidate: found }) => {
     if (!found?.candidate) return;
     const { candidate, sdpMid, sdpMLineIndex } = found;
@@ -43,6 +44,7 @@ export function createPeer({ rtcConfiguration, microphone, send }) {
   );
 
   return {
+    player,
     offer: () => inTurn('send offer', async () => describe(await rtc.createOffer())),
     receive: (signal) => inTurn(`take ${signal.type}`, () => take(signal)),
     /** Packets, not loudness: they go on arriving while the other side is muted. */
@@ -51,9 +53,14 @@ export function createPeer({ rtcConfiguration, microphone, send }) {
       const inbound = stats && [...stats.values()].find(({ type }) => type === 'inbound-rtp');
       return inbound?.packetsReceived ?? 0;
     },
+    stopSending() {
+      stopFollowing();
+      if (sender.track) sendTrack(null);
+    },
     close() {
       closed = true;
-      stopPlaying();
+      stopFollowing();
+      player.stop();
       rtc.close();
     },
   };

@@ -14,13 +14,22 @@ import { api } from '../../apiClient';
 import { refreshAfter } from '../Cache/refreshQueries';
 import { connectionOf } from '../Connection';
 import { createHearingRecord } from './createHearingRecord';
+import { keepMicrophone } from './keepMicrophone';
 import { runSeat } from './runSeat';
 
 /**
- * `phase` is waiting, connecting, connected, reconnecting or ending, and null out of a call. Then
- * `over` says why: left, ended, timeUp, moved (to another device) or microphone (it went away).
+ * `phase` is waiting, connecting, connected, paused (by the browser), reconnecting or ending, and
+ * null out of a call. Then `over` says why: left, ended, timeUp, moved (to another device) or
+ * microphone (none is left), and `endUnseen` holds until a screen has said so.
  */
-const NO_CALL = { booking: null, phase: null, over: null, stuck: false, muted: false };
+const NO_CALL = {
+  booking: null,
+  phase: null,
+  over: null,
+  endUnseen: false,
+  stuck: false,
+  muted: false,
+};
 
 /** In milliseconds. A server whose database is away keeps the connection, so none comes anew. */
 const LEAVE_AGAIN_AFTER = 3000;
@@ -51,7 +60,7 @@ export const callOf = perAccount((account) => {
   function finish(over, booking = state.getSnapshot().booking) {
     stopAudio();
     remember(booking);
-    show({ booking, over, phase: null });
+    show({ booking, over, phase: null, endUnseen: true });
   }
 
   /** The server hears of it as soon as it can, so the other side is not left waiting. */
@@ -81,13 +90,11 @@ export const callOf = perAccount((account) => {
     if (!current) finish('left', booking);
   }
 
-  async function join(bookingId, microphone, notification) {
+  async function join(bookingId, stream, notification) {
     await askForHeadsets();
     await end(current?.bookingId ?? null);
     const seatId = newClientId();
     const joined = await api.post(`/bookings/${bookingId}/join`, { seatId });
-    const [track] = microphone.getTracks();
-    const lost = () => finish('microphone');
     stopAudio();
     remember(joined.booking);
     logEvent('call', 'joined', bookingId);
@@ -97,37 +104,43 @@ export const callOf = perAccount((account) => {
       phase: 'waiting',
       speaker: !canChooseSpeaker,
     });
-    track.addEventListener('ended', lost);
+    const microphone = keepMicrophone(stream, () => finish('microphone'));
     const record = createHearingRecord();
-    const stops = [
-      runSeat({ connection, seatId, joined, microphone, record, onChange: show, onOver: finish }),
-      () => track.removeEventListener('ended', lost),
-      () => closeMicrophone(microphone),
-      routeCallAudio(),
-      keepCallAlive(notification),
-    ];
-    current = { bookingId, seatId, track, record, stops };
+    const { stop, resumePlaying } = runSeat({
+      connection,
+      seatId,
+      joined,
+      microphone: microphone.source,
+      record,
+      onChange: show,
+      onOver: finish,
+    });
+    const stops = [stop, microphone.close, routeCallAudio(), keepCallAlive(notification)];
+    current = { bookingId, seatId, microphone, record, resumePlaying, stops };
   }
 
   return {
     state,
     end,
     stopAudio,
+    /** For a tap's handler: a browser that has refused to play relents only there. */
+    resumePlaying: () => current?.resumePlaying(),
+    noteEndSeen: () => state.set({ endUnseen: false }),
 
     /** The microphone comes first: without it, the booking must not go live. */
     async start(bookingId, notification) {
       if (current?.bookingId === bookingId) return;
-      const microphone = await openMicrophone();
-      await join(bookingId, microphone, notification).catch((error) => {
+      const stream = await openMicrophone();
+      await join(bookingId, stream, notification).catch((error) => {
         logEvent('call', 'join failed', error);
-        closeMicrophone(microphone);
+        closeMicrophone(stream);
         throw error;
       });
     },
 
     setMuted(muted) {
       if (!current) return;
-      current.track.enabled = !muted;
+      current.microphone.setMuted(muted);
       state.set({ muted });
     },
 

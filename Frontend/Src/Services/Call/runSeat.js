@@ -11,7 +11,8 @@ const STUCK_AFTER = 20_000;
 /** With no word from the server for this long, the app keeps the deadline by itself. */
 const CUT_OFF_AFTER = 5000;
 
-function phaseOf({ hearing, connected, other, booking }) {
+function phaseOf({ hearing, paused, connected, other, booking }) {
+  if (paused) return 'paused';
   if (!connected) return 'reconnecting';
   if (other === null) return 'waiting';
   if (hearing) return 'connected';
@@ -21,7 +22,7 @@ function phaseOf({ hearing, connected, other, booking }) {
 
 /**
  * This device's part in a call that it has joined: it answers the server's pings with check-ins, and
- * keeps a peer open. `onOver(why, booking)` asks to be stopped. Gives the function that stops it.
+ * keeps a peer open. `onOver(why, booking)` asks for `stop`.
  */
 export function runSeat({ connection, seatId, joined, microphone, record, onChange, onOver }) {
   let { booking } = joined;
@@ -35,6 +36,7 @@ export function runSeat({ connection, seatId, joined, microphone, record, onChan
   });
   let other;
   let hearing = false;
+  let paused = false;
   // The server joins up check-ins that say `hearing`, so it must be told of any silence between them.
   let claimedHearing = false;
   let gapUntold = false;
@@ -46,9 +48,9 @@ export function runSeat({ connection, seatId, joined, microphone, record, onChan
 
   function show() {
     const connected = connection.isConnected();
-    if (hearing || !connected || !other?.present) lastFineAt = Date.now();
+    if (hearing || paused || !connected || !other?.present) lastFineAt = Date.now();
     const stuck = Date.now() - lastFineAt > STUCK_AFTER;
-    onChange({ booking, stuck, phase: phaseOf({ hearing, connected, other, booking }) });
+    onChange({ booking, stuck, phase: phaseOf({ hearing, paused, connected, other, booking }) });
     // The phone is at an ear, where words on the screen go unseen.
     if (!warned && isCallClosing(booking, serverNow())) {
       warned = true;
@@ -57,7 +59,7 @@ export function runSeat({ connection, seatId, joined, microphone, record, onChan
   }
 
   async function listen() {
-    hearing = await dialler.listen();
+    ({ hearing, paused } = await dialler.listen());
     gapUntold ||= claimedHearing && !hearing;
   }
 
@@ -106,10 +108,13 @@ export function runSeat({ connection, seatId, joined, microphone, record, onChan
   ];
   checkIn();
 
-  return () => {
-    stopped = true;
-    clearInterval(timer);
-    stops.forEach((stop) => stop());
-    dialler.hangUp();
+  return {
+    resumePlaying: dialler.resumePlaying,
+    stop() {
+      stopped = true;
+      clearInterval(timer);
+      stops.forEach((stop) => stop());
+      dialler.hangUp();
+    },
   };
 }

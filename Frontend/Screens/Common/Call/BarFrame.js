@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText, Column, Icon, Row, Tap } from '../../../components';
+import { radius, size, tones, usePalette } from '../../../Src/Theme';
+
+/** The call bar's look. `button` is a second control, and `children` go beneath. */
+export default function BarFrame({ tone, icon, title, text, onPress, button, children }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { ink, fill } = tones[tone];
+  const colors = { backgroundColor: palette[fill], borderColor: palette[ink] };
+  return (
+    <Column role="region" aria-label={t('call.bar.label')} style={styles.place}>
+      <Row style={[styles.bar, colors]}>
+        <Tap onPress={onPress} style={styles.words}>
+          <Icon name={icon} size={20} color={ink} />
+          <Column grow gap={0}>
+            <AppText variant="strong" numberOfLines={1}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color={ink} style={styles.figures}>
+              {text}
+            </AppText>
+          </Column>
+          {!button && <Icon name="chevron-forward" size={18} color={ink} />}
+        </Tap>
+        {button}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { paddingHorizontal: size.gutter, paddingVertical: 6 },
+  bar: { padding: 4, paddingLeft: 12, borderWidth: 1, borderRadius: radius.panel },
+  words: { flex: 1, minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  figures: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,176 @@
+import { EVENTS } from '@advice/shared/events.js';
+import { HOUR, MINUTE } from '@advice/shared/time.js';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import App from '../App';
+import { i18n } from '../Src/Locales';
+import { hangUpAtSignOut } from '../Src/Services/Call';
+import { connectionOf, startConnection } from '../Src/Services/Connection';
+import { whileSignedIn } from '../Src/Services/session';
+import { FIXED_USER } from './standIns/accounts';
+import { audio, resetAudio } from './support/browserAudio';
+import { answerWith } from './support/network';
+import { signInAs } from './support/render';
+import { serveStandIn } from './support/standIn';
+import { NOW, sampleBooking, setServerTime } from './support/threads';
+
+jest.mock('../utils/call/webrtc', () => jest.requireActual('./support/browserAudio').webTwin());
+jest.mock('../utils/call/audioRoute', () => jest.requireActual('../utils/call/audioRoute.web'));
+
+[startConnection, hangUpAtSignOut].forEach(whileSignedIn);
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const openMicrophones = () => audio.tracks.filter(({ readyState }) => readyState === 'live').length;
+
+const booked = (letter, nickname, startAt) =>
+  sampleBooking({
+    id: letter.repeat(24),
+    requestId: 'c'.repeat(24),
+    counterpart: { id: 'b'.repeat(24), nickname },
+    startAt,
+    price: 0,
+    durationMin: 30,
+    joined: [],
+    connectedAt: null,
+    actualSeconds: null,
+    endedAt: null,
+  });
+
+/** The app, on a server with these bookings. `change` alters the first, as a call's progress does. */
+async function launchWith(...bookings) {
+  resetAudio();
+  await i18n.changeLanguage('en');
+  let now = NOW;
+  const server = serveStandIn({ now: () => now });
+  const tell = (event, payload) => server.records.sockets.tell(FIXED_USER.id, event, payload);
+  const sent = answerWith((request) => {
+    const [, kind, id, verb] = request.path.split('/');
+    if (kind !== 'bookings') return server.answer(request);
+    if (!id)
+      return {
+        body: { items: request.query.when === 'past' ? [] : server.records.wire(bookings) },
+      };
+    const booking = bookings.find((one) => one.id === id);
+    if (verb !== 'join') return { body: { ...booking } };
+    Object.assign(booking, { status: 'live', actualSeconds: 0, joined: [FIXED_USER.id] });
+    return { body: { booking: { ...booking } } };
+  });
+  const account = await signInAs(FIXED_USER);
+  jest.spyOn(connectionOf(account), 'ask').mockImplementation(async (event, asked) => {
+    const booking = { ...bookings.find(({ id }) => id === asked.bookingId) };
+    if (asked.signal?.type === 'offer') tell(event, { ...asked, signal: { type: 'answer' } });
+    const other = { seatId: 'theirs', present: true, hearing: true };
+    return { now: NOW, booking, other, seated: booking.status === 'live' };
+  });
+  render(<App />);
+
+  async function change(fields) {
+    Object.assign(bookings[0], fields);
+    audio.peers.at(-1).packets += 100;
+    await act(async () => tell(EVENTS.callPing, { bookingId: bookings[0].id }));
+  }
+  const left = () => sent.filter(({ path }) => path.endsWith('/leave')).map(({ path }) => path);
+  const travel = (to) => act(() => setServerTime((now = to)));
+  return { change, left, travel };
+}
+
+async function inCall(...others) {
+  const app = await launchWith(booked('d', 'Yuzu', NOW), ...others);
+  await press('Start talk');
+  await screen.findByText('Connecting…');
+  await app.change({ connectedAt: NOW - 386_000, actualSeconds: 129 });
+  return app;
+}
+
+test('the next call is on every tab from an hour before, with Start talk once it opens', async () => {
+  const { travel } = await launchWith(booked('d', 'Yuzu', NOW + 2 * HOUR));
+  await screen.findByText('No sharers yet');
+  expect(screen.queryByText(/with Yuzu/)).toBeNull();
+
+  travel(NOW + HOUR + MINUTE);
+  for (const tab of ['Chats', 'Bookings', 'Profile', 'Search']) {
+    await press(tab, 'tab');
+    await screen.findByRole('button', { name: /with Yuzu/ });
+  }
+  expect(screen.getByText('Starts in 59 minutes')).toBeTruthy();
+  expect(screen.queryByText('Start talk')).toBeNull();
+
+  travel(NOW + 2 * HOUR - 10 * MINUTE);
+  audio.refusal = 'NotAllowedError';
+  await press('Start talk');
+  await screen.findByText('The call needs your microphone');
+
+  travel(NOW + 2 * HOUR + 16 * MINUTE);
+  expect(screen.queryByText(/with Yuzu/)).toBeNull();
+});
+
+test('the counted time shows until five minutes, live in the End dialog, which always asks', async () => {
+  const { change, left } = await inCall();
+  await screen.findByText('2 min 9 s of the 5 minutes needed');
+  expect(screen.getByText(/^06:[23]\d$/)).toBeTruthy();
+  expect(screen.getByText(/^Ends automatically at/)).toBeTruthy();
+
+  await press('End');
+  await screen.findByText(/^You have talked for 2 min 9 s/);
+  await change({ actualSeconds: 299 });
+  await screen.findByText(/^You have talked for 4 min 59 s/);
+  await change({ actualSeconds: 300 });
+  await screen.findByText(/will be completed/);
+  await press('Stay in the call');
+  expect(screen.queryByText(/minutes needed/)).toBeNull();
+
+  await press('End');
+  await screen.findByText(/will be completed/);
+  expect([openMicrophones(), left()]).toEqual([1, []]);
+  await press('End call');
+  await waitFor(() => expect(left()).toHaveLength(1));
+  expect(openMicrophones()).toBe(0);
+  await screen.findByText('Booking details');
+});
+
+test('a call goes on under a bar, which leads back to it, and on to Rating when it ends', async () => {
+  const { change } = await inCall();
+  await press('Open chat');
+  await press(/Call with Yuzu/);
+  await screen.findByRole('switch', { name: 'Mute' });
+  await press('Back');
+  await screen.findByRole('button', { name: /Call with Yuzu/ });
+  expect(screen.queryByRole('switch', { name: 'Mute' })).toBeNull();
+  expect(openMicrophones()).toBe(1);
+
+  await change({ status: 'completed', actualSeconds: 400, endedAt: NOW });
+  await press(/The call has ended/);
+  await screen.findByRole('radio', { name: '5 stars' });
+  expect(screen.queryByText('The call has ended')).toBeNull();
+  expect(openMicrophones()).toBe(0);
+});
+
+test('Start talk on another booking asks before it ends this call', async () => {
+  const { left } = await inCall(booked('e', 'Momiji', NOW + 5 * MINUTE));
+  await press('Back');
+  await press('Bookings', 'tab');
+  await press(/Momiji/);
+  await press('Start talk');
+  await screen.findByText('End your call with Yuzu?');
+  await press('Stay in the call');
+  expect([audio.tracks.length, openMicrophones(), left()]).toEqual([1, 1, []]);
+
+  await press('Start talk');
+  await press('End it and start this one');
+  await screen.findByRole('switch', { name: 'Mute' });
+  expect(screen.getByText('Momiji')).toBeTruthy();
+  expect([openMicrophones(), left()]).toEqual([1, [`/bookings/${'d'.repeat(24)}/leave`]]);
+});
+
+test('when the browser refuses to play, the call does not say Connected, and offers a tap', async () => {
+  const { change } = await launchWith(booked('d', 'Yuzu', NOW));
+  audio.mayPlay = false;
+  await press('Start talk');
+  await screen.findByText('Connecting…');
+  await change();
+  await screen.findByText('Sound is off');
+  audio.mayPlay = true;
+  await press('Tap to hear');
+  await change();
+  await screen.findByText('Connected');
+});
