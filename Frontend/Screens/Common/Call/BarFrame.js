@@ -32,7 +32,7 @@ export default function BarFrame({ tone, icon, title, text, onPress, button, chi
 }
 
 const styles = StyleSheet.create({
-  place: { paddingHorizontal: size.gutter, paddingVertical: 6 },
+  place: { paddingHorizontal: size.gutter, paddingVertical: 8 },
   bar: { padding: 4, paddingLeft: 12, borderWidth: 1, borderRadius: radius.panel },
   words: { flex: 1, minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: 8 },
   figures: { fontVariant: ['tabular-nums'] },
