@@ -45,7 +45,7 @@ export default {
     starting: 'The 30 minutes start when you can hear each other.',
     endsAt: 'Ends automatically at {{time}}',
     otherLeft: '{{name}} has left, and can rejoin until {{time}}.',
-    paused: 'Your browser has stopped the sound. This time is not counted.',
+    paused: 'Time without sound is not counted.',
     reconnecting: 'Please stay on the line. Your talk time is kept.',
     stuck: 'The audio isn’t getting through. Try switching between Wi-Fi and mobile data.',
     out: 'You can join until {{time}}.',
