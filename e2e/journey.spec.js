@@ -107,6 +107,7 @@ test('the whole journey: find a sharer, arrange a time, talk and rate', async ({
     await expectToHearEachOther(asker, sharer);
     await talkFor(server, booking.id, 6);
     await button(asker, 'End').click();
+    await button(asker, 'End call').click();
   });
 
   await test.step('the asker rates the call', async () => {
