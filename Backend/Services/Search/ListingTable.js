@@ -2,7 +2,8 @@ import { LRUCache } from 'lru-cache';
 import { placesOf } from '#shared/searchFilters.js';
 import { Column } from './Column.js';
 
-const COLUMN_BYTES = 64 * 1024 * 1024;
+// About twice what a half hour of varied searches asks for. Each takes 4 bytes a listing.
+const MAX_COLUMNS = 500;
 const FIRST_CAPACITY = 1024;
 const NO_ROWS = [];
 
@@ -16,10 +17,7 @@ export class ListingTable {
   #vacantRows = [];
   #isGone = new Uint8Array(FIRST_CAPACITY);
   #rowsByPlace = new Map();
-  #columns = new LRUCache({
-    maxSize: COLUMN_BYTES,
-    sizeCalculation: ({ cells }) => cells.byteLength,
-  });
+  #columns = new LRUCache({ max: MAX_COLUMNS });
 
   listingAt(row) {
     return this.#listings[row];
