@@ -17,7 +17,7 @@ function isShownBy(route, notice) {
  * Decides which banner shows. `store` holds `banner`, as `{ notice, others }` or null.
  * `freshNotices` is a `createFreshNotices`: showing a banner leaves its notices there.
  */
-export function createNoticeFeed({ connection, freshNotices, isInFront, now }) {
+export function createNoticeFeed({ connection, freshNotices, isInFront, now, isToldElsewhere }) {
   const store = createStore({ banner: null });
   let messageNotices = [];
   let currentRoute = null;
@@ -41,7 +41,9 @@ export function createNoticeFeed({ connection, freshNotices, isInFront, now }) {
 
     // The list shows its own news, but a caller cannot wait to be found there.
     const needsBanner = (notice) =>
-      !notice.announced && (route?.name !== 'Notices' || isRinging(notice));
+      !notice.announced &&
+      !isToldElsewhere?.(notice) &&
+      (route?.name !== 'Notices' || isRinging(notice));
     const stored = freshNotices.store.getSnapshot().fresh.filter(needsBanner);
     if (stored.length + messageNotices.length === 0) return;
 

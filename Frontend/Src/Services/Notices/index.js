@@ -4,6 +4,7 @@ import { perAccount } from '../../../utils/state/perAccount';
 import { serverNow } from '../../../utils/network/serverTime';
 import { api } from '../../apiClient';
 import { connectionOf } from '../Connection';
+import { repeatsReminder } from '../Notifications/reminders';
 import { pagedQuery } from '../pagedQuery';
 import { queryKeys } from '../queryKeys';
 import { createFreshNotices } from './createFreshNotices';
@@ -40,6 +41,7 @@ export const noticeFeedOf = perAccount((account) =>
     freshNotices: freshNoticesOf(account),
     isInFront: () => focusManager.isFocused(),
     now: serverNow,
+    isToldElsewhere: repeatsReminder,
   }),
 );
 

@@ -14,6 +14,8 @@ import { itemsOf } from '../pagedQuery';
 import { queryKeys } from '../queryKeys';
 import { threadsQuery } from '../requests';
 import { session } from '../session';
+import { notificationAccess, readPermission } from './permission';
+import { repeatsReminder } from './reminders';
 
 /** The ids of the notices and messages that this device has told of, newest first. */
 const TOLD = 'toldNews';
@@ -37,9 +39,6 @@ const isOvertaken = ({ kind, data }) =>
   NOTICE_KINDS[kind].gravity !== 'cancellation' &&
   Boolean(data.startAt) &&
   serverNow() > bookingDeadline(data);
-
-/** A phone has set its own reminder for that moment. */
-const isAlreadyTold = ({ kind }) => kind === 'call_open' && Boolean(systemNotifications.schedule);
 
 function notificationOf(notice) {
   const { title, detail } = noticeWords(notice, i18n.t, createFormat(i18n.t, i18n.language));
@@ -68,10 +67,12 @@ export const newsTellerOf = perAccount((account) =>
     // Written first, so that a kill between the two cannot raise one twice.
     const ids = [...new Set([...unread.map(({ id }) => id), ...told])];
     await storage.write(TOLD, ids.slice(0, unread.length + TOLD_BEYOND_UNREAD));
-    if (inFront || (await systemNotifications.permission()) !== 'granted') return;
-    for (const notice of untold.filter((one) => !isAlreadyTold(one))) {
+    if (inFront) return;
+    await readPermission();
+    if (notificationAccess.getSnapshot().permission !== 'granted') return;
+    for (const notice of untold.filter((one) => !isOvertaken(one) && !repeatsReminder(one))) {
       const { user, account: open } = session.getSnapshot();
-      if (open === account && wantsNotice(user.notifications, notice.kind) && !isOvertaken(notice))
+      if (open === account && wantsNotice(user.notifications, notice.kind))
         await systemNotifications.raise(notificationOf(notice));
     }
   }),

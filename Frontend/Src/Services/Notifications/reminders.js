@@ -30,6 +30,12 @@ function remindersOf(booking) {
   }));
 }
 
+/** Whether a notice is the server's word that Start talk has opened, which this phone rings itself. */
+export const repeatsReminder = ({ kind }) =>
+  kind === 'call_open' &&
+  Boolean(systemNotifications.schedule) &&
+  notificationAccess.getSnapshot().permission === 'granted';
+
 // One queue for the device, so that a sign-out's clearing cannot overtake the next account's.
 let wanted = null;
 let applied = null;
