@@ -13,5 +13,7 @@ export const CARD_TYPES = [
   'booking_cancelled',
   'booking_completed',
   'booking_no_show',
+  'child_unverified',
+  'child_verified',
   'thread_closed',
 ];

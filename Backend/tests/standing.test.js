@@ -5,11 +5,13 @@ import { PAGE_SIZE } from '#shared/limits.js';
 import { threadStanding } from '#shared/threadStanding.js';
 import { DAY } from '#shared/time.js';
 import Child from '../Models/Child.js';
+import { decide, sampleJpeg, sendProof } from './support/proofs.js';
 import {
   acceptedThread,
   askSharer,
   bookedCall,
   connect,
+  createOperator,
   createSharer,
   openRequest,
   refused,
@@ -127,11 +129,22 @@ test('a thread that has been quiet for weeks hears that its time was taken', asy
   await stands(made, 'choosing asker taken');
 });
 
+const operator = await createOperator(server);
+const jpeg = await sampleJpeg();
+
+const rule = async ({ childId }, decision) =>
+  succeeds(decide(operator, await Child.findById(childId), decision, { reason: 'Too old' }));
+const resubmit = (sharer) => succeeds(sendProof(sharer, sharer.childId, jpeg));
+
 const UNVERIFIED = {
-  deleted: (_id) => Child.deleteOne({ _id }),
-  rejected: (_id) => Child.updateOne({ _id }, { verification: 'rejected' }),
-  'pulled for new proof': (_id) => Child.updateOne({ _id }, { verification: 'pending' }),
-  'approved at another school': (_id) => Child.updateOne({ _id }, { schoolId: 'tokyo-musashi' }),
+  deleted: (sharer) => succeeds(sharer.delete(`/children/${sharer.childId}`)),
+  rejected: (sharer) => resubmit(sharer).then(() => rule(sharer, 'reject')),
+  'pulled for new proof': (sharer) => rule(sharer, 'request-proof'),
+  async 'approved at another school'(sharer) {
+    await succeeds(sharer.patch(`/children/${sharer.childId}`, { schoolId: 'tokyo-musashi' }));
+    await resubmit(sharer);
+    await rule(sharer, 'approve');
+  },
 };
 for (const [how, change] of Object.entries(UNVERIFIED)) {
   test(`nothing new is booked on a child who is ${how}`, async () => {
@@ -141,7 +154,8 @@ for (const [how, change] of Object.entries(UNVERIFIED)) {
     const open = await openRequest(server, { sharer, proposedSlots: [slotAt] });
     const booked = await bookedCall(server, { sharer, slotAt: slotIn(server, 3) });
     const [offer] = (await recordOf(made)).offers;
-    await change(sharer.childId);
+    await change(sharer);
+    assert.deepEqual(await cardsIn(made, 'child_'), [{ type: 'child_unverified' }]);
 
     await refused(answer(sharer, made, offer, 'confirm'), 409, 'child_unverified');
     const accept = sharer.post(`/requests/${open.requestId}/accept`, { slotAt });
@@ -153,6 +167,16 @@ for (const [how, change] of Object.entries(UNVERIFIED)) {
     await stands(booked, 'booked');
   });
 }
+
+test('a thread goes on where it stood once its child is approved again', async () => {
+  const made = await acceptedThread(server, { proposedSlots: [slotIn(server, 2)] });
+  await rule(made.sharer, 'request-proof');
+  await resubmit(made.sharer);
+  await stands(made, 'halted');
+  await rule(made.sharer, 'approve');
+  assert.equal((await cardsIn(made, 'child_')).at(-1).type, 'child_verified');
+  await stands(made, 'offered sharer');
+});
 
 test('a halted thread does not stop a request about another child, and an archived child’s goes on', async () => {
   const { asker, sharer } = await acceptedThread(server);

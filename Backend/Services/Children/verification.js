@@ -7,6 +7,7 @@ import { peopleByIds } from '../Accounts/people.js';
 import { notify } from '../Notices/notify.js';
 import { recordOperatorAction } from '../Operator/recordOperatorAction.js';
 import { sharerChanged } from '../Listing/sharerChanged.js';
+import { followApprovals } from '../Threads/followApprovals.js';
 import { earlierHistory } from '../Safety/earlierHistory.js';
 import { childView } from './childViews.js';
 import { discardProof } from './ownChildren.js';
@@ -58,9 +59,11 @@ export const decideOnChild = (context, actor, childId, decision, { revision, rea
     const child = await anyChild(childId);
     refuseIf(decisionProblem(child, decision, { operatorId: actor.id, revision }));
     const { notice, changes } = DECISIONS[decision];
-    const decided = await Child.change(
-      { _id: childId },
-      { ...changes(reason), submittedAt: null, reviewedAt: context.clock.now() },
+    const decided = await followApprovals(context, child.sharerId, () =>
+      Child.change(
+        { _id: childId },
+        { ...changes(reason), submittedAt: null, reviewedAt: context.clock.now() },
+      ),
     );
     if (!decided.proofImageRef) await discardProof(child);
     await recordOperatorAction(context, actor, `child_${decision}`, [childId]);

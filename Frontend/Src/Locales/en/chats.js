@@ -131,6 +131,8 @@ export default {
     },
     proposal_taken: { anyone: '{{time}} is no longer free' },
     proposal_freed: { anyone: '{{time}} is free again' },
+    child_unverified: { anyone: 'Booking is on hold: enrollment is not verified at present' },
+    child_verified: { anyone: 'Enrollment is verified, and a time can be booked again' },
     thread_closed: { anyone: 'This chat was closed' },
     other: 'The request was updated',
   },

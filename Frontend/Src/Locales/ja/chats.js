@@ -131,6 +131,8 @@ export default {
     },
     proposal_taken: { anyone: '{{time}}は、ほかの予約で埋まりました' },
     proposal_freed: { anyone: '{{time}}がまた空きました' },
+    child_unverified: { anyone: '在籍を確認できないため、新しい予約を停止しています' },
+    child_verified: { anyone: '在籍が確認され、予約を再開しました' },
     thread_closed: { anyone: 'このチャットは終了しました' },
     other: 'リクエストが更新されました',
   },

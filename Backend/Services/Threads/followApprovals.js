@@ -1,0 +1,28 @@
+import { isUnderWay } from '#shared/requestLifecycle.js';
+import Child from '../../Models/Child.js';
+import Request from '../../Models/Request.js';
+import { appendCard } from './appendMessage.js';
+import { asThreads } from './ownRequest.js';
+
+const approvalsOf = (sharerId) => Child.find({ sharerId, verification: 'approved' }, 'schoolId');
+
+/**
+ * Runs a change to a sharer's children, in the open transaction. Each thread under way whose child
+ * loses its approval, or has it again, gets a card, so that nobody waits for an answer in vain.
+ */
+export async function followApprovals(context, sharerId, change) {
+  const before = await approvalsOf(sharerId);
+  const result = await change();
+  const after = await approvalsOf(sharerId);
+  const notIn = (list) => (child) => !list.some(({ id }) => id === child.id);
+  const changed = [...before.filter(notIn(after)), ...after.filter(notIn(before))];
+  for (const { id: childId, schoolId } of changed) {
+    const requests = await Request.find({ participants: sharerId, childId, schoolId });
+    for (const thread of await asThreads(requests)) {
+      if (!isUnderWay({ ...thread, childUnverified: false }, context.clock.now())) continue;
+      const type = thread.childUnverified ? 'child_unverified' : 'child_verified';
+      await appendCard(context, thread, null, { type });
+    }
+  }
+  return result;
+}
