@@ -1,14 +1,19 @@
 import { EVENTS } from '@advice/shared/events.js';
-import { HOUR, MINUTE } from '@advice/shared/time.js';
+import { HOUR, MINUTE, toMs } from '@advice/shared/time.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import App from '../App';
 import { i18n } from '../Src/Locales';
+import { bookingsQuery } from '../Src/Services/bookings';
 import { hangUpAtSignOut } from '../Src/Services/Call';
 import { connectionOf, startConnection } from '../Src/Services/Connection';
-import { whileSignedIn } from '../Src/Services/session';
+import { restoreSession, session, whileSignedIn } from '../Src/Services/session';
+import { vault } from '../utils/storage/vault';
+import fixture from './fixtures/store-v1.json';
 import { FIXED_USER } from './standIns/accounts';
 import { audio, resetAudio } from './support/browserAudio';
-import { answerWith } from './support/network';
+import { answerWith, UNREACHABLE } from './support/network';
 import { signInAs } from './support/render';
 import { serveStandIn } from './support/standIn';
 import { NOW, sampleBooking, setServerTime } from './support/threads';
@@ -102,6 +107,23 @@ test('the next call is on every tab from an hour before, with Start talk once it
 
   travel(NOW + 2 * HOUR + 16 * MINUTE);
   expect(screen.queryByText(/with Yuzu/)).toBeNull();
+});
+
+test('offline, the next call comes from the device’s store, and says what Start talk needs', async () => {
+  await i18n.changeLanguage('en');
+  serveStandIn();
+  answerWith(() => UNREACHABLE);
+  onlineManager.setOnline(false);
+  await AsyncStorage.multiSet(Object.entries(fixture.entries));
+  await vault.write(await jest.requireActual('../utils/storage/vault.web').vault.read());
+  await restoreSession();
+  const { queryClient } = session.getSnapshot().account;
+  const [{ startAt }] = queryClient.getQueryData(bookingsQuery('upcoming').queryKey).pages[0].items;
+  setServerTime(toMs(startAt) - 3 * MINUTE);
+  render(<App />);
+  await screen.findByRole('button', { name: /with 見本の先輩/ });
+  expect(screen.getByText('Connect to the internet to start the call')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Start talk' })).toBeDisabled();
 });
 
 test('the counted time shows until five minutes, live in the End dialog, which always asks', async () => {
