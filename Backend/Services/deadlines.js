@@ -10,6 +10,7 @@ import { gradeRollover } from './Children/gradeRollover.js';
 import { requestExpiry } from './Requests/answerRequest.js';
 import { evidenceExpiry } from './Safety/evidence.js';
 import { arrivalNews } from './Listing/arrivals.js';
+import { callReminder, threadReminder } from './Reminders/reminders.js';
 
 /**
  * Deadlines are stored, never held in timers, so a restart misses none. Each job is
@@ -22,6 +23,8 @@ const JOBS = [
   gradeRollover,
   arrivalNews,
   threadSummary,
+  callReminder,
+  threadReminder,
   evidenceExpiry,
 ];
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { EVENTS } from '#shared/events.js';
 import { REQUEST_LIFETIME } from '#shared/limits.js';
-import { SECOND } from '#shared/time.js';
+import { DAY, SECOND } from '#shared/time.js';
 import { startPrivateDatabase } from '../Embedded/privateDatabase.js';
 import Notice from '../Models/Notice.js';
 import SharerProfile from '../Models/SharerProfile.js';
@@ -136,10 +136,13 @@ describe('two processes with MONGO_URI and REDIS_URL', { skip: skipWithoutRedis 
   test('each deadline fires once, with both sweeping', async () => {
     const requests = await Promise.all(Array.from({ length: 5 }, () => openRequest(server)));
     const { booking, here } = await apart(await bookedCall(server));
-    server.clock.advance(REQUEST_LIFETIME);
-    await Promise.all([second.keepUp({ sweep: true }), server.sweep()]);
+    for (const by of [REQUEST_LIFETIME - DAY, DAY]) {
+      server.clock.advance(by);
+      await Promise.all([second.keepUp({ sweep: true }), server.sweep()]);
+    }
 
     for (const { sharer } of requests) {
+      assert.equal(await Notice.countDocuments({ userId: sharer.id, kind: 'request_expiring' }), 1);
       assert.equal(await Notice.countDocuments({ userId: sharer.id, kind: 'request_expired' }), 1);
       assert.equal((await SharerProfile.findById(sharer.id)).expiredCount, 1);
     }
