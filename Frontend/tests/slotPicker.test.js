@@ -1,3 +1,4 @@
+import { freeTimesView } from '@advice/shared/freeTime.js';
 import { slotProblem } from '@advice/shared/slots.js';
 import { HOUR } from '@advice/shared/time.js';
 import { onlineManager } from '@tanstack/react-query';
@@ -7,11 +8,13 @@ import SlotPicker from '../Screens/Common/Slots/SlotPicker';
 import { pause } from '../utils/state/turns';
 import { answerWith } from './support/network';
 import { renderScreen } from './support/render';
+import { hoursOf } from './support/hours';
 import { NOW, sampleThread, setServerTime } from './support/threads';
 
 // Times are on the device's clock, so that these tests hold in any zone.
 const at = (hour, minute = 0) => slotOn('2027-02-03', hour, minute);
-const times = { availability: [], free: [at(19), at(20), at(21), at(22)], taken: [at(20, 30)] };
+const availability = hoursOf(at(19), at(20), at(20, 30), at(21), at(22));
+const times = freeTimesView({ availability, calls: [], busy: [at(20, 30)] }, NOW);
 
 /** Also waits for react-query, which tells its readers from a timer. */
 const press = (role, name) =>
@@ -24,7 +27,7 @@ const slot = (time) => new RegExp(`^${time}`);
 
 async function drawPicker(props) {
   setServerTime(NOW);
-  answerWith(() => ({ body: times }));
+  answerWith(({ path }) => ({ body: path.endsWith('/free-times') ? times : sampleThread() }));
   const picks = [];
   await renderScreen(() => (
     <SlotPicker
@@ -78,7 +81,7 @@ test('offline with nothing stored, it says so and still offers any time', async 
 
 test('every time from 2 hours to 30 days ahead has its day, and no other time is offered', () => {
   const hours = Array.from({ length: 33 * 24 }, (_, hour) => new Date(NOW + hour * HOUR).toJSON());
-  const offered = pickerDays({ free: hours }, { now: NOW }).flatMap(({ slots }) => slots);
+  const offered = pickerDays({ extra: hours, now: NOW }).flatMap(({ slots }) => slots);
   expect(offered.map(({ slotAt }) => slotAt)).toEqual(
     hours.filter((one) => !slotProblem(one, NOW)),
   );

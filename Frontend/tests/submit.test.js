@@ -85,13 +85,13 @@ describe('a proposal’s card', () => {
   });
 
   test('offers Confirm again when a taken time is free', async () => {
-    let times = { free: [], taken: [SLOT] };
+    let busy = [SLOT];
     const account = await pressConfirm(refusal('slot_taken', { slotAt: SLOT, nearest: [] }), {
       [`GET ${route}`]: () => ({ body: open }),
-      [`GET ${route}/free-times`]: () => ({ body: times }),
+      [`GET ${route}/free-times`]: () => ({ body: { availability: [], busy } }),
     });
     await gone(() => screen.queryByText('Confirm'));
-    times = { free: [SLOT], taken: [] };
+    busy = [];
     await catchUp(account);
     await screen.findByText('Confirm');
   });

@@ -1,15 +1,11 @@
+import { judgeSlot } from '@advice/shared/freeTime.js';
 import { MAX_OPEN_REQUESTS } from '@advice/shared/limits.js';
 import { isUnderWay } from '@advice/shared/requestLifecycle.js';
 import { useQuery } from '@tanstack/react-query';
 import { serverNow } from '../../utils/network/serverTime';
+import { freeTimesQuery } from '../Services/freeTimes';
 import { queryKeys } from '../Services/queryKeys';
-import {
-  answerProposal,
-  answerRequest,
-  fetchFreeTimes,
-  fetchRequests,
-  sendRequest,
-} from '../Services/requests';
+import { answerProposal, answerRequest, fetchRequests, sendRequest } from '../Services/requests';
 import { useAction, useRefusalEnd } from './useAction';
 import { itemsOf, usePagedQuery } from './usePagedQuery';
 import { useThread } from './useThreads';
@@ -23,10 +19,11 @@ export const useOpenRequests = (role, options) =>
     ...options,
   });
 
-/** A refusal of a taken time lasts until that time is free. */
+/** A refusal of a taken time lasts until no booking overlaps it. */
 function useTakenEnd(action, source) {
   const times = useFreeTimes(source, { enabled: action.error?.code === 'slot_taken' });
-  useRefusalEnd(action, 'slot_taken', times, ({ free }, { slotAt }) => free.includes(slotAt));
+  const isClear = (diary, { slotAt }) => judgeSlot(diary, slotAt).obstacle !== 'taken';
+  useRefusalEnd(action, 'slot_taken', times, isClear);
   return action;
 }
 
@@ -81,12 +78,6 @@ export function useAnswerProposal(proposal) {
   return useTakenEnd(useAction(send, { refreshes: 'arranging', isDone }), { requestId });
 }
 
-/** Stored, so that times can be proposed offline. The server checks each one again. */
-export const useFreeTimes = ({ requestId, sharerId }, options) =>
-  useQuery({
-    queryKey: queryKeys.freeTimes(requestId ?? sharerId),
-    queryFn: ({ signal }) => fetchFreeTimes({ requestId, sharerId }, signal),
-    staleTime: 0,
-    meta: { persist: true },
-    ...options,
-  });
+/** source: `{ requestId }`, or `{ sharerId }` before there is a request. */
+export const useFreeTimes = (source, options) =>
+  useQuery({ ...freeTimesQuery(source), staleTime: 0, ...options });

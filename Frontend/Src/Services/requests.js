@@ -24,9 +24,3 @@ export const answerProposal = ({ requestId, id }, action) =>
   api.post(`/requests/${requestId}/proposals/${id}/${action}`);
 
 export const markThreadRead = (id, seq) => api.post(`/requests/${id}/read`, { seq });
-
-/** In a thread, or with a sharer before there is one. */
-export const fetchFreeTimes = ({ requestId, sharerId }, signal) =>
-  api.get(`${requestId ? `/requests/${requestId}` : `/sharers/${sharerId}`}/free-times`, {
-    signal,
-  });

@@ -19,7 +19,8 @@ export function ChoiceGrid({ columns, children, ...rest }) {
   );
 }
 
-export function Choice({ title, detail, selected, disabled, ...rest }) {
+/** `warning` is a line under the `detail`, in amber. */
+export function Choice({ title, detail, warning, selected, disabled, ...rest }) {
   const styles = useStyles(build);
   const ink = (usual) => (selected ? 'link' : disabled ? 'muted' : usual);
   return (
@@ -36,6 +37,11 @@ export function Choice({ title, detail, selected, disabled, ...rest }) {
       {detail ? (
         <AppText center variant="caption" color={ink('secondary')}>
           {detail}
+        </AppText>
+      ) : null}
+      {warning ? (
+        <AppText center variant="caption" color={ink('amber')}>
+          {warning}
         </AppText>
       ) : null}
     </Tap>

@@ -1,71 +1,108 @@
 import dayjs from 'dayjs';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { AppText, Tap } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { size, useStyles } from '../../../Src/Theme';
-import { dayOf, hasFreeTime } from './pickerDays';
+import { bestSlot, dayOf } from './pickerDays';
+import { useDayLook } from './useDayLook';
 
 const DAY_WIDTH = 56;
+const MONTH_HEIGHT = 26;
+const FITTED = { maxFontSizeMultiplier: 1.4, numberOfLines: 1 };
 
-/** The days that can be booked. A dot marks free times, and turns blue once one is chosen. */
-export default function DayStrip({ days, value, chosen, onChange }) {
+function Day({ entry, current, picked, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(build);
   const format = useFormat();
+  const { ink, isHoliday, name } = useDayLook()(entry.day);
+  const group = bestSlot(entry)?.group;
+  const weekday = format.weekday(entry.at);
+  return (
+    <Tap
+      role="radio"
+      aria-checked={current}
+      aria-label={group ? t(`slots.dayWith.${group}`, { day: name }) : name}
+      onPress={onPress}
+      style={[styles.day, current && styles.current]}
+    >
+      <AppText variant="caption" color={ink ?? 'secondary'} {...FITTED}>
+        {isHoliday ? t('slots.holidayWeekday', { weekday }) : weekday}
+      </AppText>
+      <AppText variant="figure" color={ink} {...FITTED}>
+        {dayjs(entry.at).date()}
+      </AppText>
+      <View style={[styles.dot, styles[group], picked && styles.picked]} />
+    </Tap>
+  );
+}
+
+/**
+ * The days that can be booked, under the month that is in view. A dot marks free times. It is
+ * hollow if none is in the asker's usual hours, and turns blue once one is chosen.
+ */
+export default function DayStrip({ days, value, chosen, onChange }) {
+  const { t, i18n } = useTranslation();
+  const styles = useStyles(build);
   const strip = useRef(null);
   const shown = useRef(false);
-  const index = days.findIndex(({ day }) => day === value);
+  const first = Math.max(0, days.findIndex(({ day }) => day === value) - 2);
   useEffect(() => {
-    strip.current?.scrollTo({ x: Math.max(0, index - 2) * DAY_WIDTH, animated: shown.current });
+    strip.current?.scrollTo({ x: first * DAY_WIDTH, animated: shown.current });
     shown.current = true;
-  }, [index]);
+  }, [first]);
+
+  const monthOf = (day) => day.slice(0, 7);
+  const [monthInView, setMonthInView] = useState(monthOf(days[0].day));
+  function onScroll({ nativeEvent }) {
+    const leftmost = days[Math.round(nativeEvent.contentOffset.x / DAY_WIDTH)];
+    if (leftmost) setMonthInView(monthOf(leftmost.day));
+  }
+  const month = (name, style) => (
+    <AppText aria-hidden key={name} variant="label" {...FITTED} style={[styles.month, style]}>
+      {dayjs(`${name}-01`).locale(i18n.language).format('MMM')}
+    </AppText>
+  );
   return (
-    <ScrollView
-      ref={strip}
-      horizontal
-      showsHorizontalScrollIndicator={Platform.OS === 'web'}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
-      <View role="radiogroup" aria-label={t('slots.day')} style={styles.days}>
-        {days.map((entry) => {
-          const { day, at } = entry;
-          const open = hasFreeTime(entry);
-          const picked = chosen.some((slotAt) => dayOf(slotAt) === day);
-          return (
-            <Tap
-              key={day}
-              role="radio"
-              aria-checked={day === value}
-              aria-label={open ? t('slots.dayWithTimes', { day: format.day(at) }) : format.day(at)}
-              onPress={() => onChange(day)}
-              style={[styles.day, day === value && styles.current]}
-            >
-              <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.4}>
-                {format.weekday(at)}
-              </AppText>
-              <AppText
-                variant="figure"
-                color={open || day === value ? 'text' : 'muted'}
-                maxFontSizeMultiplier={1.4}
-              >
-                {dayjs(at).date()}
-              </AppText>
-              <View style={[styles.dot, open && styles.open, picked && styles.picked]} />
-            </Tap>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View style={styles.strip}>
+      <ScrollView
+        ref={strip}
+        horizontal
+        showsHorizontalScrollIndicator={Platform.OS === 'web'}
+        scrollEventThrottle={50}
+        onScroll={onScroll}
+        contentContainerStyle={styles.content}
+      >
+        <View role="radiogroup" aria-label={t('slots.day')} style={styles.days}>
+          {days.map((entry) => (
+            <Day
+              key={entry.day}
+              entry={entry}
+              current={entry.day === value}
+              picked={chosen.some((slotAt) => dayOf(slotAt) === entry.day)}
+              onPress={() => onChange(entry.day)}
+            />
+          ))}
+        </View>
+        {days.map(
+          ({ day }, index) =>
+            day.endsWith('-01') &&
+            monthOf(day) > monthInView &&
+            month(monthOf(day), { left: size.gutter + index * DAY_WIDTH }),
+        )}
+      </ScrollView>
+      {month(monthInView, styles.pinned)}
+    </View>
   );
 }
 
 const build = (palette) => ({
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -size.gutter },
-  content: { paddingHorizontal: size.gutter },
+  strip: { marginHorizontal: -size.gutter },
+  content: { paddingHorizontal: size.gutter, paddingTop: MONTH_HEIGHT },
   days: { flexDirection: 'row' },
+  month: { position: 'absolute', top: 0, minWidth: DAY_WIDTH, textAlign: 'center' },
+  pinned: { left: size.gutter, backgroundColor: palette.card },
   day: {
     width: DAY_WIDTH,
     alignItems: 'center',
@@ -76,7 +113,8 @@ const build = (palette) => ({
     outlineOffset: -2,
   },
   current: { borderBottomColor: palette.teal },
-  dot: { width: 6, height: 6, marginTop: 2, borderRadius: 3 },
-  open: { backgroundColor: palette.teal },
-  picked: { width: 16, backgroundColor: palette.link },
+  dot: { width: 7, height: 7, marginTop: 2, borderRadius: 4 },
+  usual: { backgroundColor: palette.teal },
+  free: { borderWidth: 1.5, borderColor: palette.teal },
+  picked: { width: 16, borderWidth: 0, backgroundColor: palette.link },
 });

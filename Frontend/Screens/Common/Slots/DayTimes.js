@@ -1,32 +1,100 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Note, Spinner } from '../../../components';
+import { AppText, Column, Note, Spinner } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { Choice, ChoiceGrid } from './ChoiceGrid';
+import { hoursOn } from './pickerDays';
 import { useSlotWords } from './useSlotWords';
 
-/** One day's times. A taken one says only that it is not free, never whose booking it is. */
-export default function DayTimes({ query, slots, chosen, onToggle }) {
+/** A taken time says only that it is not free, never whose booking it is. */
+function Time({ slot: { slotAt, state }, notes, ...rest }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const words = useSlotWords();
-  if (slots.length > 0) {
-    return (
-      <ChoiceGrid role="group" aria-label={t('slots.freeForBoth')} columns={3}>
-        {slots.map(({ slotAt, state }) => (
-          <Choice
-            key={slotAt}
-            role="checkbox"
-            title={format.time(slotAt)}
-            detail={state === 'free' ? words.inJapan(slotAt) : t(`slots.states.${state}`)}
-            selected={chosen.includes(slotAt)}
-            disabled={state !== 'free'}
-            onPress={() => onToggle(slotAt)}
-          />
-        ))}
-      </ChoiceGrid>
-    );
+  const title = useFormat().time(slotAt);
+  if (state !== 'open') {
+    return <Choice disabled title={title} detail={t(`slots.states.${state}`)} {...rest} />;
   }
-  if (query.data) return <AppText color="secondary">{t('slots.noneThatDay')}</AppText>;
-  if (query.isFetching) return <Spinner />;
-  return <Note tone="warn" text={t('slots.notLoaded')} onAction={query.refetch} />;
+  const night = notes.isTheirNight(slotAt) && notes.theirClock(slotAt);
+  const theirClock = !night && !notes.areTheyOnJapanTime && notes.theirClock(slotAt);
+  const lines = (...parts) => parts.filter(Boolean).join('\n');
+  return (
+    <Choice
+      title={title}
+      detail={lines(words.inJapan(slotAt), theirClock)}
+      warning={lines(night, notes.elsewhere(slotAt, { brief: true }))}
+      {...rest}
+    />
+  );
+}
+
+const Heading = ({ children }) => (
+  <AppText role="heading" aria-level={3} variant="label">
+    {children}
+  </AppText>
+);
+
+/** Why a day has nothing free: the sharer's limit that closes it, if one does. */
+function NothingFree({ day, picker: { query, times, notes }, now }) {
+  const { t } = useTranslation();
+  if (!times && query.isFetching) return <Spinner />;
+  if (!times) return <Note tone="warn" text={t('slots.notLoaded')} onAction={query.refetch} />;
+  const hint = hoursOn(day, times, now).map(notes.hint).find(Boolean);
+  return (
+    <Column gap={4}>
+      {hint && <AppText color="amber">{hint}</AppText>}
+      <AppText color="secondary">{t('slots.noneThatDay')}</AppText>
+    </Column>
+  );
+}
+
+/**
+ * One day's times: those free for both, the asker's usual hours first, and apart from them whatever
+ * is taken, booked or past a limit. `picker` is a `usePickerTimes`.
+ */
+export default function DayTimes({ entry: { day, slots }, picker, chosen, now, onToggle }) {
+  const { t } = useTranslation();
+  const { times, role, notes } = picker;
+  const hasUsualHours = times?.usualHours?.length > 0;
+  const isIn = (wanted) => slots.filter(({ group }) => group === wanted);
+  const grid = (group, label) => (
+    <ChoiceGrid role="group" aria-label={label} columns={3}>
+      {isIn(group).map((slot) => (
+        <Time
+          key={slot.slotAt}
+          {...{ slot, notes }}
+          role="checkbox"
+          selected={chosen.includes(slot.slotAt)}
+          onPress={() => onToggle(slot.slotAt)}
+        />
+      ))}
+    </ChoiceGrid>
+  );
+  const freeGroups = ['usual', 'free'].filter((group) => isIn(group).length > 0);
+  return (
+    <>
+      {freeGroups.length > 0 ? (
+        <Heading>{t('slots.freeForBoth')}</Heading>
+      ) : (
+        <NothingFree {...{ day, picker, now }} />
+      )}
+      {freeGroups.map((group) => {
+        const label = hasUsualHours && t(`slots.groups.${role}.${group}`);
+        return (
+          <Column key={group} gap={6}>
+            {label && (
+              <AppText variant="caption" color={group === 'usual' ? 'teal' : 'secondary'}>
+                {label}
+              </AppText>
+            )}
+            {grid(group, label || t('slots.freeForBoth'))}
+          </Column>
+        );
+      })}
+      {isIn('other').length > 0 && (
+        <>
+          <Heading>{t('slots.otherTimes')}</Heading>
+          {grid('other', t('slots.otherTimes'))}
+        </>
+      )}
+    </>
+  );
 }

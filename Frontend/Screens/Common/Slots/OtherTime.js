@@ -1,10 +1,10 @@
 import { slotProblem } from '@advice/shared/slots.js';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components';
+import { Labelled } from '../../../components';
 import { Choice, ChoiceGrid } from './ChoiceGrid';
 import { slotOn } from './pickerDays';
+import { HOURS } from './startingHour';
 
-const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const MINUTES = Array.from({ length: 12 }, (_, step) => step * 5);
 
 const twoDigits = (number) => String(number).padStart(2, '0');
@@ -17,25 +17,24 @@ export default function OtherTime({ day, value, now, onChange }) {
     return Boolean(slotAt) && !slotProblem(slotAt, now);
   };
   const grid = (part, numbers, isOffered) => (
-    <ChoiceGrid role="radiogroup" aria-label={t(`slots.${part}`)} columns={6}>
-      {numbers.map((number) => (
-        <Choice
-          key={number}
-          role="radio"
-          title={twoDigits(number)}
-          selected={value[part] === number}
-          disabled={!isOffered(number)}
-          onPress={() => onChange({ ...value, [part]: number })}
-        />
-      ))}
-    </ChoiceGrid>
+    <Labelled label={t(`slots.${part}`)}>
+      <ChoiceGrid role="radiogroup" aria-label={t(`slots.${part}`)} columns={6}>
+        {numbers.map((number) => (
+          <Choice
+            key={number}
+            role="radio"
+            title={twoDigits(number)}
+            selected={value[part] === number}
+            disabled={!isOffered(number)}
+            onPress={() => onChange({ ...value, [part]: number })}
+          />
+        ))}
+      </ChoiceGrid>
+    </Labelled>
   );
   return (
     <>
       {grid('hour', HOURS, (hour) => MINUTES.some((minute) => canPropose(hour, minute)))}
-      <AppText role="heading" aria-level={2} variant="strong">
-        {t('slots.minute')}
-      </AppText>
       {grid('minute', MINUTES, (minute) => value.hour === null || canPropose(value.hour, minute))}
     </>
   );

@@ -1,5 +1,6 @@
 import { judgeSlot } from '@advice/shared/freeTime.js';
 import { MINUTE, toMs } from '@advice/shared/time.js';
+import { JAPAN_UTC_OFFSET } from '@advice/shared/usualHours.js';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { useOffersElsewhere } from '../../../Src/Hooks/useOffersElsewhere';
@@ -16,7 +17,15 @@ export function useSlotNotes({ times, role, requestId, now }) {
   const { t } = useTranslation();
   const offerElsewhere = useOffersElsewhere(requestId, now);
   const theirOffset = times?.[role === 'asker' ? 'sharerUtcOffset' : 'askerUtcOffset'];
+  const theirWall = (slotAt) =>
+    theirOffset == null || theirOffset === dayjs(now).utcOffset()
+      ? null
+      : dayjs.utc(toMs(slotAt) + theirOffset * MINUTE);
+  const isTheirNight = (slotAt) => theirWall(slotAt)?.hour() < NIGHT_ENDS;
   return {
+    isTheirNight,
+    areTheyOnJapanTime: theirOffset === JAPAN_UTC_OFFSET,
+
     /** Which of the sharer's limits it passes. A taken time is refused, and needs no hint. */
     hint(slotAt) {
       const { obstacle, nthCall } = times ? judgeSlot(times, slotAt) : {};
@@ -26,17 +35,17 @@ export function useSlotNotes({ times, role, requestId, now }) {
 
     /** The other person's clock, where it differs from the device's. */
     theirClock(slotAt) {
-      if (theirOffset == null || theirOffset === dayjs(now).utcOffset()) return null;
-      const wall = dayjs.utc(toMs(slotAt) + theirOffset * MINUTE);
-      const part = wall.hour() < NIGHT_ENDS ? 'night' : 'day';
-      return t(`slots.theirClock.${part}`, { time: wall.format('H:mm') });
+      const time = theirWall(slotAt)?.format('H:mm');
+      if (!time) return null;
+      return t(`slots.theirClock.${isTheirNight(slotAt) ? 'night' : 'day'}`, { time });
     },
 
-    elsewhere(slotAt) {
+    /** `brief` leaves out the name, to fit a third of the screen. */
+    elsewhere(slotAt, { brief } = {}) {
       const offer = offerElsewhere(slotAt);
-      return offer
-        ? t(`slots.elsewhere.${offer.side}`, { name: offer.counterpart.nickname })
-        : null;
+      if (!offer) return null;
+      const name = offer.counterpart.nickname;
+      return t(`slots.${brief ? 'elsewhereBrief' : 'elsewhere'}.${offer.side}`, { name });
     },
   };
 }

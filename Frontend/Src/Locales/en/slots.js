@@ -4,8 +4,19 @@ export default {
   shownInJapan: 'Japan time',
   inJapan: '{{time}} in Japan',
   day: 'Day',
-  dayWithTimes: '{{day}}, has free times',
+  dayWith: {
+    usual: '{{day}}, has free times',
+    free: '{{day}}, has free times outside the usual hours',
+  },
+  holiday: '{{day}}, national holiday',
+  holidayWeekday: '{{weekday}}·Hol',
   freeForBoth: 'Free for both of you',
+  groups: {
+    asker: { usual: 'In your usual hours', free: 'At other hours' },
+    sharer: { usual: 'When they can usually talk', free: 'At other hours' },
+  },
+  otherTimes: 'Other times',
+  age: 'These free times are from {{span}} ago. A time is checked again when it is sent.',
   states: { taken: 'Not free', proposed: 'Proposed', booked: 'Booked now' },
   noneThatDay: 'No free times on this day. Try a day with a dot, or pick another time.',
   notLoaded: 'The free times could not be loaded. You can still pick a time yourself.',
@@ -13,7 +24,6 @@ export default {
   hour: 'Hour',
   minute: 'Minute',
   addTime: 'Add this time',
-  outsideHours: 'Outside the sharer’s usual hours',
   hints: {
     asker: {
       day_off: 'The sharer’s day off',
@@ -30,6 +40,7 @@ export default {
   },
   theirClock: { day: '{{time}} for them', night: '{{time}} at night for them' },
   elsewhere: { offered: 'Also offered to {{name}}', asked: '{{name}} asks for this time too' },
+  elsewhereBrief: { offered: 'Offered elsewhere', asked: 'Also requested' },
   chosen: 'Chosen times',
   remove: 'Remove {{time}}',
   atMost: 'You can choose up to {{max}} times at once.',

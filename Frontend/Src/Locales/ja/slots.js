@@ -4,8 +4,16 @@ export default {
   shownInJapan: '日本時間',
   inJapan: '日本 {{time}}',
   day: '日付',
-  dayWithTimes: '{{day}}、空きあり',
+  dayWith: { usual: '{{day}}、空きあり', free: '{{day}}、ふだんの時間帯以外に空きあり' },
+  holiday: '{{day}}祝日',
+  holidayWeekday: '{{weekday}}・祝',
   freeForBoth: 'お二人とも空いている時間',
+  groups: {
+    asker: { usual: 'ふだん話せる時間帯', free: 'それ以外の時間帯' },
+    sharer: { usual: 'お相手がふだん話せる時間帯', free: 'それ以外の時間帯' },
+  },
+  otherTimes: 'そのほかの時間',
+  age: '{{span}}前の空き状況です。送信時にあらためて確認します。',
   states: { taken: '空きなし', proposed: '提案済み', booked: '現在の予約' },
   noneThatDay: 'この日は空いている時間がありません。印のある日か、ほかの時間をお選びください。',
   notLoaded: '空き時間を読み込めませんでした。時間を指定して選ぶことはできます。',
@@ -13,7 +21,6 @@ export default {
   hour: '時',
   minute: '分',
   addTime: 'この時間を追加',
-  outsideHours: '先輩保護者のふだんの受付時間外です',
   hints: {
     asker: {
       day_off: 'お相手のお休みの日',
@@ -30,6 +37,7 @@ export default {
   },
   theirClock: { day: 'お相手は{{time}}', night: 'お相手は深夜{{time}}' },
   elsewhere: { offered: '{{name}}さんにも提案中', asked: '{{name}}さんも希望中' },
+  elsewhereBrief: { offered: 'ほかで提案中', asked: 'ほかの方も希望' },
   chosen: '選んだ日時',
   remove: '{{time}}を外す',
   atMost: '一度に選べるのは{{max}}件までです。',

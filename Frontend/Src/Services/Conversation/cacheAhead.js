@@ -1,16 +1,23 @@
+import { isUnderWay } from '@advice/shared/requestLifecycle.js';
+import { MINUTE } from '@advice/shared/time.js';
 import { InfiniteQueryObserver } from '@tanstack/react-query';
+import { serverNow } from '../../../utils/network/serverTime';
 import { coalesced } from '../../../utils/state/turns';
 import { bookingsQuery } from '../bookings';
+import { freeTimesQuery } from '../freeTimes';
+import { itemsOf } from '../pagedQuery';
 import { queryKeys } from '../queryKeys';
 import { fetchRequest, threadsQuery } from '../requests';
 
 // Together fewer than CACHED_THREADS, which leaves room for older threads that are opened.
 const BOOKED_THREADS = 8;
 const RECENT_THREADS = 12;
+/** No event tells of the other person's bookings with others. */
+const FREE_TIMES_LAST = 15 * MINUTE;
 
 /**
- * Keeps the Chats list, the bookings, and the messages of the threads that matter on the device,
- * whether or not they are opened. A parent finds out that they need them in a tunnel.
+ * Keeps the Chats list, the bookings, and the messages and free times of the threads that matter
+ * on the device, whether or not they are opened. A parent finds out that they need them in a tunnel.
  */
 export function cacheAhead({ queryClient }, chat) {
   const watch = (options) => new InfiniteQueryObserver(queryClient, options);
@@ -47,7 +54,24 @@ export function cacheAhead({ queryClient }, chat) {
     }
   });
 
-  const onFetched = ({ isSuccess, fetchStatus }) => isSuccess && fetchStatus === 'idle' && fill();
+  const keepFreeTimes = coalesced(async () => {
+    const listed = itemsOf(threads.getCurrentResult());
+    const ids = new Set([
+      ...listed.filter((thread) => isUnderWay(thread, serverNow())).map(({ id }) => id),
+      ...itemsOf(upcoming.getCurrentResult()).map(({ requestId }) => requestId),
+    ]);
+    for (const requestId of ids) {
+      if (!running) return;
+      const query = freeTimesQuery({ requestId });
+      await queryClient.prefetchQuery({ ...query, staleTime: FREE_TIMES_LAST });
+    }
+  });
+
+  function onFetched({ isSuccess, fetchStatus }) {
+    if (!isSuccess || fetchStatus !== 'idle') return;
+    fill();
+    keepFreeTimes();
+  }
   const stops = [
     threads.subscribe(onFetched),
     upcoming.subscribe(onFetched),

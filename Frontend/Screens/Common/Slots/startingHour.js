@@ -1,0 +1,37 @@
+import { judgeSlot } from '@advice/shared/freeTime.js';
+import { slotProblem } from '@advice/shared/slots.js';
+import { toMs } from '@advice/shared/time.js';
+import { usualHourOf } from '@advice/shared/usualHours.js';
+import dayjs from 'dayjs';
+import { pickerSlot, slotOn } from './pickerDays';
+
+export const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+
+/** When most parents can talk. */
+const EVENING = 20;
+
+/** Those that pass, unless none does. */
+function preferring(slots, test) {
+  const passing = slots.filter(test);
+  return passing.length > 0 ? passing : slots;
+}
+
+/**
+ * The hour at which "another time" opens on `day`, or null if none can be proposed. It is the one
+ * closest to `near`, or else to the evening in the asker's usual hours, with both people awake.
+ */
+export function startingHour(day, { near, times, marks, now }) {
+  const hourOf = (at) => dayjs(toMs(at)).hour();
+  const offsets = [dayjs(now).utcOffset(), times?.askerUtcOffset, times?.sharerUtcOffset];
+  const wishes = [
+    (slotAt) => pickerSlot(slotAt, { times, marks }).state === 'open',
+    (slotAt) => near || offsets.every((offset) => offset == null || usualHourOf(slotAt, offset)),
+    (slotAt) => near || !times || judgeSlot(times, slotAt).usual,
+  ];
+  const possible = HOURS.map((hour) => slotOn(day, hour, 0)).filter(
+    (slotAt) => slotAt && !slotProblem(slotAt, now),
+  );
+  const distance = (hour) => Math.abs(hour - (near ? hourOf(near) : EVENING));
+  const hours = wishes.reduce(preferring, possible).map(hourOf);
+  return hours.sort((one, other) => distance(one) - distance(other))[0] ?? null;
+}
