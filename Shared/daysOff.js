@@ -27,10 +27,27 @@ export function joinDaysOff(daysOff) {
   return joined;
 }
 
-/** Only the days from that of the instant `start` to that of `end`. */
+/** Only the days from that of the instant `start` to that of `end`, if there is one. */
 export function daysOffBetween(daysOff, start, end) {
-  const [first, last] = [japanDate(start), japanDate(end)];
+  const [first, last] = [japanDate(start), end ? japanDate(end) : '9999-12-31'];
   return daysOff
     .map(({ from, to }) => ({ from: from < first ? first : from, to: to > last ? last : to }))
+    .filter(({ from, to }) => from <= to);
+}
+
+export const isDayOff = (daysOff, date) =>
+  daysOff.some(({ from, to }) => from <= date && date <= to);
+
+const dateAfter = (date, days) => japanDate(startOf(date) + days * DAY);
+
+/** The days off with one date added, or taken out if it is among them. */
+export function toggleDayOff(daysOff, date) {
+  if (!isDayOff(daysOff, date)) return joinDaysOff([...daysOff, { from: date, to: date }]);
+  const [before, after] = [dateAfter(date, -1), dateAfter(date, 1)];
+  return daysOff
+    .flatMap(({ from, to }) => [
+      { from, to: to < before ? to : before },
+      { from: from > after ? from : after, to },
+    ])
     .filter(({ from, to }) => from <= to);
 }

@@ -25,6 +25,7 @@ import ChildRegistration from '../Screens/Sharer/Children/ChildRegistration';
 import Children from '../Screens/Sharer/Children/Children';
 import Earnings from '../Screens/Sharer/Earnings/Earnings';
 import Requests from '../Screens/Sharer/Requests/Requests';
+import Schedule from '../Screens/Sharer/Schedule/Schedule';
 import SharerSetup from '../Screens/Sharer/Setup/SharerSetup';
 
 /**
@@ -60,6 +61,7 @@ export const STACK = {
   RequestForm: { getComponent: () => RequestForm, path: 'sharers/:sharerId/request' },
   Rating: { getComponent: () => Rating, path: 'bookings/:bookingId/rating', tab: 'Bookings' },
   SharerSetup: { getComponent: () => SharerSetup, path: 'profile/sharer', tab: 'Profile' },
+  Schedule: { getComponent: () => Schedule, path: 'profile/schedule', tab: 'Profile' },
   Children: { getComponent: () => Children, path: 'profile/children', tab: 'Profile' },
   ChildRegistration: {
     getComponent: () => ChildRegistration,

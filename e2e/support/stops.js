@@ -54,6 +54,7 @@ export function stopsOf(demo) {
       Requests: { path: 'requests', shows: SAMPLE, sheets: ['chats.actions.decline'] },
       Earnings: { path: 'earnings', shows: SAMPLE },
       SharerSetup: { path: 'profile/sharer', shows: 'sharer.setup.price' },
+      Schedule: { path: 'profile/schedule', shows: 'schedule.maximum' },
       Children: { path: 'profile/children', shows: /中学/, sheets: ['sharer.children.remove'] },
       ChildRegistration: { path: `profile/child/${demo.sharer.childId}`, shows: /中学/ },
       Profile: {

@@ -1,6 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '../Services/queryKeys';
-import { fetchProfile, putProfile, setProfilePaused } from '../Services/sharerProfile';
+import {
+  changeProfile,
+  fetchProfile,
+  putProfile,
+  setProfilePaused,
+} from '../Services/sharerProfile';
 import { useAction } from './useAction';
 
 /** A query whose data is the person's own sharer profile, or null before they have one. */
@@ -17,6 +22,9 @@ const keeping =
     queryClient.setQueryData(queryKeys.profile(), await send(input));
 
 export const useSaveProfile = () => useAction(keeping(putProfile), { refreshes: 'ownListing' });
+
+/** Days off, the daily maximum and the gap. */
+export const useSaveSchedule = () => useAction(keeping(changeProfile), { refreshes: 'ownHours' });
 
 /** `run(true)` pauses the profile, and `run(false)` resumes it. */
 export const usePauseProfile = () =>

@@ -9,7 +9,9 @@ export const fetchProfile = (signal) =>
 
 export const putProfile = (profile) => api.put('/profile', profile);
 
-export const setProfilePaused = (paused) => api.patch('/profile', { active: !paused });
+export const changeProfile = (changes) => api.patch('/profile', changes);
+
+export const setProfilePaused = (paused) => changeProfile({ active: !paused });
 
 export const fetchEarnings = (cursor, signal) =>
   api.get('/payouts', { params: { cursor }, signal });

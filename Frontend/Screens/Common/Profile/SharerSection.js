@@ -24,6 +24,13 @@ export default function SharerSection() {
           title={t(profile === null ? 'settings.sharer.create' : 'settings.sharer.edit')}
           onPress={() => navigation.navigate('SharerSetup')}
         />
+        {profile && (
+          <ListRow
+            icon="calendar-outline"
+            title={t('schedule.title')}
+            onPress={() => navigation.navigate('Schedule')}
+          />
+        )}
         {profile && child && (
           <ListRow
             icon="eye-outline"

@@ -9,6 +9,7 @@ export { default as errors } from './errors';
 export { default as notices } from './notices';
 export { default as operator } from './operator';
 export { default as safety } from './safety';
+export { default as schedule } from './schedule';
 export { default as search } from './search';
 export { default as settings } from './settings';
 export { default as sharer } from './sharer';

@@ -1,0 +1,121 @@
+import { daysOffBetween, japanDate } from '@advice/shared/daysOff.js';
+import { profileChangeSchema } from '@advice/shared/schemas/sharers.js';
+import { MINUTE } from '@advice/shared/time.js';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  EmptyView,
+  FormControl,
+  QueryView,
+  Screen,
+  toast,
+  useGoBack,
+  useLeaveGuard,
+} from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
+import { useServerNow } from '../../../Src/Hooks/useServerNow';
+import { useSettled } from '../../../Src/Hooks/useSettled';
+import { useSaveSchedule, useSharerProfile } from '../../../Src/Hooks/useSharerProfile';
+import { Choice, ChoiceGrid } from '../../Common/Slots/ChoiceGrid';
+import FormFooter from '../FormFooter';
+import DaysOff from './DaysOff';
+
+const LABELS = {
+  daysOff: 'schedule.daysOff',
+  maxCallsPerDay: 'schedule.maximum',
+  gapMinutes: 'schedule.gap',
+};
+
+/** For each number: the values to offer, and the words for the first and for the rest. */
+const NUMBERS = {
+  maxCallsPerDay: { values: [null, 1, 2, 3, 4, 5], none: 'noMaximum', some: 'calls' },
+  gapMinutes: { values: [0, 10, 15, 30, 60, 90], none: 'noGap', some: 'minutes' },
+};
+
+export default function Schedule({ navigation }) {
+  const { t } = useTranslation();
+  const query = useSharerProfile();
+  const settled = useSettled(query);
+  if (settled && query.data) return <ScheduleForm profile={query.data} />;
+  return (
+    <Screen title={t('schedule.title')}>
+      {settled ? (
+        <EmptyView
+          icon="calendar-outline"
+          title={t('schedule.noProfile')}
+          action={t('settings.sharer.create')}
+          onAction={() => navigation.replace('SharerSetup')}
+        />
+      ) : (
+        <QueryView query={{ ...query, data: undefined }} />
+      )}
+    </Screen>
+  );
+}
+
+function NumberField({ form, name, saved }) {
+  const { t } = useTranslation();
+  const { values, none, some } = NUMBERS[name];
+  const label = t(LABELS[name]);
+  // The API takes values between these, and one that was set there must still show.
+  const offered = [...new Set([...values, saved])].sort((one, other) => one - other);
+  return (
+    <FormControl {...{ form, name, label }}>
+      {({ value, onChange }) => (
+        <ChoiceGrid role="radiogroup" aria-label={label} columns={3}>
+          {offered.map((number) => (
+            <Choice
+              key={number}
+              role="radio"
+              title={t(`schedule.${number ? some : none}`, { number })}
+              selected={number === value}
+              onPress={() => onChange(number)}
+            />
+          ))}
+        </ChoiceGrid>
+      )}
+    </FormControl>
+  );
+}
+
+function ScheduleForm({ profile }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const goBack = useGoBack();
+  const now = useServerNow(MINUTE);
+  // A profile stored in format 1 has none of the three.
+  const { daysOff = [], maxCallsPerDay = null, gapMinutes = 0 } = profile;
+  const form = useSchemaForm(profileChangeSchema, {
+    defaultValues: { daysOff: daysOffBetween(daysOff, now), maxCallsPerDay, gapMinutes },
+    action: useSaveSchedule(),
+    onSuccess() {
+      allowLeaving();
+      toast(t('common.saved'));
+      goBack();
+    },
+  });
+  const allowLeaving = useLeaveGuard(form.dirty);
+
+  return (
+    <Screen
+      gap={20}
+      title={t('schedule.title')}
+      footer={<FormFooter form={form} title={t('common.save')} labels={LABELS} />}
+    >
+      <AppText color="secondary">{t('schedule.about')}</AppText>
+      <FormControl form={form} name="daysOff" label={t(LABELS.daysOff)}>
+        {(field) => (
+          <>
+            <AppText variant="caption" color="secondary">
+              {t('schedule.daysOffHint')} {format.differsFromJapan(now) && t('schedule.inJapan')}
+            </AppText>
+            <DaysOff today={japanDate(now)} {...field} />
+          </>
+        )}
+      </FormControl>
+      <NumberField form={form} name="maxCallsPerDay" saved={maxCallsPerDay} />
+      <NumberField form={form} name="gapMinutes" saved={gapMinutes} />
+    </Screen>
+  );
+}

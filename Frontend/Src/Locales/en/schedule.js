@@ -1,0 +1,26 @@
+export default {
+  title: 'Days off and pace',
+  about:
+    'You stay in search, and these times are left out of your free times. If someone proposes one anyway, you see a hint before you confirm.',
+  daysOff: 'Days off',
+  daysOffHint: 'Tap a day to take it off. For a longer break, tap its first and last day.',
+  inJapan: 'Dates are in Japan time.',
+  earlier: 'Previous month',
+  later: 'Next month',
+  dayWithCall: '{{day}}, has a call',
+  off: 'Off',
+  call: 'Call',
+  range: '{{from}} – {{to}}',
+  fill: 'Take {{range}} off',
+  remove: 'Remove {{range}}',
+  booked_one: 'You have a call on a day off. It stays booked until you move or cancel it.',
+  booked_other:
+    'You have {{count}} calls on days off. They stay booked until you move or cancel them.',
+  maximum: 'Most calls in a day',
+  noMaximum: 'No limit',
+  calls: '{{number}}',
+  gap: 'Break between calls',
+  noGap: 'None',
+  minutes: '{{number}} min',
+  noProfile: 'Make your sharer profile first',
+};

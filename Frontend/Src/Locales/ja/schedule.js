@@ -1,0 +1,25 @@
+export default {
+  title: 'お休みと通話のペース',
+  about:
+    '検索には表示されたまま、該当する時間が空き時間から外れます。それでも提案があったときは、確定する前にお知らせします。',
+  daysOff: 'お休みの日',
+  daysOffHint: '日付をタップするとお休みになります。連休は、最初と最後の日をタップしてください。',
+  inJapan: '日付は日本時間です。',
+  earlier: '前の月',
+  later: '次の月',
+  dayWithCall: '{{day}}、予約あり',
+  off: '休み',
+  call: '予約',
+  range: '{{from}}〜{{to}}',
+  fill: '{{range}}をすべて休みにする',
+  remove: '{{range}}のお休みをやめる',
+  booked:
+    'お休みの日に予約が{{count}}件あります。変更かキャンセルをしない限り、予約はそのままです。',
+  maximum: '1日の通話の上限',
+  noMaximum: '上限なし',
+  calls: '{{number}}件',
+  gap: '通話と通話の間隔',
+  noGap: 'なし',
+  minutes: '{{number}}分',
+  noProfile: '先にプロフィールを作成してください',
+};
