@@ -6,21 +6,23 @@ const HOURS = {
   nights: weekly([1, 2, 3, 4, 5], '20:00', '22:30'),
   late: weekly([0, 2, 4], '21:30', '24:00'),
   days: weekly([1, 3, 5], '10:00', '14:00'),
+  afternoons: weekly([2, 4], '13:00', '16:00'),
   weekend: weekly([0, 6], '09:00', '12:00'),
   often: [...weekly([1, 2, 3, 4, 5], '19:30', '22:00'), ...weekly([0, 6], '10:00', '17:00')],
 };
 
 // name | school | grade | cram school | class | yen | hours | each review's stars | topics | intro
+// | other exams sat
 const ROWS = `
 ゆずママ|tokyo-kaisei|2|SAPIX|α2|3000|often|555455|cram_school study_pace interview costs|小4から通塾し、6年の秋に成績が落ちたところから立て直しました。家庭でやめたこと、続けたことを具体的にお話しします。
-けやき|tokyo-kaisei|1|早稲田アカデミー|NN|2500|often|54555|backup_schools cram_school clubs student_culture|1月校から2月5日までの併願を、父親が表にして管理しました。当日の動き方や待ち時間の過ごし方もどうぞ。
+けやき|tokyo-kaisei|1|早稲田アカデミー|NN|2500|often|54555|backup_schools cram_school clubs student_culture|1月校から2月5日までの併願を、父親が表にして管理しました。当日の動き方や待ち時間の過ごし方もどうぞ。|kanagawa-seiko-gakuin chiba-shibuya-makuhari saitama-sakae-higashi
 こはる|tokyo-kaisei|3|四谷大塚|Sコース|4000|late|4544|support study_pace teachers|繰り上げ合格でした。入学後についていけるか不安だった最初の一年を、正直にお伝えします。
 そらパパ|tokyo-kaisei|1|グノーブル||1500|weekend||cram_school interview backup_schools|受験を終えたばかりで、記憶が新しいうちにお役に立てればと登録しました。共働きの送迎の工夫も話せます。
 もみじ|tokyo-kaisei|2|日能研||2000|days|5|clubs costs student_culture|運動部に入った息子の一週間の過ごし方と、学費のほかにかかったお金を家計簿からお話しします。
 たけのこ|tokyo-kaisei|3|SAPIX||6000|nights|2312|cram_school study_pace|算数の勉強法が中心です。仕事の都合で、お返事が遅くなることがあります。
 あんず|tokyo-kaisei|2|||0|weekend|44|teachers support interview|大手塾には通わず、通信教材と個別指導で受験しました。同じ道を考えている方はお気軽に。
 さくら|tokyo-oin|2|SAPIX|α1|3500|nights|55545|interview study_pace cram_school|緊張しやすい娘と、家でどんな面接練習をしたかをお話しします。入学後の宿題との付き合い方も。
-すみれ|tokyo-oin|1|早稲田アカデミー|NN|2000|days|45|backup_schools interview costs|午後入試を入れるか最後まで迷いました。併願の決め方と、入学手続きの締め切りの整理をお手伝いします。
+すみれ|tokyo-oin|1|早稲田アカデミー|NN|2000|days|45|backup_schools interview costs|午後入試を入れるか最後まで迷いました。併願の決め方と、入学手続きの締め切りの整理をお手伝いします。|kanagawa-senzoku-gakuen tokyo-toshimagaoka-joshi-gakuen
 ひなた|tokyo-oin|3|四谷大塚||3000|weekend|434|student_culture clubs teachers|三年間で娘の友人関係がどう変わったか、親から見えた範囲でお伝えします。
 つむぎ|tokyo-oin|1|日能研||1000|late||support study_pace|模試の判定は最後まで五分五分でした。入学してからの勉強の様子をお話しできます。
 くるみ|tokyo-azabu|2|SAPIX||3000|nights|554|student_culture teachers clubs|のびのび育てたくて志望校を決めました。親がどこまで口を出すか、わが家の失敗談もあります。
@@ -40,8 +42,8 @@ const ROWS = `
 しおり|tokyo-hiroo-gakuen|2|栄光ゼミナール||3000|nights|453|costs study_pace student_culture|パソコンや研修など、入学前に見落としていた出費を一覧にしてあります。
 Maple|tokyo-hiroo-gakuen|1|||3500|late|55|interview backup_schools support|海外から帰国して受験しました。日本語でも英語でもどうぞ。Happy to talk in English, too.
 みさき|kanagawa-seiko-gakuin|3|日能研||4000|weekend|555|teachers support study_pace|中2で成績が下がったとき、学校にどう相談したかをお話しします。
-とびうお|kanagawa-seiko-gakuin|1|SAPIX||2000|nights||backup_schools cram_school|東京と神奈川をまたぐ併願でした。移動と宿の段取りをお伝えします。
-かのん|kanagawa-senzoku-gakuen|2|四谷大塚||1500|days|54|clubs student_culture interview|ピアノをやめずに受験しました。入学後も音楽を続けている娘の様子をお話しします。
+とびうお|kanagawa-seiko-gakuin|1|SAPIX||2000|nights||backup_schools cram_school|東京と神奈川をまたぐ併願でした。移動と宿の段取りをお伝えします。|tokyo-kaisei kanagawa-eiko-gakuen
+かのん|kanagawa-senzoku-gakuen|2|四谷大塚||1500|days|54|clubs backup_schools interview|ピアノをやめずに受験しました。入学後も音楽を続けている娘の様子をお話しします。
 いずみ|tokyo-kichijo-joshi|1|早稲田アカデミー||1000|often|5|student_culture clubs support|第二志望での入学でしたが、今は毎日楽しそうです。気持ちの切り替え方をお話しします。
 わかば|tokyo-kichijo-joshi|3|日能研||2500|late|324|study_pace costs|入学後に塾へ通うかどうか、わが家が考えたことをお伝えします。
 のぞみ|tokyo-oyu-gakuen-joshi|2|栄光ゼミナール||2000|weekend|45|teachers student_culture|説明会には親子で五回通いました。質問してよかったことをお教えします。
@@ -51,17 +53,22 @@ Maple|tokyo-hiroo-gakuen|1|||3500|late|55|interview backup_schools support|海�
 ろっこう|hyogo-nada|2|浜学園||5000|nights|554|cram_school study_pace backup_schools|関西の受験日程の組み方と、6年生の一週間の時間割をお話しします。
 あしや|hyogo-nada|1|希学園||3000|late||clubs student_culture costs|塾弁づくりと送迎の三年間でした。下の子がいるご家庭の工夫もお話しできます。
 まほろば|nara-nishiyamato-gakuen|2|馬渕教室||2000|often|45|support costs study_pace|自宅から通うかどうかを親子で何度も話し合いました。決め手をお伝えします。
+すずらん|kanagawa-senzoku-gakuen|1|SAPIX||2500|nights|54|backup_schools cram_school study_pace|2月1日から3日まで、神奈川の女子校を三校受けました。共働きなので、夜にお話しできます。|kanagawa-ferris kanagawa-yokohama-kyoritsu-gakuen
+なぎさ|kanagawa-yokohama-kyoritsu-gakuen|2|SAPIX||2000|often|5|backup_schools interview clubs|第一志望には届きませんでしたが、併願の組み方に救われました。娘は吹奏楽に夢中です。|kanagawa-ferris kanagawa-kamakura-jogakuin
+ひまわり|tokyo-oyu-gakuen-joshi|1|日能研||1500|afternoons||backup_schools support|横浜から都内へ通っています。県内と都内のどちらにするか、最後まで迷いました。|kanagawa-ferris kanagawa-senzoku-gakuen
+しらゆき|kanagawa-yokohama-futaba|3|四谷大塚||3000|weekend|4|backup_schools student_culture teachers|見学した学校は十校を超えました。娘に合う併願校をどう絞ったかお話しします。
+Olive|kanagawa-kamakura-jogakuin|1|日能研→SAPIX||1000|late||backup_schools interview support|小4の冬に帰国し、国語の遅れを取り戻しながらの受験でした。We are a returnee family, and English is welcome.
 ひので|tokyo-kaisei|1|日能研||2000|nights||interview clubs|この春に入学しました。受験の直前期に家族で気をつけたことをお話しします。
 `;
 
 function readRow(row) {
-  const [name, schoolId, grade, cramSchool, examClass, yen, hours, stars, tags, intro] =
+  const [name, schoolId, grade, cramSchool, examClass, yen, hours, stars, tags, intro, sat] =
     row.split('|');
   return {
     name,
     stars: [...stars].map(Number),
     profile: { intro, tags: tags.split(' '), pricePer30: Number(yen), availability: HOURS[hours] },
-    child: { schoolId, grade: Number(grade), cramSchool, examClass },
+    child: { schoolId, grade: Number(grade), cramSchool, examClass, satSchoolIds: sat?.split(' ') },
   };
 }
 

@@ -49,7 +49,7 @@ export const addPerson = (context, { mailbox, name, role, passwordHash }) =>
 
 /** Saves the profile, and gives the child, waiting in the verification queue. */
 export async function setUpSharer(context, person, { profile, child }, proof) {
-  const intro = `【見本・Sample】${profile.intro}`;
+  const intro = `${profile.intro}\n【見本・Sample】`;
   const fields = parseInput(profileSchema, { ...profile, intro });
   await saveProfile(context, person, fields, { create: true });
   const entryYear = schoolYear(context.clock.now()) - child.grade + 1;
