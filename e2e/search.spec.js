@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { usualHourOf } from '../Shared/usualHours.js';
+import { seedDemo } from '../scripts/demo/seedDemo.js';
 import {
   bookedCall,
   completedCall,
@@ -16,8 +18,10 @@ test.use({ serverName: 'search' });
 const button = (page, name) => page.getByRole('button', { name });
 const topic = (page, name) => page.getByRole('checkbox', { name });
 
+const box = (page) => page.getByLabel(/Search for a school|学校をさがす/);
+
 async function chooseSchool(page, typed, name) {
-  await page.getByLabel(/Search for a school|学校をさがす/).fill(typed);
+  await box(page).fill(typed);
   await page
     .getByRole('group', { name: /^(Schools|学校の候補)$/ })
     .getByText(name)
@@ -53,9 +57,13 @@ test('a typed question picks the topics, ranks the sharers and drafts the reques
 
   await chooseSchool(page, 'しぶまく', '渋谷教育学園幕張中学校');
   const question = '面接で何を聞かれましたか。学費以外の費用も知りたいです。';
-  await button(page, '質問からさがす').click();
-  await page.getByLabel('聞きたいこと', { exact: true }).fill(question);
-  await page.getByLabel('お子さまの塾').fill('サピックス');
+  await box(page).fill('さぴっくす');
+  // The Enter that confirms a conversion searches for nothing.
+  await box(page).dispatchEvent('keydown', { key: 'Enter', isComposing: true, bubbles: true });
+  await box(page).dispatchEvent('keydown', { key: 'Enter', keyCode: 229, bubbles: true });
+  await expect(box(page)).toHaveValue('さぴっくす');
+  await box(page).press('Enter');
+  await box(page).fill(question);
   await button(page, 'この内容でさがす').click();
   await expect(button(page, '両方の人')).toContainText('聞きたいこと2つとも話せます');
 
@@ -89,15 +97,17 @@ test('a saved school brings a notice, also to a closed app, and it opens that se
   await page.keyboard.press('Enter');
   await button(page, 'Save this school').click();
   await expect(page.getByText('Saved. We will tell you')).toBeVisible();
-  await button(page, 'Remove 麻布中学校').click();
-  await topic(page, 'Support').click();
+  await button(page, 'Remove Azabu').click();
+  await box(page).fill('Is there support for those who fall behind?');
+  await page.keyboard.press('Enter');
   await expect(page.getByText(/No sharers (yet|for these topics)/)).toBeVisible();
 
   await page.goto('about:blank');
   await createSharer(server, { schoolId: 'tokyo-azabu', nickname: 'Azabu parent' });
   await page.goto('/app/');
   await button(page, /A sharer joined/).click();
-  await expect(button(page, 'Azabu parent')).toContainText('year of junior high');
+  await expect(button(page, 'Azabu parent')).toContainText('2nd year of junior high');
+  await expect(button(page, 'Edit your question')).toHaveCount(0);
 
   await button(page, /^Saved schools/).click();
   await expect(button(page, /麻布中学校.*1 sharer/)).toBeVisible();
@@ -175,4 +185,68 @@ test('a desktop shows every topic, and a sharer’s page all of a day’s free t
 
   await page.goto(`/app/sharers/${sharer.id}`);
   await expect(page.getByRole('main')).toContainText('Thu 4 Feb20:00–20:3021:00–22:00');
+});
+
+const MOTHER =
+  '小5の娘でサピックスに通っています。神奈川の女子校で、フェリスや洗足の併願について知りたいです';
+
+// Last, because it fills the database with the demo's people.
+test('from one sentence, a mother sends a request for an hour she can make', async ({
+  server,
+  openApp,
+}) => {
+  await seedDemo(server.context);
+  const mother = await createPerson(server);
+  const page = await openApp(mother, { locale: 'ja-JP', hasTouch: true });
+  await page.evaluate(() => {
+    window.taps = 0;
+    window.addEventListener('pointerdown', () => (window.taps += 1), true);
+  });
+
+  await box(page).tap();
+  await page.keyboard.insertText(MOTHER);
+  await button(page, 'この内容でさがす').tap();
+  await expect(page.getByText('フェリス女学院の先輩保護者はまだいません')).toBeVisible();
+  await button(page, '話せる時間').tap();
+  await button(page, '平日の夜').tap();
+
+  const cards = button(page, /相談無料/);
+  const best = button(page, 'すずらん');
+  await expect(best).toContainText('平日の夜に話せます');
+  await expect(best).toContainText('フェリス女学院を受験（自己申告）');
+  await expect(cards.first()).toContainText('すずらん');
+
+  await test.step('two cards and every chosen chip are in sight, in both languages', async () => {
+    const inEnglish = await openApp(mother);
+    await box(inEnglish).fill(MOTHER);
+    await inEnglish.keyboard.press('Enter');
+    for (const each of [page, inEnglish]) {
+      const chips = each.getByRole('group', { name: /選んだ条件|Your filters/ }).locator('> *');
+      await expect(chips).toHaveCount(6);
+      const hours = button(each, /^(話せる時間|When I can talk): /);
+      const shown = [
+        ...(await chips.all()),
+        hours,
+        button(each, 'すずらん'),
+        button(each, 'かのん'),
+      ];
+      for (const part of shown) await expect(part).toBeInViewport({ ratio: 0.999 });
+    }
+  });
+
+  await best.tap();
+  await page.getByRole('group', { name: 'おすすめの日時' }).getByRole('button').first().tap();
+  await button(page, 'リクエストを送信').tap();
+  await expect(page).toHaveURL(/\/app\/chats\//);
+  expect(await page.evaluate(() => window.taps)).toBe(7);
+
+  const [request] = (await succeeds(mother.get('/requests'))).items;
+  expect(request).toMatchObject({
+    message: MOTHER,
+    topics: ['backup_schools'],
+    child: { schoolId: 'kanagawa-senzoku-gakuen' },
+  });
+  expect(request.proposedSlots.map((slotAt) => usualHourOf(slotAt))).toEqual(['weekday_evening']);
+  await page.goto('/app/search');
+  await expect(best).toContainText('リクエスト済み');
 });

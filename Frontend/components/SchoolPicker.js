@@ -31,8 +31,18 @@ export function SchoolBox({ suggestions, ...rest }) {
   );
 }
 
-/** The schools of a `useSchoolSuggestions`, or why there are none. */
-export function SchoolSuggestions({ suggestions, onPick }) {
+function SharerCount({ count = 0 }) {
+  const { t } = useTranslation();
+  const number = useFormat().number(count);
+  return (
+    <AppText variant={count > 0 ? 'label' : 'caption'} color={count > 0 ? 'teal' : 'secondary'}>
+      {count > 0 ? t('search.people', { count, number }) : t('search.nobodyYet')}
+    </AppText>
+  );
+}
+
+/** The schools of a `useSchoolSuggestions`, or why there are none. `counts` are of their sharers. */
+export function SchoolSuggestions({ suggestions, counts, onPick }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { schools, clear } = suggestions;
@@ -56,7 +66,7 @@ export function SchoolSuggestions({ suggestions, onPick }) {
           icon="school-outline"
           title={format.school(school.id)}
           detail={format.schoolFacts(school.id)}
-          end={null}
+          end={counts ? <SharerCount count={counts[school.id]} /> : null}
           onPress={() => pick(school)}
         />
       ))}

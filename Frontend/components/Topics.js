@@ -1,10 +1,10 @@
 import { TOPICS } from '@advice/shared/topics.js';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { useIsWide } from '../Src/Hooks/useIsWide';
-import { size, useStyles } from '../Src/Theme';
+import { useStyles } from '../Src/Theme';
+import AppText from './AppText';
+import Icon from './Icon';
 import { Row } from './layout';
-import Pill from './Pill';
+import { Pill, PillRows } from './Pill';
 import { Tag } from './Tag';
 
 /** Topics to read. Given `matched`, those come first with a tick and the rest recede. */
@@ -33,21 +33,35 @@ export function TopicPills({ topics, matched }) {
   );
 }
 
-/** Topics to choose. `scroll` keeps them on one line that runs to the screen's edges. */
-export function TopicChooser({ value, onChange, topics = TOPICS, scroll, label }) {
+/** The same on one line of text, which is cut where it ends. */
+export function TopicLine({ topics, matched }) {
   const { t } = useTranslation();
-  const styles = useStyles(build);
-  const wide = useIsWide();
-  const strip = scroll && !wide;
+  const named = (list) => list.map((topic) => t(`common.topics.${topic}`)).join(' · ');
+  const own = TOPICS.filter((topic) => topics.includes(topic));
+  const hits = own.filter((topic) => matched.includes(topic));
+  const rest = own.filter((topic) => !matched.includes(topic));
+  return (
+    <Row gap={4}>
+      <Icon name={hits.length > 0 ? 'checkmark' : 'chatbubbles-outline'} size={15} color="link" />
+      <AppText variant="caption" color="secondary" numberOfLines={1}>
+        <AppText variant="tag" color="link">
+          {named(hits)}
+        </AppText>
+        {hits.length > 0 && rest.length > 0 && ' · '}
+        {named(rest)}
+      </AppText>
+    </Row>
+  );
+}
+
+/** Topics to choose. */
+export function TopicChooser({ value, onChange, label }) {
+  const { t } = useTranslation();
   const toggle = (topic) =>
     onChange(TOPICS.filter((each) => value.includes(each) !== (each === topic)));
-  const pills = (
-    <View
-      role="group"
-      aria-label={label ?? t('common.topicsLabel')}
-      style={[styles.choices, !strip && styles.wrapped]}
-    >
-      {topics.map((topic) => (
+  return (
+    <PillRows role="group" aria-label={label ?? t('common.topicsLabel')}>
+      {TOPICS.map((topic) => (
         <Pill
           key={topic}
           title={t(`common.topics.${topic}`)}
@@ -55,33 +69,11 @@ export function TopicChooser({ value, onChange, topics = TOPICS, scroll, label }
           onPress={() => toggle(topic)}
         />
       ))}
-    </View>
-  );
-  return strip ? <PillStrip>{pills}</PillStrip> : pills;
-}
-
-/** Pills on one line that scrolls to the screen's edges. A wide screen has a mouse, so they wrap. */
-export function PillStrip({ children }) {
-  const styles = useStyles(build);
-  if (useIsWide()) return <View style={[styles.choices, styles.wrapped]}>{children}</View>;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-    >
-      {children}
-    </ScrollView>
+    </PillRows>
   );
 }
 
 const build = (palette) => ({
   topic: { paddingVertical: 4, borderRadius: 7, borderWidth: 1, borderColor: palette.clear },
   receding: { backgroundColor: palette.clear, borderColor: palette.border },
-  choices: { flexDirection: 'row', columnGap: 6 },
-  wrapped: { flexWrap: 'wrap' },
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -size.gutter },
-  stripContent: { gap: 6, paddingHorizontal: size.gutter },
 });

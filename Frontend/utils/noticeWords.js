@@ -1,5 +1,3 @@
-import { schoolById } from '@advice/shared/schools.js';
-
 /** A notice in words: what happened, and the time or school that it concerns. */
 export function noticeWords({ kind, data }, t, format) {
   const name = data.nickname
@@ -7,6 +5,6 @@ export function noticeWords({ kind, data }, t, format) {
     : t('common.deletedUser');
   return {
     title: t(`notices.kinds.${kind}`, { name }),
-    detail: data.startAt ? format.dayTime(data.startAt) : schoolById(data.schoolId)?.name,
+    detail: data.startAt ? format.dayTime(data.startAt) : format.school(data.schoolId),
   };
 }

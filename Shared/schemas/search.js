@@ -1,13 +1,5 @@
 import { z } from 'zod';
-import {
-  pageLimit,
-  pageQuery,
-  publicText,
-  recordId,
-  text,
-  topicList,
-  wholeNumber,
-} from '../fields.js';
+import { pageLimit, pageQuery, publicText, recordId, wholeNumber } from '../fields.js';
 import { LENGTH } from '../limits.js';
 import { ORDERS } from '../matching.js';
 import { FILTER_FIELDS } from '../searchFilters.js';
@@ -16,13 +8,6 @@ export const searchQuery = pageQuery.extend({
   ...FILTER_FIELDS,
   order: z.enum(ORDERS).default('recommended'),
   related: z.stringbool().default(false),
-});
-
-/** The question becomes a first message, and may still be too short for one. */
-export const questionSchema = z.object({
-  question: text({ ...LENGTH.firstMessage, min: 0 }),
-  topics: topicList,
-  cramSchool: text(LENGTH.cramSchool),
 });
 
 export const sharerQuery = z.object({

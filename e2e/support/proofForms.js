@@ -13,7 +13,7 @@ export async function chooseProof(
 
 export async function fillChild(page, typed, schoolName) {
   await page.getByRole('textbox', { name: 'School', exact: true }).fill(typed);
-  await page.getByRole('button', { name: schoolName }).click();
+  await page.getByRole('button', { name: new RegExp(`(^| )${schoolName}`) }).click();
   await page.getByRole('radio', { name: '2nd year' }).click();
 }
 

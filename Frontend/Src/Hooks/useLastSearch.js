@@ -2,7 +2,7 @@ import { lastSearchOf } from '../Services/lastSearch';
 import { useSession } from './useSession';
 import { useStore } from './useStore';
 
-/** `[{ schoolIds, topics, cramSchool, order, question, restored }, change(patch)]`. */
+/** `[search, change(patch)]`. A search has the fields of BLANK_SEARCH, and `restored`. */
 export function useLastSearch() {
   const store = lastSearchOf(useSession().account);
   return [useStore(store), store.set];

@@ -3,13 +3,12 @@ import { queryKeys } from '../Services/queryKeys';
 import { fetchSharer } from '../Services/sharers';
 
 /**
- * A query for `{ id, nickname, intro, tags, pricePer30, ratingAvg, ratingCount, callCount,
- * starCounts, child: { id, schoolId, grade, entryYear, cramSchool, verified }, freeTimes, listed,
- * requestId }`. `requestId` names a thread that is already under way with this sharer.
+ * A query for a sharer's page (docs/api/search.md), with the child `childId`. Of the exams that the
+ * child sat, it names those among `schoolIds`.
  */
-export const useSharer = (sharerId, childId) =>
+export const useSharer = (sharerId, { childId, schoolIds } = {}) =>
   useQuery({
-    queryKey: [...queryKeys.sharer(sharerId), childId ?? null],
-    queryFn: ({ signal }) => fetchSharer(sharerId, childId, signal),
+    queryKey: [...queryKeys.sharer(sharerId), { childId, schoolIds }],
+    queryFn: ({ signal }) => fetchSharer(sharerId, { childId, schoolIds }, signal),
     staleTime: 0,
   });

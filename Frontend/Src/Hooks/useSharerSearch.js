@@ -1,3 +1,4 @@
+import { filterParams } from '@advice/shared/searchFilters.js';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { refreshAfter } from '../Services/Cache/refreshQueries';
@@ -10,11 +11,12 @@ import { useRefetchOnFocus } from './useRefetchOnFocus';
 const lastCards = (data) => (data?.pages[0].items.length > 0 ? data : undefined);
 
 /** The paged results of a search. The latest is stored for offline reading. */
-export function useSharerSearch({ schoolIds, topics, cramSchool, order }) {
+export function useSharerSearch(search) {
   const queryClient = useQueryClient();
-  const search = { schoolIds, topics, cramSchool, order };
+  const { schoolIds, topics, cramSchool, order } = search;
   const query = usePagedQuery({
-    queryKey: queryKeys.sharers(search),
+    // With no other filter set, this is the key under which format 1 stored its results.
+    queryKey: queryKeys.sharers({ ...filterParams(search), schoolIds, topics, cramSchool, order }),
     fetchPage: (cursor, signal) => fetchSharers(search, cursor, signal),
     placeholderData: lastCards,
     staleTime: 0,

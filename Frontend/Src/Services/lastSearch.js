@@ -1,13 +1,13 @@
+import { BLANK_SEARCH } from '@advice/shared/typedSearch.js';
 import { logFailure } from '../../utils/state/deviceLog';
 import { createStore } from '../../utils/state/createStore';
 
 const STORAGE_KEY = 'lastSearch';
-const BLANK = { schoolIds: [], topics: [], cramSchool: '', order: 'recommended', question: '' };
 
 const stores = new WeakMap();
 
 function openLastSearch(storage) {
-  const store = createStore({ ...BLANK, restored: false });
+  const store = createStore({ ...BLANK_SEARCH, restored: false });
   // Search works without its memory, so a storage failure is not worth a message.
   const failed = logFailure('storage', 'last search');
   storage

@@ -7,6 +7,7 @@ export const queryKeys = {
   children: withArgument('children'),
   sharers: withArgument('sharers'),
   sharer: withArgument('sharer'),
+  sharerCounts: withArgument('sharerCounts'),
   reviews: withArgument('reviews'),
   savedSchools: withArgument('savedSchools'),
   threads: withArgument('threads'),

@@ -1,23 +1,18 @@
+import { filterParams } from '@advice/shared/searchFilters.js';
 import { api } from '../apiClient';
 
-const listed = (list) => list.join(',') || undefined;
-
-export const fetchSharers = ({ schoolIds, topics, cramSchool, order }, cursor, signal) =>
+export const fetchSharers = (search, cursor, signal) =>
   api.get('/sharers', {
     signal,
-    params: {
-      schoolIds: listed(schoolIds),
-      topics: listed(topics),
-      cramSchool: cramSchool || undefined,
-      order,
-      cursor,
-    },
+    params: { ...filterParams(search), order: search.order, related: 'true', cursor },
   });
+
+export const fetchSharerCounts = (signal) => api.get('/sharer-counts', { signal });
 
 const sharerPath = (sharerId) => `/sharers/${encodeURIComponent(sharerId)}`;
 
-export const fetchSharer = (sharerId, childId, signal) =>
-  api.get(sharerPath(sharerId), { signal, params: { childId } });
+export const fetchSharer = (sharerId, { childId, schoolIds }, signal) =>
+  api.get(sharerPath(sharerId), { signal, params: { childId, schoolIds: schoolIds?.join(',') } });
 
 export const fetchReviews = (sharerId, params, signal) =>
   api.get(`${sharerPath(sharerId)}/reviews`, { signal, params });

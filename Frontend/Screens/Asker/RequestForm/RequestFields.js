@@ -23,7 +23,7 @@ import Counterpart from '../../Common/Chats/Counterpart';
 import RequestRefusal from './RequestRefusal';
 import TimesField from './TimesField';
 
-export default function RequestFields({ sharer, topics = [] }) {
+export default function RequestFields({ sharer, topics = [], slotAt }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export default function RequestFields({ sharer, topics = [] }) {
     defaultValues: {
       message: question,
       topics: TOPICS.filter((topic) => topics.includes(topic)),
-      proposedSlots: [],
+      proposedSlots: requestFormSchema.shape.proposedSlots.safeParse([slotAt]).data ?? [],
     },
     action: useSendRequest(sharer),
     onSuccess: ({ id }) => openThread(id),
@@ -48,6 +48,8 @@ export default function RequestFields({ sharer, topics = [] }) {
     if (!getValues('message')) resetField('message', { defaultValue: question });
   }, [question, getValues, resetField]);
 
+  const price = format.yen(sharer.pricePer30);
+  const cost = `${t('search.card.free')} · ${t('search.card.honorarium', { price })}`;
   const footer = (
     <>
       <RequestRefusal form={form} />
@@ -56,14 +58,7 @@ export default function RequestFields({ sharer, topics = [] }) {
   );
   return (
     <Screen title={t('chats.form.title')} footer={footer} gap={20}>
-      <Counterpart
-        record={{ counterpart: sharer, child: sharer.child }}
-        detail={t('chats.form.perCall', { price: format.yen(sharer.pricePer30) })}
-      />
-      <MessageField form={form} />
-      <FormControl form={form} name="topics" label={t('chats.form.topics')}>
-        {(field) => <TopicChooser {...field} />}
-      </FormControl>
+      <Counterpart record={{ counterpart: sharer, child: sharer.child }} detail={cost} />
       <FormControl
         form={form}
         name="proposedSlots"
@@ -71,6 +66,10 @@ export default function RequestFields({ sharer, topics = [] }) {
         hint={t('chats.form.timesHint')}
       >
         {(field) => <TimesField sharerId={sharer.id} {...field} />}
+      </FormControl>
+      <MessageField form={form} />
+      <FormControl form={form} name="topics" label={t('chats.form.topics')}>
+        {(field) => <TopicChooser {...field} />}
       </FormControl>
       <Note tone="quiet" icon="hourglass-outline" text={t('chats.form.lifetime')} />
     </Screen>

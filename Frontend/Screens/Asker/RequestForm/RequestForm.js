@@ -4,12 +4,13 @@ import { useSharer } from '../../../Src/Hooks/useSharer';
 import SharerGone, { isGone } from '../SharerDetail/SharerGone';
 import RequestFields from './RequestFields';
 
-/** Params: `sharerId`, and optionally `childId` and the `topics` to start from. */
+/** Params: `sharerId`, those of `useSharer`, and optionally the `topics` and `slotAt` to start from. */
 export default function RequestForm({ route }) {
   const { t } = useTranslation();
-  const { sharerId, childId, topics } = route.params;
-  const query = useSharer(sharerId, childId);
-  if (query.data?.child) return <RequestFields sharer={query.data} topics={topics} />;
+  const { sharerId, topics, slotAt } = route.params;
+  const query = useSharer(sharerId, route.params);
+  if (query.data?.child)
+    return <RequestFields sharer={query.data} topics={topics} slotAt={slotAt} />;
   return (
     <Screen title={t('chats.form.title')}>
       {query.data || isGone(query) ? <SharerGone /> : <QueryView query={query} />}

@@ -11,7 +11,6 @@ import {
   Screen,
 } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
-import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
 import { useOpenTab } from '../../../Src/Hooks/useOpenTab';
 import { useSavedSchoolIds, useSavedSchools } from '../../../Src/Hooks/useSavedSchools';
 import { SaveToggle, useSchoolSaving } from './schoolSaving';
@@ -20,20 +19,16 @@ export default function SavedSchools() {
   const { t } = useTranslation();
   const format = useFormat();
   const openTab = useOpenTab();
-  const [, change] = useLastSearch();
   const query = useSavedSchools();
   const savedIds = useSavedSchoolIds();
   const saving = useSchoolSaving();
 
-  const search = (schoolIds) => {
-    change({ schoolIds });
-    openTab('Search');
-  };
+  const search = (schoolIds) => openTab('Search', { schoolIds });
   function drawSchool({ schoolId, sharerCount: count }) {
     const people =
       count > 0
         ? t('search.people', { count, number: format.number(count) })
-        : t('search.saved.nobody');
+        : t('search.nobodyYet');
     return (
       <Row key={schoolId} gap={0} style={{ marginRight: -10 }}>
         <ListRow

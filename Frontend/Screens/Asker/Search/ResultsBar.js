@@ -8,11 +8,11 @@ import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
 import { size } from '../../../Src/Theme';
 import { SaveToggle, useSchoolSaving } from '../SavedSchools/schoolSaving';
 
-/** The count, a bookmark when one school is chosen, and the order. */
-export default function ResultsBar({ total }) {
+/** The count, the question, a bookmark when one school is chosen, and the order. */
+export default function ResultsBar({ total, onEditQuestion }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [{ order, schoolIds }, change] = useLastSearch();
+  const [{ order, schoolIds, question }, change] = useLastSearch();
   const saving = useSchoolSaving();
   const [choosing, setChoosing] = useState(false);
   const orderName = (name) => t(`search.orders.${name}`);
@@ -22,15 +22,33 @@ export default function ResultsBar({ total }) {
   };
   return (
     <>
-      <Row gap={0}>
-        <AppText role="status" variant="small" color="secondary" style={styles.count}>
-          {t('search.people', { count: total, number: format.number(total) })}
-        </AppText>
-        {schoolIds.length === 1 && <SaveToggle saving={saving} schoolId={schoolIds[0]} />}
+      <Row gap={10} style={styles.bar}>
+        {total > 0 && (
+          <AppText role="status" variant="label" style={styles.count}>
+            {t('search.people', { count: total, number: format.number(total) })}
+          </AppText>
+        )}
+        <View style={styles.fill}>
+          {question ? (
+            <Tap
+              aria-label={t('search.question.edit', { question })}
+              onPress={onEditQuestion}
+              style={styles.control}
+            >
+              <Icon name="create-outline" size={15} color="link" />
+              <AppText variant="caption" color="secondary" numberOfLines={1}>
+                {question}
+              </AppText>
+            </Tap>
+          ) : null}
+        </View>
+        {schoolIds.length === 1 && total > 0 && (
+          <SaveToggle saving={saving} schoolId={schoolIds[0]} />
+        )}
         <Tap
           aria-label={t('search.orderLabel', { order: orderName(order) })}
           onPress={() => setChoosing(true)}
-          style={styles.order}
+          style={styles.control}
         >
           <AppText variant="label" color="link">
             {orderName(order)}
@@ -61,7 +79,9 @@ export default function ResultsBar({ total }) {
 }
 
 const styles = StyleSheet.create({
-  count: { flex: 1 },
-  order: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  bar: { marginTop: -4, marginBottom: -2 },
+  count: { flexShrink: 0 },
+  fill: { flex: 1 },
+  control: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: 4 },
   failure: { paddingBottom: 10 },
 });

@@ -1,92 +1,126 @@
-import { schoolById, shortSchoolName } from '@advice/shared/schools.js';
+import { filterChips } from '@advice/shared/searchFilters.js';
 import { TOPICS } from '@advice/shared/topics.js';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Column, Icon, Pill, PillStrip, Tap, TopicChooser } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { AppText, Note, Pill, PillStrip } from '../../../components';
+import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
 import { useSavedSchoolIds } from '../../../Src/Hooks/useSavedSchools';
-import { radius, size, useStyles } from '../../../Src/Theme';
+import { useUsualHours } from '../../../Src/Hooks/useUsualHours';
+import ChosenChips from './ChosenChips';
+import { useHoursText } from './filterWords';
 
-/** Topics that are on from the start come first, where they are seen. A tap moves none. */
-function TopicStrip({ value, onChange }) {
-  const [order] = useState(() => [...new Set([...value, ...TOPICS])]);
-  return <TopicChooser scroll topics={order} value={value} onChange={onChange} />;
-}
-
-/** The chosen schools with the saved ones after them, the topics, and the typed question. */
-export default function SearchFilters({ onAddSchool, onAsk }) {
+function HoursPill({ onPress }) {
   const { t } = useTranslation();
-  const styles = useStyles(build);
-  const navigation = useNavigation();
-  const [{ schoolIds, topics, question }, change] = useLastSearch();
-  const otherSaved = useSavedSchoolIds().filter((id) => !schoolIds.includes(id));
-  const remove = (id) => change({ schoolIds: schoolIds.filter((each) => each !== id) });
+  const [{ usualHours: typed }] = useLastSearch();
+  const hoursText = useHoursText();
+  const hours = useUsualHours();
+  // Hours from a question are among the chips.
+  const kept = typed.length === 0 && hoursText(hours);
+  const title = t('search.hours.title');
   return (
-    <Column gap={2}>
-      {/* A new key scrolls it back to the start, where the chosen schools are. */}
-      <PillStrip key={schoolIds.length}>
-        {schoolIds.map(schoolById).map((school) => (
-          <Pill
-            key={school.id}
-            selected
-            role="button"
-            title={shortSchoolName(school)}
-            aria-label={t('search.removeSchool', { name: school.name })}
-            endIcon="close"
-            onPress={() => remove(school.id)}
-          />
-        ))}
-        <Pill
-          icon="bookmark-outline"
-          title={t('search.saved.title')}
-          onPress={() => navigation.navigate('SavedSchools')}
-        />
-        {question ? null : (
-          <Pill
-            icon="chatbubble-ellipses-outline"
-            title={t('search.question.open')}
-            onPress={onAsk}
-          />
-        )}
-        {otherSaved.map(schoolById).map((school) => (
-          <Pill
-            key={school.id}
-            icon="add"
-            title={shortSchoolName(school)}
-            aria-label={t('search.addSchool', { name: school.name })}
-            onPress={() => onAddSchool(school)}
-          />
-        ))}
-      </PillStrip>
-      <TopicStrip key={question} value={topics} onChange={(chosen) => change({ topics: chosen })} />
-      {question ? (
-        <Tap
-          aria-label={t('search.question.edit', { question })}
-          onPress={onAsk}
-          style={styles.question}
-        >
-          <Icon name="chatbubble-ellipses" size={16} color="link" />
-          <AppText variant="small" numberOfLines={1} style={styles.questionText}>
-            {question}
-          </AppText>
-          <Icon name="pencil" size={14} color="link" />
-        </Tap>
-      ) : null}
-    </Column>
+    <Pill
+      dense
+      role="button"
+      selected={Boolean(kept)}
+      icon="time-outline"
+      endIcon="chevron-down"
+      title={kept || title}
+      aria-label={kept ? `${title}: ${kept}` : title}
+      onPress={onPress}
+      style={styles.hours}
+    />
   );
 }
 
-const build = (palette) => ({
-  question: {
-    minHeight: size.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    marginTop: 4,
-    paddingHorizontal: 12,
-    borderRadius: radius.control,
-    backgroundColor: palette.selected,
-  },
-  questionText: { flex: 1 },
+function SchoolOffer({ schoolId, onAdd }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Pill
+      dense
+      icon="add"
+      title={format.shortSchool(schoolId)}
+      aria-label={t('search.addSchool', { name: format.school(schoolId) })}
+      onPress={() => onAdd({ schoolIds: [schoolId] })}
+    />
+  );
+}
+
+export function PublicSchoolsNote({ names }) {
+  const { t } = useTranslation();
+  if (names.length === 0) return null;
+  const text = t('search.publicSchools', { names: names.join(t('search.listSeparator')) });
+  return <Note tone="quiet" icon="information-circle" text={text} style={styles.note} />;
+}
+
+/** What a question left open: schools that are not covered, and those that it may have meant. */
+function Doubts({ onAdd }) {
+  const { t } = useTranslation();
+  const [{ unsureSchoolIds, publicSchools }, change] = useLastSearch();
+  return (
+    <>
+      <PublicSchoolsNote names={publicSchools} />
+      {unsureSchoolIds.length > 0 && (
+        <PillStrip>
+          <AppText variant="label" style={styles.lead}>
+            {t('search.didYouMean')}
+          </AppText>
+          {unsureSchoolIds.map((id) => (
+            <SchoolOffer key={id} schoolId={id} onAdd={onAdd} />
+          ))}
+          <Pill
+            dense
+            title={t('search.noneOfThese')}
+            onPress={() => change({ unsureSchoolIds: [] })}
+          />
+        </PillStrip>
+      )}
+    </>
+  );
+}
+
+/** A strip of what one tap adds, and under it what is set. */
+export default function SearchFilters({ onAdd, onOpen }) {
+  const { t } = useTranslation();
+  const [search] = useLastSearch();
+  const savedIds = useSavedSchoolIds();
+  return (
+    <>
+      <PillStrip>
+        <HoursPill onPress={() => onOpen('hours')} />
+        {TOPICS.filter((topic) => !search.topics.includes(topic)).map((topic) => (
+          <Pill
+            key={topic}
+            dense
+            selected={false}
+            title={t(`common.topics.${topic}`)}
+            onPress={() => onAdd({ topics: [topic] })}
+          />
+        ))}
+      </PillStrip>
+      {filterChips(search).length > 0 ? (
+        <ChosenChips onUnfold={(name) => onOpen(name === 'usualHours' ? 'hours' : 'filters')} />
+      ) : (
+        <AppText variant="caption" color="secondary" style={styles.example}>
+          {t('search.example')}
+        </AppText>
+      )}
+      {search.schoolIds.length === 0 && savedIds.length > 0 && (
+        <PillStrip>
+          {savedIds.map((id) => (
+            <SchoolOffer key={id} schoolId={id} onAdd={onAdd} />
+          ))}
+        </PillStrip>
+      )}
+      <Doubts onAdd={onAdd} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hours: { maxWidth: 260 },
+  example: { paddingVertical: 4 },
+  note: { paddingVertical: 4 },
+  lead: { alignSelf: 'center' },
 });

@@ -7,64 +7,107 @@ import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
 import { useOnline } from '../../../Src/Hooks/useOnline';
 import { itemsOf } from '../../../Src/Hooks/usePagedQuery';
 import { useSharerSearch } from '../../../Src/Hooks/useSharerSearch';
+import { useUsualHours } from '../../../Src/Hooks/useUsualHours';
 import { size } from '../../../Src/Theme';
-import NoResults from './NoResults';
 import ResultsBar from './ResultsBar';
 import SearchFilters from './SearchFilters';
 import SharerCard from './SharerCard';
+import { EmptySchools, NoMatch } from './Shortfall';
 
-const PARTIAL_HEADING = { heading: true };
-
-function toRows(cards) {
-  const firstPartial = cards.findIndex((card) => !card.coversAll);
-  if (firstPartial < 0) return cards;
-  return [...cards.slice(0, firstPartial), PARTIAL_HEADING, ...cards.slice(firstPartial)];
+/** The heading that a card stands under. Those that hold the searched words lead, under none. */
+function headingOf({ group = 'match', coversAll, mentions = [] }) {
+  if (group !== 'match') return group;
+  return coversAll || mentions.length > 0 ? null : 'some_topics';
 }
 
-const keyOf = (row) => (row.heading ? 'heading' : row.child.id);
-const typeOf = (row) => (row.heading ? 'heading' : 'card');
+/** Schools with no result are named after the matches, or after this many of them. */
+const MATCHES_BEFORE_EMPTY_SCHOOLS = 2;
 
-export default function SearchResults({ onAddSchool, onAsk }) {
+function toRows(data) {
+  const seen = new Set([null]);
+  const rows = itemsOf({ data }).flatMap((card) => {
+    const heading = headingOf(card);
+    if (seen.has(heading)) return [card];
+    seen.add(heading);
+    return [{ heading }, card];
+  });
+  const { total, schools = [] } = data?.pages[0] ?? {};
+  if (total > 0 && schools.some((school) => school.total === 0)) {
+    const last = itemsOf({ data })[Math.min(total, MATCHES_BEFORE_EMPTY_SCHOOLS) - 1];
+    rows.splice(rows.indexOf(last) + 1, 0, { schools });
+  }
+  return rows;
+}
+
+const typeOf = (row) => ['heading', 'schools', 'child'].find((field) => row[field]);
+const keyOf = (row) => row.heading ?? row.child?.id ?? 'schools';
+
+/** Says so when no intro holds the searched words, which would otherwise seem to do nothing. */
+function UnfoundWords({ query }) {
+  const { t } = useTranslation();
+  const [{ words, schoolIds }] = useLastSearch();
+  // Each group starts with those who hold them, so one group's first page tells.
+  const isKnown = !query.isPlaceholderData && (schoolIds.length === 0 || !query.hasNextPage);
+  const isFound = itemsOf(query).some(({ mentions }) => mentions?.length > 0);
+  if (words.length === 0 || !isKnown || isFound) return null;
+  const text = t('search.wordsUnfound', { words: words.join(t('search.listSeparator')) });
+  return <Note tone="quiet" icon="information-circle" text={text} style={styles.note} />;
+}
+
+export default function SearchResults({ onAdd, onOpen, onEditQuestion }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
   const [search] = useLastSearch();
   const query = useSharerSearch(search);
   const { data, isPlaceholderData } = query;
-  const rows = useMemo(() => toRows(itemsOf({ data })), [data]);
+  const rows = useMemo(() => toRows(data), [data]);
+  const hasHours = useUsualHours().length > 0;
   const counts = data?.pages[0];
 
   // Stable, or the list would draw every card again whenever the query's state changes.
   const renderRow = useCallback(
-    ({ item }) =>
-      item.heading ? (
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="label"
-          color="secondary"
-          style={styles.part}
-        >
-          {t('search.partialHeading')}
-        </AppText>
-      ) : (
+    ({ item }) => {
+      if (item.schools) return <EmptySchools schools={item.schools} />;
+      if (item.heading) {
+        return (
+          <AppText role="heading" variant="label" color="secondary" style={styles.heading}>
+            {t(`search.headings.${item.heading}`)}
+          </AppText>
+        );
+      }
+      const open = () =>
+        navigation.navigate('SharerDetail', {
+          sharerId: item.id,
+          childId: item.child.id,
+          ...(item.satSchoolIds?.length > 0 && { schoolIds: item.satSchoolIds }),
+        });
+      return (
         <SharerCard
           sharer={item}
           topics={search.topics}
+          hasHours={hasHours}
           style={isPlaceholderData && styles.outgoing}
-          onPress={() =>
-            navigation.navigate('SharerDetail', { sharerId: item.id, childId: item.child.id })
-          }
+          onPress={open}
         />
-      ),
-    [t, search.topics, isPlaceholderData, navigation],
+      );
+    },
+    [t, search.topics, hasHours, isPlaceholderData, navigation],
   );
   const header = (
     <>
-      <SearchFilters onAddSchool={onAddSchool} onAsk={onAsk} />
-      {rows.length > 0 && <ResultsBar total={counts.total} />}
-      {rows.length > 0 && !online && (
-        <Note tone="quiet" icon="time" text={t('search.offlineResults')} style={styles.note} />
+      <SearchFilters onAdd={onAdd} onOpen={onOpen} />
+      {(counts?.total > 0 || search.question !== '') && (
+        <ResultsBar total={counts?.total} onEditQuestion={onEditQuestion} />
+      )}
+      {rows.length > 0 && (
+        <>
+          {!online && (
+            <Note tone="quiet" icon="time" text={t('search.offlineResults')} style={styles.note} />
+          )}
+          {counts.total === 0 && !isPlaceholderData && <NoMatch brief counts={counts} />}
+          <UnfoundWords query={query} />
+        </>
       )}
     </>
   );
@@ -75,7 +118,7 @@ export default function SearchResults({ onAddSchool, onAsk }) {
       query={unconfirmed ? { ...query, data: undefined } : query}
       rows={rows}
       header={header}
-      empty={<NoResults anyTopic={counts?.anyTopic} />}
+      empty={<NoMatch counts={counts} />}
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={typeOf}
@@ -87,7 +130,7 @@ export default function SearchResults({ onAddSchool, onAsk }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: size.gutter, paddingBottom: 24 },
-  part: { paddingTop: 8 },
+  heading: { marginBottom: -4 },
   note: { paddingBottom: 10 },
   outgoing: { opacity: 0.5 },
 });

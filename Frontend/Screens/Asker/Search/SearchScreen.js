@@ -1,81 +1,127 @@
 import { MAX_SEARCH_SCHOOLS } from '@advice/shared/limits.js';
-import { topicsInQuestion } from '@advice/shared/questionTopics.js';
 import { schoolById } from '@advice/shared/schools.js';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { MAX_SEARCH_WORDS } from '@advice/shared/searchFilters.js';
+import {
+  BLANK_SEARCH,
+  fitsLimits,
+  readTyped,
+  withFilters,
+  withTyped,
+} from '@advice/shared/typedSearch.js';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Screen, toast } from '../../../components';
+import { Keyboard, StyleSheet } from 'react-native';
+import { IconButton, Row, Screen, toast } from '../../../components';
 import { SchoolBox } from '../../../components/SchoolPicker';
 import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
 import { useSchoolSuggestions } from '../../../Src/Hooks/useSchoolSuggestions';
+import { useSharerCounts } from '../../../Src/Hooks/useSharerCounts';
 import { useSearchAgain } from '../../../Src/Hooks/useSharerSearch';
-import { size } from '../../../Src/Theme';
-import QuestionSheet from './QuestionSheet';
+import { radius, size } from '../../../Src/Theme';
+import FilterSheet from './FilterSheet';
+import HoursSheet from './HoursSheet';
 import SearchResults from './SearchResults';
 import Suggestions from './Suggestions';
 
-/** A notice or a link names a school. Its search replaces the remembered one, with no topics. */
-function useLinkedSchool({ route, navigation }) {
-  const [{ restored }, change] = useLastSearch();
+const SHEETS = { filters: FilterSheet, hours: HoursSheet };
+
+/**
+ * A notice or a link names `schoolId` or `schoolIds`, and its search replaces the remembered one.
+ * Only the order and the asker's cram school stay. Gives whether the search is ready to show.
+ */
+function useLinkedSchools({ route, navigation }, onFollow) {
+  const [{ restored, order, cramSchool }, change] = useLastSearch();
   const searchAgain = useSearchAgain();
-  const schoolId = route.params?.schoolId;
+  const linked = route.params?.schoolIds ?? route.params?.schoolId;
   const follow = useEffectEvent(() => {
-    if (schoolById(schoolId)) change({ schoolIds: [schoolId], topics: [] });
+    const schoolIds = [...new Set([linked].flat())].filter(schoolById).slice(0, MAX_SEARCH_SCHOOLS);
+    change({ ...BLANK_SEARCH, order, cramSchool, schoolIds });
+    onFollow();
     searchAgain();
     navigation.replaceParams({});
   });
   useEffect(() => {
-    if (restored && schoolId) follow();
-  }, [restored, schoolId]);
-  return restored && !schoolId;
+    if (restored && linked) follow();
+  }, [restored, linked]);
+  return restored && !linked;
 }
 
 export default function SearchScreen(props) {
   const { t } = useTranslation();
   const [search, change] = useLastSearch();
-  const ready = useLinkedSchool(props);
   const suggestions = useSchoolSuggestions();
-  // The text that the question sheet opens with, or null while it is closed.
-  const [asking, setAsking] = useState(null);
+  const ready = useLinkedSchools(props, suggestions.clear);
+  const input = useRef(null);
+  const [sheet, setSheet] = useState(null);
+  const OpenSheet = SHEETS[sheet];
+  // Asked for early, so that the first suggestions have them.
+  useSharerCounts();
 
-  function addSchool({ id }) {
+  function show(next) {
+    if (!fitsLimits(next)) {
+      toast(t('search.tooMany', { schools: MAX_SEARCH_SCHOOLS, words: MAX_SEARCH_WORDS }));
+      return;
+    }
     Keyboard.dismiss();
-    const schoolIds = [...new Set([...search.schoolIds, id])];
-    if (schoolIds.length <= MAX_SEARCH_SCHOOLS) change({ schoolIds });
-    else toast(t('search.tooManySchools', { max: MAX_SEARCH_SCHOOLS }));
-  }
-  const askTyped = () => {
-    setAsking(suggestions.text);
     suggestions.clear();
-  };
-  function takeBest() {
-    const school = suggestions.best();
-    if (school) {
-      suggestions.clear();
-      addSchool(school);
-    } else if (topicsInQuestion(suggestions.text).length > 0) askTyped();
+    change(next);
+  }
+  const add = (filters) => show(withFilters(search, filters));
+  const apply = () => show(withTyped(search, readTyped(suggestions.text)));
+  function editQuestion() {
+    suggestions.type(search.question);
+    input.current.focus();
   }
 
   const box = (
-    <View style={styles.box}>
+    <Row top style={styles.box}>
       <SchoolBox
+        ref={input}
         hideLabel
-        label={t('search.schoolLabel')}
+        label={t('search.boxLabel')}
+        placeholder={t('search.boxPlaceholder')}
         suggestions={suggestions}
-        onSubmitEditing={takeBest}
+        onSubmitEditing={() => readTyped(suggestions.text).isSure && apply()}
+        style={styles.fill}
       />
-    </View>
+      {suggestions.text ? null : (
+        <IconButton
+          kind="tinted"
+          icon="options-outline"
+          size={size.control}
+          label={t('search.filters.title')}
+          onPress={() => setSheet('filters')}
+          style={styles.filters}
+        />
+      )}
+    </Row>
+  );
+  const saved = (
+    <IconButton
+      icon="bookmarks-outline"
+      color="link"
+      label={t('search.saved.title')}
+      onPress={() => props.navigation.navigate('SavedSchools')}
+    />
   );
   return (
-    <Screen title={t('search.title')} pinned={box} scroll={false}>
+    <Screen title={t('search.title')} actions={saved} pinned={box} scroll={false}>
       {suggestions.schools ? (
-        <Suggestions suggestions={suggestions} onPick={addSchool} onAsk={askTyped} />
+        <Suggestions
+          suggestions={suggestions}
+          onPick={({ id }) => add({ schoolIds: [id] })}
+          onApply={apply}
+        />
       ) : (
-        ready && <SearchResults onAddSchool={addSchool} onAsk={() => setAsking(search.question)} />
+        ready && <SearchResults onAdd={add} onOpen={setSheet} onEditQuestion={editQuestion} />
       )}
-      {asking !== null && <QuestionSheet text={asking} onClose={() => setAsking(null)} />}
+      {OpenSheet && <OpenSheet onClose={() => setSheet(null)} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ box: { paddingHorizontal: size.gutter, paddingBottom: 6 } });
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: size.gutter, paddingBottom: 4 },
+  fill: { flex: 1 },
+  filters: { borderRadius: radius.control },
+});

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Column,
@@ -10,10 +10,12 @@ import {
   Rule,
   SchoolTag,
   Tag,
-  TopicPills,
+  TopicLine,
 } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import Reasons from './Reasons';
+
+const CONTACT_TONES = { asked: 'amber', booked: 'teal', talked: 'neutral' };
 
 /** "★ 4.8 (32) · 41 calls". Someone unrated is new, never 0. */
 export function TrackRecord({ sharer: { ratingAvg, ratingCount, callCount } }) {
@@ -25,7 +27,7 @@ export function TrackRecord({ sharer: { ratingAvg, ratingCount, callCount } }) {
       {average ? (
         <Icon name="star" size={14} color="amber" />
       ) : (
-        <Tag title={t('search.card.new')} style={styles.newcomer} />
+        <Tag title={t('search.card.new')} style={styles.tight} />
       )}
       <AppText variant="caption" color="secondary">
         {average ? t('search.card.rating', { average, number: ratingCount, calls }) : calls}
@@ -39,55 +41,125 @@ export function SchoolLine({ child }) {
   const format = useFormat();
   const name = format.school(child.schoolId);
   return (
-    <Row wrap>
-      {child.verified ? <SchoolTag name={name} /> : <Tag tone="neutral" title={name} />}
-      <AppText variant="small" color="secondary">
+    <View style={styles.line}>
+      {child.verified ? (
+        <SchoolTag name={name} style={styles.tight} />
+      ) : (
+        <Tag tone="neutral" title={name} style={styles.tight} />
+      )}
+      <AppText variant="caption" color="secondary">
         {format.grade(child.grade)}
       </AppText>
-    </Row>
+    </View>
   );
 }
 
-/** One sharer at one school. `topics` are the asker's, and are ticked where the sharer has them. */
-export default function SharerCard({ sharer, topics = [], ...rest }) {
+/** The asker pays nothing, so that leads, and the honorarium is small print. */
+export function Cost({ sharer: { pricePer30 }, align = 'flex-start' }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Panel gap={10} {...rest}>
-      <Row gap={10}>
-        <InitialCircle name={sharer.nickname} />
-        <Column grow gap={0}>
-          <Row between top>
-            <AppText variant="heading" numberOfLines={2} style={styles.name}>
-              {sharer.nickname}
-            </AppText>
-            <AppText variant="figure" style={styles.price}>
-              {format.yen(sharer.pricePer30)}
-            </AppText>
-          </Row>
-          <Row between wrap gap={0} style={styles.facts}>
+    <Column gap={0} style={[styles.shrinks, { alignItems: align }]}>
+      <AppText variant="label">{t('search.card.free')}</AppText>
+      <AppText variant="caption" color="secondary">
+        {t('search.card.honorarium', { price: format.yen(pricePer30) })}
+      </AppText>
+    </Column>
+  );
+}
+
+/** Where the asker stands with this sharer, or else when the two could talk. */
+function Outlook({ sharer: { contact, nextFreeAt, sharesHours, reasons }, hasHours }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const tag = contact && (
+    <Tag
+      tone={CONTACT_TONES[contact.state]}
+      title={t(`search.card.contact.${contact.state}`)}
+      style={styles.tight}
+    />
+  );
+  if (contact && contact.state !== 'talked') return <Column>{tag}</Column>;
+
+  const hours = reasons.find(({ kind }) => kind === 'usual_hours')?.hours;
+  const fits = sharesHours && (
+    <Row gap={4}>
+      <Icon name="time" size={15} color="teal" />
+      <AppText variant="label" color="teal">
+        {t('search.card.sharesHours', { hours: t(`search.hours.names.${hours ?? 'yours'}`) })}
+      </AppText>
+    </Row>
+  );
+  return (
+    <Column gap={0} style={styles.shrinks}>
+      {tag}
+      {fits}
+      {hasHours && sharesHours === false && nextFreeAt && (
+        <AppText variant="caption" color="amber">
+          {t('search.card.otherHours')}
+        </AppText>
+      )}
+      {/* A card stored in format 1 does not say. */}
+      {nextFreeAt !== undefined && (
+        <AppText variant="caption">
+          {nextFreeAt
+            ? t('search.card.nextFree', { time: format.dayTime(nextFreeAt) })
+            : t('search.card.noFreeTime')}
+        </AppText>
+      )}
+      {nextFreeAt && format.differsFromJapan(nextFreeAt) && (
+        <AppText variant="caption" color="secondary">
+          {format.japanNote(nextFreeAt)}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+/**
+ * One sharer at one school. `topics` are the asker's, and are ticked where the sharer has them.
+ * `hasHours` says that she has usual hours.
+ */
+export default function SharerCard({ sharer, topics = [], hasHours, style, ...rest }) {
+  const { t } = useTranslation();
+  const { nickname, child, introLine, mentions } = sharer;
+  const isQuoted = mentions?.length > 0;
+  return (
+    <Panel gap={6} style={[styles.card, style]} {...rest}>
+      <Row>
+        <InitialCircle name={nickname} size={40} />
+        <Column grow gap={2}>
+          <View style={[styles.line, styles.apart]}>
+            <AppText variant="heading">{nickname}</AppText>
             <TrackRecord sharer={sharer} />
-            <AppText variant="caption" color="secondary">
-              {t('common.operatorPays')}
-            </AppText>
-          </Row>
+          </View>
+          {child && <SchoolLine child={child} />}
         </Column>
       </Row>
-      {sharer.child && <SchoolLine child={sharer.child} />}
-      <TopicPills topics={sharer.tags} matched={topics.length > 0 ? topics : undefined} />
-      {sharer.reasons.length > 0 && (
-        <>
-          <Rule />
-          <Reasons sharer={sharer} />
-        </>
-      )}
+      <Reasons sharer={sharer} />
+      {introLine ? (
+        <AppText
+          variant="small"
+          color={isQuoted ? 'text' : 'secondary'}
+          numberOfLines={isQuoted ? 3 : 2}
+        >
+          {t('search.card.quote', { line: introLine })}
+        </AppText>
+      ) : null}
+      <TopicLine topics={sharer.tags} matched={topics} />
+      <Rule />
+      <Row between>
+        <Outlook sharer={sharer} hasHours={hasHours} />
+        <Cost sharer={sharer} align="flex-end" />
+      </Row>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { paddingTop: 2 },
-  price: { flexShrink: 0 },
-  facts: { columnGap: 8 },
-  newcomer: { paddingVertical: 1 },
+  card: { paddingHorizontal: 12, paddingVertical: 10 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  apart: { justifyContent: 'space-between' },
+  tight: { paddingVertical: 1, paddingHorizontal: 6 },
+  shrinks: { flexShrink: 1 },
 });

@@ -1,30 +1,84 @@
-import { topicsInQuestion } from '@advice/shared/questionTopics.js';
+import { filterChips } from '@advice/shared/searchFilters.js';
+import { readTyped } from '@advice/shared/typedSearch.js';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { ListRow, Panel } from '../../../components';
+import { AppText, Button, Icon, Panel, Row, Tag } from '../../../components';
 import { SchoolSuggestions } from '../../../components/SchoolPicker';
+import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
+import { useSharerCounts } from '../../../Src/Hooks/useSharerCounts';
 import { size } from '../../../Src/Theme';
+import { useChipText } from './filterWords';
+import { PublicSchoolsNote } from './SearchFilters';
 
-/** What the search box offers: schools and, where the text reads as a question, its topics. */
-export default function Suggestions({ suggestions, onPick, onAsk }) {
+/** What has been read so far. It follows the typing, and a press searches with it. */
+function Reading({ chips, question, onPress }) {
   const { t } = useTranslation();
-  const topics = topicsInQuestion(suggestions.text);
-  const onlyQuestion = topics.length > 0 && suggestions.schools.length === 0;
+  const chipText = useChipText();
+  const onlyWords = chips.length > 0 && chips.every(({ name }) => name === 'words');
+  return (
+    <Panel gap={10} onPress={onPress}>
+      <Row>
+        <Icon name="search" size={18} color="link" />
+        <AppText variant="heading" color="link" style={styles.fill}>
+          {t(onlyWords ? 'search.reading.inIntros' : 'search.reading.apply')}
+        </AppText>
+        <Icon name="arrow-forward" size={18} color="link" />
+      </Row>
+      {chips.length > 0 && (
+        <Row wrap gap={6}>
+          {chips.map((chip) => (
+            <Tag key={`${chip.name}:${chip.value}`} title={chipText(chip)} />
+          ))}
+        </Row>
+      )}
+      {question ? (
+        <>
+          <AppText variant="small" numberOfLines={6}>
+            {question}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {t('search.reading.becomesDraft')}
+          </AppText>
+        </>
+      ) : null}
+    </Panel>
+  );
+}
+
+/** What the search box offers: the filters that its text sets, and the schools that it may name. */
+export default function Suggestions({ suggestions, onPick, onApply }) {
+  const { t } = useTranslation();
+  const [search, change] = useLastSearch();
+  const counts = useSharerCounts();
+  const { settled, schools, clear } = suggestions;
+  const { filters, question, publicSchools, isSure } = useMemo(() => readTyped(settled), [settled]);
+  const chips = filterChips(filters);
+  const isOneName = chips.length === 1 && filters.schoolIds.length === 1 && schools.length > 0;
+
+  const reading = (isSure || chips.length > 0) && !isOneName && (
+    <Reading chips={chips} question={question} onPress={onApply} />
+  );
+  const dropQuestion = () => {
+    change({ question: '' });
+    clear();
+  };
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {!onlyQuestion && <SchoolSuggestions suggestions={suggestions} onPick={onPick} />}
-      {topics.length > 0 && (
-        <Panel flush>
-          <ListRow
-            icon="chatbubble-ellipses-outline"
-            title={t('search.question.useTyped')}
-            detail={topics.map((topic) => t(`common.topics.${topic}`)).join(' · ')}
-            onPress={onAsk}
-          />
-        </Panel>
+      {isSure && reading}
+      <PublicSchoolsNote names={publicSchools} />
+      {(schools.length > 0 || !(reading || publicSchools.length > 0)) && (
+        <SchoolSuggestions suggestions={suggestions} counts={counts} onPick={onPick} />
+      )}
+      {!isSure && reading}
+      {settled === search.question && (
+        <Button kind="text" title={t('search.question.remove')} onPress={dropQuestion} />
       )}
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 10, padding: size.gutter, paddingTop: 6 } });
+const styles = StyleSheet.create({
+  content: { gap: 10, padding: size.gutter, paddingTop: 6 },
+  fill: { flex: 1 },
+});

@@ -1,53 +1,27 @@
 import { MINUTE, toMs } from '@advice/shared/time.js';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Button,
-  Column,
-  Note,
-  QueryView,
-  Row,
-  SafetyMenu,
-  Screen,
-} from '../../../components';
-import { useFormat } from '../../../Src/Hooks/useFormat';
+import { AppText, Button, Note, QueryView, Row, SafetyMenu, Screen } from '../../../components';
 import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
 import { useRefetchOnFocus } from '../../../Src/Hooks/useRefetchOnFocus';
 import { useServerNow } from '../../../Src/Hooks/useServerNow';
 import { useMe } from '../../../Src/Hooks/useSession';
 import { useSharer } from '../../../Src/Hooks/useSharer';
 import AskAgainNote from '../../Common/Safety/AskAgainNote';
-import SharerCard from '../Search/SharerCard';
+import SharerCard, { Cost } from '../Search/SharerCard';
 import SharerGone, { isGone } from './SharerGone';
 import SharerProfile from './SharerProfile';
 
-function RequestBar({ sharer, topics, navigation }) {
+function RequestBar({ sharer, mustWait, onRequest, navigation }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { id: sharerId, child, requestId, askAgainAt } = sharer;
-  const now = useServerNow(MINUTE);
-  if (!requestId && askAgainAt && toMs(askAgainAt) > now) return <AskAgainNote at={askAgainAt} />;
-  const open = () =>
-    requestId
-      ? navigation.navigate('Thread', { requestId })
-      : navigation.navigate('RequestForm', { sharerId, childId: child.id, topics });
+  const { requestId } = sharer;
+  if (mustWait) return <AskAgainNote at={sharer.askAgainAt} />;
   return (
     <Row gap={16}>
-      <Column gap={0} style={{ maxWidth: '50%' }}>
-        <Row wrap gap={0} style={{ alignItems: 'baseline', columnGap: 4 }}>
-          <AppText variant="figure">{format.yen(sharer.pricePer30)}</AppText>
-          <AppText variant="caption" color="secondary">
-            {t('search.detail.perCall')}
-          </AppText>
-        </Row>
-        <AppText variant="caption" color="secondary">
-          {t('common.operatorPays')}
-        </AppText>
-      </Column>
+      <Cost sharer={sharer} />
       <Button
         title={t(requestId ? 'search.detail.openChat' : 'search.detail.request')}
-        onPress={open}
-        style={{ flex: 1 }}
+        onPress={() => (requestId ? navigation.navigate('Thread', { requestId }) : onRequest())}
+        style={{ flexGrow: 1 }}
       />
     </Row>
   );
@@ -77,12 +51,13 @@ function Preview({ sharer }) {
 
 export default function SharerDetail({ route, navigation }) {
   const { t } = useTranslation();
-  const { sharerId, childId } = route.params;
+  const { sharerId } = route.params;
   const own = useMe().id === sharerId;
   const [search] = useLastSearch();
   const topics = own ? [] : search.topics;
-  const query = useSharer(sharerId, childId);
+  const query = useSharer(sharerId, route.params);
   useRefetchOnFocus(query);
+  const now = useServerNow(MINUTE);
   const title = t(own ? 'search.detail.previewTitle' : 'search.detail.title');
 
   if (isGone(query)) {
@@ -93,17 +68,39 @@ export default function SharerDetail({ route, navigation }) {
     );
   }
   const { data } = query;
+  const mustWait = Boolean(data?.askAgainAt) && !data.requestId && toMs(data.askAgainAt) > now;
+  const request = (chosen) =>
+    navigation.navigate('RequestForm', {
+      ...route.params,
+      childId: data.child.id,
+      topics,
+      ...chosen,
+    });
   return (
     <Screen
       title={title}
       actions={<SafetyMenu person={data} />}
-      footer={data && !own && <RequestBar sharer={data} topics={topics} navigation={navigation} />}
+      footer={
+        data &&
+        !own && (
+          <RequestBar
+            sharer={data}
+            mustWait={mustWait}
+            onRequest={request}
+            navigation={navigation}
+          />
+        )
+      }
     >
       <QueryView query={query}>
         {(sharer) => (
           <>
             {own && <Preview sharer={sharer} />}
-            <SharerProfile sharer={sharer} topics={topics} />
+            <SharerProfile
+              sharer={sharer}
+              topics={topics}
+              onRequest={own || sharer.requestId || mustWait ? undefined : request}
+            />
           </>
         )}
       </QueryView>

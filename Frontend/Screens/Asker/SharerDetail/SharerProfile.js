@@ -1,16 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Column,
-  Icon,
-  InitialCircle,
-  Panel,
-  Row,
-  Rule,
-  TopicPills,
-} from '../../../components';
-import { useExamText } from '../Search/Reasons';
+import { AppText, Column, InitialCircle, Panel, Row, Rule, TopicPills } from '../../../components';
+import { useSuggestedSlots } from '../../../Src/Hooks/useUsualHours';
+import { Reason, SatExams, useExamText } from '../Search/Reasons';
 import { SchoolLine, TrackRecord } from '../Search/SharerCard';
+import SuggestedTimes from '../SuggestedTimes';
 import NextFreeTimes from './NextFreeTimes';
 import Reviews from './Reviews';
 
@@ -25,7 +18,25 @@ function Section({ title, children }) {
   );
 }
 
-export default function SharerProfile({ sharer, topics }) {
+const SPREAD = { days: 3, perDay: 1 };
+
+/** A press on a time starts a request with it. */
+function QuickRequest({ sharerId, onRequest }) {
+  const { t } = useTranslation();
+  const suggested = useSuggestedSlots(sharerId, SPREAD);
+  if (suggested.slots.length === 0) return null;
+  return (
+    <Section title={t('search.detail.requestAt')}>
+      <SuggestedTimes
+        suggested={suggested}
+        propsFor={(slotAt) => ({ onPress: () => onRequest({ slotAt }) })}
+      />
+    </Section>
+  );
+}
+
+/** `onRequest({ slotAt })` is given where the reader can send this sharer a request. */
+export default function SharerProfile({ sharer, topics, onRequest }) {
   const { t } = useTranslation();
   const examText = useExamText();
   const { nickname, child, intro } = sharer;
@@ -44,10 +55,8 @@ export default function SharerProfile({ sharer, topics }) {
         {child && (
           <Column>
             <SchoolLine child={child} />
-            <Row gap={6}>
-              <Icon name="school" size={15} color="teal" />
-              <AppText variant="small">{examText(child)}</AppText>
-            </Row>
+            <Reason icon="school">{examText(child)}</Reason>
+            <SatExams schoolIds={sharer.satSchoolIds} />
           </Column>
         )}
         {intro ? (
@@ -57,6 +66,7 @@ export default function SharerProfile({ sharer, topics }) {
           </>
         ) : null}
       </Panel>
+      {onRequest && <QuickRequest sharerId={sharer.id} onRequest={onRequest} />}
       <Section title={t('search.detail.topics')}>
         <TopicPills topics={sharer.tags} matched={topics.length > 0 ? topics : undefined} />
       </Section>

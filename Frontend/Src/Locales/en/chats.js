@@ -171,7 +171,6 @@ export default {
 
   form: {
     title: 'Send a request',
-    perCall: '{{price}} for 30 minutes · Paid by the operator',
     message: 'First message',
     placeholder: 'Say a little about your child, and what you would like to ask.',
     topics: 'What would you like to ask about?',

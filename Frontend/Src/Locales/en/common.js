@@ -61,7 +61,6 @@ export default {
   grade: '{{year}} of junior high',
   grades: { 1: '1st year', 2: '2nd year', 3: '3rd year' },
   verifiedSchool: 'Verified school: {{name}}',
-  operatorPays: 'Paid by the operator',
   rating: 'Rating',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',

@@ -171,7 +171,6 @@ export default {
 
   form: {
     title: 'リクエストを送る',
-    perCall: '30分 {{price}} · 謝礼は運営が負担',
     message: '最初のメッセージ',
     placeholder: 'お子さまの学年や、聞いてみたいことをお書きください。',
     topics: '聞きたいこと',

@@ -61,7 +61,6 @@ export default {
   grade: '{{year}}',
   grades: { 1: '中1', 2: '中2', 3: '中3' },
   verifiedSchool: '在籍確認済み：{{name}}',
-  operatorPays: '謝礼は運営が負担',
   rating: '評価',
   stars: '星{{count}}つ',
   starsOutOfFive: '5つ星のうち{{value}}',

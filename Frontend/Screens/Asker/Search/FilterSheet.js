@@ -1,0 +1,118 @@
+import { CRAM_SCHOOLS } from '@advice/shared/cramSchools.js';
+import { LENGTH } from '@advice/shared/limits.js';
+import { PREFECTURES } from '@advice/shared/prefectures.js';
+import { filterChips, SCHOOL_TYPES, withoutChip } from '@advice/shared/searchFilters.js';
+import { tidyLine } from '@advice/shared/text.js';
+import { TOPICS } from '@advice/shared/topics.js';
+import { BLANK_SEARCH, fitsLimits, withFilters } from '@advice/shared/typedSearch.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Labelled, Pill, PillRows, Row, Sheet, TextBox } from '../../../components';
+import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
+import { useSavedSchoolIds } from '../../../Src/Hooks/useSavedSchools';
+import { useChipText } from './filterWords';
+import ShowResults from './ShowResults';
+
+// Around Tokyo and Osaka, where most of the schools are.
+const MAIN_PREFECTURES = ['東京都', '神奈川県', '埼玉県', '千葉県', '大阪府', '兵庫県', '京都府'];
+const MAIN_CRAM_SCHOOLS = CRAM_SCHOOLS.slice(0, 6);
+
+/** A filter's `values` to choose from, and any others that it had when the sheet opened. */
+function Choices({ name, values = [], hint, children }) {
+  const { t } = useTranslation();
+  const chipText = useChipText();
+  const [search, change] = useLastSearch();
+  const chosen = filterChips({ [name]: search[name] }).map(({ value }) => value);
+  const [atFirst] = useState(chosen);
+  const offered = [...new Set([...values, ...atFirst])];
+  if (offered.length === 0) return null;
+
+  const label = t(`search.filters.${name}`);
+  const toggle = (value) =>
+    change(
+      chosen.includes(value)
+        ? withoutChip(search, { name, value })
+        : withFilters(search, { [name]: value }),
+    );
+  return (
+    <Labelled label={label} hint={hint}>
+      <PillRows role="group" aria-label={label}>
+        {offered.map((value) => (
+          <Pill
+            key={value}
+            title={chipText({ name, value })}
+            selected={chosen.includes(value)}
+            disabled={!fitsLimits(withFilters(search, { [name]: value }))}
+            onPress={() => toggle(value)}
+          />
+        ))}
+        {children}
+      </PillRows>
+    </Labelled>
+  );
+}
+
+function Prefectures({ hint }) {
+  const { t } = useTranslation();
+  const [all, setAll] = useState(false);
+  return (
+    <Choices name="prefectures" values={all ? PREFECTURES : MAIN_PREFECTURES} hint={hint}>
+      {!all && (
+        <Pill
+          title={t('search.filters.allPrefectures')}
+          endIcon="chevron-down"
+          onPress={() => setAll(true)}
+        />
+      )}
+    </Choices>
+  );
+}
+
+function OtherCramSchool() {
+  const { t } = useTranslation();
+  const [{ cramSchool }, change] = useLastSearch();
+  const [typed, setTyped] = useState({ text: '', set: '' });
+  const text = typed.set === cramSchool ? typed.text : '';
+  function type(next) {
+    const set = fitsLimits({ cramSchool: next }) ? tidyLine(next) : cramSchool;
+    setTyped({ text: next, set });
+    change({ cramSchool: set });
+  }
+  return (
+    <TextBox
+      label={t('search.filters.otherCramSchool')}
+      hint={t('search.filters.cramHint')}
+      limit={LENGTH.cramSchool.max}
+      value={text}
+      onChangeText={type}
+    />
+  );
+}
+
+/** Every filter. Each takes effect as it is pressed, and the button counts what it finds. */
+export default function FilterSheet({ onClose }) {
+  const { t } = useTranslation();
+  const [{ schoolIds }, change] = useLastSearch();
+  const savedIds = useSavedSchoolIds();
+  const footer = (
+    <Row>
+      <Button
+        kind="outline"
+        title={t('search.filters.clear')}
+        onPress={() => change(BLANK_SEARCH)}
+      />
+      <ShowResults onPress={onClose} style={{ flex: 1 }} />
+    </Row>
+  );
+  return (
+    <Sheet visible tall title={t('search.filters.title')} footer={footer} onClose={onClose}>
+      <Choices name="schoolIds" values={savedIds} />
+      <Choices name="types" values={SCHOOL_TYPES} />
+      <Prefectures hint={schoolIds.length > 0 && t('search.filters.placeHint')} />
+      <Choices name="topics" values={TOPICS} />
+      <Choices name="words" />
+      <Choices name="cramSchool" values={MAIN_CRAM_SCHOOLS} />
+      <OtherCramSchool />
+    </Sheet>
+  );
+}

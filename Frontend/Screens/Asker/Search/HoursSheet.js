@@ -1,0 +1,88 @@
+import { DAY_PARTS, USUAL_HOURS } from '@advice/shared/usualHours.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, ErrorNote, Labelled, Sheet, SwitchRow } from '../../../components';
+import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
+import { useKeepUsualHours, useUsualHours } from '../../../Src/Hooks/useUsualHours';
+import { Choice, ChoiceGrid } from '../../Common/Slots/ChoiceGrid';
+import { DAY_KINDS, hoursOn, useHoursText } from './filterWords';
+import ShowResults from './ShowResults';
+
+/** The commonest answers. One tap gives it and closes the sheet. */
+const SHORTCUTS = [['weekday_evening'], ['weekday_daytime'], hoursOn('weekend')];
+
+/** When the asker can usually talk. Each press is kept with her account. */
+export default function HoursSheet({ onClose }) {
+  const { t } = useTranslation();
+  const hoursText = useHoursText();
+  const [{ onlyUsualHours }, change] = useLastSearch();
+  const current = useUsualHours();
+  const keeping = useKeepUsualHours();
+  const hours = keeping.busy ? keeping.input : current;
+  const [isFirstTime] = useState(current.length === 0);
+  const toggle = (name) =>
+    keeping.run(USUAL_HOURS.filter((each) => hours.includes(each) !== (each === name)));
+
+  const drawDays = (days) => (
+    <Labelled key={days} label={t(`search.hours.days.${days}`)}>
+      <ChoiceGrid columns={3}>
+        {Object.entries(DAY_PARTS).map(([part, [from, to]]) => {
+          const name = `${days}_${part}`;
+          return (
+            <Choice
+              key={name}
+              role="checkbox"
+              aria-label={hoursText([name])}
+              title={t(`search.hours.parts.${part}`)}
+              detail={`${from}:00–${to}:00`}
+              selected={hours.includes(name)}
+              onPress={() => toggle(name)}
+            />
+          );
+        })}
+      </ChoiceGrid>
+    </Labelled>
+  );
+  const footer = (
+    <>
+      <ErrorNote error={keeping.error} onRetry={keeping.retry} />
+      <ShowResults onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet
+      visible
+      title={t('search.hours.title')}
+      subtitle={t('search.hours.subtitle')}
+      footer={footer}
+      onClose={onClose}
+    >
+      {isFirstTime && (
+        <Labelled label={t('search.hours.shortcuts')}>
+          <ChoiceGrid columns={3}>
+            {SHORTCUTS.map((shortcut) => (
+              <Button
+                key={shortcut[0]}
+                compact
+                kind="outline"
+                title={hoursText(shortcut)}
+                onPress={() => keeping.run(shortcut, onClose)}
+                style={styles.shortcut}
+              />
+            ))}
+          </ChoiceGrid>
+        </Labelled>
+      )}
+      {DAY_KINDS.map(drawDays)}
+      <SwitchRow
+        title={t('search.hours.only')}
+        value={onlyUsualHours}
+        disabled={hours.length === 0}
+        onChange={(on) => change({ onlyUsualHours: on })}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ shortcut: { flexGrow: 1, paddingHorizontal: 2 } });
