@@ -12,7 +12,7 @@ import { keepPinging } from './Services/Calls/pings.js';
 import { createChatState } from './Services/Chat/postMessage.js';
 import { keepSweeping } from './Services/deadlines.js';
 import { createAskerCache } from './Services/Search/askers.js';
-import { openCatalogue } from './Services/Search/catalogue.js';
+import { openSearch } from './Services/Search/searchSharers.js';
 import { createHiddenPeople } from './Services/Listing/hiddenPeople.js';
 import { createPush } from './Services/Notices/push.js';
 import { createSocketServer, realtimeOn, serveSockets } from './socket.js';
@@ -30,7 +30,7 @@ async function createContext({ config, clock, log, io, relay, databaseWatch, pus
   context.accounts = createAccountCache();
   context.chat = createChatState(context);
   context.liveCalls = createLiveCalls(relay);
-  context.catalogue = openCatalogue(context);
+  context.search = await openSearch(context);
   context.askerOf = createAskerCache(context);
   context.hiddenFrom = createHiddenPeople();
   return context;
@@ -70,6 +70,7 @@ export async function openApplication({ config, clock, log, pushSender, relay })
       databaseWatch,
       pushSender,
     });
+    closers.push(context.search.stop);
     const server = createServer(createRestApp(context));
     io.attach(server);
     closers.push(serveSockets(io, context), keepSweeping(context), keepPinging(context));

@@ -1,10 +1,5 @@
 import { schoolId } from '#shared/fields.js';
-import {
-  verificationListQuery,
-  reviewSchema,
-  searchQuery,
-  sharerQuery,
-} from '#shared/schemas/search.js';
+import { reviewListQuery, reviewSchema, searchQuery, sharerQuery } from '#shared/schemas/search.js';
 import { listReviews, reviewView } from '../Services/Reviews/listReviews.js';
 import { writeReview } from '../Services/Reviews/writeReview.js';
 import { listSavedSchools, saveSchool, unsaveSchool } from '../Services/Search/savedSchools.js';
@@ -20,6 +15,7 @@ export default [
     access: 'member',
     query: searchQuery,
     handle: ({ context, actor, query }) => searchSharers(context, actor, query),
+    send: (response, json) => response.type('json').send(json),
   },
   {
     method: 'get',
@@ -38,7 +34,7 @@ export default [
     method: 'get',
     path: '/sharers/:id/reviews',
     access: 'member',
-    query: verificationListQuery,
+    query: reviewListQuery,
     handle: ({ actor, params, query }) => listReviews(actor, params.id, query),
   },
   {

@@ -9,6 +9,8 @@ import SharerProfile from '../Models/SharerProfile.js';
 import Invalidation from '../Models/Invalidation.js';
 import User from '../Models/User.js';
 import { sharerChanged } from '../Services/Listing/sharerChanged.js';
+import { Catalogue } from '../Services/Search/catalogue.js';
+import { countsAt } from '../Services/Search/resultPage.js';
 import { announce } from '../utils/database/invalidations.js';
 import { allCards } from './support/searching.js';
 import {
@@ -214,11 +216,12 @@ test('saving is safe to repeat, and stops at the limit', async () => {
 
 test('searches that wait on a failed read all fail with it, and the next one is true', async (t) => {
   const sharer = await createSharer(server, { schoolId: freshSchool() });
-  const { catalogue } = server.context;
+  const catalogue = new Catalogue();
   const failing = t.mock.method(User, 'mapByIds', () => Promise.reject(new Error('away')));
-  const waiting = [1, 2, 3].map(() => catalogue.upToDate());
+  const waiting = [1, 2, 3].map(() => catalogue.upToDate(server.clock.now()));
   await Promise.all(waiting.map((one) => assert.rejects(one, /away/)));
   assert.equal(failing.mock.callCount(), 1);
   failing.mock.restore();
-  assert.deepEqual(await found(sharer.schoolId), [sharer.id]);
+  await catalogue.upToDate(server.clock.now());
+  assert.equal(countsAt(catalogue, [], [sharer.schoolId]).items[0].sharerCount, 1);
 });

@@ -15,7 +15,7 @@ export const sharerQuery = z.object({
   schoolIds: FILTER_FIELDS.schoolIds,
 });
 
-export const verificationListQuery = z.object({
+export const reviewListQuery = z.object({
   cursor: wholeNumber().optional(),
   limit: pageLimit(),
 });

@@ -1,12 +1,10 @@
 import pLimit from 'p-limit';
 import { Refusal } from '#shared/errors.js';
 import SharerProfile from '../../Models/SharerProfile.js';
-import { onInvalidation } from '../../utils/database/invalidations.js';
 import { loadListings } from './listings.js';
 import { ListingTable } from './ListingTable.js';
 
-// Chat and calls share this process, and get their turn while each batch is being read.
-const BATCH = 250;
+const BATCH = 1000;
 const REMEMBERED_CHANGES = 5000;
 
 /** Orders changes and first pages. It never stands still, and roughly agrees between processes. */
@@ -27,9 +25,8 @@ async function* everySharerInBatches() {
  * Every listing, in memory. An invalidation only marks a sharer as stale, and the next search reads them
  * again first. All changes go through one queue, so an older read never overwrites a newer one.
  */
-class Catalogue {
+export class Catalogue {
   table = new ListingTable();
-  #clock;
   #rowsBySharer = new Map();
   #changes = [];
   #forgottenUntil = 0;
@@ -40,10 +37,6 @@ class Catalogue {
   #reading = null;
   #readingHasBegun = true;
 
-  constructor(clock) {
-    this.#clock = clock;
-  }
-
   markStale(sharerId) {
     this.#stale.add(sharerId);
   }
@@ -53,11 +46,11 @@ class Catalogue {
   }
 
   /** Resolves once every change so far is taken in. What could not be read stays stale. */
-  upToDate() {
+  upToDate(now) {
     // A reading that has yet to begin will see enough, so waiting searches share it.
     if ((this.#allStale || this.#stale.size > 0) && this.#readingHasBegun) {
       this.#readingHasBegun = false;
-      this.#reading = this.#queue(() => this.#catchUp());
+      this.#reading = this.#queue(() => this.#catchUp(now));
     }
     return this.#reading;
   }
@@ -95,18 +88,18 @@ class Catalogue {
     }
   }
 
-  async #catchUp() {
+  async #catchUp(now) {
     this.#readingHasBegun = true;
     const [all, stale] = [this.#allStale, this.#stale];
     [this.#allStale, this.#stale] = [false, new Set()];
     try {
       const unread = new Set([...stale, ...(all ? this.#rowsBySharer.keys() : [])]);
       for await (const ids of all ? everySharerInBatches() : []) {
-        await this.#read(ids);
+        await this.#read(ids, now);
         for (const id of ids) unread.delete(id);
       }
       const ids = [...unread];
-      while (ids.length > 0) await this.#read(ids.splice(0, BATCH));
+      while (ids.length > 0) await this.#read(ids.splice(0, BATCH), now);
       this.#loaded = true;
     } catch (error) {
       this.#allStale ||= all;
@@ -115,8 +108,8 @@ class Catalogue {
     }
   }
 
-  async #read(ids) {
-    const loaded = await loadListings(ids, this.#clock.now());
+  async #read(ids, now) {
+    const loaded = await loadListings(ids, now);
     for (const [sharerId, listings] of loaded) this.#replace(sharerId, listings);
     const remembered = this.#loaded ? REMEMBERED_CHANGES : 0;
     for (const { at, before } of this.#changes.splice(0, this.#changes.length - remembered)) {
@@ -134,16 +127,4 @@ class Catalogue {
     else this.#rowsBySharer.delete(sharerId);
     this.#changes.push({ at: stamp(), sharerId, before });
   }
-}
-
-/** Starts loading at once, without holding up the start. A search that comes sooner waits for it. */
-export function openCatalogue({ clock }) {
-  const catalogue = new Catalogue(clock);
-  for (const topic of ['sharer', 'request']) {
-    onInvalidation(topic, ({ sharerId }) => catalogue.markStale(sharerId));
-  }
-  onInvalidation('reset', () => catalogue.markAllStale());
-  // If it fails, the first search tries again and reports the failure.
-  catalogue.upToDate().catch(() => {});
-  return catalogue;
 }

@@ -1,83 +1,40 @@
-import { Refusal } from '#shared/errors.js';
-import { rankingOf, sumFor } from '#shared/matching.js';
-import { SCHOOLS } from '#shared/schools.js';
-import { attending, testsOf } from '#shared/searchFilters.js';
-import { USUAL_HOURS } from '#shared/usualHours.js';
-import { stamp } from './catalogue.js';
-import { findResults } from './findResults.js';
-import { cramKeysOf } from './listings.js';
-import { basisOf, rankingTime, readCursor, writeCursor } from './searchCursor.js';
-import { cardMaker } from './sharerCard.js';
-
-/** A Search (Shared/matching.js). The usual hours are the account's unless the query has some. */
-export function toSearch(query, asker, at) {
-  const hours = query.usualHours.length > 0 ? query.usualHours : asker.usualHours;
-  return {
-    ...query,
-    usualHours: USUAL_HOURS.filter((name) => hours.includes(name)),
-    cramKeys: cramKeysOf(query.cramSchool),
-    utcOffset: asker.utcOffset,
-    busy: asker.busy,
-    at,
-  };
-}
+import { refuseIf } from '#shared/errors.js';
+import SharerProfile from '../../Models/SharerProfile.js';
+import { onInvalidation } from '../../utils/database/invalidations.js';
+import { startThread } from '../../utils/work/threads.js';
 
 /**
- * A page of cards. Someone who has changed since the first page keeps the place that they had then,
- * so that they are neither repeated nor skipped, and is shown as they are now.
+ * Search has a thread of its own, so that chat and calls never wait for its loading, its ranking or
+ * the collection of its heap. Messages keep their order, so a search sees every change before it.
  */
+export async function openSearch({ config: { mongoUri }, clock, log }) {
+  let thread = null;
+  async function ask(name, ...values) {
+    thread ??= startThread(new URL('searchThread.js', import.meta.url), { mongoUri });
+    const { answer, code, details, fault } = await thread.ask(name, clock.now(), ...values);
+    if (fault) log.error(fault);
+    refuseIf(code, details);
+    return answer;
+  }
+
+  for (const topic of ['sharer', 'request']) {
+    onInvalidation(topic, ({ sharerId }) => void thread?.ask('markStale', sharerId));
+  }
+  onInvalidation('reset', () => void thread?.ask('markAllStale'));
+  // Loading does not hold up the start. If it fails, the first search tries again and says so.
+  if (await SharerProfile.exists({})) ask('load').catch(() => {});
+  return { ask, stop: () => thread?.stop() };
+}
+
+/** A page of cards, as the bytes of its JSON. */
 export async function searchSharers(context, actor, query) {
-  const { catalogue } = context;
-  const now = context.clock.now();
-  const position = query.cursor ? readCursor(query.cursor, now) : null;
   const [hidden, asker] = await Promise.all([
     context.hiddenFrom(actor.id),
     context.askerOf(actor.id),
-    catalogue.upToDate(),
   ]);
-  const { at = rankingTime(now), since = stamp(), after } = position ?? {};
-  const search = toSearch(query, asker, at);
-  const ranking = rankingOf(search);
-  const tests = testsOf(search);
-  const basis = basisOf(ranking);
-
-  const gone = catalogue.goneFor(hidden);
-  if (position) {
-    if (position.basis !== basis || after.rank.length !== ranking.length)
-      throw new Refusal('search_expired');
-    catalogue.rewind(gone, since, (row) => {
-      const listing = catalogue.presentListing(row);
-      return (
-        listing && !hidden.has(listing.sharerId) && tests.every((test) => sumFor(listing, test))
-      );
-    });
-  }
-  const size = query.limit + 1;
-  const { results, counts } = findResults(
-    catalogue.table,
-    { search, tests, ranking },
-    { gone, size, after },
-  );
-
-  const cardOf = cardMaker(search, asker, now);
-  const page = results.slice(0, query.limit);
-  return {
-    items: page.map(({ row, group }) => cardOf(catalogue.presentListing(row), group)),
-    nextCursor:
-      results.length === size ? writeCursor({ at, since, basis, after: page.at(-1) }) : null,
-    ...counts,
-  };
+  return context.search.ask('page', query, { hidden, asker });
 }
 
 /** How many sharers the actor would find at each of these schools, or at each that has any. */
-export async function countSharers(context, actor, schoolIds) {
-  const { catalogue } = context;
-  const [hidden] = await Promise.all([context.hiddenFrom(actor.id), catalogue.upToDate()]);
-  const gone = catalogue.goneFor(hidden);
-  const counts = (schoolIds ?? SCHOOLS.map(({ id }) => id)).map((schoolId) => ({
-    schoolId,
-    sharerCount: catalogue.table.rowsIn(attending(schoolId)).filter((row) => !gone[row]).length,
-  }));
-  const items = schoolIds ? counts : counts.filter(({ sharerCount }) => sharerCount > 0);
-  return { items, nextCursor: null };
-}
+export const countSharers = async (context, actor, schoolIds) =>
+  context.search.ask('counts', await context.hiddenFrom(actor.id), schoolIds);

@@ -7,7 +7,7 @@ import { visibleSharer } from '../Listing/visibleSharer.js';
 import { readAsker } from '../Search/askers.js';
 import { readAskAgainAt } from '../Requests/requestPace.js';
 import { toListing } from '../Search/listings.js';
-import { toSearch } from '../Search/searchSharers.js';
+import { toSearch } from '../Search/resultPage.js';
 import { cardMaker } from '../Search/sharerCard.js';
 
 const FREE_TIMES_SPAN = 7 * DAY;

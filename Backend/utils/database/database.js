@@ -8,13 +8,16 @@ mongoose.set('bufferCommands', false);
 /** Nothing is acknowledged to anyone before it is in the journal. */
 export const WRITE_CONCERN = { w: 'majority', j: true };
 
-/** Connects, and brings the format, collections and indexes up to date. */
-export async function connectDatabase(uri) {
-  await mongoose.connect(uri, {
+export const openDatabase = (uri) =>
+  mongoose.connect(uri, {
     writeConcern: WRITE_CONCERN,
     // Well inside the app's 15 seconds, so that people hear "unavailable" rather than nothing.
     serverSelectionTimeoutMS: 4000,
   });
+
+/** Connects, and brings the format, collections and indexes up to date. */
+export async function connectDatabase(uri) {
+  await openDatabase(uri);
   await migrate();
   await Promise.all(
     Object.values(mongoose.models).map(async (model) => {

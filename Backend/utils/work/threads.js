@@ -4,8 +4,8 @@ import { parentPort, Worker } from 'node:worker_threads';
  * Runs `program`, which calls `serveThread`, on a thread of its own. `ask(name, ...values)` resolves
  * to what its function of that name gives. A thread with nothing to answer lets the process end.
  */
-export function startThread(program) {
-  const worker = new Worker(program, { execArgv: [] });
+export function startThread(program, workerData) {
+  const worker = new Worker(program, { execArgv: [], workerData });
   const unanswered = new Map();
   let asked = 0;
 
