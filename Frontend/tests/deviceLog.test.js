@@ -4,6 +4,7 @@ import { RTCPeerConnection } from 'react-native-webrtc';
 import DeviceLog from '../Screens/Common/Profile/DeviceLog';
 import { createPeer } from '../Src/Services/Call/createPeer';
 import { signOut } from '../Src/Services/session';
+import { createStore } from '../utils/state/createStore';
 import { clearLog, LOG_ENTRIES, logEvent, logFailure, readLog } from '../utils/state/deviceLog';
 import { renderScreen } from './support/render';
 
@@ -37,11 +38,12 @@ test('a peer logs its SDP and ICE errors, and none of the SDP', async () => {
     Promise.reject({ name: 'OperationError', code: 0, message: JSON.stringify(given) });
   RTCPeerConnection.mockImplementation(() => ({
     addEventListener: (event, listener) => (listeners[event] = listener),
+    addTrack: () => {},
     setRemoteDescription: refuse,
     addIceCandidate: refuse,
     iceConnectionState: 'failed',
   }));
-  const peer = createPeer({ microphone: { getTracks: () => [] } });
+  const peer = createPeer({ microphone: createStore({}) });
   await peer.receive({ type: 'offer', sdp: 'a=ice-pwd:secret' });
   await peer.receive({ type: 'candidate', candidate: 'candidate:1 1 udp 1 127.0.0.1 9 typ relay' });
   listeners.icecandidateerror({ errorCode: 701 });
