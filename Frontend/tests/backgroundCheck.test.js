@@ -143,6 +143,22 @@ test('it leaves out what the open app showed, what is switched off, and a call t
   expect(titles()).toEqual(['Your call with Sample asker was cancelled']);
 });
 
+test('the reminder that the phone rings itself is neither raised again nor given a banner', async () => {
+  const call = { bookingId: sampleBooking().id, startAt: inTime(9 * MINUTE) };
+  server.notices = [notice('n2', 'call_open', call), notice('n1', 'call_coming', call)];
+  const { check, session, focusManager } = launch();
+  await check();
+  expect(Notifications.raised.map(({ identifier }) => identifier)).toEqual(['n1']);
+
+  const { account } = session.getSnapshot();
+  const { freshNoticesOf, noticeFeedOf } = jest.requireActual('../Src/Services/Notices');
+  expect(freshNoticesOf(account).store.getSnapshot().fresh).toHaveLength(2);
+  focusManager.setFocused(true);
+  noticeFeedOf(account).attach(() => ({ name: 'Profile' }));
+  const { banner } = noticeFeedOf(account).store.getSnapshot();
+  expect([banner.notice.id, banner.others]).toEqual(['n1', 0]);
+});
+
 test('it never prompts for permission with nobody looking', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   server.bookings = [sampleBooking({ startAt: inTime(DAY) })];
