@@ -10,9 +10,12 @@ export const countCharacters = countGraphemes;
 const LONG_RUN_OF_MARKS = /[\p{M}\p{Cf}\uff9e\uff9f]{31}/u;
 /** In code units. The longest emoji has 15. */
 const LONGEST_CHARACTER = 32;
+/** A character holds at most one plain letter, so an overlong one has such a run on one side of it. */
+const RUN_OF_UNUSUAL = /[^ -~ぁ-ゖァ-ー一-鿿]{16}/;
 
 /** Whether one "character" is piled up from more marks, joined emoji, jamo or tags than any needs. */
 export function hasOverlongCharacter(text) {
+  if (!RUN_OF_UNUSUAL.test(text)) return false;
   if (LONG_RUN_OF_MARKS.test(text)) return true;
   for (const character of splitGraphemes(text)) {
     if (character.length > LONGEST_CHARACTER) return true;

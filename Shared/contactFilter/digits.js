@@ -81,14 +81,19 @@ export const hasDigits = (text) => /\d/.test(text) || readAllDigits(text).length
 /** Even when it is all in words, a number has a zero or a plus sign. */
 const NUMERAL_OR_ZERO = pattern`[\d〇零○◯+] | ${eitherKana('ぜろ|れ(?:い|ー)|まる|おー|ぷらす')} | zero | plus | \boh?\b`;
 
-/** A quick check, on the generous side, that there are `fewest` digits to make up a phone number. */
-export function mayHaveDigits(text, fewest) {
-  if (!NUMERAL_OR_ZERO.test(text)) return false;
-  ANY_DIGITS.lastIndex = 0;
+function matchesCover(digits, text, fewest) {
+  digits.lastIndex = 0;
   for (let count = 0; count < fewest;) {
-    const match = ANY_DIGITS.exec(text);
+    const match = digits.exec(text);
     if (!match) return false;
     count += match[0].length;
   }
   return true;
+}
+
+/** A quick check, on the generous side, that there are `fewest` digits to make up a phone number. */
+export function mayHaveDigits(text, fewest) {
+  if (!NUMERAL_OR_ZERO.test(text)) return false;
+  // Numerals alone often settle it, and are many times quicker to find than words.
+  return matchesCover(NUMERALS, text, fewest) || matchesCover(ANY_DIGITS, text, fewest);
 }
