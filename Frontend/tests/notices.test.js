@@ -183,3 +183,12 @@ test('the list opens offline without an earlier visit, and reads only what it sh
       .fresh.map(({ id }) => id);
   await waitFor(() => expect(freshIds()).toEqual(['n2']));
 });
+
+test('the reminder of a request says by when to reply', async () => {
+  const expiresAt = new Date(2027, 1, 3, 21).toJSON();
+  const items = [notice(1, 'request_expiring', { requestId: 'r', nickname: 'Aoi', expiresAt })];
+  answerWith(() => ({ body: { items, nextCursor: null } }));
+  await renderScreen(Notices);
+  await screen.findByText('The request from Aoi expires soon');
+  expect(screen.getByText('Reply by Wed 3 Feb 21:00')).toBeVisible();
+});

@@ -1,11 +1,13 @@
 import { MAX_REQUEST_SLOTS } from '@advice/shared/limits.js';
+import { MINUTE } from '@advice/shared/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Panel } from '../../../components';
-import { useFreeTimes } from '../../../Src/Hooks/useRequests';
+import { useServerNow } from '../../../Src/Hooks/useServerNow';
 import { useSuggestedSlots } from '../../../Src/Hooks/useUsualHours';
 import ChosenSlots from '../../Common/Slots/ChosenSlots';
 import SlotPicker from '../../Common/Slots/SlotPicker';
+import { usePickerTimes } from '../../Common/Slots/usePickerTimes';
 import SuggestedTimes from '../SuggestedTimes';
 
 const SPREAD = { days: 3, perDay: 2 };
@@ -14,7 +16,7 @@ const SPREAD = { days: 3, perDay: 2 };
 export default function TimesField({ sharerId, value, onChange }) {
   const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
-  const { data: times } = useFreeTimes({ sharerId });
+  const picker = usePickerTimes({ sharerId }, useServerNow(MINUTE));
   const suggested = useSuggestedSlots(sharerId, SPREAD);
   const others = value.filter((slotAt) => !suggested.slots.includes(slotAt));
   const remove = (slotAt) => onChange(value.filter((each) => each !== slotAt));
@@ -33,7 +35,7 @@ export default function TimesField({ sharerId, value, onChange }) {
       <SuggestedTimes suggested={suggested} propsFor={propsFor} />
       {others.length > 0 && (
         <Panel flush>
-          <ChosenSlots slots={others} availability={times?.availability} onRemove={remove} />
+          <ChosenSlots slots={others} picker={picker} onRemove={remove} />
         </Panel>
       )}
       <Button

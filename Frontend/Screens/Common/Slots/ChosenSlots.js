@@ -7,7 +7,7 @@ import { pickerSlot } from './pickerDays';
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** The chosen times of every day, each with a way to drop it. `picker` is a `usePickerTimes`. */
-export default function ChosenSlots({ slots, picker: { times, notes } = {}, onRemove }) {
+export default function ChosenSlots({ slots, picker: { times, notes }, onRemove }) {
   const { t } = useTranslation();
   const format = useFormat();
   const caption = (color, text) =>
@@ -25,8 +25,8 @@ export default function ChosenSlots({ slots, picker: { times, notes } = {}, onRe
             <Icon name="checkmark-circle" size={18} color="link" />
             <Column grow gap={0} style={styles.words}>
               <AppText variant="strong">{format.dayRange(slotAt)}</AppText>
-              {caption('secondary', joined(format.japanNote(slotAt), notes?.theirClock(slotAt)))}
-              {caption('amber', joined(taken, notes?.hint(slotAt), notes?.elsewhere(slotAt)))}
+              {caption('secondary', joined(format.japanNote(slotAt), notes.theirClock(slotAt)))}
+              {caption('amber', joined(taken, notes.hint(slotAt), notes.elsewhere(slotAt)))}
             </Column>
             <IconButton
               icon="close"
