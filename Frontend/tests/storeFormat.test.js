@@ -57,5 +57,11 @@ test('a device store in format 1 opens whole, without the network', async () => 
     expect(chat.draftOf(booking.requestId).store.getSnapshot().text).toBe('書きかけの質問');
     expect(lastSearchOf(account).getSnapshot().topics).toEqual(['interview']);
   });
+  // Format 1 kept no record of a try, so its items may have been sent.
+  const [{ clientId }] = shown(booking.requestId).pending;
+  expect([await chat.outbox.pause([clientId]), await chat.outbox.discard(clientId)]).toEqual([
+    false,
+    false,
+  ]);
   stop();
 });

@@ -17,26 +17,28 @@ const QUICK = {
   silence: 200,
   newToken: 30,
   gap: 10,
+  otherTabs: 0,
 };
 
 const never = new Promise(() => {});
 
 /** One account's part of AsyncStorage. A process that is killed finishes nothing that it began. */
-function openStorage(device, prefix, isAlive) {
+function openStorage(device, prefix, isAlive, beforeStorage) {
   const later =
-    (work) =>
+    (name, work) =>
     async (...args) => {
       await nextTurn();
+      await beforeStorage?.(name, args[0]);
       return isAlive() ? work(...args) : never;
     };
   return {
-    read: later((key) => JSON.parse(device.disk.get(prefix + key) ?? null)),
-    write: later((key, value) => {
+    read: later('read', (key) => JSON.parse(device.disk.get(prefix + key) ?? null)),
+    write: later('write', (key, value) => {
       if (device.full) throw new Error('The disk is full.');
       device.disk.set(prefix + key, JSON.stringify(value));
     }),
-    removeItem: later((key) => void device.disk.delete(prefix + key)),
-    keys: later((start) =>
+    removeItem: later('removeItem', (key) => void device.disk.delete(prefix + key)),
+    keys: later('keys', (start) =>
       [...device.disk.keys()]
         .filter((key) => key.startsWith(prefix + start))
         .map((key) => key.slice(prefix.length)),
@@ -45,7 +47,7 @@ function openStorage(device, prefix, isAlive) {
 }
 
 /** The app's own connection, outbox and conversations, wired as the app wires them. */
-function launch(device, server, person, { timing: changes, afterFetch } = {}) {
+function launch(device, server, person, { timing: changes, afterFetch, beforeStorage } = {}) {
   const timing = { ...QUICK, ...changes };
   const app = { token: person.token, expired: false, sockets: 0 };
   let alive = true;
@@ -73,7 +75,7 @@ function launch(device, server, person, { timing: changes, afterFetch } = {}) {
     isOnline: () => device.online,
     timing,
   });
-  const storage = openStorage(device, `account:${person.id}:`, () => alive);
+  const storage = openStorage(device, `account:${person.id}:`, () => alive, beforeStorage);
   const { now } = server.clock;
   const chat = createChat({ userId: person.id, storage, connection, readPage, now, timing });
   const stopChat = chat.start();

@@ -22,8 +22,21 @@ export function useConversation(requestId, thread) {
   }, [conversation]);
 
   return useMemo(() => {
-    const { discard, resend } = chat.outbox;
+    const { discard, resend, pause, resume } = chat.outbox;
+    const { release } = conversation;
+    const replace = (clientIds, inputs) => conversation.replace(clientIds, inputs, thread);
     const { loadEarlier } = conversation.history;
-    return { ...snapshot, send, retry, loadEarlier, discard, resend };
-  }, [chat, conversation, snapshot, send, retry]);
+    return {
+      ...snapshot,
+      send,
+      retry,
+      loadEarlier,
+      discard,
+      resend,
+      pause,
+      resume,
+      replace,
+      release,
+    };
+  }, [chat, conversation, thread, snapshot, send, retry]);
 }

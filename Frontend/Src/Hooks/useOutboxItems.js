@@ -2,5 +2,7 @@ import { chatOf } from '../Services/Conversation';
 import { useSession } from './useSession';
 import { useStore } from './useStore';
 
+export const useOutbox = () => chatOf(useSession().account).outbox;
+
 /** Every unsent message, in order: `{ requestId, clientId, kind, body, slotAt, state, error }`. */
-export const useOutboxItems = () => useStore(chatOf(useSession().account).outbox.store).items;
+export const useOutboxItems = () => useStore(useOutbox().store).items;

@@ -18,8 +18,8 @@ export function createConversation({ requestId, userId, history, outbox, now }) 
   let stops = [];
   let readers = 0;
 
-  function pendingUnder({ messages, early }) {
-    const queued = outbox.store.getSnapshot().items.filter((item) => item.requestId === requestId);
+  function pendingUnder({ messages, early }, items = outbox.store.getSnapshot().items) {
+    const queued = items.filter((item) => item.requestId === requestId);
     // Sent, but waiting for an earlier message. It stays in view meanwhile.
     const sent = early
       .filter(({ senderId, card }) => senderId === userId && !card)
@@ -46,15 +46,23 @@ export function createConversation({ requestId, userId, history, outbox, now }) 
   }
   compute();
 
-  /** The thread as the server will have it when the next message gets there. */
-  function recent() {
+  /** The thread as the server will have it once the `earlier` items have got there. */
+  function recent(earlier) {
     const { timeline } = history.store.getSnapshot();
-    const onTheirWay = pendingUnder(timeline).filter(({ state }) => state !== 'failed');
+    const onTheirWay = pendingUnder(timeline, earlier).filter(({ state }) => state !== 'failed');
     return [
       ...timeline.messages.slice(-RECENT_MESSAGES),
       ...onTheirWay.map(({ body }) => ({ senderId: userId, body })),
     ];
   }
+
+  const check = (input, thread, earlier) =>
+    checkOutgoing(input, {
+      thread: thread ?? OPEN_THREAD,
+      senderId: userId,
+      recent: recent(earlier),
+      now: now(),
+    });
 
   function subscribe(listener) {
     if (readers++ === 0) {
@@ -80,15 +88,10 @@ export function createConversation({ requestId, userId, history, outbox, now }) 
       return store.getSnapshot();
     },
     isOpen: () => readers > 0,
-    send: (input, thread) =>
-      outbox.add(requestId, () =>
-        checkOutgoing(input, {
-          thread: thread ?? OPEN_THREAD,
-          senderId: userId,
-          recent: recent(),
-          now: now(),
-        }),
-      ),
+    send: (input, thread) => outbox.add(requestId, (earlier) => check(input, thread, earlier)),
+    replace: (clientIds, inputs, thread) =>
+      outbox.replace(clientIds, (earlier) => inputs.map((input) => check(input, thread, earlier))),
+    release: () => outbox.release(requestId),
     retry() {
       history.store.set({ error: null });
       return history.catchUp();

@@ -4,7 +4,7 @@ import { serverNow } from '../../../utils/network/serverTime';
 import { api } from '../../apiClient';
 import { connectionOf } from '../Connection';
 import { createDrafts } from '../Outbox/drafts';
-import { OUTBOX_PREFIX } from '../Outbox/storedQueue';
+import { OUTBOX_PREFIX } from '../Outbox/queueMirror';
 import { session } from '../session';
 import { cacheAhead } from './cacheAhead';
 import { createChat } from './createChat';

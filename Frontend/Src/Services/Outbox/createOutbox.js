@@ -2,6 +2,7 @@ import { EVENTS } from '@advice/shared/events.js';
 import { logEvent } from '../../../utils/state/deviceLog.js';
 import { coalesced } from '../../../utils/state/turns.js';
 import { retryDelay, TIMING } from '../Connection/timing.js';
+import { isMoving } from './itemStates.js';
 import { createStoredQueue } from './storedQueue.js';
 
 /** These say nothing of the message, which may even have been stored. It keeps its place. */
@@ -22,9 +23,15 @@ const MAX_SERVER_FAULTS = 5;
  * `onSent(message)` is awaited before the item leaves the queue.
  */
 export function createOutbox({ storage, connection, onSent, timing = TIMING }) {
-  const queue = createStoredQueue(storage);
+  const queue = createStoredQueue(storage, timing);
   const lanes = new Map();
   let running = false;
+
+  function retryLater(lane, error) {
+    const asked = (error.details?.retryAfterSeconds ?? 0) * 1000;
+    const delay = asked + retryDelay(lane.failures++, timing);
+    if (running && connection.isConnected()) lane.timer = setTimeout(lane.flush, delay);
+  }
 
   /** Resolves to whether the thread's next item can follow at once. */
   async function deliver(lane, { requestId, clientId, kind, body, slotAt }) {
@@ -38,14 +45,13 @@ export function createOutbox({ storage, connection, onSent, timing = TIMING }) {
       const worthRetrying = error.code === 'internal' && ++lane.faults < MAX_SERVER_FAULTS;
       if (worthRetrying || PASSING.includes(error.code)) {
         logEvent('outbox', 'will retry', clientId, error);
-        queue.mark(clientId, 'queued');
-        const asked = (error.details?.retryAfterSeconds ?? 0) * 1000;
-        const delay = asked + retryDelay(lane.failures++, timing);
-        if (running && connection.isConnected()) lane.timer = setTimeout(lane.flush, delay);
+        await queue.putBack(clientId);
+        retryLater(lane, error);
         return false;
       }
       logEvent('outbox', 'refused', clientId, error);
-      await queue.fail(clientId, error);
+      // An id's content never changes here, so what the server has under it is this message.
+      await (error.code === 'already_sent' ? queue.settle(clientId) : queue.fail(clientId, error));
     }
     Object.assign(lane, { failures: 0, faults: 0 });
     return true;
@@ -56,7 +62,7 @@ export function createOutbox({ storage, connection, onSent, timing = TIMING }) {
     lane.flush = coalesced(async () => {
       clearTimeout(lane.timer);
       while (running && connection.isConnected()) {
-        const item = await queue.takeNext(requestId);
+        const item = await queue.takeNext(requestId).catch((error) => retryLater(lane, error));
         if (!item || !(await deliver(lane, item))) return;
       }
     });
@@ -67,10 +73,20 @@ export function createOutbox({ storage, connection, onSent, timing = TIMING }) {
   const flushThread = (requestId) => void (lanes.get(requestId) ?? openLane(requestId)).flush();
 
   async function flush() {
-    await queue.refresh(true);
-    const waiting = queue.store.getSnapshot().items.filter((item) => !item.error);
+    await queue.refresh();
+    const waiting = queue.store.getSnapshot().items.filter(isMoving);
     new Set(waiting.map((item) => item.requestId)).forEach(flushThread);
   }
+
+  /** Whatever the sender does may let the items behind it go. */
+  const thenFlush =
+    (name) =>
+    async (...args) => {
+      const result = await queue[name](...args);
+      logEvent('outbox', name);
+      flush();
+      return result;
+    };
 
   return {
     /** A store of `{ items }`: every thread's, in the order of sending. */
@@ -78,14 +94,18 @@ export function createOutbox({ storage, connection, onSent, timing = TIMING }) {
     /** Reads the storage again, and sends what is waiting there. */
     flush,
     settle: queue.settle,
-    discard: queue.discard,
     async add(requestId, compose) {
       const item = await queue.add(requestId, compose);
       logEvent('outbox', 'queued', item.clientId);
       flushThread(requestId);
       return item;
     },
-    resend: (clientId) => queue.requeue(clientId).then(flush),
+    resend: thenFlush('resend'),
+    discard: thenFlush('discard'),
+    pause: thenFlush('pause'),
+    resume: thenFlush('resume'),
+    replace: thenFlush('replace'),
+    release: thenFlush('release'),
     start() {
       running = true;
       const stopListening = connection.onConnected(flush);

@@ -1,133 +1,201 @@
-import pLimit from 'p-limit';
 import { newClientId } from '../../../utils/state/clientId.js';
-import { createStore } from '../../../utils/state/createStore.js';
-import { logEvent, logFailure } from '../../../utils/state/deviceLog.js';
+import { logFailure } from '../../../utils/state/deviceLog.js';
+import { pause as wait } from '../../../utils/state/turns.js';
 import { ApiError } from '../../ApiError.js';
+import { isDiscardable, isEditable, isMoving } from './itemStates.js';
+import { createQueueMirror } from './queueMirror.js';
 
-export const OUTBOX_PREFIX = 'outbox:';
 export const MAX_UNSENT = 200;
 
-const keyOf = (clientId) => OUTBOX_PREFIX + clientId;
-const byPlace = (a, b) => a.place - b.place || (a.clientId < b.clientId ? -1 : 1);
-const stateOf = ({ error }) => (error ? 'failed' : 'queued');
-
-function storageFailed(error) {
-  logEvent('outbox', 'storage failed', error);
-  throw new ApiError('storage_failed');
-}
-
 /**
- * The unsent messages, mirrored from storage. Each has a key of its own, so that two tabs never
- * write over each other, and a `place` that gives every tab the same order.
+ * The unsent messages, and what the outbox and their sender can do to them.
+ *
+ * Tabs have no lock, so each leaves its mark and then looks for the other's. A try removes `untried`
+ * and then looks for `paused`, and a change writes `paused` and then looks for `untried`. At least
+ * one of the two sees the other, and gives way.
  */
-export function createStoredQueue(storage) {
-  const store = createStore({ items: [] });
-  const items = new Map();
-  /** Removed here, though the storage failed to let go of them. */
-  const lingering = new Set();
-  const inTurn = pLimit(1);
+export function createStoredQueue(storage, timing) {
+  const mirror = createQueueMirror(storage);
+  const { items, inTurn, sending } = mirror;
 
-  const publish = () => store.set({ items: [...items.values()].sort(byPlace) });
-  // After the last item even if the device's clock has been set back.
-  const lastPlace = () => Math.max(Date.now(), (store.getSnapshot().items.at(-1)?.place ?? 0) + 1);
-  const write = ({ state, ...record }) => storage.write(keyOf(record.clientId), record);
+  const itemsIn = (requestId) => items().filter((item) => item.requestId === requestId);
+  const nextIn = (requestId) => itemsIn(requestId).find((item) => !item.error);
+  const find = (clientIds) => items().filter((item) => clientIds.includes(item.clientId));
 
-  function show(item) {
-    items.set(item.clientId, item);
-    publish();
-    return item;
+  async function create(requestId, place, { kind, body, slotAt = null }) {
+    const clientId = newClientId();
+    await mirror.create({ requestId, clientId, place, kind, body, slotAt, error: null });
+    return find([clientId])[0];
   }
 
-  async function keep(item) {
-    await write(item).catch(storageFailed);
-    return show(item);
+  /** The thread's next item as the storage has it, unless it has to wait. */
+  async function readNext(requestId) {
+    const item = nextIn(requestId);
+    if (!item || !isMoving(item)) return null;
+    await mirror.reread(item.clientId);
+    return nextIn(requestId) === item ? item : readNext(requestId);
   }
 
-  /** Takes in what other tabs added and removed and, if `thorough`, what they changed. */
-  async function read(thorough) {
-    const keys = await storage.keys(OUTBOX_PREFIX);
-    const ids = new Set(keys.map((key) => key.slice(OUTBOX_PREFIX.length)));
-    const unread = [...ids].filter((id) => !lingering.has(id) && (thorough || !items.has(id)));
-    const records = await Promise.all(unread.map((id) => storage.read(keyOf(id))));
-    const gone = [...items.keys()].filter((id) => !ids.has(id));
-    const changed = records.filter((record) => {
-      const known = items.get(record?.clientId);
-      return record && (record.place !== known?.place || record.error?.code !== known.error?.code);
+  /** `count` places just after `item`, and after whatever in its thread may be on its way. */
+  function placesAfter(item, count) {
+    const thread = itemsIn(item.requestId);
+    const underWay = thread.filter((one) => isMoving(one) && !one.untried);
+    const from = Math.max(item.place, ...underWay.map(({ place }) => place));
+    const room = (thread.find(({ place }) => place > from)?.place ?? from + 1) - from;
+    return Array.from({ length: count }, (_, index) => from + (room * (index + 1)) / (count + 1));
+  }
+
+  /** Does what the sender asks with these items, as the storage has them. */
+  const withItems = (clientIds, work) =>
+    inTurn(async () => {
+      await mirror.read(true);
+      return work(find(clientIds));
     });
-    for (const id of gone) items.delete(id);
-    for (const record of changed) items.set(record.clientId, { ...record, state: stateOf(record) });
-    if (gone.length + changed.length > 0) publish();
+
+  async function changeEach(chosen, patch) {
+    for (const { clientId } of chosen) await mirror.change(clientId, patch);
   }
 
-  const refresh = (thorough) => read(thorough).catch(logFailure('outbox', 'read'));
+  /**
+   * A word on the `chosen` shows that the sender has seen the thread's failures, which then hold
+   * nothing new. What they already hold stays held, even once they are gone.
+   */
+  async function noteWord(chosen) {
+    const others = itemsIn(chosen[0].requestId).filter((item) => !chosen.includes(item));
+    const waiting = others.filter(({ state, held }) => state === 'held' && !held);
+    const causes = others.filter(
+      ({ kind, error, passed }) => kind === 'proposal' && error && !passed,
+    );
+    await changeEach(waiting, { held: true });
+    await changeEach(causes, { passed: true });
+  }
+
+  /** Stops all of them from being tried, in any tab, or none if it is too late for one. */
+  async function stop(chosen) {
+    const untried = chosen.filter((item) => item.untried);
+    if (untried.length === 0) return true;
+    await changeEach(untried, { paused: true });
+    await wait(timing.otherTabs);
+    await mirror.read(true);
+    const left = find(untried.map(({ clientId }) => clientId));
+    if (left.filter((item) => item.untried).length === untried.length) return true;
+    await changeEach(left, { paused: false });
+    return false;
+  }
+
+  async function removeEach(chosen) {
+    for (const { clientId } of chosen) await mirror.remove(clientId);
+  }
 
   return {
-    store,
-    refresh: (thorough) => inTurn(() => refresh(thorough)),
+    store: mirror.store,
+    refresh: () => inTurn(() => mirror.read(true).catch(logFailure('outbox', 'read'))),
 
-    /** `compose()` gives the message, and is called once every earlier one is in the queue. */
+    /** `compose(earlier)` gives the message, and is called once every earlier one is in the queue. */
     add: (requestId, compose) =>
       inTurn(async () => {
-        await refresh();
-        const { kind, body, slotAt = null } = compose();
-        if (items.size >= MAX_UNSENT) throw new ApiError('outbox_full');
-        const identity = { requestId, clientId: newClientId(), place: lastPlace() };
-        return keep({ ...identity, kind, body, slotAt, error: null, state: 'queued' });
+        await mirror.read();
+        const queued = items();
+        const message = compose(queued);
+        if (queued.length >= MAX_UNSENT) throw new ApiError('outbox_full');
+        // After the last item even if the device's clock has been set back.
+        return create(requestId, Math.max(Date.now(), (queued.at(-1)?.place ?? 0) + 1), message);
       }),
 
-    /** Between queued and sending, which is not stored: after a restart nothing is on its way. */
-    mark(clientId, state) {
-      const item = items.get(clientId);
-      if (item && !item.error && item.state !== state) show({ ...item, state });
-    },
+    /** Stores that the thread's next item is being tried, and gives it, unless it has to wait. */
+    takeNext: (requestId) =>
+      inTurn(async () => {
+        await mirror.read();
+        let item;
+        while ((item = await readNext(requestId))?.untried) await mirror.markTried(item.clientId);
+        if (item) sending.add(item.clientId);
+        return item;
+      }),
+
+    /** For a try that had no answer. */
+    putBack: (clientId) => inTurn(async () => sending.delete(clientId)),
 
     fail: (clientId, { code, status, details }) =>
       inTurn(async () => {
-        if (!items.has(clientId)) return;
-        const failed = {
-          ...items.get(clientId),
-          state: 'failed',
-          error: { code, status, details },
-        };
+        sending.delete(clientId);
+        // Another tab may have been refused first, and the item discarded there.
+        await mirror.reread(clientId).catch(logFailure('outbox', 'read'));
+        if (!mirror.has(clientId)) return;
+        const patch = { error: { code, status, details } };
         // If this write is lost, the next launch sends the item again and is refused again.
-        await keep(failed).catch(() => show(failed));
-      }),
-
-    requeue: (clientId) =>
-      inTurn(async () => {
-        const item = items.get(clientId);
-        if (item?.error) await keep({ ...item, place: lastPlace(), state: 'queued', error: null });
+        await mirror.change(clientId, patch).catch(() => mirror.overrule(clientId, patch));
       }),
 
     /** For a message that the server has. If it lingers in storage, its repeat is harmless. */
     settle: (clientId) =>
       inTurn(async () => {
-        if (!items.has(clientId)) return;
-        await storage.removeItem(keyOf(clientId)).catch((error) => {
-          logEvent('outbox', 'remove failed', clientId, error);
-          lingering.add(clientId);
-        });
-        items.delete(clientId);
-        publish();
+        sending.delete(clientId);
+        if (mirror.has(clientId))
+          await mirror.remove(clientId).catch(() => mirror.overrule(clientId));
       }),
 
-    /** A message that is on its way cannot be called back. Resolves to whether it was dropped. */
-    discard: (clientId) =>
-      inTurn(async () => {
-        if (items.get(clientId)?.state === 'sending') return false;
-        await storage.removeItem(keyOf(clientId)).catch(storageFailed);
-        items.delete(clientId);
-        publish();
+    resend: (clientId) =>
+      withItems([clientId], async ([item]) => {
+        if (!item?.error) return;
+        await noteWord([item]);
+        await mirror.change(clientId, {
+          place: placesAfter(item, 1)[0],
+          error: null,
+          passed: false,
+        });
+      }),
+
+    /** Resolves to whether they were dropped. One that may have arrived cannot be called back. */
+    discard: (...clientIds) =>
+      withItems(clientIds, async (chosen) => {
+        if (chosen.length < clientIds.length || !chosen.every(isDiscardable)) return false;
+        await noteWord(chosen);
+        if (!(await stop(chosen))) return false;
+        await removeEach(chosen);
         return true;
       }),
 
-    /** Marks the thread's first waiting item as sending, and gives it. */
-    takeNext: (requestId) =>
-      inTurn(async () => {
-        await refresh();
-        const waits = (item) => item.requestId === requestId && !item.error;
-        const item = store.getSnapshot().items.find(waits);
-        return item && show({ ...item, state: 'sending' });
+    /** Keeps them in their place until `replace` or `resume`. Resolves to whether it was in time. */
+    pause: (clientIds) =>
+      withItems(
+        clientIds,
+        (chosen) => chosen.length === clientIds.length && chosen.every(isEditable) && stop(chosen),
+      ),
+
+    resume: (clientIds) =>
+      withItems(clientIds, (chosen) =>
+        changeEach(
+          chosen.filter(({ paused }) => paused),
+          { paused: false },
+        ),
+      ),
+
+    /**
+     * Puts the messages from `compose(earlier)` in the place of failed or paused items. Each gets a
+     * new `clientId`, since the server holds an id to its first content.
+     */
+    replace: (clientIds, compose) =>
+      withItems(clientIds, async (chosen) => {
+        const stopped = chosen.filter(({ error, paused }) => error || paused);
+        if (stopped.length < clientIds.length) throw new ApiError('already_sent');
+        const last = chosen.at(-1);
+        const messages = compose(items().filter(({ place }) => place < chosen[0].place));
+        const places = placesAfter(last, messages.length);
+        await noteWord(chosen);
+        // The old ones go last, so that a kill in between loses nothing.
+        for (const [index, message] of messages.entries()) {
+          await create(last.requestId, places[index], message);
+        }
+        await removeEach(chosen);
+      }),
+
+    /** Lets go of all that is held in a thread. */
+    release: (requestId) =>
+      withItems([], async () => {
+        const held = itemsIn(requestId).filter(({ state }) => state === 'held');
+        if (held.length === 0) return;
+        await noteWord(held);
+        await changeEach(held, { held: false, paused: false });
       }),
   };
 }
