@@ -12,8 +12,9 @@ import {
   succeeds,
   test,
 } from './support/fixtures.js';
+import { button } from './support/locators.js';
 import { signIn } from './support/signIn.js';
-import { composer, conversation, write } from './support/threads.js';
+import { chooseTimes, composer, conversation, proposal, write } from './support/threads.js';
 
 const OFFLINE = 'Offline. Messages send when you reconnect.';
 
@@ -95,6 +96,44 @@ test('two tabs share one queue, send it once and in order, and sign out together
   await first.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(second.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect.poll(() => stored(second)).not.toContain('Apples');
+});
+
+test('a refused time is told in another tab, and what follows it waits for the sender', async ({
+  server,
+  openApp,
+}) => {
+  const { asker, sharer, requestId } = await acceptedThread(server);
+  const page = await openApp(asker, { path: `/app/chats/${requestId}` });
+  const other = await page.context().newPage();
+  await other.goto('/app/bookings');
+  await button(page, 'Propose a time').click();
+  await chooseTimes(page, 'Thu 4 Feb', '20:00', '21:00');
+  await page.context().setOffline(true);
+  await expect(shown(other, OFFLINE)).toBeVisible();
+  await button(page, 'Propose 2 times').click();
+  for (const text of ['Either of those two', 'Never mind']) await write(page, text);
+  await expect(queued(page)).toHaveCount(3);
+  await button(page, 'Take back').last().click();
+  await expect(queued(page)).toHaveCount(2);
+  await page.close();
+
+  for (const time of ['20:00', '21:00']) {
+    await bookedCall(server, { sharer, slotAt: slotIn(server, 3, time) });
+  }
+  await other.context().setOffline(false);
+  const strip = shown(other, 'A time you proposed to Test sharer was not sent.');
+  await expect(strip).toBeVisible();
+  await other.reload();
+  await button(other, 'Open chat').click();
+  await expect(other.getByText('Not sent. That time is no longer free.')).toHaveCount(2);
+  await expect(shown(other, 'On hold')).toBeVisible();
+  await expect(strip).toHaveCount(0);
+
+  await button(other, 'Thu 4 Feb 20:30').first().click();
+  await expect(button(proposal(other, '4 Feb 20:30'), 'Withdraw')).toBeVisible();
+  expect(await storedTexts(requestId)).toEqual([]);
+  await button(other, 'Send anyway').click();
+  await expect.poll(() => storedTexts(requestId)).toEqual(['Either of those two']);
 });
 
 test('launched offline a week later, it shows bookings and chats that were never opened', async ({

@@ -111,10 +111,10 @@ test('Acceptance 10: the server blocks it from a client that skips the app’s c
   await expect(page.getByRole('alert')).toContainText('Not sent. Phone numbers can’t be shared');
   expect(answers.join()).toContain(EVENTS.messageBlocked);
   await button(page, 'Edit').click();
-  await expect(composer(page)).toHaveValue(`Call me on ${mask}`);
+  const sheet = page.getByRole('dialog');
+  await expect(composer(sheet)).toHaveValue(`Call me on ${mask}`);
+  await write(sheet, 'Let us talk in the app.');
   await expect(page.getByRole('alert')).toHaveCount(0);
-
-  await write(page, 'Let us talk in the app.');
   await otherSide.hears(EVENTS.messageNew);
   expect(otherSide.heard(EVENTS.messageNew).map(({ body }) => body)).toEqual([
     'Let us talk in the app.',

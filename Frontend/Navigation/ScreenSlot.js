@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native';
 import ConnectionStrip from '../components/ConnectionStrip';
 import Screen, { ScreenPlace } from '../components/Screen';
 import CallBar from '../Screens/Common/Call/CallBar';
+import UnsentStrip from '../Screens/Common/Chats/UnsentStrip';
 import { useIsWide } from '../Src/Hooks/useIsWide';
 import CrashGuard from './CrashGuard';
 
@@ -20,7 +21,12 @@ export default function ScreenSlot({ isTab = false, children }) {
       isTab,
       hasTabBar: isTab && !wide,
       callBar: !left && <CallBar isTab={isTab} />,
-      strip: <ConnectionStrip />,
+      strip: (
+        <>
+          <ConnectionStrip />
+          <UnsentStrip />
+        </>
+      ),
     }),
     [isTab, wide, left],
   );

@@ -2,6 +2,14 @@ import { chatOf } from '../Services/Conversation';
 import { useSession } from './useSession';
 import { useStore } from './useStore';
 
+export {
+  idsOf,
+  isDiscardable,
+  isEditable,
+  isMoving,
+  needsWord,
+} from '../Services/Outbox/itemStates';
+
 export const useOutbox = () => chatOf(useSession().account).outbox;
 
 /** Every unsent message, in order: `{ requestId, clientId, kind, body, slotAt, state, error }`. */

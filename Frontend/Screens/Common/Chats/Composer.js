@@ -1,6 +1,6 @@
 import { LENGTH } from '@advice/shared/limits.js';
 import { countCharacters, tidyText } from '@advice/shared/text.js';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
 import { AppText, IconButton, Row } from '../../../components';
@@ -19,8 +19,8 @@ const COUNTER_FROM = MAX_LENGTH * 0.9;
 const isSendKey = ({ key, ctrlKey, metaKey, isComposing }) =>
   key === 'Enter' && (ctrlKey || metaKey) && !isComposing;
 
-/** The text leaves the field only once `onSend` has taken it. Its ref has `restore(text)`. */
-export default function Composer({ ref, requestId, onSend, onPropose }) {
+/** The text leaves the field only once `onSend` has taken it. */
+export default function Composer({ requestId, onSend, onPropose }) {
   const { t } = useTranslation();
   const styles = useStyles(build);
   const palette = usePalette();
@@ -57,13 +57,6 @@ export default function Composer({ ref, requestId, onSend, onPropose }) {
       sending.current = null;
     }
   }
-
-  useImperativeHandle(ref, () => ({
-    restore(text) {
-      setDraft([text, draft].filter(Boolean).join('\n'));
-      input.current?.focus();
-    },
-  }));
 
   return (
     <View style={styles.frame}>

@@ -1,6 +1,6 @@
 import { holdsTime } from '@advice/shared/bookingLifecycle.js';
 import { isThreadWritable } from '@advice/shared/requestLifecycle.js';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorNote, QueryView } from '../../../components';
@@ -13,6 +13,7 @@ import SlotPicker from '../Slots/SlotPicker';
 import { useSlotNotes } from '../Slots/useSlotNotes';
 import Announcer from './Announcer';
 import Composer from './Composer';
+import EditUnsent from './EditUnsent';
 import LockedFooter from './LockedFooter';
 import MessageList from './MessageList';
 import MessageRow from './MessageRow';
@@ -29,11 +30,13 @@ export default function Conversation({ record, sheets, now }) {
   const { id: myId } = useMe();
   const { name } = useCounterpart(record);
   const { conversation, thread, standing, times, typed, marks } = useArranging(record, now);
-  const { messages, status, error, retry, send, discard, resend } = conversation;
+  const { messages, status, error, retry, send, replace } = conversation;
   const source = { requestId: thread.id };
   const list = useRef(null);
-  const composer = useRef(null);
-  const instead = useAction((slotAt) => send({ kind: 'proposal', slotAt }));
+  const [edited, edit] = useState(null);
+  const instead = useAction(({ proposal, refusedId }) =>
+    refusedId ? replace([refusedId], [proposal]) : send(proposal),
+  );
 
   async function post(...outgoing) {
     instead.clear();
@@ -44,22 +47,16 @@ export default function Conversation({ record, sheets, now }) {
 
   const writable = isThreadWritable(thread, now);
   const chat = {
-    ...{ thread, standing, times, typed, myId, name, now, discard, resend },
+    ...{ thread, standing, times, typed, myId, name, now, conversation, edit },
     words: useMessageWords(thread),
     writable,
     marks,
     notes: useSlotNotes({ ...source, times, role: thread.role, now }),
     openPicker: sheets.openPicker,
     proposeInstead: (slotAt, refusedId) =>
-      instead.run(slotAt, () => {
-        if (refusedId) discard(refusedId);
-        list.current?.toEnd();
-      }),
-    edit(item) {
-      if (item.kind === 'text') composer.current.restore(item.body);
-      else sheets.openPicker(item.slotAt);
-      discard(item.clientId);
-    },
+      instead.run({ proposal: { kind: 'proposal', slotAt }, refusedId }, () =>
+        list.current?.toEnd(),
+      ),
   };
 
   const rows = threadRows(conversation, myId, now);
@@ -89,7 +86,6 @@ export default function Conversation({ record, sheets, now }) {
       <ErrorNote error={instead.error} />
       {writable ? (
         <Composer
-          ref={composer}
           requestId={thread.id}
           onSend={(body) => post({ kind: 'text', body })}
           onPropose={sheets.openPicker}
@@ -97,6 +93,7 @@ export default function Conversation({ record, sheets, now }) {
       ) : (
         <LockedFooter {...{ thread, standing, name, now }} />
       )}
+      {edited && <EditUnsent items={edited} chat={chat} onClose={() => edit(null)} />}
       {sheets.shown.name === 'offers' && <OffersSheet chat={chat} onClose={sheets.close} />}
       {sheets.shown.name === 'picker' && (
         <SlotPicker

@@ -58,7 +58,7 @@ export default function MessageRow({ row, chat }) {
       {message.seq === 1 && <Opening thread={thread} at={message.sentAt} now={now} />}
       {/* The list reuses rows, and a card's own state must not pass to another message. */}
       <Content key={row.key} {...{ message, messages, mine, chat }} />
-      {message.state && <PendingState item={message} chat={chat} />}
+      {message.state && <PendingState items={messages.filter(({ state }) => state)} chat={chat} />}
       {typed && <TypedTimes slots={typed.slots} mine={mine} chat={chat} />}
       {message.card?.type === 'proposal_taken' && <TakenTime card={message.card} chat={chat} />}
       {dayAfter && <DayLine at={dayAfter} now={now} />}

@@ -9,17 +9,17 @@ export default function TextMessage({ message, mine, chat }) {
   const styles = useStyles(build);
   const format = useFormat();
   const { state, body, sentAt } = message;
-  const failed = state === 'failed';
+  const stopped = { failed: styles.failed, held: styles.held, paused: styles.held }[state];
   return (
     <View
       role="group"
       aria-label={mine ? t('chats.you') : chat.name}
       style={[styles.line, mine && styles.ownLine]}
     >
-      <View style={[styles.bubble, mine ? styles.own : styles.theirs, failed && styles.failed]}>
+      <View style={[styles.bubble, mine ? styles.own : styles.theirs, stopped]}>
         <AppText
           selectable
-          color={mine && !failed ? 'onPrimary' : 'text'}
+          color={mine && !stopped ? 'onPrimary' : 'text'}
           style={[styles.text, !body && styles.removed]}
         >
           {chat.words(message)}
@@ -53,6 +53,7 @@ const build = (palette) => ({
   own: { borderBottomRightRadius: 4, backgroundColor: palette.primary },
   theirs: { borderBottomLeftRadius: 4, backgroundColor: palette.incoming },
   failed: { borderColor: palette.red, backgroundColor: palette.card },
+  held: { borderColor: palette.amber, backgroundColor: palette.card },
   text: { fontSize: 15, lineHeight: 22 },
   removed: { fontStyle: 'italic' },
 });

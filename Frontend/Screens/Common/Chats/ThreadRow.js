@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { AppText, Column, InitialCircle, Row, StatusTag, Tag, Tap } from '../../../components';
 import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
 import { useFormat } from '../../../Src/Hooks/useFormat';
-import { useOutboxItems } from '../../../Src/Hooks/useOutboxItems';
+import { isMoving, useOutboxItems } from '../../../Src/Hooks/useOutboxItems';
 import { useServerNow } from '../../../Src/Hooks/useServerNow';
 import { useMe } from '../../../Src/Hooks/useSession';
 import { size, useStyles } from '../../../Src/Theme';
@@ -24,10 +24,13 @@ function Standing({ thread, unsent, now }) {
   const status = requestStatus(thread, now);
   const closed = status === 'accepted' && stage === 'closed';
   const failed = unsent.some(({ state }) => state === 'failed');
-  const yourTurn = turn === me.id && unsent.length === 0;
+  const yourTurn = turn === me.id && !unsent.some(isMoving);
   return (
     <Row wrap gap={6}>
       {failed && <Tag tone="red" icon="alert-circle" title={t('chats.notSent')} />}
+      {!failed && !unsent.every(isMoving) && (
+        <Tag tone="amber" icon="pause-circle" title={t('unsent.held')} />
+      )}
       {!failed && unsent.some(({ state }) => state === 'queued') && (
         <Tag tone="amber" icon="time-outline" title={t('chats.queued')} />
       )}
@@ -82,7 +85,7 @@ export default function ThreadRow({ thread }) {
         </Row>
         <Row>
           <AppText numberOfLines={1} color={unread > 0 ? 'text' : 'secondary'} style={styles.fill}>
-            {words(unsent.at(-1) ?? lastMessage)}
+            {words(unsent.filter(isMoving).at(-1) ?? lastMessage)}
           </AppText>
           {unread > 0 && (
             <View

@@ -14,3 +14,4 @@ export { default as search } from './search';
 export { default as settings } from './settings';
 export { default as sharer } from './sharer';
 export { default as slots } from './slots';
+export { default as unsent } from './unsent';

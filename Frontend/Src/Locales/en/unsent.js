@@ -1,0 +1,25 @@
+export default {
+  held: 'On hold',
+  paused: 'Paused for editing',
+  whyHeld: 'A time you proposed earlier was not sent. Check that what you wrote still makes sense.',
+  sendAnyway_one: 'Send anyway',
+  sendAnyway_other: 'Send {{count}} messages anyway',
+  takeBack: 'Take back',
+  takenBack: 'Taken back. It was not sent.',
+  tooLate: {
+    title: 'It is already on its way',
+    message: 'It may have arrived, so it can’t be changed or taken back.',
+  },
+  editText: 'Edit message',
+  editTimes: 'Change your times',
+  keepsPlace: 'It won’t be sent while you edit, and keeps its place in the chat.',
+  strip: {
+    proposal: 'A time you proposed to {{name}} was not sent.',
+    text: 'Your message to {{name}} was not sent.',
+    waiting: 'Your message to {{name}} is on hold.',
+    nameless: 'A message was not sent.',
+    others_one: 'One more chat has something unsent.',
+    others_other: '{{count}} more chats have something unsent.',
+    open: 'Open chat',
+  },
+};
