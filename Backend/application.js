@@ -6,6 +6,7 @@ import { standardHeaders } from './Middleware/headers.js';
 import { mountRoute } from './Middleware/mountRoute.js';
 import { webApp } from './Middleware/webApp.js';
 import { ROUTES } from './Routes/index.js';
+import { ensureAddressKey } from './Services/Accounts/addresses.js';
 import { createAccountCache } from './Services/Accounts/sessions.js';
 import { createLiveCalls } from './Services/Calls/liveCalls.js';
 import { keepPinging } from './Services/Calls/pings.js';
@@ -54,6 +55,7 @@ export async function openApplication({ config, clock, log, pushSender, relay })
   try {
     closers.push(disconnectDatabase);
     await connectDatabase(config.mongoUri);
+    await ensureAddressKey();
     closers.push(await followInvalidations(log));
 
     const databaseWatch = watchDatabase();

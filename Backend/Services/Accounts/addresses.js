@@ -8,16 +8,16 @@ import { lockPeople } from './people.js';
 
 const KEY = { _id: 'addresses' };
 
-const makeKey = () =>
-  AddressKey.findOneAndUpdate(
+/** For start-up. A key that exists is never replaced. */
+export const ensureAddressKey = () =>
+  AddressKey.updateOne(
     KEY,
     { $setOnInsert: { secret: randomBytes(32).toString('hex') } },
-    { upsert: true, returnDocument: 'after' },
+    { upsert: true },
   );
 
-/** Call it before opening a transaction, since the first call makes the key. */
 export async function hashAddress(email) {
-  const { secret } = (await AddressKey.findOne(KEY)) ?? (await makeKey());
+  const { secret } = await AddressKey.findOne(KEY);
   return createHmac('sha256', secret).update(email).digest('base64url');
 }
 
