@@ -46,6 +46,7 @@ export const NOTICE_KINDS = {
   // childId, schoolId
   child_approved: { setting: null, gravity: 'news', opens: CHILDREN },
   child_rejected: { setting: null, gravity: 'setback', opens: CHILDREN },
+  child_archived: { setting: null, gravity: 'news', opens: CHILDREN },
   proof_requested: { setting: null, gravity: 'task', opens: CHILDREN },
 
   // reportId, settlement

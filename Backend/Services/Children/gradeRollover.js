@@ -2,6 +2,7 @@ import { rolledOver } from '#shared/childLifecycle.js';
 import { schoolYear } from '#shared/time.js';
 import Child from '../../Models/Child.js';
 import { sharerChanged } from '../Listing/sharerChanged.js';
+import { notify } from '../Notices/notify.js';
 import { discardProof, reviseChild } from './ownChildren.js';
 
 /** The deadline job for April 1. An archived child's document is of no more use, and is erased. */
@@ -14,6 +15,10 @@ export const gradeRollover = {
     if (changes.archived) {
       await discardProof(child);
       Object.assign(changes, { proofImageRef: null, submittedAt: null });
+      await notify(context, child.sharerId, {
+        kind: 'child_archived',
+        data: { childId: child.id, schoolId: child.schoolId },
+      });
     }
     await reviseChild(child, changes);
     await sharerChanged(context, child.sharerId);

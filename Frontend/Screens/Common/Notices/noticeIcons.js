@@ -17,6 +17,7 @@ export const NOTICE_ICONS = {
   call_started: { icon: 'call', tone: 'teal' },
   sharer_joined: { icon: 'school', tone: 'blue' },
   child_approved: { icon: 'shield-checkmark', tone: 'teal' },
+  child_archived: { icon: 'archive', tone: 'blue' },
   child_rejected: { icon: 'alert-circle', tone: 'red' },
   report_resolved: { icon: 'flag', tone: 'teal' },
   proof_requested: { icon: 'document-text', tone: 'amber' },

@@ -31,6 +31,7 @@ export default {
     call_started: '{{name}} has started the call',
     sharer_joined: 'A sharer joined at a school you saved',
     child_approved: 'Your proof of enrollment was approved',
+    child_archived: 'Your child has finished junior high, and is no longer in search',
     child_rejected: 'Your proof of enrollment was not accepted',
     report_resolved: 'Your report has been dealt with',
     proof_requested: 'The operator asks for new proof of enrollment',

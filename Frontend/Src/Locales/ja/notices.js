@@ -29,6 +29,7 @@ export default {
     call_started: '{{name}}が通話を始めました',
     sharer_joined: '保存した学校に先輩保護者が加わりました',
     child_approved: '在籍確認が完了しました',
+    child_archived: 'お子さまの中学ご卒業にともない、検索への掲載を終了しました',
     child_rejected: '在籍確認の書類が差し戻されました',
     report_resolved: 'お送りいただいた報告への対応が済みました',
     proof_requested: '新しい在籍確認の書類をご提出ください',

@@ -16,6 +16,7 @@ const OWN_LISTING = [children(), profile(), sharer()];
 const ON_NOTICE = {
   sharer_joined: [sharers(), savedSchools()],
   child_approved: OWN_LISTING,
+  child_archived: OWN_LISTING,
   child_rejected: OWN_LISTING,
   proof_requested: OWN_LISTING,
   report_resolved: [ownReports()],
