@@ -43,9 +43,14 @@ export function sharerStanding(profile, children) {
 
 export const usualEntryYear = (grade, now) => schoolYear(now) - grade + 1;
 
-/** The school years in which a current pupil can have entered, allowing for one repeated year. */
-export const entryYears = (now) =>
-  [...GRADES, LAST_GRADE + 1].map((grade) => usualEntryYear(grade, now)).reverse();
+/** The school years in which a current pupil can have entered, earliest first. */
+export const entryYears = (now) => GRADES.map((grade) => usualEntryYear(grade, now)).reverse();
+
+/** What is wrong with the year of entry, or null. A later one than usual is a transfer. */
+export function entryYearProblem({ grade, entryYear }, now) {
+  if (entryYear < usualEntryYear(grade, now)) return 'entry_too_early';
+  return entryYear > schoolYear(now) ? 'invalid' : null;
+}
 
 /** The grade after every April 1 that has passed since `gradeYear`. */
 export function rolledOver({ grade, gradeYear }, now) {

@@ -19,6 +19,7 @@ export const FIELD_PROBLEMS = [
   'invalid_price',
   'invalid_time',
   'unknown_school',
+  'entry_too_early',
   'choose_topic',
   'nickname_blank',
   'nickname_reserved',

@@ -14,6 +14,7 @@ export const LENGTH = {
   reviewComment: { min: 0, max: 300 },
   rejectReason: { min: 1, max: 300 },
   reportReason: { min: 1, max: 1000 },
+  operatorContact: { min: 1, max: 200 },
 };
 
 export const PRICE = { min: 0, max: 10000, step: 500 };

@@ -103,7 +103,7 @@ test('Acceptance 4: the sharer sees why the operator rejected the proof, and res
   await succeeds(decide(operator, (await childrenOf(sharer))[0], 'approve'));
 });
 
-test('a bad file, a lost answer and a lost upload still end in one child, with its photo upright', async ({
+test('a bad file, a lost upload and a lost answer still end in one child, with its photo upright', async ({
   server,
   openApp,
 }) => {
@@ -128,24 +128,29 @@ test('a bad file, a lost answer and a lost upload still end in one child, with i
   await chooseProof(page, Buffer.concat([sideways], 11 * 1024 * 1024));
   await expect(page.getByLabel('The chosen document')).toBeVisible();
 
-  const lost = new Set();
-  await page.route(/\/children(\/\w+\/proof)?$/, async (route) => {
-    const url = route.request().url();
-    if (lost.has(url)) return route.continue();
-    lost.add(url);
-    if (url.endsWith('/children')) await route.fetch();
-    return route.abort();
+  await page.route('**/children/with-proof', (route) => route.abort(), { times: 1 });
+  await button(page, 'Submit for review').click();
+  await expect(page.getByText('This needs a connection.')).toBeVisible();
+  expect(await childrenOf(sharer)).toEqual([]);
+
+  // The browser sends the upload itself, since a route cannot read a file out of its body.
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Fetch.enable', {
+    patterns: [{ urlPattern: '*/with-proof', requestStage: 'Response' }],
   });
-  for (const attempt of [1, 2]) {
-    await button(page, 'Submit for review').click();
-    await expect.poll(() => lost.size).toBe(attempt);
-    await expect(page.getByText('This needs a connection.')).toBeVisible();
-  }
+  const answered = new Promise((resolve) => devtools.once('Fetch.requestPaused', resolve));
+  await button(page, 'Retry').click();
+  await devtools.send('Fetch.failRequest', {
+    requestId: (await answered).requestId,
+    errorReason: 'ConnectionReset',
+  });
+  await devtools.send('Fetch.disable');
+  await page.getByRole('radio', { name: '3rd year' }).click();
   await button(page, 'Retry').click();
   await expect(button(page, 'Done')).toBeVisible();
 
   const children = await childrenOf(sharer);
-  expect(children).toHaveLength(1);
+  expect(children).toMatchObject([{ grade: 3 }]);
   const operator = await createOperator(server);
   const proof = await succeeds(operator.get(`/children/${children[0].id}/proof`));
   expect(await sharp(proof).metadata()).toMatchObject({ width: 300, height: 400 });

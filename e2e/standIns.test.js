@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { io } from 'socket.io-client';
 import { EVENTS } from '#shared/events.js';
 import { PROOF_MAX_BYTES } from '#shared/limits.js';
-import { childDetails, sampleJpeg } from '../Backend/tests/support/proofs.js';
+import { childDetails, proofForm, sampleJpeg } from '../Backend/tests/support/proofs.js';
 import {
   createSharer,
   eventually,
@@ -45,12 +45,6 @@ function shapeOf(value, key = '') {
   if (typeof value === 'string') return EXACT.test(key) ? value : 'string';
   if (value === null || typeof value !== 'object') return value;
   return Object.fromEntries(Object.entries(value).map(([name, one]) => [name, shapeOf(one, name)]));
-}
-
-function proofOf(bytes) {
-  const form = new FormData();
-  form.append('proof', new Blob([bytes]), 'proof');
-  return form;
 }
 
 /** What each step was answered, and what each person's socket heard. */
@@ -99,8 +93,14 @@ async function play(side) {
   const [sharer, other] = sharers;
   const child = await call(asker, 'POST /children', childDetails(server));
   for (const bytes of [Buffer.alloc(PROOF_MAX_BYTES + 1), Buffer.from('plain text'), jpeg]) {
-    await call(asker, `POST /children/${child.id}/proof`, proofOf(bytes));
+    await call(asker, `POST /children/${child.id}/proof`, proofForm(bytes));
   }
+  await call(
+    asker,
+    'POST /children/with-proof',
+    proofForm(jpeg, { details: childDetails(server) }),
+  );
+  await call({}, 'GET /contact');
   await call(asker, 'GET /children');
 
   for (const schoolIds of ['tokyo-kaisei', 'tokyo-oin']) {

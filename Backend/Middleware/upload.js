@@ -3,11 +3,18 @@ import { Refusal } from '#shared/errors.js';
 import { PROOF_MAX_BYTES } from '#shared/limits.js';
 
 const ROOM_FOR_HEADERS = 64 * 1024;
+const ROOM_FOR_DETAILS = 16 * 1024;
 
 const readForm = multer({
   storage: multer.memoryStorage(),
   // No nesting: multer would walk the array that a field named a[4294967294] makes, for minutes.
-  limits: { fileSize: PROOF_MAX_BYTES, files: 1, fields: 8, fieldSize: 1024, fieldNestingDepth: 0 },
+  limits: {
+    fileSize: PROOF_MAX_BYTES,
+    files: 1,
+    fields: 8,
+    fieldSize: ROOM_FOR_DETAILS,
+    fieldNestingDepth: 0,
+  },
 }).any();
 
 const badFile = (problem) => new Refusal('invalid_input', { fields: { proof: problem } });
@@ -20,7 +27,10 @@ function readInTurns(request) {
   });
 }
 
-/** Reads a form's one file into `request.file`. Its field, name and stated type are ignored. */
+/**
+ * Reads a form's one file into `request.file`, whatever its field, name and stated type, and the
+ * JSON of its `details` field into `request.body`.
+ */
 export function readProofUpload(request, response, next) {
   if (Number(request.headers['content-length']) > PROOF_MAX_BYTES + ROOM_FOR_HEADERS) {
     throw new Refusal('too_large');
@@ -29,7 +39,13 @@ export function readProofUpload(request, response, next) {
     if (error?.code === 'LIMIT_FILE_SIZE') return next(new Refusal('too_large'));
     if (error) return next(badFile('invalid'));
     request.file = request.files?.[0];
-    next(request.file ? undefined : badFile('required'));
+    if (!request.file) return next(badFile('required'));
+    try {
+      request.body = JSON.parse(request.body.details ?? '{}');
+    } catch {
+      return next(new Refusal('invalid_input', { fields: { details: 'invalid' } }));
+    }
+    next();
   });
   readInTurns(request);
 }

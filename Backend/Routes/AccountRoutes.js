@@ -35,11 +35,4 @@ export default [
     access: 'account',
     handle: ({ context, actor }) => deleteAccount(context, actor),
   },
-  {
-    method: 'get',
-    path: '/contact',
-    // Those who need it most cannot sign in: suspended, or without their password.
-    access: 'public',
-    handle: ({ context }) => ({ contact: context.config.operatorContact }),
-  },
 ];

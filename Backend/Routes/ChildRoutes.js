@@ -9,7 +9,7 @@ import {
   removeChild,
   updateChild,
 } from '../Services/Children/ownChildren.js';
-import { readProof, submitProof } from '../Services/Children/proofs.js';
+import { readProof, registerWithProof, submitProof } from '../Services/Children/proofs.js';
 import {
   decideOnChild,
   listChildrenToVerify,
@@ -21,6 +21,8 @@ const childRoute = (act) => ({
   access: 'member',
   handle: async (call) => childView(await act(call)),
 });
+
+const WITH_PROOF = { method: 'post', limit: 'uploadsByAccount', upload: readProofUpload };
 
 const decisionRoute = (decision, body) => ({
   method: 'post',
@@ -46,6 +48,15 @@ export default [
     ...childRoute(({ context, actor, body }) => registerChild(context, actor, body)),
   },
   {
+    ...WITH_PROOF,
+    path: '/children/with-proof',
+    body: newChildSchema,
+    status: 201,
+    ...childRoute(({ context, actor, body, file }) =>
+      registerWithProof(context, actor, body, file.buffer),
+    ),
+  },
+  {
     method: 'patch',
     path: '/children/:id',
     body: childChangeSchema,
@@ -60,12 +71,11 @@ export default [
     handle: ({ context, actor, params }) => removeChild(context, actor, params.id),
   },
   {
-    method: 'post',
+    ...WITH_PROOF,
     path: '/children/:id/proof',
-    limit: 'uploadsByAccount',
-    upload: readProofUpload,
-    ...childRoute(({ context, actor, params, file }) =>
-      submitProof(context, actor, params.id, file.buffer),
+    body: childChangeSchema,
+    ...childRoute(({ context, actor, params, body, file }) =>
+      submitProof(context, actor, params.id, file.buffer, body),
     ),
   },
   {

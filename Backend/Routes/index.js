@@ -6,6 +6,7 @@ import CallRoutes from './CallRoutes.js';
 import ChatEvents from './ChatEvents.js';
 import ChatRoutes from './ChatRoutes.js';
 import ChildRoutes from './ChildRoutes.js';
+import ContactRoutes from './ContactRoutes.js';
 import HealthRoutes from './HealthRoutes.js';
 import NoticeRoutes from './NoticeRoutes.js';
 import PayoutRoutes from './PayoutRoutes.js';
@@ -21,6 +22,7 @@ export const ROUTES = [
   ...HealthRoutes,
   ...AuthRoutes,
   ...AccountRoutes,
+  ...ContactRoutes,
   ...NoticeRoutes,
   ...SafetyRoutes,
   ...SharerProfileRoutes,

@@ -6,7 +6,7 @@ import Child from '../Models/Child.js';
 import User from '../Models/User.js';
 import { ROUTES, SOCKET_EVENTS } from '../Routes/index.js';
 import { fullScene } from './support/fullScene.js';
-import { sendProof } from './support/proofs.js';
+import { proofForm } from './support/proofs.js';
 import { routeOf, sampleCalls } from './support/sampleCalls.js';
 import { takeSnapshot } from './support/snapshots.js';
 import { connect, createPerson, restClient, serverForTests, succeeds } from './support/suite.js';
@@ -75,8 +75,8 @@ async function emit(person, { name, body }) {
 
 function make(call, person) {
   if (call.isEvent) return emit(person, call);
-  if (call.file) return sendProof(person, call.params.id, call.file);
-  return person[call.method](routeOf(call), call.body);
+  const form = call.file && proofForm(call.file, { details: call.details });
+  return person[call.method](routeOf(call), form ?? call.body);
 }
 
 test('every route and event has a stated expectation', () => {

@@ -8,6 +8,7 @@ import {
   acceptedThread,
   bookedCall,
   connect,
+  createOperator,
   createPerson,
   createSharer,
   openRequest,
@@ -20,7 +21,7 @@ import {
 const pushLog = [];
 const pushSender = new LocalPushSender({ info: (line) => pushLog.push(line) });
 const server = await serverForTests({
-  settings: { OPERATOR_CONTACT: 'help@example.com' },
+  settings: { OPERATOR_CONTACT: 'help@example.com', TERMS_URL: 'https://example.com/terms' },
   pushSender,
 });
 await forbidCollectionScans();
@@ -144,5 +145,28 @@ test('a new password ends every token, and gives this device a new one', async (
 
 test('the operator’s contact needs no sign-in', async () => {
   const answer = await succeeds(restClient(server.url).get('/contact'));
-  assert.deepEqual(answer, { contact: 'help@example.com' });
+  assert.deepEqual(answer, {
+    contact: 'help@example.com',
+    contactFixed: true,
+    termsUrl: 'https://example.com/terms',
+    privacyUrl: null,
+  });
+});
+
+test('the contact set on the desk is given out, unless the setting overrides it', async (t) => {
+  const operator = await createOperator(server);
+  const set = (contact) => operator.put('/operator/contact', { contact });
+  const read = async () => (await succeeds(restClient(server.url).get('/contact'))).contact;
+  const { config } = server.context;
+  const { operatorContact } = config;
+  t.after(() => Object.assign(config, { operatorContact }));
+
+  config.operatorContact = null;
+  assert.equal(await read(), null);
+  await refused(set('　'), 400, 'invalid_input');
+  await succeeds(set('first@example.com'));
+  await succeeds(set(' desk@example.com '));
+  assert.equal(await read(), 'desk@example.com');
+  config.operatorContact = operatorContact;
+  assert.equal(await read(), 'help@example.com');
 });

@@ -5,10 +5,12 @@ import { useOperatorContact } from '../Src/Hooks/useSettings';
 import { confirm } from './Dialog';
 import { ListRow } from './rows';
 
-/** The setting is free text. An e-mail address or a web page can be opened, and the rest is read. */
+/** The contact is free text. An e-mail address or a web page can be opened, and the rest is read. */
 function addressOf(contact) {
-  if (email.safeParse(contact).success) return `mailto:${contact}`;
-  return /^https?:\/\/\S+$/.test(contact) ? contact : null;
+  const { data: mailbox } = email.safeParse(contact);
+  if (mailbox) return `mailto:${mailbox}`;
+  const page = contact.normalize('NFKC');
+  return /^https?:\/\/\S+$/i.test(page) ? page : null;
 }
 
 /** How to reach the operator. It draws nothing if they have not said. */

@@ -11,6 +11,7 @@ import { serveStandIn } from './support/standIn';
 const newcomer = sampleUser({ nickname: null, roles: [] });
 const serveNewcomer = () => serveStandIn({ user: newcomer }).sent;
 
+const writes = (requests) => requests.filter(({ method }) => method !== 'GET');
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const press = (name, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
 
@@ -28,7 +29,7 @@ describe('Sign-in', () => {
     await submit('parent.example.com', 'short');
     await screen.findByText('Enter an address like name@example.com.');
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
-    expect(requests).toEqual([]);
+    expect(writes(requests)).toEqual([]);
   });
 
   test('takes a full-width address, and a double tap sends once', async () => {
@@ -36,7 +37,7 @@ describe('Sign-in', () => {
     await submit(' Ｐａｒｅｎｔ＠Example.com ', 'correct horse');
     press('Sign in');
     await waitFor(() => expect(session.getSnapshot().status).toBe('signedIn'));
-    expect(requests).toMatchObject([{ body: { email: 'parent@example.com' } }]);
+    expect(writes(requests)).toMatchObject([{ body: { email: 'parent@example.com' } }]);
   });
 
   test('a wrong password keeps what was typed', async () => {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { pageQuery, recordId, setOf } from '../fields.js';
-import { MAX_PAGE_SIZE } from '../limits.js';
+import { pageQuery, recordId, setOf, text } from '../fields.js';
+import { LENGTH, MAX_PAGE_SIZE } from '../limits.js';
 import { NOTICE_SETTINGS } from '../notices.js';
+import { tidyLine } from '../text.js';
 
 export const notificationsSchema = z.partialRecord(z.enum(NOTICE_SETTINGS), z.boolean());
 
@@ -12,3 +13,7 @@ export const pushTokenSchema = z.object({
 export const noticeListQuery = pageQuery.extend({ seen: z.stringbool().optional() });
 
 export const seenNoticesSchema = z.object({ ids: setOf(recordId, MAX_PAGE_SIZE) });
+
+export const contactSchema = z.object({
+  contact: text(LENGTH.operatorContact, { tidy: tidyLine }),
+});

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { entryYearProblem } from '../childLifecycle.js';
 import { joinDaysOff } from '../daysOff.js';
 import {
   clientId,
@@ -82,6 +83,13 @@ const childFields = {
 const childSchema = z.object(childFields);
 export const newChildSchema = childSchema.extend({ clientId: clientId.optional() });
 /** The app's form, which also holds the chosen image. */
-export const childFormSchema = (proofRequired) =>
-  childSchema.extend({ proof: z.custom((proof) => proof || !proofRequired) });
+export const childFormSchema = (proofRequired, now) =>
+  childSchema.extend({ proof: z.any().refine((proof) => proof || !proofRequired) }).superRefine(
+    (child, context) => {
+      const message = entryYearProblem(child, now);
+      if (message) context.addIssue({ code: 'custom', message, path: ['entryYear'] });
+    },
+    // Also while other fields are still empty.
+    { when: ({ value }) => Boolean(value.grade && value.entryYear) },
+  );
 export const childChangeSchema = changesTo(childFields);

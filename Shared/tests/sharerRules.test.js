@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { minutesInHour, toggleHour, WEEKDAYS } from '../availabilityGrid.js';
 import { sharerStanding } from '../childLifecycle.js';
-import { profileSchema } from '../schemas/sharers.js';
+import { childFormSchema, profileSchema } from '../schemas/sharers.js';
 
 test('the grid holds exactly the hours that were tapped, in a form that the server takes', () => {
   const tap = fc.tuple(fc.subarray(WEEKDAYS, { minLength: 1 }), fc.integer({ min: 19, max: 23 }));
@@ -52,4 +52,13 @@ test('a sharer’s standing is the next thing to do, or nothing once they can be
   ];
   for (const [profile, children, expected] of cases)
     assert.equal(sharerStanding(profile, children), expected);
+});
+
+test('the child form names a year that is too early while other fields are still empty', () => {
+  const values = { schoolId: null, grade: 2, entryYear: 2024, proof: null };
+  const { issues } = childFormSchema(true, Date.parse('2027-02-01')).safeParse(values).error;
+  assert.deepEqual(
+    issues.map(({ path, message }) => `${path} ${message}`),
+    ['schoolId required', 'proof required', 'entryYear entry_too_early'],
+  );
 });

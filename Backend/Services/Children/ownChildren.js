@@ -1,4 +1,4 @@
-import { entryYears } from '#shared/childLifecycle.js';
+import { entryYearProblem } from '#shared/childLifecycle.js';
 import { Refusal } from '#shared/errors.js';
 import { MAX_CHILDREN } from '#shared/limits.js';
 import { schoolYear } from '#shared/time.js';
@@ -36,9 +36,9 @@ export const intoQueue = (child, now) => ({
 
 export const discardProof = (child) => Proof.deleteOne({ _id: child.proofImageRef });
 
-function requireEntryYear(entryYear, now) {
-  if (entryYears(now).includes(entryYear)) return;
-  throw new Refusal('invalid_input', { fields: { entryYear: 'invalid' } });
+function requireEntryYear(child, now) {
+  const problem = entryYearProblem(child, now);
+  if (problem) throw new Refusal('invalid_input', { fields: { entryYear: problem } });
 }
 
 export async function listChildren(actor, query) {
@@ -47,40 +47,44 @@ export async function listChildren(actor, query) {
 }
 
 /** Adds a child, which waits for its proof. A repeat with the same `clientId` gives the first. */
+export async function addChild(context, actor, input) {
+  const siblings = await Child.find({ sharerId: actor.id });
+  const { clientId, ...details } = input;
+  const repeat = clientId && siblings.find((child) => child.clientId === clientId);
+  if (repeat) return sameAsFirst(repeat, details, { childId: repeat.id });
+  if (siblings.length >= MAX_CHILDREN) throw new Refusal('too_many_records');
+  const now = context.clock.now();
+  requireEntryYear(input, now);
+  return Child.add({ ...input, sharerId: actor.id, gradeYear: schoolYear(now), createdAt: now });
+}
+
 export const registerChild = (context, actor, input) =>
-  asSharer(context, actor, async () => {
-    const siblings = await Child.find({ sharerId: actor.id });
-    const { clientId, ...details } = input;
-    const repeat = clientId && siblings.find((child) => child.clientId === clientId);
-    if (repeat) return sameAsFirst(repeat, details, { childId: repeat.id });
-    if (siblings.length >= MAX_CHILDREN) throw new Refusal('too_many_records');
-    const now = context.clock.now();
-    requireEntryYear(input.entryYear, now);
-    return Child.add({ ...input, sharerId: actor.id, gradeYear: schoolYear(now), createdAt: now });
-  });
+  asSharer(context, actor, () => addChild(context, actor, input));
 
 /** What is no part of verification, and so can change while an operator is looking. */
 const UNVERIFIED = ['satSchoolIds', 'hidden'];
 
 /** Another school or grade is no longer what the operator decided on, so it is reviewed again. */
-export const updateChild = (context, actor, childId, input) =>
-  asSharer(context, actor, async () => {
-    const child = await changeableChild(actor, childId);
-    const changed = Object.entries(input).filter(([name, value]) => value !== child[name]);
-    if (changed.length === 0) return child;
+export async function changeDetails(context, actor, childId, input) {
+  const child = await changeableChild(actor, childId);
+  const changed = Object.entries(input).filter(([name, value]) => value !== child[name]);
+  if (changed.length === 0) return child;
 
-    const now = context.clock.now();
-    const changes = Object.fromEntries(changed);
-    if (changed.every(([name]) => UNVERIFIED.includes(name)))
-      return Child.change({ _id: child.id }, changes);
-    if ('entryYear' in changes) requireEntryYear(changes.entryYear, now);
-    if (changes.grade) changes.gradeYear = schoolYear(now);
-    if (changes.grade || changes.schoolId) {
-      const unproven = { verification: 'pending', reviewedAt: null };
-      Object.assign(changes, child.proofImageRef ? intoQueue(child, now) : unproven);
-    }
-    return reviseChild(child, changes);
-  });
+  const now = context.clock.now();
+  const changes = Object.fromEntries(changed);
+  if (changed.every(([name]) => UNVERIFIED.includes(name)))
+    return Child.change({ _id: child.id }, changes);
+  if (changes.grade || 'entryYear' in changes) requireEntryYear({ ...child, ...changes }, now);
+  if (changes.grade) changes.gradeYear = schoolYear(now);
+  if (changes.grade || changes.schoolId) {
+    const unproven = { verification: 'pending', reviewedAt: null };
+    Object.assign(changes, child.proofImageRef ? intoQueue(child, now) : unproven);
+  }
+  return reviseChild(child, changes);
+}
+
+export const updateChild = (context, actor, childId, input) =>
+  asSharer(context, actor, () => changeDetails(context, actor, childId, input));
 
 export const removeChild = (context, actor, childId) =>
   asSharer(context, actor, async () => {

@@ -20,17 +20,17 @@ export async function samplePage({ width = 300, height = 400, background = 'whit
 
 export const sampleJpeg = async (options) => (await samplePage(options)).jpeg().toBuffer();
 
-/** The answer to `POST /children/:id/proof`. */
-export function sendProof(
-  parent,
-  childId,
-  bytes,
-  { name = 'proof.jpg', type = 'image/jpeg' } = {},
-) {
+/** The body of an upload. `details` are the child's. */
+export function proofForm(bytes, { name = 'proof.jpg', type = 'image/jpeg', details } = {}) {
   const form = new FormData();
+  if (details) form.append('details', JSON.stringify(details));
   form.append('proof', new Blob([bytes], { type }), name);
-  return parent.post(`/children/${childId}/proof`, form);
+  return form;
 }
+
+/** The answer to `POST /children/:id/proof`. */
+export const sendProof = (parent, childId, bytes, options) =>
+  parent.post(`/children/${childId}/proof`, proofForm(bytes, options));
 
 export const childDetails = (server, changes) => ({
   schoolId: 'tokyo-kaisei',

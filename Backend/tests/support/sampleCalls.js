@@ -81,6 +81,7 @@ function sharerCalls({ server, asker, sharer, completed, child, jpeg }) {
     'patch /profile': [withProfile, { ...bySharer, body: profile }],
     'get /children': [anyMember(200), { ...bySharer, query: PAGE }],
     'post /children': [anyMember(201), { ...bySharer, body: { ...details, clientId: 'a-child' } }],
+    'post /children/with-proof': [anyMember(201), { ...bySharer, details, file: jpeg }],
     'patch /children/:id': [ownerOnly(200), { ...ofChild, body: details }],
     'delete /children/:id': [ownerOnly(204), ofChild],
     'post /children/:id/proof': [ownerOnly(200), { ...ofChild, file: jpeg }],
@@ -191,6 +192,7 @@ function operatorCalls({ sharer, child, report, dueReport, suspension, payout })
   const ofReport = { params: { id: report.id }, body: { revision: 0 } };
   const ofBooking = { params: { id: dueReport.id }, body: {} };
   const calls = {
+    'put /operator/contact': { body: { contact: 'help@example.com' } },
     'get /operator/children': { query: { ...PAGE, verification: 'pending' } },
     'get /operator/children/:id': ofChild,
     'post /operator/children/:id/approve': { ...ofChild, body: { revision, checks: ALL_TICKED } },

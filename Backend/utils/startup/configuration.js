@@ -33,6 +33,10 @@ const folder = z
 const origin = z
   .url({ protocol: /^https?$/, error: 'must be addresses like https://app.example.com' })
   .transform((address) => new URL(address).origin);
+const page = z.url({
+  protocol: /^https?$/,
+  error: 'must be an address like https://example.com/page',
+});
 
 const settingsSchema = z
   .object({
@@ -47,6 +51,8 @@ const settingsSchema = z
     RELAY_PORT: wholeNumber(65_535).optional(),
     TOKEN_SECRET: secret(32).optional(),
     OPERATOR_CONTACT: z.string().max(200, 'must be at most 200 characters').optional(),
+    TERMS_URL: page.optional(),
+    PRIVACY_URL: page.optional(),
     TRUST_PROXY: wholeNumber(10).default(0),
     CORS_ORIGINS: listOf(origin),
     RATE_LIMIT_SCALE: wholeNumber(100_000).refine(Boolean, 'must be at least 1').default(1),
@@ -94,6 +100,8 @@ export function checkSettings(settings) {
     tokenSecret: data.TOKEN_SECRET ?? null,
     webDir,
     operatorContact: data.OPERATOR_CONTACT ?? null,
+    termsUrl: data.TERMS_URL ?? null,
+    privacyUrl: data.PRIVACY_URL ?? null,
     trustProxy: data.TRUST_PROXY,
     corsOrigins: data.CORS_ORIGINS,
     rateLimitScale: data.RATE_LIMIT_SCALE,

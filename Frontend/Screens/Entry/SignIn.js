@@ -13,11 +13,13 @@ import {
   Panel,
   Row,
 } from '../../components';
+import LegalLinks from '../../components/LegalLinks';
 import OperatorContact from '../../components/OperatorContact';
 import Wordmark from '../../components/Wordmark';
 import { useAction } from '../../Src/Hooks/useAction';
 import { useSchemaForm } from '../../Src/Hooks/useSchemaForm';
 import { signIn, useSession } from '../../Src/Hooks/useSession';
+import { useOperatorContact } from '../../Src/Hooks/useSettings';
 import { PaletteProvider, radius } from '../../Src/Theme';
 import EntryFrame from './EntryFrame';
 
@@ -49,6 +51,7 @@ export default function SignIn() {
           </Column>
         ))}
       </Row>
+      <LegalLinks style={styles.links} />
     </EntryFrame>
   );
 }
@@ -62,6 +65,7 @@ function CredentialsForm() {
     action: useAction(signIn),
   });
   const refused = form.formState.errors.password?.message === 'wrong_password';
+  const help = useOperatorContact() ? 'entry.forgot' : 'entry.checkTyping';
   return (
     <Column gap={16}>
       {expiredEmail && <Note text={t('entry.expired')} />}
@@ -95,7 +99,7 @@ function CredentialsForm() {
       <FormFailure form={form} />
       <Button title={t('entry.signIn')} busy={form.busy} onPress={form.submit} />
       <AppText center variant="caption" color="secondary">
-        {t(refused ? 'entry.forgot' : 'entry.newAddress')}
+        {t(refused ? help : 'entry.newAddress')}
       </AppText>
       {(refused || form.failure?.code === 'account_suspended') && <OperatorContact />}
     </Column>
@@ -105,5 +109,6 @@ function CredentialsForm() {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 20, paddingVertical: 24, borderRadius: radius.sheet },
   promises: { paddingVertical: 8 },
+  links: { justifyContent: 'center', marginTop: -12 },
   promise: { alignItems: 'center' },
 });

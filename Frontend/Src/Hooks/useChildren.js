@@ -1,12 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
-import {
-  changeChild,
-  createChild,
-  deleteChild,
-  fetchChildren,
-  uploadProof,
-} from '../Services/children';
+import { changeChild, createChild, deleteChild, fetchChildren } from '../Services/children';
 import { queryKeys } from '../Services/queryKeys';
 import { useAction } from './useAction';
 
@@ -27,33 +21,55 @@ const withChild = (child) => (list) =>
     ? list.map((each) => (each.id === child.id ? child : each))
     : [...list, child];
 
-/** The child that this try makes, or that an earlier one with other details had made. */
-const createOnce = (details) =>
-  createChild(details).catch(async (error) => {
+function keep(queryClient, child) {
+  editList(queryClient, withChild(child));
+  return child;
+}
+
+/** An earlier try whose reply was lost may have made the child, which then takes this try's content. */
+const createOnce = (details, part, clientId) =>
+  createChild({ ...details, clientId }, part).catch((error) => {
     if (error.code !== 'already_sent') throw error;
-    return (await fetchChildren()).find(({ id }) => id === error.details.childId);
+    return changeChild(error.details.childId, details, part);
   });
 
 /**
- * `run({ proof, ...details })` for one form, of a new child or of `child`. After a failure at any
- * step it can be run again, with the same details or others, and still makes one child.
+ * `run({ proof, ...details })` for one form, of a new child or of `child`. After a failure it can be
+ * run again, with the same details or others, and still makes one child.
  */
 export function useSaveChild(child) {
-  const stored = useRef(child);
+  const opened = useRef(child);
+  const edited = useRef(new Set());
+
+  // Only what the person changed, so that a form left open over April 1 undoes no rollover. A field
+  // that was changed back is sent too, since the earlier try may have arrived.
+  function changesIn(details) {
+    for (const [name, value] of Object.entries(details)) {
+      if (String(value) !== String(opened.current[name])) edited.current.add(name);
+    }
+    return Object.fromEntries([...edited.current].map((name) => [name, details[name]]));
+  }
+
   async function save({ proof, ...details }, { clientId, queryClient }) {
-    const keep = (saved) => {
-      stored.current = saved;
-      editList(queryClient, withChild(saved));
-    };
-    if (!stored.current) keep(await createOnce({ ...details, clientId }));
-    // Only what the person changed, so that a form left open over April 1 undoes no rollover.
-    const changes = Object.entries(details).filter(([key, value]) => value !== stored.current[key]);
-    if (changes.length > 0) keep(await changeChild(stored.current.id, Object.fromEntries(changes)));
-    if (proof) keep(await uploadProof(stored.current.id, proof.part));
-    return stored.current;
+    const saved = child
+      ? await changeChild(child.id, changesIn(details), proof?.part)
+      : await createOnce(details, proof.part, clientId);
+    return keep(queryClient, saved);
   }
   return useAction(save, { refreshes: 'ownListing' });
 }
+
+/** `run(true)` takes the child out of search, and `run(false)` puts them back. */
+export const useHideChild = (childId) =>
+  useAction(
+    async (hidden, { queryClient }) => keep(queryClient, await changeChild(childId, { hidden })),
+    {
+      refreshes: 'ownListing',
+      isDone: (hidden, { queryClient }) =>
+        queryClient.getQueryData(queryKeys.children())?.find(({ id }) => id === childId)?.hidden ===
+        hidden,
+    },
+  );
 
 export function useRemoveChild(childId) {
   const isAnother = ({ id }) => id !== childId;

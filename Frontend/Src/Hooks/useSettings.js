@@ -1,14 +1,16 @@
 import { QueryClient, QueryClientContext, useQuery } from '@tanstack/react-query';
 import { useContext } from 'react';
 import { queryKeys } from '../Services/queryKeys';
-import { changeNotifications, fetchContact } from '../Services/settings';
+import { changeNotifications, fetchContact, putContact } from '../Services/settings';
 import { useAction } from './useAction';
 import { useMe } from './useSession';
 
 const beforeSignIn = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+// As a provider would, so that a query paused offline resumes.
+beforeSignIn.mount();
 
-/** How to reach the operator, if they have said. It also works on Sign-in. */
-export const useOperatorContact = () =>
+/** `{ contact, contactFixed, termsUrl, privacyUrl }`, once known. It also works on Sign-in. */
+export const useServiceDetails = () =>
   useQuery(
     {
       queryKey: queryKeys.contact(),
@@ -17,7 +19,15 @@ export const useOperatorContact = () =>
       meta: { persist: true },
     },
     useContext(QueryClientContext) ?? beforeSignIn,
-  ).data?.contact;
+  ).data;
+
+/** How to reach the operator, if they have said. */
+export const useOperatorContact = () => useServiceDetails()?.contact;
+
+export const useSetContact = () =>
+  useAction(async (values, { queryClient }) =>
+    queryClient.setQueryData(queryKeys.contact(), await putContact(values)),
+  );
 
 /** One notification switch. It moves at once, and moves back if the server does not take it. */
 export function useNotificationSwitch(name) {

@@ -8,18 +8,23 @@ const UPLOAD_TIMEOUT = 2 * MINUTE;
 export const fetchChildren = async (signal) =>
   (await api.get('/children', { params: { limit: MAX_CHILDREN }, signal })).items;
 
-export const createChild = (details) => api.post('/children', details);
-
-export const changeChild = (childId, changes) => api.patch(`/children/${childId}`, changes);
-
-export const deleteChild = (childId) => api.delete(`/children/${childId}`);
-
 /** `part` is the image as this platform's FormData takes it. */
-export function uploadProof(childId, part) {
+function upload(path, details, part) {
   const form = new FormData();
+  form.append('details', JSON.stringify(details));
   form.append('proof', part);
-  return api.post(`/children/${childId}/proof`, form, {
+  return api.post(path, form, {
     headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT,
   });
 }
+
+export const createChild = (details, part) => upload('/children/with-proof', details, part);
+
+/** One request, so that the details and a new proof are stored together or not at all. */
+export const changeChild = (childId, changes, part) =>
+  part
+    ? upload(`/children/${childId}/proof`, changes, part)
+    : api.patch(`/children/${childId}`, changes);
+
+export const deleteChild = (childId) => api.delete(`/children/${childId}`);

@@ -5,3 +5,5 @@ export const changeNotifications = async (switches) =>
   setUser(await api.patch('/me/notifications', switches));
 
 export const fetchContact = (signal) => api.get('/contact', { signal });
+
+export const putContact = (values) => api.put('/operator/contact', values);

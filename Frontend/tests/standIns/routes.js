@@ -2,7 +2,8 @@ import { holdsTime } from '@advice/shared/bookingLifecycle.js';
 import { Refusal } from '@advice/shared/errors.js';
 import { requestStatus, roleIn } from '@advice/shared/requestLifecycle.js';
 
-const CREATING = ['POST /children', 'POST /requests'];
+const CREATING = ['POST /children', 'POST /children/with-proof', 'POST /requests'];
+const PUBLIC = ['POST /auth/session', 'GET /contact'];
 
 /** Every list fits one page. */
 const page = (items) => ({ items, nextCursor: null });
@@ -12,11 +13,18 @@ function routesOf({ accounts, sharers, arranging, children, requests, bookings, 
   const own = (records, user) => records.filter((one) => roleIn(one, user.id));
   return {
     'POST /auth/session': ({ body }) => accounts.signIn(body),
+    'GET /contact': () => ({
+      contact: null,
+      contactFixed: false,
+      termsUrl: null,
+      privacyUrl: null,
+    }),
     'GET /me': ({ user }) => user,
     'PATCH /me': ({ user, body }) => accounts.change(user, body),
 
     'GET /children': ({ user }) => page(children.filter(({ sharerId }) => sharerId === user.id)),
     'POST /children': ({ user, body }) => sharers.register(user, body),
+    'POST /children/with-proof': ({ user, body }) => sharers.registerWithProof(user, body),
     'POST /children/:id/proof': ({ user, id, body }) => sharers.takeProof(user, id, body),
     'GET /sharers': ({ user, query }) => sharers.search(user, query),
     'GET /sharer-counts': () => page(sharers.counts()),
@@ -69,7 +77,7 @@ export function createRoutes(world) {
   async function handle({ method, path, query = {}, body = {}, token }) {
     const name = `${method} ${path.replace(RECORD_ID, ':id')}`;
     if (!routes[name]) throw new Refusal('not_found');
-    const user = name === 'POST /auth/session' ? null : world.accounts.admit(token);
+    const user = PUBLIC.includes(name) ? null : world.accounts.admit(token);
     const [id, innerId] = path.match(RECORD_ID) ?? [];
     const result = await routes[name]({ user, id, innerId, query, body });
     if (result === undefined) return { status: 204 };

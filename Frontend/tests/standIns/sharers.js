@@ -7,7 +7,7 @@ import { PROOF_MAX_BYTES } from '@advice/shared/limits.js';
 import { imageKind, SIGNATURE_BYTES } from '@advice/shared/proofImage.js';
 import { isUnderWay } from '@advice/shared/requestLifecycle.js';
 import { searchQuery, sharerQuery } from '@advice/shared/schemas/search.js';
-import { newChildSchema } from '@advice/shared/schemas/sharers.js';
+import { childChangeSchema, newChildSchema } from '@advice/shared/schemas/sharers.js';
 import { groupsOf, placesOf } from '@advice/shared/searchFilters.js';
 import { schoolYear, toIso } from '@advice/shared/time.js';
 
@@ -50,19 +50,29 @@ export function createSharers(world) {
     return { ...user, childId: child.id };
   }
 
-  async function takeProof(user, childId, form) {
+  /** The details that came with a usable image. */
+  async function readUpload(form) {
     const file = form.get('proof');
     if (file.size > PROOF_MAX_BYTES) throw new Refusal('too_large');
-    const child = children.find(({ id, sharerId }) => id === childId && sharerId === user.id);
-    if (!child) throw new Refusal('not_found');
     const head = new Uint8Array(await file.slice(0, SIGNATURE_BYTES).arrayBuffer());
     if (!imageKind(head)) throw new Refusal('unsupported_image');
-    return Object.assign(child, {
+    return JSON.parse(form.get('details') ?? '{}');
+  }
+
+  const enqueue = (child, changes) =>
+    Object.assign(child, changes, {
       proofImageRef: newId(),
       verification: 'pending',
       submittedAt: toIso(now()),
       revision: child.revision + 1,
     });
+
+  const registerWithProof = async (user, form) => enqueue(register(user, await readUpload(form)));
+
+  async function takeProof(user, childId, form) {
+    const child = children.find(({ id, sharerId }) => id === childId && sharerId === user.id);
+    if (!child) throw new Refusal('not_found');
+    return enqueue(child, parseInput(childChangeSchema, await readUpload(form)));
   }
 
   /** The children that askers can ask about, each with its parent's profile. */
@@ -161,5 +171,5 @@ export function createSharers(world) {
     };
   }
 
-  return { add, register, takeProof, listed, counts, search, detail };
+  return { add, register, registerWithProof, takeProof, listed, counts, search, detail };
 }

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { AppText, Button, Note, Panel, Screen, toast } from '../../../components';
+import OperatorContact from '../../../components/OperatorContact';
+import { useOperatorContact } from '../../../Src/Hooks/useSettings';
 import { logFailure, readLog } from '../../../utils/state/deviceLog';
 
 const readWithPlatform = () => `${Platform.OS}\n${readLog()}`;
@@ -12,6 +14,7 @@ export default function DeviceLog() {
   // As it stood when the screen opened, so that what is copied is what was shown.
   const [log] = useState(readWithPlatform);
   const [refused, setRefused] = useState(false);
+  const contact = useOperatorContact();
 
   async function copy() {
     const copied = await setStringAsync(log).catch(logFailure('device', 'copy'));
@@ -27,6 +30,8 @@ export default function DeviceLog() {
   );
   return (
     <Screen title={t('settings.log.title')} footer={footer}>
+      {contact ? <AppText color="secondary">{t('settings.log.send')}</AppText> : null}
+      <OperatorContact />
       <AppText color="secondary">{t('settings.log.about')}</AppText>
       <Panel>
         <AppText selectable variant="caption">

@@ -15,6 +15,7 @@ import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useRefetchOnFocus } from '../../../Src/Hooks/useRefetchOnFocus';
 import { useVerificationList } from '../../../Src/Hooks/useVerification';
 import { useMe } from '../../../Src/Hooks/useSession';
+import ContactPrompt from '../ContactPrompt';
 import ListFilter from '../ListFilter';
 
 const LISTS = ['pending', 'approved'];
@@ -38,6 +39,7 @@ export default function VerificationQueue({ navigation }) {
       <PagedList
         key={list}
         query={query}
+        header={<ContactPrompt />}
         renderItem={({ item }) => (
           <QueueCard
             child={item}

@@ -1,11 +1,6 @@
-import {
-  childState,
-  entryYears,
-  needsProof,
-  usualEntryYear,
-} from '@advice/shared/childLifecycle.js';
+import { childState, needsProof, usualEntryYear } from '@advice/shared/childLifecycle.js';
 import { CRAM_SCHOOLS } from '@advice/shared/cramSchools.js';
-import { GRADES, LENGTH } from '@advice/shared/limits.js';
+import { LENGTH, MAX_SAT_SCHOOLS } from '@advice/shared/limits.js';
 import { childFormSchema } from '@advice/shared/schemas/sharers.js';
 import { schoolById } from '@advice/shared/schools.js';
 import { MINUTE } from '@advice/shared/time.js';
@@ -22,7 +17,6 @@ import {
   Pill,
   PillStrip,
   Screen,
-  Segments,
   toast,
   useGoBack,
   useLeaveGuard,
@@ -33,8 +27,11 @@ import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useSchemaForm } from '../../../Src/Hooks/useSchemaForm';
 import { useServerNow } from '../../../Src/Hooks/useServerNow';
 import FormFooter from '../FormFooter';
+import { useAskFirst } from '../useAskFirst';
 import ChildStateNote from './ChildStateNote';
+import GradeFields from './GradeFields';
 import ProofField from './ProofField';
+import SatSchools from './SatSchools';
 
 const IMAGE_FAULTS = ['too_large', 'unsupported_image', 'damaged_image', 'too_many_pixels'];
 const fieldForCode = Object.fromEntries(IMAGE_FAULTS.map((code) => [code, 'proof']));
@@ -45,6 +42,7 @@ const LABELS = {
   entryYear: 'sharer.child.entryYear',
   cramSchool: 'sharer.child.cramSchool',
   examClass: 'sharer.child.examClass',
+  satSchoolIds: 'sharer.child.satSchools',
   proof: 'sharer.proof.label',
 };
 
@@ -55,18 +53,33 @@ function startingValues(child) {
     entryYear = null,
     cramSchool = '',
     examClass = '',
+    satSchoolIds = [],
   } = child ?? {};
-  return { schoolId, grade, entryYear, cramSchool, examClass, proof: null };
+  return { schoolId, grade, entryYear, cramSchool, examClass, satSchoolIds, proof: null };
 }
 
-export default function ChildForm({ title, child, onSubmitted }) {
+/** A later year of entry than the grade's usual one is a transfer or a slip, so it is asked about. */
+function useTransferQuestion(child, now) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return ({ grade, entryYear }) => {
+    const usual = usualEntryYear(grade, now);
+    if (entryYear <= usual || (grade === child?.grade && entryYear === child.entryYear))
+      return null;
+    const facts = { grade: format.grade(grade), entryYear, usual };
+    return t('sharer.child.transferDialog', { returnObjects: true, ...facts });
+  };
+}
+
+export default function ChildForm({ title, child, hasSibling, onSubmitted }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const proofRequired = !child || needsProof(child);
-  const form = useSchemaForm(childFormSchema(proofRequired), {
+  const now = useServerNow(MINUTE);
+  const form = useSchemaForm(childFormSchema(proofRequired, now), {
     defaultValues: startingValues(child),
     fieldForCode,
-    action: useSaveChild(child),
+    action: useAskFirst(useSaveChild(child), useTransferQuestion(child, now)),
     onSuccess(saved) {
       allowLeaving();
       if (childState(saved) === 'pending') return onSubmitted(saved);
@@ -75,6 +88,7 @@ export default function ChildForm({ title, child, onSubmitted }) {
     },
   });
   const allowLeaving = useLeaveGuard(form.dirty);
+  const school = schoolById(useWatch({ control: form.control, name: 'schoolId' }));
   const action = t(proofRequired ? 'sharer.child.submit' : 'common.save');
   const optional = (key) => t('common.optional', { label: t(key) });
 
@@ -86,8 +100,9 @@ export default function ChildForm({ title, child, onSubmitted }) {
     >
       {child && <ChildStateNote child={child} />}
       {child?.verification === 'approved' && <Note text={t('sharer.child.reviewAgain')} />}
-      <SchoolField form={form} />
-      <GradeFields form={form} />
+      {!child && hasSibling && <Note text={t('sharer.child.sibling')} />}
+      <SchoolField form={form} school={school} />
+      <GradeFields form={form} now={now} />
       <Column gap={0}>
         <FormText
           form={form}
@@ -107,6 +122,16 @@ export default function ChildForm({ title, child, onSubmitted }) {
         hint={t('sharer.child.privacy')}
         autoComplete="off"
       />
+      <FormControl
+        form={form}
+        name="satSchoolIds"
+        label={optional(LABELS.satSchoolIds)}
+        hint={t('sharer.child.satSchoolsHint', { max: MAX_SAT_SCHOOLS })}
+      >
+        {(field) => (
+          <SatSchools {...field} label={t(LABELS.satSchoolIds)} ownSchoolId={school?.id} />
+        )}
+      </FormControl>
       <FormControl form={form} name="proof" label={t(LABELS.proof)}>
         {(field) => <ProofField {...field} onFile={!proofRequired} />}
       </FormControl>
@@ -114,11 +139,17 @@ export default function ChildForm({ title, child, onSubmitted }) {
   );
 }
 
-function SchoolField({ form }) {
+function SchoolField({ form, school }) {
   const { t } = useTranslation();
   const format = useFormat();
   const label = t(LABELS.schoolId);
-  const school = schoolById(useWatch({ control: form.control, name: 'schoolId' }));
+  function pick(onChange, { id }) {
+    onChange(id);
+    form.setValue(
+      'satSchoolIds',
+      form.getValues('satSchoolIds').filter((other) => other !== id),
+    );
+  }
   return (
     <FormControl form={form} name="schoolId" label={label}>
       {({ onChange }) =>
@@ -138,40 +169,10 @@ function SchoolField({ form }) {
             />
           </Panel>
         ) : (
-          <SchoolPicker hideLabel label={label} onPick={({ id }) => onChange(id)} />
+          <SchoolPicker hideLabel label={label} onPick={(picked) => pick(onChange, picked)} />
         )
       }
     </FormControl>
-  );
-}
-
-/** Choosing the grade also fills in the usual year of entry. */
-function GradeFields({ form }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const now = useServerNow(MINUTE);
-  const choose = (onChange) => (grade) => {
-    onChange(grade);
-    form.setValue('entryYear', usualEntryYear(grade, now), { shouldValidate: true });
-  };
-  const grades = GRADES.map((value) => ({ value, title: format.shortGrade(value) }));
-  const years = entryYears(now).map((value) => ({ value, title: String(value) }));
-  return (
-    <>
-      <FormControl form={form} name="grade" label={t(LABELS.grade)}>
-        {({ value, onChange }) => (
-          <Segments
-            label={t(LABELS.grade)}
-            options={grades}
-            value={value}
-            onChange={choose(onChange)}
-          />
-        )}
-      </FormControl>
-      <FormControl form={form} name="entryYear" label={t(LABELS.entryYear)}>
-        {(field) => <Segments {...field} label={t(LABELS.entryYear)} options={years} />}
-      </FormControl>
-    </>
   );
 }
 

@@ -25,7 +25,14 @@ export default function ChildRegistration({ route }) {
     );
   }
   if (!childId || (settled && find(childId))) {
-    return <ChildForm title={title} child={find(childId)} onSubmitted={setSubmitted} />;
+    return (
+      <ChildForm
+        title={title}
+        child={find(childId)}
+        hasSibling={query.data?.some(({ archived }) => !archived)}
+        onSubmitted={setSubmitted}
+      />
+    );
   }
   return (
     <Screen title={title}>

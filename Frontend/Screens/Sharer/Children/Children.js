@@ -9,9 +9,10 @@ import {
   QueryView,
   Row,
   Screen,
+  SwitchRow,
   toast,
 } from '../../../components';
-import { useChildren, useRemoveChild } from '../../../Src/Hooks/useChildren';
+import { useChildren, useHideChild, useRemoveChild } from '../../../Src/Hooks/useChildren';
 import ChildCard from './ChildCard';
 
 export default function Children({ navigation }) {
@@ -37,6 +38,7 @@ export default function Children({ navigation }) {
           ) : (
             children.map((child) => (
               <ChildCard key={child.id} child={child}>
+                {!child.archived && <HideSwitch child={child} />}
                 <ChildActions child={child} onOpen={() => open(child.id)} />
               </ChildCard>
             ))
@@ -44,6 +46,23 @@ export default function Children({ navigation }) {
         }
       </QueryView>
     </Screen>
+  );
+}
+
+function HideSwitch({ child }) {
+  const { t } = useTranslation();
+  const hide = useHideChild(child.id);
+  return (
+    <>
+      <SwitchRow
+        title={t('sharer.children.hide')}
+        detail={t('sharer.children.hideDetail')}
+        value={hide.busy ? hide.input : child.hidden}
+        disabled={hide.busy}
+        onChange={(hidden) => hide.run(hidden)}
+      />
+      <ErrorNote error={hide.error} onRetry={hide.retry} />
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { PROOF_CHECKS } from '@advice/shared/childLifecycle.js';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { AppText, Button, Column, Icon, IconButton, Note, Panel, Row } from '../../../components';
+import LegalLinks from '../../../components/LegalLinks';
 import { useProofPicker } from '../../../Src/Hooks/useProofPicker';
 import { radius, useStyles } from '../../../Src/Theme';
 
@@ -27,7 +28,10 @@ export default function ProofField({ value, onChange, onFile }) {
           </Row>
         ))}
       </Column>
-      <Note tone="quiet" text={t('sharer.proof.cover')} />
+      <Note tone="quiet" icon="eye-off" text={t('sharer.proof.cover')} />
+      <Note tone="quiet" text={t('sharer.proof.kept')} />
+      <Note tone="quiet" icon="trash" text={t('sharer.proof.erased')} />
+      <LegalLinks />
       {onFile && !value && <Note tone="success" text={t('sharer.proof.onFile')} />}
       {problem && <Note tone="error" text={t(`sharer.proof.${problem}`)} />}
       {value ? (

@@ -1,3 +1,4 @@
+import { identifyingDetails } from '@advice/shared/childPrivacy.js';
 import { LENGTH } from '@advice/shared/limits.js';
 import { profileSchema } from '@advice/shared/schemas/sharers.js';
 import { useState } from 'react';
@@ -18,6 +19,7 @@ import { useMe } from '../../../Src/Hooks/useSession';
 import { useSettled } from '../../../Src/Hooks/useSettled';
 import { useSaveProfile, useSharerProfile } from '../../../Src/Hooks/useSharerProfile';
 import FormFooter from '../FormFooter';
+import { useAskFirst } from '../useAskFirst';
 import AvailabilityGrid from './AvailabilityGrid';
 import PriceStepper from './PriceStepper';
 
@@ -42,6 +44,19 @@ export default function SharerSetup({ navigation }) {
   );
 }
 
+/** Names whatever could single out the child, in an intro other than the `saved` one. */
+function usePrivacyQuestion(saved) {
+  const { t } = useTranslation();
+  return ({ intro }) => {
+    const found = identifyingDetails(intro).map(({ text }) => text);
+    if (found.length === 0 || intro === saved) return null;
+    const details = found
+      .map((text) => t('sharer.setup.quoted', { text }))
+      .join(t('sharer.listSeparator'));
+    return t('sharer.setup.privacyDialog', { returnObjects: true, details });
+  };
+}
+
 function ProfileForm({ profile, navigation }) {
   const { t } = useTranslation();
   const { nickname } = useMe();
@@ -52,7 +67,7 @@ function ProfileForm({ profile, navigation }) {
   const { intro, tags, pricePer30, availability } = profile ?? BLANK;
   const form = useSchemaForm(profileSchema, {
     defaultValues: { nickname, intro, tags, pricePer30, availability },
-    action: useSaveProfile(),
+    action: useAskFirst(useSaveProfile(), usePrivacyQuestion(intro)),
     onSuccess() {
       allowLeaving();
       if (needsChild) return navigation.replace('ChildRegistration');

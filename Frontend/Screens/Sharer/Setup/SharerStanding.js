@@ -11,6 +11,7 @@ const STANDINGS = {
   proof_requested: { tone: 'warn', screen: 'Children' },
   pending: { tone: 'warn', icon: 'time', screen: 'Children' },
   rejected: { tone: 'error', screen: 'Children' },
+  hidden: { tone: 'warn', icon: 'eye-off', screen: 'Children' },
   paused: { tone: 'warn', icon: 'pause-circle' },
 };
 

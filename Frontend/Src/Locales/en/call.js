@@ -16,7 +16,7 @@ export default {
     },
     insecure: {
       title: 'Calls don’t work at this address',
-      text: 'Browsers allow the microphone only on https:// pages. Please tell the operator.',
+      text: 'Browsers allow the microphone only on https:// pages.',
     },
     openSettings: 'Open settings',
     browserSettings: 'Allow it in your browser’s settings',

@@ -24,6 +24,17 @@ export default {
   savedSchools: 'Saved schools',
   reportUser: 'Report a user',
   contact: 'Contact the operator',
+  ownContact: {
+    missing: {
+      title: 'Parents cannot reach you yet',
+      text: 'Someone who forgets their password has nobody to ask.',
+      action: 'Set contact',
+    },
+    shown: 'Contact shown to parents',
+    change: 'Change',
+    label: 'E-mail address, web page or phone number',
+    hint: 'Anyone can see it, also without signing in.',
+  },
   language: { title: 'Language', system: 'Automatic', ja: '日本語', en: 'English' },
   theme: { title: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
 
@@ -53,8 +64,9 @@ export default {
   },
   log: {
     title: 'Connection log',
+    send: 'If a call or a message fails, copy this and send it to the operator.',
     about:
-      'If a call or a message fails, copy this and send it to the operator. It covers the time since you opened the app, and holds no message text or passwords.',
+      'This log covers the time since you opened the app, and holds no message text or passwords.',
     copy: 'Copy log',
     copied: 'Log copied',
     refused: 'The log could not be copied. Select its text and copy that instead.',

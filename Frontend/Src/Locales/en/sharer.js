@@ -32,6 +32,11 @@ export default {
       text: 'See the reason and send it again.',
       action: 'See why',
     },
+    hidden: {
+      title: 'You are hidden from search',
+      text: 'Askers can find you once a verified child is shown.',
+      action: 'Change',
+    },
     paused: {
       title: 'Your profile is paused',
       text: 'Askers can’t find you. Existing chats and bookings go on.',
@@ -45,6 +50,14 @@ export default {
     introExample:
       'For example: our child sat four exams. Ask me how we planned the first week of February.',
     introHint: 'Leave out real names and contact details.',
+    quoted: '“{{text}}”',
+    privacyDialog: {
+      title: 'Could this identify your child?',
+      message:
+        'Your introduction mentions {{details}}. It is shown beside the school and grade, so someone at the school could tell who your child is.',
+      action: 'Save as it is',
+      cancel: 'Edit introduction',
+    },
     topics: 'What you can talk about',
     price: 'Honorarium for a 30-minute call',
     priceHint: 'The operator pays you in full. Askers pay nothing.',
@@ -74,6 +87,8 @@ export default {
     proofRequest: 'The operator asked for new proof',
     resubmit: 'Resubmit',
     addProof: 'Add proof',
+    hide: 'Hide from search',
+    hideDetail: 'Existing chats and bookings go on.',
     remove: 'Remove',
     removed: 'Removed',
     removeDialog: {
@@ -95,6 +110,18 @@ export default {
     cramSchool: 'Cram school attended',
     examClass: 'Class or course at exam time',
     examClassExample: 'For example, α1 or S course',
+    satSchools: 'Other schools whose exam they sat',
+    satSchoolsHint:
+      'Up to {{max}}. We don’t ask for results. Askers see only a school that they searched for, marked as self-reported.',
+    removeSchool: 'Remove {{school}}',
+    sibling:
+      'Your children appear under one nickname, so people can tell that they are siblings. You can hide each child from search, under Children.',
+    transferDialog: {
+      title: 'Did your child transfer in?',
+      message: 'You chose {{entryYear}}. A child in the {{grade}} usually entered in {{usual}}.',
+      action: 'Yes, a transfer',
+      cancel: 'Correct the year',
+    },
     reviewAgain:
       'A new school, grade or document is reviewed again. Until then, this child is not shown in search.',
     submit: 'Submit for review',
@@ -107,7 +134,10 @@ export default {
       issueDate: 'An issue date within the last 12 months',
       grade: 'The grade',
     },
-    cover: 'Cover other children’s names and faces. Only the operator sees the image.',
+    cover: 'Cover other children’s names and faces.',
+    kept: 'The image is kept without its location data. Only the operator sees it.',
+    erased:
+      'It is erased when you replace it, remove this child or delete your account, or when your child finishes junior high. The operator’s backups may hold it longer.',
     onFile: 'Your document is on file. Add an image only to replace it.',
     chosen: 'The chosen document',
     discard: 'Remove this image',

@@ -16,7 +16,7 @@ export default {
     },
     insecure: {
       title: 'このアドレスでは通話できません',
-      text: 'ブラウザでマイクを使えるのは https:// のページのみです。運営までお知らせください。',
+      text: 'ブラウザでマイクを使えるのは https:// のページのみです。',
     },
     openSettings: '設定を開く',
     browserSettings: 'ブラウザの設定で許可する',
