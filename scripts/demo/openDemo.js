@@ -8,7 +8,10 @@ import User from '../../Backend/Models/User.js';
 import { announce } from '../../Backend/utils/database/invalidations.js';
 import { StartupError } from '../../Backend/utils/startup/StartupError.js';
 import { ensureCallSoon } from './callSoon.js';
-import { seedDemo } from './seedDemo.js';
+import { LISTED_SHARERS } from './sampleSharers.js';
+import { addLaterSharers, seedDemo } from './seedDemo.js';
+
+const SHARERS_IN_FORMAT_1 = 39;
 
 async function emptyDatabase() {
   for (const model of Object.values(mongoose.models)) {
@@ -17,13 +20,24 @@ async function emptyDatabase() {
   await announce('reset', {});
 }
 
+const keepPeople = (file, people) =>
+  writeFileSync(file, JSON.stringify({ ...people, sharerCount: LISTED_SHARERS }));
+
+async function withEverySharer(context, file, { sharerCount = SHARERS_IN_FORMAT_1, ...people }) {
+  if (sharerCount < LISTED_SHARERS) {
+    await addLaterSharers(context, people, sharerCount);
+    keepPeople(file, people);
+  }
+  return people;
+}
+
 /** The sample people, made on the first start. Their file is empty until all of them are there. */
 async function samplePeople(context, onProgress) {
   const { dataDir } = context.config;
   const file = path.join(dataDir, 'demo.json');
   if (existsSync(file)) {
     const kept = readFileSync(file, 'utf8');
-    if (kept) return JSON.parse(kept);
+    if (kept) return withEverySharer(context, file, JSON.parse(kept));
     await emptyDatabase();
   } else if (await User.exists({})) {
     throw new StartupError(
@@ -36,7 +50,7 @@ async function samplePeople(context, onProgress) {
   const { password, asker, sharer, operator } = await seedDemo(context);
   const keep = ({ id, email, childId }) => ({ id, email, childId });
   const people = { password, asker: keep(asker), sharer: keep(sharer), operator: keep(operator) };
-  writeFileSync(file, JSON.stringify(people));
+  keepPeople(file, people);
   return people;
 }
 

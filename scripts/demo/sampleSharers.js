@@ -74,6 +74,7 @@ function readRow(row) {
 
 /** The first is the one to sign in as, and the last still waits for the operator. */
 export const SAMPLE_SHARERS = ROWS.trim().split('\n').map(readRow);
+export const LISTED_SHARERS = SAMPLE_SHARERS.length - 1;
 
 export const REVIEW_COMMENTS = {
   5: [

@@ -3,6 +3,7 @@ import { DAY, HOUR, japanMonth } from '#shared/time.js';
 import Notice from '../../Backend/Models/Notice.js';
 import Payout from '../../Backend/Models/Payout.js';
 import Request from '../../Backend/Models/Request.js';
+import User from '../../Backend/Models/User.js';
 import { accountView } from '../../Backend/Services/Accounts/account.js';
 import { hashPassword } from '../../Backend/Services/Accounts/passwords.js';
 import { openSession } from '../../Backend/Services/Accounts/sessions.js';
@@ -11,9 +12,9 @@ import { decideOnChild } from '../../Backend/Services/Children/verification.js';
 import { markPaid } from '../../Backend/Services/Payouts/markPaid.js';
 import { ensureCallSoon } from './callSoon.js';
 import { drawBlankProof, drawNewsletter } from './sampleProof.js';
-import { REVIEW_COMMENTS, SAMPLE_SHARERS } from './sampleSharers.js';
+import { LISTED_SHARERS, REVIEW_COMMENTS, SAMPLE_SHARERS } from './sampleSharers.js';
 import { callToRate, chatUnderWay, incomingRequest, openReport } from './scenes.js';
-import { addPerson, asOf, dayAt, holdCall, setUpSharer } from './steps.js';
+import { addPerson, addressOf, asOf, dayAt, holdCall, setUpSharer } from './steps.js';
 
 // Each lane has sharers and askers of its own, so that their transactions never wait on each other.
 const LANES = [
@@ -43,6 +44,30 @@ async function holdPastCalls(context, sharer, number, askers) {
   return bookings;
 }
 
+const joining = (context, passwordHash) => (mailbox, name, role) =>
+  addPerson(asOf(context, context.clock.now() - 90 * DAY), { mailbox, name, role, passwordHash });
+
+const mailboxOf = (number) => `sharer${number || ''}`;
+
+async function listSharer(context, { join, operator, proof }, number) {
+  const sample = SAMPLE_SHARERS[number];
+  const person = await join(mailboxOf(number), sample.name, 'sharer');
+  // As of today: a grade given before last April would be rolled over at once.
+  const child = await setUpSharer(context, person, sample, proof);
+  await decideOnChild(context, operator, child.id, 'approve', child);
+  return { ...person, childId: child.id };
+}
+
+/** Gives a demo that was made with only its first `sharerCount` sharers the rest, as newcomers. */
+export async function addLaterSharers(context, { password, operator }, sharerCount) {
+  const join = joining(context, await hashPassword(password));
+  const proof = await drawBlankProof();
+  for (let number = sharerCount; number < LISTED_SHARERS; number += 1) {
+    if (await User.exists({ email: addressOf(mailboxOf(number)) })) continue;
+    await listSharer(context, { join, operator, proof }, number);
+  }
+}
+
 /** Every sharer but the last, approved, each with `childId` and their past `bookings`. */
 async function listSharers(context, join, operator) {
   const proof = await drawBlankProof();
@@ -51,13 +76,8 @@ async function listSharers(context, join, operator) {
     const askers = await Promise.all(
       names.map((name, place) => join(`asker${lane + 1}${place + 1}`, name, 'asker')),
     );
-    for (let number = lane; number < SAMPLE_SHARERS.length - 1; number += LANES.length) {
-      const sample = SAMPLE_SHARERS[number];
-      const person = await join(`sharer${number || ''}`, sample.name, 'sharer');
-      // As of today: a grade given before last April would be rolled over at once.
-      const child = await setUpSharer(context, person, sample, proof);
-      await decideOnChild(context, operator, child.id, 'approve', child);
-      const sharer = { ...person, childId: child.id };
+    for (let number = lane; number < LISTED_SHARERS; number += LANES.length) {
+      const sharer = await listSharer(context, { join, operator, proof }, number);
       sharers[number] = {
         ...sharer,
         bookings: await holdPastCalls(context, sharer, number, askers),
@@ -92,8 +112,7 @@ export async function seedDemo(serverContext) {
   const context = asOf(serverContext, now);
   const password = randomBytes(6).toString('hex');
   const passwordHash = await hashPassword(password);
-  const join = (mailbox, name, role) =>
-    addPerson(asOf(context, now - 90 * DAY), { mailbox, name, role, passwordHash });
+  const join = joining(context, passwordHash);
 
   const operator = await join('operator', 'あおば', 'operator');
   const asker = await join('asker', 'はるか', 'asker');

@@ -36,10 +36,12 @@ export const asOf = (context, instant) => ({
 export const dayAt = (context, days, time) =>
   japanDayStart(context.clock.now()) + days * DAY + minutesOfDay(time) * MINUTE;
 
+export const addressOf = (mailbox) => `${mailbox}@example.com`;
+
 /** Signing in would hash the one password again for each of them, which takes seconds in all. */
 export const addPerson = (context, { mailbox, name, role, passwordHash }) =>
   User.add({
-    email: `${mailbox}@example.com`,
+    email: addressOf(mailbox),
     passwordHash,
     authSubject: randomUUID(),
     nickname: nicknameSchema.parse(`${name}（見本）`),

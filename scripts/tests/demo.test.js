@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { bookingActions, canReview } from '#shared/bookingLifecycle.js';
@@ -62,6 +62,15 @@ test('the demo', async (t) => {
     assert.equal(payouts.length, 6);
     assert.equal((await itemsAt(operator, '/operator/children')).length, 1);
     assert.equal((await itemsAt(operator, '/operator/reports')).length, 1);
+  });
+
+  await t.test('gives a folder of format 1 the sharers that it lacks', async () => {
+    const { sharerCount, ...people } = JSON.parse(readFileSync(castFile, 'utf8'));
+    writeFileSync(castFile, JSON.stringify(people));
+    const email = `sharer${sharerCount - 1}@example.com`;
+    await User.updateOne({ email }, { email: 'earlier@example.com' });
+    await openDemo(server.context);
+    assert.equal((await allCards(asker)).length, sharerCount + 1);
   });
 
   await t.test(
