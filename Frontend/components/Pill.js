@@ -66,10 +66,11 @@ const build = (palette) => ({
     paddingVertical: 4,
     borderRadius: radius.pill,
     borderWidth: 1,
-    borderColor: palette.border,
+    // A sheet has the pill's own fill, and in the dark its border would not show there.
+    borderColor: palette.scheme === 'dark' ? palette.muted : palette.border,
     backgroundColor: palette.card,
   },
-  dense: { minHeight: 34, gap: 3, paddingHorizontal: 10 },
+  dense: { minHeight: 34, gap: 3, paddingHorizontal: 10, borderColor: palette.border },
   selected: { borderColor: palette.link, backgroundColor: palette.selected },
   disabled: { opacity: 0.5 },
   rows: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },

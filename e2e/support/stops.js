@@ -35,7 +35,11 @@ export function stopsOf(demo) {
   const booking = `bookings/${demo.bookingSoonId}`;
   return {
     asker: {
-      Search: { path: 'search', shows: SAMPLE },
+      Search: {
+        path: 'search',
+        shows: SAMPLE,
+        sheets: ['search.filters.title', 'search.hours.title'],
+      },
       SavedSchools: { path: 'saved-schools', shows: 'search.saved.emptyTitle' },
       SharerDetail: { path: stranger, shows: 'search.detail.request', sheets: ['safety.menu'] },
       RequestForm: { path: `${stranger}/request`, shows: SAMPLE },

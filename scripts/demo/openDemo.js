@@ -10,6 +10,7 @@ import { StartupError } from '../../Backend/utils/startup/StartupError.js';
 import { ensureCallSoon } from './callSoon.js';
 import { LISTED_SHARERS } from './sampleSharers.js';
 import { addLaterSharers, seedDemo } from './seedDemo.js';
+import { asOf } from './steps.js';
 
 const SHARERS_IN_FORMAT_1 = 39;
 
@@ -25,7 +26,7 @@ const keepPeople = (file, people) =>
 
 async function withEverySharer(context, file, { sharerCount = SHARERS_IN_FORMAT_1, ...people }) {
   if (sharerCount < LISTED_SHARERS) {
-    await addLaterSharers(context, people, sharerCount);
+    await addLaterSharers(asOf(context, context.clock.now()), people, sharerCount);
     keepPeople(file, people);
   }
   return people;

@@ -13,6 +13,7 @@ import {
   TopicLine,
 } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
+import { useSlotWords } from '../../Common/Slots/useSlotWords';
 import Reasons from './Reasons';
 
 const CONTACT_TONES = { asked: 'amber', booked: 'teal', talked: 'neutral' };
@@ -59,7 +60,7 @@ export function Cost({ sharer: { pricePer30 }, align = 'flex-start' }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Column gap={0} style={[styles.shrinks, { alignItems: align }]}>
+    <Column gap={0} style={[styles.cost, { alignItems: align }]}>
       <AppText variant="label">{t('search.card.free')}</AppText>
       <AppText variant="caption" color="secondary">
         {t('search.card.honorarium', { price: format.yen(pricePer30) })}
@@ -72,6 +73,7 @@ export function Cost({ sharer: { pricePer30 }, align = 'flex-start' }) {
 function Outlook({ sharer: { contact, nextFreeAt, sharesHours, reasons }, hasHours }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const words = useSlotWords();
   const tag = contact && (
     <Tag
       tone={CONTACT_TONES[contact.state]}
@@ -91,7 +93,7 @@ function Outlook({ sharer: { contact, nextFreeAt, sharesHours, reasons }, hasHou
     </Row>
   );
   return (
-    <Column gap={0} style={styles.shrinks}>
+    <Column gap={0} style={styles.outlook}>
       {tag}
       {fits}
       {hasHours && sharesHours === false && nextFreeAt && (
@@ -109,7 +111,7 @@ function Outlook({ sharer: { contact, nextFreeAt, sharesHours, reasons }, hasHou
       )}
       {nextFreeAt && format.differsFromJapan(nextFreeAt) && (
         <AppText variant="caption" color="secondary">
-          {format.japanNote(nextFreeAt)}
+          {words.inJapan(nextFreeAt)}
         </AppText>
       )}
     </Column>
@@ -161,5 +163,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   apart: { justifyContent: 'space-between' },
   tight: { paddingVertical: 1, paddingHorizontal: 6 },
-  shrinks: { flexShrink: 1 },
+  outlook: { flexShrink: 1 },
+  cost: { maxWidth: '55%' },
 });

@@ -106,8 +106,8 @@ export default {
     placeAction: 'すべての学校からさがす',
     at: {
       nobody: '{{names}}の先輩保護者はまだいません',
-      topics: '{{names}}には、このトピックを話せる方がいません',
-      hours: '{{names}}には、時間が合う方がいません',
+      topics: '{{names}}にはトピックの合う方がいません',
+      hours: '{{names}}には時間の合う方がいません',
       both: '{{names}}には、トピックと時間が合う方がいません',
     },
     save: '保存',
