@@ -8,7 +8,7 @@ import { useChipText } from './filterWords';
 const MOST_UNFOLDED = 4;
 
 /** One thing that is set. A press removes it. A topic is a checkbox, here as where it is chosen. */
-export function Chip({ chip }) {
+function RemovableFilter({ chip }) {
   const { t } = useTranslation();
   const [search, change] = useLastSearch();
   const name = useChipText()(chip);
@@ -34,7 +34,7 @@ export default function ChosenChips({ onUnfold }) {
   function draw(chip) {
     const values = [search[chip.name]].flat();
     const key = `${chip.name}:${chip.value}`;
-    if (values.length <= MOST_UNFOLDED) return <Chip key={key} chip={chip} />;
+    if (values.length <= MOST_UNFOLDED) return <RemovableFilter key={key} chip={chip} />;
     if (chip.value !== values[0]) return null;
     return (
       <Pill
