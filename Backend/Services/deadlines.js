@@ -4,6 +4,7 @@ import { asRefusal } from '../utils/network/asRefusal.js';
 import { pingDatabase } from '../utils/database/database.js';
 import { repeat } from '../utils/time/repeat.js';
 import { atomically } from '../utils/database/transactions.js';
+import { unlessUnanswered } from '../utils/database/unanswered.js';
 import { callClosure } from './Calls/callClosure.js';
 import { threadSummary } from './Threads/threadSummaries.js';
 import { gradeRollover } from './Children/gradeRollover.js';
@@ -30,16 +31,18 @@ const JOBS = [
 
 async function runJob(context, { model, due, act, perSweep = 0 }) {
   const records = model.find(due(context.clock.now()), '_id').limit(perSweep);
-  for await (const { _id } of records.cursor()) {
+  for (const { _id } of await unlessUnanswered(records)) {
     // Read again in the transaction, so that with several servers only one acts.
     async function actIfDue() {
       const record = await model.findOne({ _id, ...due(context.clock.now()) });
       if (record) await act(context, record);
     }
-    await atomically(actIfDue, { patienceMs: WRITE_PATIENCE_MS }).catch(async (error) => {
+    const acting = atomically(actIfDue, { patienceMs: WRITE_PATIENCE_MS });
+    await unlessUnanswered(acting).catch(async (error) => {
       // A record that is faulty, or locked by a killed server, must not hold up the rest. In an
       // outage the ping fails too, which stops the sweep.
-      if (asRefusal(error, context.log).code === 'unavailable') await pingDatabase();
+      if (asRefusal(error, context.log).code === 'unavailable')
+        await unlessUnanswered(pingDatabase());
     });
   }
 }

@@ -2,6 +2,7 @@ import { EVENTS } from '#shared/events.js';
 import { SLOT_LENGTH } from '#shared/limits.js';
 import { MINUTE, SECOND } from '#shared/time.js';
 import Booking from '../../Models/Booking.js';
+import { unlessUnanswered } from '../../utils/database/unanswered.js';
 import { repeat } from '../../utils/time/repeat.js';
 
 const PING_INTERVAL = 2 * SECOND;
@@ -14,7 +15,8 @@ export async function readLiveCalls(context) {
   // Every live booking's deadline is this near, which lets the query use that index.
   const deadlineAt = { $lte: context.clock.now() + SLOT_LENGTH + MINUTE };
   const fields = 'askerId sharerId callRoomName call.asker call.sharer';
-  await context.liveCalls.replace(await Booking.find({ deadlineAt, status: 'live' }, fields));
+  const live = await unlessUnanswered(Booking.find({ deadlineAt, status: 'live' }, fields));
+  await context.liveCalls.replace(live);
 }
 
 /** Asks this process's callers to check in, since a locked phone's own timers stop. */

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { Refusal } from '#shared/errors.js';
 import SharerProfile from '../../Models/SharerProfile.js';
+import { unlessUnanswered } from '../../utils/database/unanswered.js';
 import { loadListings } from './listings.js';
 import { ListingTable } from './ListingTable.js';
 
@@ -12,9 +13,10 @@ export const stamp = () => performance.timeOrigin + performance.now();
 
 async function* everySharerInBatches() {
   for (let last = ''; ;) {
-    const profiles = await SharerProfile.find({ _id: { $gt: last } }, '_id')
+    const batch = SharerProfile.find({ _id: { $gt: last } }, '_id')
       .sort('_id')
       .limit(BATCH);
+    const profiles = await unlessUnanswered(batch);
     if (profiles.length === 0) return;
     yield profiles.map(({ id }) => id);
     last = profiles.at(-1).id;
@@ -109,7 +111,7 @@ export class Catalogue {
   }
 
   async #read(ids, now) {
-    const loaded = await loadListings(ids, now);
+    const loaded = await unlessUnanswered(loadListings(ids, now));
     for (const [sharerId, listings] of loaded) this.#replace(sharerId, listings);
     const remembered = this.#loaded ? REMEMBERED_CHANGES : 0;
     for (const { at, before } of this.#changes.splice(0, this.#changes.length - remembered)) {

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import Invalidation from '../../Models/Invalidation.js';
 import { pingDatabase } from './database.js';
 import { afterCommit } from './transactions.js';
+import { unlessUnanswered } from './unanswered.js';
 
 // Invalidations keep caches true. They travel through the database, in the transaction that made the
 // change, so that they reach every process: other servers, and a server while a command runs.
@@ -34,7 +35,7 @@ export function onInvalidation(topic, react) {
 }
 
 async function openStream() {
-  const { operationTime } = await pingDatabase();
+  const { operationTime } = await unlessUnanswered(pingDatabase());
   return Invalidation.collection.watch([{ $match: { operationType: 'insert' } }], {
     startAtOperationTime: operationTime,
   });
@@ -52,14 +53,15 @@ export async function followInvalidations(log) {
           stream = await openStream();
           await deliver('reset');
         }
-        for await (const { fullDocument: invalidation } of stream) {
-          if (!delivered.delete(invalidation._id))
-            await deliver(invalidation.topic, invalidation.data);
-        }
+        // With nothing to tell, the database answers null after a second.
+        const change = await unlessUnanswered(stream.tryNext());
+        if (!change) continue;
+        const { _id, topic, data } = change.fullDocument;
+        if (!delivered.delete(_id)) await deliver(topic, data);
       } catch (error) {
         if (stopped) break;
         log.error(`Lost the database's change stream: ${error.message}`);
-        await stream.close();
+        await unlessUnanswered(stream.close()).catch(() => {});
         await sleep(500, null, { ref: false });
       }
     }

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { MINUTE } from '#shared/time.js';
 import { onInvalidation } from './invalidations.js';
+import { unlessUnanswered } from './unanswered.js';
 
 /**
  * Caches `load(key)` until the caller drops the key, or invalidations may have been missed. `read` loads
@@ -12,7 +13,7 @@ export function createReadCache(load) {
   onInvalidation('reset', () => cache.clear());
 
   function read(key) {
-    const reading = load(key);
+    const reading = unlessUnanswered(load(key));
     cache.set(key, reading);
     reading.catch(() => drop(key));
     return reading;

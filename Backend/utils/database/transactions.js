@@ -3,6 +3,7 @@ import mongoose from 'mongoose';
 import pLimit from 'p-limit';
 import { Refusal } from '#shared/errors.js';
 import { refuserAfterOutage } from './databaseWatch.js';
+import { unlessUnanswered } from './unanswered.js';
 
 // The driver would keep retrying for two minutes, long after the app has given up, and its own
 // `timeoutMS` has no effect.
@@ -25,7 +26,10 @@ const retries = pLimit(1);
  * would have a winner a round, and its work would grow with the square of its size.
  * Resolves to the function that ends the turn.
  */
-const turnToRetry = () => new Promise((beginTurn) => retries(() => new Promise(beginTurn)));
+const turnToRetry = () =>
+  new Promise((beginTurn) =>
+    retries(() => unlessUnanswered(new Promise(beginTurn))).catch(() => {}),
+  );
 
 /**
  * Runs `work` in one transaction, or inside the one already open. On a conflict it runs again
