@@ -3,7 +3,12 @@ import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { StartupError } from '../utils/startup/StartupError.js';
 import { copyDatabase } from './copyDatabase.js';
-import { databaseFolder, incompleteMark, refuseIncompleteBackup } from './dataFolder.js';
+import {
+  databaseFolder,
+  incompleteMark,
+  inTurnToCopy,
+  refuseIncompleteBackup,
+} from './dataFolder.js';
 
 /**
  * Copies the running private database, as of one instant, and its secrets. The copy is a data
@@ -18,7 +23,8 @@ export async function backUp({ uri, dataDir, target }) {
     await mkdir(target, { recursive: true, mode: 0o700 });
     const warning = 'This backup is under way, or was cut short. It cannot be restored.\n';
     await writeFile(incompleteMark(target), warning, { flag: 'wx', flush: true });
-    await copyDatabase({ uri, dataDir, dbPath: databaseFolder(target) });
+    const dbPath = databaseFolder(target);
+    await inTurnToCopy(dataDir, () => copyDatabase({ uri, dataDir, dbPath }));
     await cp(path.join(dataDir, 'secrets'), path.join(target, 'secrets'), { recursive: true });
     await rm(incompleteMark(target));
   } catch (error) {

@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import lockfile from 'proper-lockfile';
 import { StartupError } from '../utils/startup/StartupError.js';
 
@@ -27,6 +28,23 @@ export async function settleRewrite(dataDir) {
   for (const name of (await readdir(dataDir)).filter((one) => one.startsWith(REWRITE))) {
     // After a `kill -9` of the server, a mongod may still be shutting down in there.
     await rm(path.join(dataDir, name), { recursive: true, force: true, maxRetries: 10 });
+  }
+}
+
+/** Backups and rewrites take turns, since a rewrite restarts the database under a backup. */
+export async function inTurnToCopy(dataDir, work, signal) {
+  // Two at once harm nothing: the backup fails, and says so.
+  const options = { stale: 4000, onCompromised() {} };
+  const lock = () =>
+    lockfile.lock(path.join(dataDir, 'copy'), { ...options, realpath: false }).catch((error) => {
+      if (error.code !== 'ELOCKED') throw error;
+    });
+  let release;
+  while (!(release = await lock())) await sleep(200, null, { signal });
+  try {
+    return await work();
+  } finally {
+    await release().catch(options.onCompromised);
   }
 }
 

@@ -4,7 +4,13 @@ import { mkdtemp, rename, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY, HOUR, japanDayStart, SECOND } from '#shared/time.js';
 import { copyDatabase } from './copyDatabase.js';
-import { databaseFolder, replacedFiles, REWRITE, settleRewrite } from './dataFolder.js';
+import {
+  databaseFolder,
+  inTurnToCopy,
+  replacedFiles,
+  REWRITE,
+  settleRewrite,
+} from './dataFolder.js';
 import { withClient } from './replicaSet.js';
 
 const USUAL_AGE = 7 * DAY;
@@ -26,11 +32,7 @@ const refuseWrites = (uri) =>
     client.db('admin').command({ replSetStepDown: DAY / SECOND, force: true }),
   );
 
-/**
- * Moves the running database to new files. It takes writes during the copy, and is away only for
- * the last changes and a restart. If anything fails, it goes on with the files that it had.
- */
-export async function rewriteDatabase(database, { dataDir, signal }) {
+async function moveToNewFiles(database, { dataDir, signal }) {
   const { uri } = database;
   const dbPath = await mkdtemp(path.join(dataDir, REWRITE));
   let refusingPid = null;
@@ -53,6 +55,13 @@ export async function rewriteDatabase(database, { dataDir, signal }) {
     await settleRewrite(dataDir);
   }
 }
+
+/**
+ * Moves the running database to new files. It takes writes during the copy, and is away only for
+ * the last changes and a restart. If anything fails, it goes on with the files that it had.
+ */
+export const rewriteDatabase = (database, { dataDir, signal }) =>
+  inTurnToCopy(dataDir, () => moveToNewFiles(database, { dataDir, signal }), signal);
 
 /**
  * Rewrites the database now if that is due, and looks again every hour. Resolves to the function

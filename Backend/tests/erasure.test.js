@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, utimesSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
 import { DAY, HOUR, toMs } from '#shared/time.js';
 import { backUp } from '../Embedded/backup.js';
@@ -10,12 +11,14 @@ import { databaseFolder, replacedFiles, REWRITE } from '../Embedded/dataFolder.j
 import { startPrivateDatabase } from '../Embedded/privateDatabase.js';
 import { withClient } from '../Embedded/replicaSet.js';
 import { birthFile, isRewriteDue, rewriteDatabase } from '../Embedded/rewriting.js';
+import AddressKey from '../Models/AddressKey.js';
 import ChatMessage from '../Models/ChatMessage.js';
 import Child from '../Models/Child.js';
 import Invalidation from '../Models/Invalidation.js';
 import Proof from '../Models/Proof.js';
 import User from '../Models/User.js';
 import { atomically } from '../utils/database/transactions.js';
+import { checkInFor, dueCall, takeSeat } from './support/calls.js';
 import { temporaryFolder } from './support/processes.js';
 import {
   acceptedThread,
@@ -132,6 +135,50 @@ test('a rewrite drops what was erased, and keeps every message acknowledged mean
   await User.updateOne({ _id: asker.id }, { sessionIds: [] });
   await Invalidation.add({ topic: 'account', data: { userId: asker.id } });
   await eventually(() => socket.disconnected);
+});
+
+test('a backup that meets a rewrite is whole, and a call through both loses no second', async (t) => {
+  const { asker, sharer, booking } = await dueCall(server);
+  const seats = [await takeSeat(server, asker, booking), await takeSeat(server, sharer, booking)];
+  await succeeds(asker.get('/sharers'));
+  const target = temporaryFolder();
+  const { database } = server;
+  // The backup begins at the worst moment: as mongod is about to stop.
+  let backingUp;
+  const overlapped = Object.create(database);
+  overlapped.restart = (whileStopped) => {
+    backingUp = backUp({ uri: database.uri, dataDir, target });
+    return database.restart(async () => {
+      await eventually(() =>
+        server.context.databaseWatch.ping().then(
+          () => false,
+          () => true,
+        ),
+      );
+      await whileStopped();
+    });
+  };
+  let seconds = 0;
+  await during(
+    rewriteDatabase(overlapped, { dataDir }).then(() => backingUp),
+    async () => {
+      await checkInFor(server, seats, 1);
+      seconds += 1;
+      await sleep(250);
+    },
+  );
+  await checkInFor(server, seats, 1);
+  const { actualSeconds } = await succeeds(asker.get(`/bookings/${booking.id}`));
+  assert.equal(actualSeconds, seconds + 1);
+  await succeeds(sharer.patch('/profile', { intro: 'Changed' }));
+  assert.match(JSON.stringify(await succeeds(asker.get('/sharers?limit=200'))), /Changed/);
+
+  const restored = await startPrivateDatabase({ dataDir: target });
+  t.after(restored.stop);
+  const key = await withClient(restored.uri, (client) =>
+    client.db().collection(AddressKey.collection.name).findOne(),
+  );
+  assert.equal(key.secret, (await AddressKey.findOne()).secret);
 });
 
 test('a rewrite gives up if mongod restarts under it, and the database goes on', async () => {
