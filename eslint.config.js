@@ -21,7 +21,8 @@ const otherRoles = (role) => roleFolders.filter((other) => ![role, 'Common'].inc
 const serviceRows = [
   ['Accounts'],
   ['Notices', 'Operator'],
-  ['Listing', 'Threads'],
+  ['Listing'],
+  ['Threads'],
   ['Bookings', 'Payouts'],
   ['Requests', 'Calls', 'Reviews', 'Search', 'Reminders'],
   ['Chat', 'Safety', 'Sharers'],

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '#shared/time.js';
+import Child from '../Models/Child.js';
 import Notice from '../Models/Notice.js';
 import { allCards } from './support/searching.js';
 import {
+  acceptedThread,
   bookedCall,
   completedCall,
   createPerson,
@@ -227,6 +229,16 @@ test('a card marks someone asked, booked or talked with, to that asker alone', a
     assert.deepEqual((await cardOf(asker, sharer)).contact, { state, requestId });
     assert.equal((await cardOf(other, sharer)).contact, null);
   }
+});
+
+test('a thread whose child is gone does not stand in for a request about their other child', async () => {
+  const { asker, sharer, requestId } = await acceptedThread(server);
+  const { _id, id: _, ...child } = await Child.findById(sharer.childId);
+  await Child.add(child);
+  assert.deepEqual((await cardOf(asker, sharer)).contact, { state: 'asked', requestId });
+  await succeeds(sharer.delete(`/children/${sharer.childId}`));
+  assert.equal((await cardOf(asker, sharer)).contact, null);
+  assert.equal((await succeeds(asker.get(`/sharers/${sharer.id}`))).requestId, null);
 });
 
 test('a sharer who comes back is news only to those who saved the school while they were away', async () => {

@@ -9,7 +9,7 @@ import { listedChildren } from './eligibility.js';
 /** Enough for a change that cannot list or unlist a sharer: to their bookings or their record. */
 export const rankingChanged = (sharerId) => announce('sharer', { sharerId });
 
-/** For a request that was opened or answered: its sharer's backlog, and the mark on its asker's cards. */
+/** For a request that was opened, answered or closed: its sharer's backlog, and the mark on its asker's cards. */
 export const requestChanged = ({ askerId, sharerId }) => announce('request', { askerId, sharerId });
 
 /** Call it, in the same transaction, after a change that may list or unlist a sharer. */

@@ -1,11 +1,11 @@
 import { holdsTime } from '#shared/bookingLifecycle.js';
 import { isUnderWay } from '#shared/requestLifecycle.js';
-import Booking from '../../Models/Booking.js';
 import Request from '../../Models/Request.js';
 import User from '../../Models/User.js';
 import { onInvalidation } from '../../utils/database/invalidations.js';
 import { createReadCache } from '../../utils/database/readCache.js';
 import { bookingsFromToday, busyTimesIn } from '../Listing/diaries.js';
+import { asThreads } from '../Threads/ownRequest.js';
 
 /** What search knows of the person searching: their hours, their bookings and their threads. */
 export async function readAsker(askerId, now) {
@@ -14,19 +14,12 @@ export async function readAsker(askerId, now) {
     bookingsFromToday([askerId], now),
     Request.find(
       { participants: askerId, askerId, status: { $in: ['open', 'accepted'] } },
-      'sharerId status expiresAt closesAt bookingId',
+      'sharerId childId schoolId status expiresAt closesAt bookingId',
     ).sort('createdAt _id'),
   ]);
-  const bookings = await Booking.mapByIds(
-    requests.map(({ bookingId }) => bookingId),
-    'status',
-  );
   const threadsBySharer = new Map(requests.map(({ sharerId }) => [sharerId, []]));
-  for (const request of requests) {
-    threadsBySharer
-      .get(request.sharerId)
-      .push({ ...request, booking: bookings.get(request.bookingId) });
-  }
+  for (const thread of await asThreads(requests, 'status'))
+    threadsBySharer.get(thread.sharerId).push(thread);
   return {
     usualHours: user.usualHours ?? [],
     utcOffset: user.utcOffset ?? null,

@@ -1,6 +1,7 @@
 import { isUnderWay } from '#shared/requestLifecycle.js';
 import Child from '../../Models/Child.js';
 import Request from '../../Models/Request.js';
+import { requestChanged } from '../Listing/sharerChanged.js';
 import { appendCard } from './appendMessage.js';
 import { asThreads } from './ownRequest.js';
 
@@ -22,6 +23,7 @@ export async function followApprovals(context, sharerId, change) {
       if (!isUnderWay({ ...thread, childUnverified: false }, context.clock.now())) continue;
       const type = thread.childUnverified ? 'child_unverified' : 'child_verified';
       await appendCard(context, thread, null, { type });
+      await requestChanged(thread);
     }
   }
   return result;

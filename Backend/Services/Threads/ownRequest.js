@@ -17,10 +17,11 @@ const mapOfAny = (model, ids, projection) =>
 /**
  * Threads, as the shared rules read them: requests with their latest `booking`, and whether the
  * operator's approval of their child has stopped standing. An archived child's still stands.
+ * @param [bookingFields] Those to read, if not all.
  */
-export async function asThreads(requests) {
+export async function asThreads(requests, bookingFields) {
   const idsOf = (field) => requests.map((request) => request[field]);
-  const bookings = await mapOfAny(Booking, idsOf('bookingId'));
+  const bookings = await mapOfAny(Booking, idsOf('bookingId'), bookingFields);
   const children = await mapOfAny(Child, idsOf('childId'), 'schoolId verification');
   return requests.map((request) => {
     const child = children.get(request.childId);
