@@ -9,6 +9,7 @@ const THREAD = { screen: 'Thread', params: ['requestId'] };
 const BOOKING = { screen: 'BookingDetail', params: ['bookingId'] };
 const CHILDREN = { screen: 'Children', params: [] };
 const REPORTS = { screen: 'OwnReports', params: [] };
+const EARNINGS = { tab: 'Earnings', params: [] };
 const SCHOOL = { tab: 'Search', params: ['schoolId'] };
 
 /**
@@ -48,6 +49,11 @@ export const NOTICE_KINDS = {
   child_rejected: { setting: null, gravity: 'setback', opens: CHILDREN },
   child_archived: { setting: null, gravity: 'news', opens: CHILDREN },
   proof_requested: { setting: null, gravity: 'task', opens: CHILDREN },
+
+  // amount, and for an award its call's startAt
+  payout_awarded: { setting: null, gravity: 'news', opens: EARNINGS },
+  payout_paid: { setting: null, gravity: 'news', opens: EARNINGS },
+  payout_closed: { setting: null, gravity: 'setback', opens: EARNINGS },
 
   // reportId, settlement
   report_resolved: { setting: null, gravity: 'news', opens: REPORTS },

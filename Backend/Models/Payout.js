@@ -1,4 +1,8 @@
+import { PAYOUT_STATUSES } from '#shared/payoutLifecycle.js';
 import { defineModel, required } from './defineModel.js';
+
+/** `isDue`, as a filter. */
+export const DUE = { status: 'unpaid', amount: { $gt: 0 } };
 
 export default defineModel(
   'Payout',
@@ -7,11 +11,12 @@ export default defineModel(
     sharerId: required(String),
     askerId: required(String),
     amount: required(Number),
-    status: { type: String, enum: ['unpaid', 'paid'], default: 'unpaid' },
+    status: { type: String, enum: PAYOUT_STATUSES, default: 'unpaid' },
     callAt: required(Date),
     // The call's month in Japan time, such as "2027-02".
     month: required(String),
     paidAt: { type: Date, default: null },
+    closeReason: String,
   },
   [
     [{ bookingId: 1 }, { unique: true }],
@@ -20,5 +25,7 @@ export default defineModel(
     // These two hold all that monthly totals read: a sharer's, and the operator's.
     [{ sharerId: 1, month: 1, status: 1, amount: 1 }],
     [{ status: 1, month: 1, sharerId: 1, amount: 1 }],
+    // Whether a month has anything due, however many of its calls were at ¥0.
+    [{ status: 1, month: 1, amount: 1 }],
   ],
 );

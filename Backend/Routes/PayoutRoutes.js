@@ -1,5 +1,6 @@
 import { pageQuery } from '#shared/fields.js';
 import {
+  closePayoutsSchema,
   markPaidSchema,
   payoutFileQuery,
   payoutListQuery,
@@ -7,8 +8,9 @@ import {
 } from '#shared/schemas/operator.js';
 import { listEarnings } from '../Services/Payouts/earnings.js';
 import { listPayoutMonths, listPayouts, payoutTotals } from '../Services/Payouts/ledger.js';
-import { markPaid } from '../Services/Payouts/markPaid.js';
+import { showPayeeAddress } from '../Services/Payouts/payeeAddress.js';
 import { payoutFile } from '../Services/Payouts/payoutFile.js';
+import { closePayouts, markPaid } from '../Services/Payouts/settle.js';
 
 export default [
   {
@@ -31,14 +33,14 @@ export default [
     path: '/operator/payouts',
     access: 'operator',
     query: payoutListQuery,
-    handle: ({ query }) => listPayouts(query),
+    handle: ({ actor, query }) => listPayouts(actor, query),
   },
   {
     method: 'get',
     path: '/operator/payouts.csv',
     access: 'operator',
     query: payoutFileQuery,
-    handle: ({ query }) => payoutFile(query),
+    handle: ({ actor, query }) => payoutFile(actor, query),
     send: (response, { name, text }) => response.attachment(name).send(text),
   },
   {
@@ -47,5 +49,18 @@ export default [
     access: 'operator',
     body: markPaidSchema,
     handle: ({ context, actor, body }) => markPaid(context, actor, body),
+  },
+  {
+    method: 'post',
+    path: '/operator/payouts/close',
+    access: 'operator',
+    body: closePayoutsSchema,
+    handle: ({ context, actor, body }) => closePayouts(context, actor, body),
+  },
+  {
+    method: 'post',
+    path: '/operator/payouts/:id/address',
+    access: 'operator',
+    handle: ({ context, actor, params }) => showPayeeAddress(context, actor, params.id),
   },
 ];

@@ -52,10 +52,10 @@ function secretsFrom(reader) {
   ].filter(Boolean);
 }
 
-function assertDiscreet(reader, reply, label) {
+function assertDiscreet(reader, reply, label, due = []) {
   const text = Buffer.isBuffer(reply) ? reply.toString() : JSON.stringify(reply);
   const told = secretsFrom(reader).filter((secret) => text.includes(secret));
-  assert.deepEqual(told, [], `${label} gave away a secret`);
+  assert.deepEqual(told, due, `${label} gave away a secret`);
 }
 
 const pushed = [];
@@ -95,7 +95,7 @@ for (const call of calls) {
       const { status, body } = await make(call, person);
       statuses[who] = status;
       expected[who] = call.expected[who in withoutAccess ? 'nobody' : who];
-      assertDiscreet(person, body, who);
+      assertDiscreet(person, body, who, call.reveals?.[who]);
       if (call.method === 'get') {
         // Without its cursor and filters, a list has its records in it.
         if (call.query)

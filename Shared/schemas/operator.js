@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { PROOF_CHECKS } from '../childLifecycle.js';
 import { pageQuery, recordId, setOf, text } from '../fields.js';
 import { LENGTH } from '../limits.js';
+import { PAYOUT_STATUSES } from '../payoutLifecycle.js';
 
 // More than the slots in a month, so that one sharer's month is always marked at once.
-const MAX_PAYOUTS_AT_ONCE = 1500;
+export const MAX_PAYOUTS_AT_ONCE = 1500;
 
 export const verificationListQuery = pageQuery.extend({
   verification: z.enum(['pending', 'approved']).default('pending'),
@@ -21,7 +22,7 @@ export const refusalSchema = reasonSchema.extend({ revision });
 
 const payoutFilter = {
   month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/),
-  status: z.enum(['unpaid', 'paid']).optional(),
+  status: z.enum(PAYOUT_STATUSES).optional(),
 };
 
 export const payoutListQuery = pageQuery.extend({ ...payoutFilter, cursor: recordId.optional() });
@@ -33,3 +34,4 @@ export const payoutFileQuery = z.object({
 export const markPaidSchema = z.object({
   ids: setOf(recordId, MAX_PAYOUTS_AT_ONCE).refine((ids) => ids.length > 0, 'required'),
 });
+export const closePayoutsSchema = markPaidSchema.extend(reasonSchema.shape);

@@ -2,7 +2,7 @@
 // while an honorarium is owed.
 import { createHmac, randomBytes } from 'node:crypto';
 import AddressKey from '../../Models/AddressKey.js';
-import Payout from '../../Models/Payout.js';
+import Payout, { DUE } from '../../Models/Payout.js';
 import User from '../../Models/User.js';
 import { lockPeople } from './people.js';
 
@@ -21,13 +21,12 @@ export async function hashAddress(email) {
   return createHmac('sha256', secret).update(email).digest('base64url');
 }
 
+/** Where the operator can write to a person, or null. */
+export const reachableAddress = (user) => user.email ?? user.payoutEmail ?? null;
+
 /** Those of the sharers who are still to be paid something. */
 export const owedAmong = (sharerIds) =>
-  Payout.distinct('sharerId', {
-    sharerId: { $in: sharerIds },
-    status: 'unpaid',
-    amount: { $gt: 0 },
-  });
+  Payout.distinct('sharerId', { sharerId: { $in: sharerIds }, ...DUE });
 
 /**
  * Erases the `payoutEmail` of each deleted sharer among these who is owed nothing more. Call it in

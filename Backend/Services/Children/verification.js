@@ -1,11 +1,13 @@
 import { decisionProblem } from '#shared/childLifecycle.js';
 import { Refusal, refuseIf } from '#shared/errors.js';
 import Child from '../../Models/Child.js';
+import SharerProfile from '../../Models/SharerProfile.js';
 import { findPage } from '../../utils/database/paging.js';
 import { atomically } from '../../utils/database/transactions.js';
 import { peopleByIds } from '../Accounts/people.js';
 import { notify } from '../Notices/notify.js';
 import { recordOperatorAction } from '../Operator/recordOperatorAction.js';
+import { readFlags } from '../Payouts/flags.js';
 import { sharerChanged } from '../Listing/sharerChanged.js';
 import { followApprovals } from '../Threads/followApprovals.js';
 import { earlierHistory } from '../Safety/earlierHistory.js';
@@ -31,11 +33,13 @@ async function anyChild(childId) {
   return child;
 }
 
-/** With the history of the sharer's `earlier` accounts. Nobody is shown the reports about themselves. */
+/** With the `intro` that approval publishes. Nobody is shown the reports about themselves. */
 async function verificationDetail(actor, child) {
   const [view] = await verificationViews([child]);
   const earlier = child.sharerId === actor.id ? null : await earlierHistory(child.sharerId);
-  return { ...view, earlier };
+  const profile = await SharerProfile.findById(child.sharerId, 'intro');
+  const flags = await readFlags(actor, child.sharerId);
+  return { ...view, intro: profile?.intro ?? '', flags, earlier };
 }
 
 export const readChildToVerify = async (actor, childId) =>

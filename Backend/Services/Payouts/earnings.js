@@ -4,12 +4,16 @@ import { sightOf } from '../Accounts/sight.js';
 
 /** `personOf` gives the asker as the reader sees them. */
 export const payoutViews = (payouts, personOf) =>
-  payouts.map(({ askerId, _id, ...payout }) => ({ ...payout, asker: personOf(askerId) }));
+  payouts.map(({ askerId, _id, ...payout }) => ({
+    closeReason: null,
+    ...payout,
+    asker: personOf(askerId),
+  }));
 
-/** What a group of payouts adds up to. */
+/** What a group of payouts adds up to. A closed one counts as a call, and for no money. */
 export const TOTALS = {
   calls: { $sum: 1 },
-  total: { $sum: '$amount' },
+  total: { $sum: { $cond: [{ $eq: ['$status', 'closed'] }, 0, '$amount'] } },
   unpaid: { $sum: { $cond: [{ $eq: ['$status', 'unpaid'] }, '$amount', 0] } },
 };
 

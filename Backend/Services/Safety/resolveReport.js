@@ -41,7 +41,12 @@ const EFFECTS = {
     if (current) await sharerChanged(context, current.id);
   },
   annul: (context, { booking }) => transitionBooking(context, booking, 'annul'),
-  award: (context, { booking }) => transitionBooking(context, booking, 'award'),
+  async award(context, { booking }) {
+    await transitionBooking(context, booking, 'award');
+    if (booking.price === 0) return;
+    const data = { amount: booking.price, startAt: booking.startAt };
+    await notify(context, booking.sharerId, { kind: 'payout_awarded', data });
+  },
 };
 
 async function readForAction(actor, reportId) {

@@ -42,6 +42,7 @@ export async function fullScene(server) {
   );
   const suspension = await suspend(server, operator, asker);
   const [payout] = (await succeeds(completed.sharer.get('/payouts'))).items;
+  const [waived] = (await succeeds((await completedCall(server)).sharer.get('/payouts'))).items;
   const [notice] = (await succeeds(asker.get('/notices'))).items;
   const unasked = await createSharer(server);
   const blocked = await createSharer(server);
@@ -55,7 +56,7 @@ export async function fullScene(server) {
   }
   return {
     ...{ server, asker, sharer, stranger, operator, unasked, ...threads },
-    ...{ seatId, proposal, message, child, report, dueReport, suspension, payout, notice },
+    ...{ seatId, proposal, message, child, report, dueReport, suspension, payout, waived, notice },
     jpeg: await sampleJpeg(),
   };
 }

@@ -186,7 +186,16 @@ function arrangingCalls({ server, asker, unasked, open, booked, completed, live,
   };
 }
 
-function operatorCalls({ sharer, child, report, dueReport, suspension, payout }) {
+function operatorCalls({
+  sharer,
+  child,
+  report,
+  dueReport,
+  suspension,
+  payout,
+  waived,
+  completed,
+}) {
   const ofChild = { params: { id: child.id } };
   const { revision } = child;
   const ofReport = { params: { id: report.id }, body: { revision: 0 } };
@@ -212,6 +221,11 @@ function operatorCalls({ sharer, child, report, dueReport, suspension, payout })
     'get /operator/payouts': { query: { ...MONTH, limit: '5', cursor: '0'.repeat(24) } },
     'get /operator/payouts.csv': { query: { ...MONTH, language: 'en' } },
     'post /operator/payouts/paid': { body: { ids: [payout.id] } },
+    'post /operator/payouts/close': { body: { ids: [waived.id], reason: 'Not wanted' } },
+    'post /operator/payouts/:id/address': {
+      params: { id: payout.id },
+      reveals: { operator: [completed.sharer.email] },
+    },
   };
   return Object.fromEntries(
     Object.entries(calls).map(([name, call]) => [name, [operatorOnly(200), call]]),
