@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { grantOperator } from '../Backend/Services/Accounts/operatorCommands.js';
 import {
   childAwaitingVerification,
   decide,
@@ -128,4 +129,34 @@ test('the operator saves the month for Excel, and marks the calls that were show
   await expect(button(desk, 'Mark ¥3,000 paid')).toBeVisible();
   await expect(totals).toHaveText('Total of 3 calls¥9,000Unpaid¥3,000');
   expect((await succeeds(sharer.get('/payouts'))).unpaidTotal).toBe(3000);
+});
+
+test('a new operator pays several sharers at once, and an open Earnings tab follows', async ({
+  server,
+  openApp,
+}) => {
+  const { sharer } = await completedCall(server, {
+    sharer: await createSharer(server, { nickname: 'Aoi' }),
+  });
+  const { sharer: leaver } = await completedCall(server);
+  await succeeds(leaver.delete('/me'));
+  const earnings = await openApp(sharer, { path: '/app/earnings' });
+  await expect(earnings.getByRole('button', { name: /¥3,000 Unpaid/ })).toBeVisible();
+
+  const person = await createPerson(server);
+  const desk = await openApp(person, { path: '/app/profile', viewport: DESKTOP });
+  await expect(desk.getByRole('radio', { name: 'Asker' })).toBeVisible();
+  await grantOperator(person.email);
+  await desk.getByRole('radio', { name: 'Operator' }).click();
+  await desk.getByRole('tab', { name: 'Payouts' }).click();
+
+  const left = desk.getByRole('group', { name: `Former member ${leaver.id.slice(-6)}` });
+  await button(left, 'Show e-mail address').click();
+  await expect(left.getByText(leaver.email)).toBeVisible();
+  await button(desk, 'Select 2 unflagged sharers').click();
+  await button(desk, 'Mark selected paid').click();
+  await expect(desk.getByRole('dialog')).toContainText('¥6,000 to these 2 sharers');
+  await button(desk, 'Mark paid').click();
+  await expect(earnings.getByRole('button', { name: /¥3,000 Paid/ })).toBeVisible();
+  await expect(earnings.getByText('Your honorarium has been paid')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { queryKeys } from '../Services/queryKeys';
 import { fetchEarnings } from '../Services/sharerProfile';
+import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
 /** The paged query of one's own payouts, with `unpaidTotal` and `months` once it has loaded. */
@@ -13,3 +14,6 @@ export function useEarnings() {
   const { unpaidTotal, months } = query.data?.pages[0] ?? {};
   return { ...query, unpaidTotal, months };
 }
+
+/** Reads the first page past the cache, and fails at once offline. */
+export const useFreshEarnings = () => useAction(() => fetchEarnings());

@@ -1,9 +1,12 @@
+import { MAX_PAGE_SIZE } from '@advice/shared/limits.js';
 import { useQuery } from '@tanstack/react-query';
 import {
   fetchPayoutMonths,
   fetchPayouts,
   fetchPayoutTotals,
+  postClosed,
   postPaid,
+  requestPayeeAddress,
   savePayoutFile,
 } from '../Services/operatorDesk';
 import { queryKeys } from '../Services/queryKeys';
@@ -29,11 +32,19 @@ export const usePayoutTotals = (month) =>
 export const usePayouts = (filter) =>
   usePagedQuery({
     queryKey: [...PAYOUTS, filter],
-    fetchPage: (cursor, signal) => fetchPayouts({ ...filter, cursor }, signal),
+    fetchPage: (cursor, signal) =>
+      fetchPayouts({ ...filter, cursor, limit: MAX_PAGE_SIZE }, signal),
     staleTime: 0,
   });
 
 /** `run(ids)`. A repeat is harmless: its reply names those that were already paid. */
 export const useMarkPaid = () => useAction(postPaid, { refreshes: 'payouts' });
+
+/** `run({ reason })`. A repeat is harmless here too. */
+export const useClosePayouts = (ids) =>
+  useAction(({ reason }) => postClosed(ids, reason), { refreshes: 'payouts' });
+
+/** `run(payoutId)`. An action and not a query: each look is recorded, and none is cached. */
+export const usePayeeAddress = () => useAction(requestPayeeAddress);
 
 export const useSavePayoutFile = () => useAction(savePayoutFile);

@@ -27,6 +27,7 @@ export const useChildToVerify = (childId) =>
   useQuery({
     queryKey: childKey(childId),
     queryFn: ({ signal }) => fetchChildToVerify(childId, signal),
+    refetchInterval: MINUTE,
     gcTime: 0,
   });
 

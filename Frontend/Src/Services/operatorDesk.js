@@ -34,6 +34,10 @@ export const fetchPayouts = (params, signal) => api.get('/operator/payouts', { p
 
 export const postPaid = (ids) => api.post('/operator/payouts/paid', { ids });
 
+export const postClosed = (ids, reason) => api.post('/operator/payouts/close', { ids, reason });
+
+export const requestPayeeAddress = (payoutId) => api.post(`/operator/payouts/${payoutId}/address`);
+
 export async function savePayoutFile(params) {
   const csv = await api.get('/operator/payouts.csv', { params, responseType: 'text' });
   // A browser drops the mark as it decodes the answer, and Japanese Excel needs it.

@@ -19,6 +19,9 @@ export const NOTICE_ICONS = {
   child_approved: { icon: 'shield-checkmark', tone: 'teal' },
   child_archived: { icon: 'archive', tone: 'blue' },
   child_rejected: { icon: 'alert-circle', tone: 'red' },
+  payout_awarded: { icon: 'wallet', tone: 'teal' },
+  payout_paid: { icon: 'wallet', tone: 'teal' },
+  payout_closed: { icon: 'wallet', tone: 'amber' },
   report_resolved: { icon: 'flag', tone: 'teal' },
   proof_requested: { icon: 'document-text', tone: 'amber' },
 };

@@ -10,7 +10,7 @@ import {
   toast,
 } from '../../../components';
 import { useAction } from '../../../Src/Hooks/useAction';
-import { useEarnings } from '../../../Src/Hooks/useEarnings';
+import { useEarnings, useFreshEarnings } from '../../../Src/Hooks/useEarnings';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { deleteAccount, useMe } from '../../../Src/Hooks/useSession';
 import Section from './Section';
@@ -28,14 +28,25 @@ export default function DeleteAccount() {
   const { t } = useTranslation();
   const format = useFormat();
   const { email } = useMe();
-  const { unpaidTotal } = useEarnings();
   const deletion = useAction(deleteAccount);
-  const owed = unpaidTotal > 0 && t('safety.kept.owed', { amount: format.yen(unpaidTotal) });
+  const owedText = ({ unpaidTotal }) =>
+    unpaidTotal > 0 && t('safety.kept.owed', { amount: format.yen(unpaidTotal) });
+  const owed = owedText(useEarnings());
+  // The question names what is owed at this moment, which the cache may not know.
+  const reading = useFreshEarnings();
+  const ask = () => {
+    deletion.clear();
+    reading.run(undefined, askWith);
+  };
 
-  const ask = async () => {
+  const askWith = async (earnings) => {
     const question = t('settings.deletion.dialog', { returnObjects: true });
     const kept = Object.keys(KEPT).map((name) => t(`safety.kept.${name}.brief`));
-    const message = [[t('safety.kept.lead'), ...kept].join('\n'), owed, question.message]
+    const message = [
+      [t('safety.kept.lead'), ...kept].join('\n'),
+      owedText(earnings),
+      question.message,
+    ]
       .filter(Boolean)
       .join('\n\n');
     if (!(await confirm({ ...question, message, danger: true }))) return;
@@ -47,11 +58,11 @@ export default function DeleteAccount() {
       gap={16}
       footer={
         <>
-          <ErrorNote error={deletion.error} onRetry={ask} />
+          <ErrorNote error={reading.error ?? deletion.error} onRetry={ask} />
           <Button
             kind="danger"
             title={t('settings.deletion.button')}
-            busy={deletion.busy}
+            busy={reading.busy || deletion.busy}
             onPress={ask}
           />
         </>

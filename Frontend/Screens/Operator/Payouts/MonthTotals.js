@@ -25,7 +25,7 @@ export default function MonthTotals({ month }) {
     <Panel role="group" aria-label={t('operator.payouts.totals')} style={{ marginBottom: 10 }}>
       <Row wrap top gap={16}>
         {figure(t('operator.payouts.total', { count: calls ?? 0 }), total, 'text')}
-        {figure(t('common.status.payout.unpaid'), unpaid, unpaid > 0 ? 'amber' : 'text')}
+        {figure(t('operator.payouts.filters.unpaid'), unpaid, unpaid > 0 ? 'amber' : 'text')}
       </Row>
       <ErrorNote error={query.error} onRetry={query.refetch} />
     </Panel>

@@ -1,3 +1,4 @@
+import { PAYOUT_STATUSES } from '@advice/shared/payoutLifecycle.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,14 +15,18 @@ import {
 } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useIsWide } from '../../../Src/Hooks/useIsWide';
+import { itemsOf } from '../../../Src/Hooks/usePagedQuery';
 import { usePayoutMonths, usePayouts, useSavePayoutFile } from '../../../Src/Hooks/usePayouts';
 import { useRefetchOnFocus } from '../../../Src/Hooks/useRefetchOnFocus';
 import { size } from '../../../Src/Theme';
 import ListFilter from '../ListFilter';
+import CloseSheet from './CloseSheet';
 import MonthTotals from './MonthTotals';
+import SelectionBar from './SelectionBar';
 import SharerPayouts from './SharerPayouts';
+import { useSelection } from './useSelection';
 
-const FILTERS = ['all', 'unpaid', 'paid'];
+const FILTERS = ['all', ...PAYOUT_STATUSES];
 
 export default function Payouts() {
   const { t } = useTranslation();
@@ -55,6 +60,8 @@ function Ledger({ months }) {
   const filter = { month, status: shown === 'all' ? undefined : shown };
   const query = usePayouts(filter);
   useRefetchOnFocus(query);
+  const selection = useSelection(itemsOf(query));
+  const [closing, setClosing] = useState(null);
   const file = useSavePayoutFile();
   const download = () => file.run({ ...filter, language: i18n.language });
 
@@ -83,13 +90,25 @@ function Ledger({ months }) {
       style={{ marginRight: 8 }}
     />
   );
+  const bar = selection.payable.length > 0 && (
+    <SelectionBar {...{ selection }} hasMore={query.hasNextPage} onClosePayouts={setClosing} />
+  );
   return (
-    <Screen wide title={t('common.tabs.Payouts')} actions={csv} pinned={filters} scroll={false}>
+    <Screen
+      wide
+      title={t('common.tabs.Payouts')}
+      actions={csv}
+      pinned={filters}
+      footer={bar}
+      scroll={false}
+    >
       <PagedList
         query={query}
         header={<MonthTotals month={month} />}
-        // The key keeps a recycled row from showing another sharer's error.
-        renderItem={({ item }) => <SharerPayouts key={month + item.id} group={item} />}
+        // The key keeps a recycled row from showing another sharer's address or error.
+        renderItem={({ item }) => (
+          <SharerPayouts key={month + item.id} group={item} selection={selection} />
+        )}
         empty={
           <EmptyView
             icon="checkmark-done-outline"
@@ -98,6 +117,7 @@ function Ledger({ months }) {
           />
         }
       />
+      {closing && <CloseSheet groups={closing} onDone={() => setClosing(null)} />}
     </Screen>
   );
 }

@@ -1,54 +1,47 @@
+import { isDue, payoutState } from '@advice/shared/payoutLifecycle.js';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
   Column,
-  confirm,
   ErrorNote,
+  IconButton,
   Note,
   Panel,
   Row,
   Rule,
   StatusTag,
-  toast,
+  Tag,
 } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useIsWide } from '../../../Src/Hooks/useIsWide';
-import { useMarkPaid } from '../../../Src/Hooks/usePayouts';
-import { useMe } from '../../../Src/Hooks/useSession';
+import Flags from '../Flags';
+import PayeeAddress from './PayeeAddress';
+import { useMarking } from './useMarking';
+import { usePayeeWords } from './usePayeeWords';
+import { payableIn } from './useSelection';
 
 /** One sharer's calls in a month. */
-export default function SharerPayouts({ group: { sharer, total, payouts } }) {
+export default function SharerPayouts({ group, selection }) {
+  const { sharer, own, flags, total, payouts } = group;
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useIsWide();
-  const isOwn = sharer.id === useMe().id;
-  const name = sharer.nickname ?? t('common.deletedUser');
-  const unpaid = payouts.filter(({ status }) => status === 'unpaid');
-  const sumOf = (list) => format.yen(list.reduce((sum, { amount }) => sum + amount, 0));
-
-  const marking = useMarkPaid();
-  function marked({ alreadyPaid }) {
-    if (alreadyPaid.length === 0) return toast(t('operator.payouts.marked'));
-    confirm({ ...t('operator.payouts.alreadyPaid', { returnObjects: true }), cancel: null });
-  }
-  async function mark(list) {
-    const agreed = await confirm({
-      title: t('operator.payouts.confirmTitle', { amount: sumOf(list), name }),
-      message: t('operator.payouts.confirmText'),
-      action: t('operator.payouts.confirmAction'),
-    });
-    if (agreed)
-      marking.run(
-        list.map(({ id }) => id),
-        marked,
-      );
-  }
-  const canMark = !isOwn && unpaid.length > 0;
+  const { nameOf, sumOf } = usePayeeWords();
+  const { mark, busy, error } = useMarking();
+  const name = nameOf(sharer);
+  const [payable] = payableIn([group]);
 
   return (
     <Panel role="group" aria-label={name}>
-      <Row top between>
+      <Row top>
+        {payable && (
+          <Tick
+            label={t('operator.payouts.selectSharer', { name })}
+            payouts={payable.payouts}
+            selection={selection}
+          />
+        )}
         <Column grow gap={2}>
           <AppText role="heading" aria-level={2} variant="heading">
             {name}
@@ -59,39 +52,78 @@ export default function SharerPayouts({ group: { sharer, total, payouts } }) {
         </Column>
         <AppText variant="figure">{format.yen(total)}</AppText>
       </Row>
+      <Flags flags={flags} />
       <Rule />
       {payouts.map((payout) => (
         <PayoutLine
           key={payout.id}
           payout={payout}
-          onMark={canMark && unpaid.length > 1 && unpaid.includes(payout) && (() => mark([payout]))}
+          selection={payable?.payouts.length > 1 && isDue(payout) && selection}
         />
       ))}
-      <ErrorNote error={marking.error} />
-      {isOwn && unpaid.length > 0 && <Note tone="quiet" text={t('errors.codes.own_record')} />}
-      {canMark && (
-        <Button
-          compact
-          kind="outline"
-          style={wide && { alignSelf: 'flex-end' }}
-          title={t('operator.payouts.markAll', { amount: sumOf(unpaid) })}
-          busy={marking.busy}
-          onPress={() => mark(unpaid)}
-        />
+      <ErrorNote error={error} />
+      {own && payouts.some(isDue) && <Note tone="quiet" text={t('errors.codes.own_record')} />}
+      {payable && (
+        <>
+          <PayeeAddress payoutId={payable.payouts[0].id} />
+          <Button
+            compact
+            kind="outline"
+            style={wide && { alignSelf: 'flex-end' }}
+            title={t('operator.payouts.markAll', { amount: sumOf([payable]) })}
+            busy={busy}
+            onPress={() => mark([payable])}
+          />
+        </>
       )}
     </Panel>
   );
 }
 
-function PayoutLine({ payout: { asker, callAt, amount, status, paidAt, pairCalls }, onMark }) {
+function Tick({ label, payouts, selection }) {
+  const ticked = payouts.every(selection.has);
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={ticked}
+      label={label}
+      icon={ticked ? 'checkbox' : 'square-outline'}
+      color={ticked ? 'link' : 'secondary'}
+      style={{ margin: -10, marginRight: -6 }}
+      onPress={() => selection.set(payouts, !ticked)}
+    />
+  );
+}
+
+/** With a `selection`, the call can be ticked apart from the sharer's others. */
+function PayoutLine({ payout, selection }) {
+  const { asker, callAt, amount, paidAt, closeReason, pairCalls } = payout;
   const { t } = useTranslation();
   const format = useFormat();
+  const time = format.japan.dayTime(callAt);
   return (
-    <Row top wrap>
-      <Column gap={2} style={{ flexGrow: 1, flexBasis: 140 }}>
-        <AppText variant="strong">{asker.nickname ?? t('common.deletedUser')}</AppText>
+    <Row top>
+      {selection && (
+        <Tick
+          label={t('operator.payouts.selectCall', { time })}
+          payouts={[payout]}
+          selection={selection}
+        />
+      )}
+      <Column grow gap={2}>
+        <Row top>
+          <AppText variant="strong" style={{ flex: 1 }}>
+            {asker.nickname ?? t('common.deletedUser')}
+          </AppText>
+          {isDue(payout) ? (
+            <Tag tone="amber" title={t('operator.payouts.filters.unpaid')} />
+          ) : (
+            <StatusTag kind="payout" status={payoutState(payout)} />
+          )}
+          <AppText variant="strong">{format.yen(amount)}</AppText>
+        </Row>
         <AppText variant="caption" color="secondary">
-          {t('common.japanTime', { time: format.japan.dayTime(callAt) })}
+          {t('common.japanTime', { time })}
         </AppText>
         <AppText
           variant={pairCalls > 1 ? 'tag' : 'caption'}
@@ -99,18 +131,12 @@ function PayoutLine({ payout: { asker, callAt, amount, status, paidAt, pairCalls
         >
           {t('operator.payouts.pairCalls', { count: pairCalls })}
         </AppText>
-      </Column>
-      <Column gap={0} style={{ alignItems: 'flex-end', marginLeft: 'auto' }}>
-        <Row>
-          <StatusTag kind="payout" status={status} />
-          <AppText variant="strong">{format.yen(amount)}</AppText>
-        </Row>
         {paidAt && (
-          <AppText variant="caption" color="secondary" style={{ marginTop: 4 }}>
+          <AppText variant="caption" color="secondary">
             {t('sharer.earnings.paidOn', { date: format.japan.date(paidAt) })}
           </AppText>
         )}
-        {onMark && <Button kind="text" title={t('operator.payouts.markOne')} onPress={onMark} />}
+        {closeReason && <AppText variant="small">{closeReason}</AppText>}
       </Column>
     </Row>
   );

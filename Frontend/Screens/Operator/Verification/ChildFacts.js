@@ -5,6 +5,7 @@ import { AppText, Column, Note, Panel, Row, Rule, StatusTag } from '../../../com
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { serverNow } from '../../../utils/network/serverTime';
 import Facts from '../Facts';
+import Flags from '../Flags';
 
 /** What the sharer entered, to be held against the document. */
 export default function ChildFacts({ child }) {
@@ -33,9 +34,19 @@ export default function ChildFacts({ child }) {
         </Column>
         <StatusTag kind="child" status={child.archived ? 'archived' : child.verification} />
       </Row>
+      <Flags flags={child.flags} />
       {rolledOver && <Note text={t('operator.verification.rolledOver')} />}
       <Rule />
       <Facts facts={facts} labelOf={(name) => t(`operator.facts.${name}`)} />
+      {child.intro ? (
+        <>
+          <Rule />
+          <AppText variant="small" color="secondary">
+            {t('operator.verification.intro')}
+          </AppText>
+          <AppText selectable>{child.intro}</AppText>
+        </>
+      ) : null}
     </Panel>
   );
 }

@@ -1,13 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Column, Note, QueryView, Row, Screen, toast, useGoBack } from '../../../components';
+import {
+  Column,
+  Note,
+  NotFound,
+  QueryView,
+  Row,
+  Screen,
+  toast,
+  useGoBack,
+} from '../../../components';
 import { useHasTwoColumns } from '../../../Src/Hooks/useIsWide';
 import { useChildToVerify, useDecision, useProof } from '../../../Src/Hooks/useVerification';
 import { useMe } from '../../../Src/Hooks/useSession';
+import Approval from './Approval';
 import ChildFacts from './ChildFacts';
-import Decision from './Decision';
 import EarlierHistory from './EarlierHistory';
 import ProofViewer from './ProofViewer';
+import Refusal from './Refusal';
 
 // The title bar, the page's padding and the viewer's own buttons.
 const AROUND_VIEWER = 160;
@@ -40,7 +50,11 @@ export default function ChildVerification({ route }) {
 
   return (
     <Screen wide title={t('operator.verification.childTitle')}>
-      <QueryView query={query}>{draw}</QueryView>
+      {query.error?.code === 'not_found' ? (
+        <NotFound />
+      ) : (
+        <QueryView query={query}>{draw}</QueryView>
+      )}
     </Screen>
   );
 }
@@ -65,11 +79,14 @@ function Examination({ child, onDecided }) {
     </>
   );
   const decision = (
-    <Decision
-      key={child.revision}
-      {...{ child, approval, onDecided }}
-      proofSeen={Boolean(proof.data)}
-    />
+    <>
+      <Approval
+        key={child.revision}
+        {...{ child, approval, onDecided }}
+        proofSeen={Boolean(proof.data)}
+      />
+      <Refusal {...{ child, onDecided }} />
+    </>
   );
   if (!wide) {
     return (

@@ -1,3 +1,4 @@
+import { payoutState } from '@advice/shared/payoutLifecycle.js';
 import { HOUR, japanMonth } from '@advice/shared/time.js';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,6 +18,8 @@ import { useOpenTab } from '../../../Src/Hooks/useOpenTab';
 import { itemsOf } from '../../../Src/Hooks/usePagedQuery';
 import { useRefetchOnFocus } from '../../../Src/Hooks/useRefetchOnFocus';
 import { useServerNow } from '../../../Src/Hooks/useServerNow';
+
+const STRUCK = { textDecorationLine: 'line-through' };
 
 /** The payouts, with each month's totals above its first. */
 const withHeadings = (payouts, months) =>
@@ -108,12 +111,13 @@ function MonthHeading({ month, calls, total }) {
   );
 }
 
-function PayoutCard({ payout: { asker, callAt, amount, status, paidAt }, onPress }) {
+function PayoutCard({ payout, onPress }) {
+  const { asker, callAt, amount, paidAt, closeReason } = payout;
   const { t } = useTranslation();
   const format = useFormat();
   const notes = [
     format.japanNote(callAt),
-    paidAt && t('sharer.earnings.paidOn', { date: format.date(paidAt) }),
+    amount > 0 && paidAt && t('sharer.earnings.paidOn', { date: format.date(paidAt) }),
   ];
   return (
     <Panel onPress={onPress}>
@@ -127,10 +131,19 @@ function PayoutCard({ payout: { asker, callAt, amount, status, paidAt }, onPress
           ))}
         </Column>
         <Column gap={4} style={{ alignItems: 'flex-end' }}>
-          <AppText variant="figure">{format.yen(amount)}</AppText>
-          <StatusTag kind="payout" status={status} style={{ alignSelf: 'flex-end' }} />
+          <AppText
+            variant="figure"
+            color={closeReason ? 'secondary' : 'text'}
+            style={closeReason && STRUCK}
+          >
+            {format.yen(amount)}
+          </AppText>
+          <StatusTag kind="payout" status={payoutState(payout)} style={{ alignSelf: 'flex-end' }} />
         </Column>
       </Row>
+      {closeReason && (
+        <AppText variant="small">{t('sharer.earnings.closed', { reason: closeReason })}</AppText>
+      )}
     </Panel>
   );
 }

@@ -88,7 +88,7 @@ export default {
       rejected: 'Rejected',
       archived: 'Archived',
     },
-    payout: { unpaid: 'Unpaid', paid: 'Paid' },
+    payout: { unpaid: 'Unpaid', paid: 'Paid', closed: 'Closed', free: 'No honorarium' },
   },
 
   today: 'Today',

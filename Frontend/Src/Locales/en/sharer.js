@@ -154,7 +154,9 @@ export default {
   earnings: {
     monthTotal: 'Total for {{month}}',
     unpaidTotal: 'Unpaid, all months',
-    howPaid: 'The operator pays honoraria outside the app. Months are in Japan time.',
+    howPaid:
+      'The operator pays honoraria outside the app, and will write to your e-mail address to arrange it. Months are in Japan time.',
+    closed: 'This will not be paid. The operator’s reason: {{reason}}',
     calls_one: '{{count}} call',
     calls_other: '{{count}} calls',
     paidOn: 'Paid on {{date}}',

@@ -82,7 +82,7 @@ export default {
       closed: '終了',
     },
     child: { pending: '審査中', approved: '承認済み', rejected: '差し戻し', archived: '卒業済み' },
-    payout: { unpaid: '未払い', paid: '支払い済み' },
+    payout: { unpaid: 'お支払い予定', paid: '支払い済み', closed: '支払い中止', free: '謝礼なし' },
   },
 
   today: '今日',

@@ -146,8 +146,10 @@ export default {
   },
   earnings: {
     monthTotal: '{{month}}の合計',
-    unpaidTotal: '未払いの合計',
-    howPaid: '謝礼は運営がアプリ外でお支払いします。月の区切りは日本時間です。',
+    unpaidTotal: 'お支払い予定の合計',
+    howPaid:
+      '謝礼は運営がアプリ外でお支払いします。受け取り方法は、ご登録のメールアドレスに運営からご連絡します。月の区切りは日本時間です。',
+    closed: 'この謝礼のお支払いは中止になりました。理由：{{reason}}',
     calls: '{{count}}件',
     paidOn: '支払日：{{date}}',
     emptyTitle: '謝礼はまだありません',

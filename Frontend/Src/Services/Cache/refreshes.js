@@ -19,6 +19,9 @@ const ON_NOTICE = {
   child_archived: OWN_LISTING,
   child_rejected: OWN_LISTING,
   proof_requested: OWN_LISTING,
+  payout_awarded: [earnings()],
+  payout_paid: [earnings()],
+  payout_closed: [earnings()],
   report_resolved: [ownReports()],
 };
 

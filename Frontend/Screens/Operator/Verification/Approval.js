@@ -5,15 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, CheckRow, Column, ErrorNote, Panel } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { serverNow } from '../../../utils/network/serverTime';
-import ReasonSheet from './ReasonSheet';
 
-/** The decisions on offer for a child. */
-export default function Decision({ child, approval, proofSeen, onDecided }) {
+/** The three checks and Approve, while the child is in the queue. */
+export default function Approval({ child, approval, proofSeen, onDecided }) {
   const { t } = useTranslation();
   const [checks, setChecks] = useState({});
-  const [explaining, setExplaining] = useState(null);
   const state = childState(child);
-  const refusal = { pending: 'reject', approved: 'request-proof' }[state];
   return (
     <>
       {state === 'pending' && <Checks {...{ child, checks, setChecks }} disabled={!proofSeen} />}
@@ -24,20 +21,6 @@ export default function Decision({ child, approval, proofSeen, onDecided }) {
           disabled={!PROOF_CHECKS.every((check) => checks[check])}
           busy={approval.busy}
           onPress={() => approval.run({ checks }, () => onDecided('approve'))}
-        />
-      )}
-      {refusal && (
-        <Button
-          kind="danger"
-          title={t(`operator.decision.${refusal}.action`)}
-          onPress={() => setExplaining(refusal)}
-        />
-      )}
-      {explaining && (
-        <ReasonSheet
-          decision={explaining}
-          {...{ child, onDecided }}
-          onClose={() => setExplaining(null)}
         />
       )}
     </>

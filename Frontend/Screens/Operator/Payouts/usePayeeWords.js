@@ -1,0 +1,27 @@
+import { raisedFlags, totalOf } from '@advice/shared/payoutLifecycle.js';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../Src/Hooks/useFormat';
+import { flagTitle } from '../Flags';
+import { payoutsIn } from './useSelection';
+
+const ID_ENDING = 6;
+
+/** How the ledger names sharers and sums. */
+export function usePayeeWords() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  // Deletion erases the nickname, so the end of the id tells those who have left apart.
+  const nameOf = ({ id, nickname }) =>
+    nickname ?? t('operator.payouts.formerSharer', { id: id.slice(-ID_ENDING) });
+  const lineOf = ({ sharer, flags, payouts }) =>
+    [
+      `${nameOf(sharer)} ${format.yen(totalOf(payouts))}`,
+      ...raisedFlags(flags).map((name) => `⚠ ${flagTitle(t, flags, name)}`),
+    ].join('\n　');
+  return {
+    nameOf,
+    sumOf: (groups) => format.yen(totalOf(payoutsIn(groups))),
+    /** Each sharer with their sum and flags. */
+    listOf: (groups) => groups.map(lineOf).join('\n'),
+  };
+}
