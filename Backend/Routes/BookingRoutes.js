@@ -6,7 +6,7 @@ import { cancelBooking, listBookings, ownBooking } from '../Services/Bookings/ow
 import { confirmProposal } from '../Services/Bookings/proposals.js';
 
 /** A route that answers with the booking that `act` gives, as the actor sees it. */
-const giving = (act) => ({
+const bookingRoute = (act) => ({
   access: 'member',
   handle: async (call) => bookingView(call.actor.id, await act(call)),
 });
@@ -27,7 +27,7 @@ export default [
   {
     method: 'post',
     path: '/requests/:id/proposals/:proposalId/confirm',
-    ...giving(({ context, actor, params }) =>
+    ...bookingRoute(({ context, actor, params }) =>
       confirmProposal(context, actor, params.id, params.proposalId),
     ),
   },
@@ -41,7 +41,7 @@ export default [
   {
     method: 'get',
     path: '/bookings/:id',
-    ...giving(({ actor, params }) => ownBooking(actor, params.id)),
+    ...bookingRoute(({ actor, params }) => ownBooking(actor, params.id)),
   },
   {
     method: 'get',
@@ -55,6 +55,8 @@ export default [
     method: 'post',
     path: '/bookings/:id/cancel',
     body: shownBookingSchema,
-    ...giving(({ context, actor, params, body }) => cancelBooking(context, actor, params.id, body)),
+    ...bookingRoute(({ context, actor, params, body }) =>
+      cancelBooking(context, actor, params.id, body),
+    ),
   },
 ];

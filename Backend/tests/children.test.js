@@ -225,7 +225,7 @@ test('a rejection needs a reason, and new proof clears it', async () => {
   assert.equal(await isQueued(child), true);
 });
 
-test('only a new school, grade or proof returns an approved child to review', async () => {
+test('only a new school, grade or proof returns an approved child to verification', async () => {
   const { sharer, child } = await approvedChild({ cramSchool: 'SAPIX' });
   const change = (changes) => succeeds(sharer.patch(`/children/${child.id}`, changes));
   const same = await change({ grade: 1, examClass: 'α1' });

@@ -21,11 +21,11 @@ export async function changeableChild(actor, childId) {
   return child;
 }
 
-/** Every change to what an operator would review goes through here. */
+/** Every change to what an operator would verify goes through here. */
 export const reviseChild = (child, changes) =>
   Child.change({ _id: child.id }, { $set: changes, $inc: { revision: 1 } });
 
-/** The changes that put a child in the review queue. One that is waiting keeps its place. */
+/** The changes that put a child in the verification queue. One that is waiting keeps its place. */
 export const intoQueue = (child, now) => ({
   verification: 'pending',
   rejectReason: null,
@@ -64,7 +64,7 @@ export const registerChild = (context, actor, input) =>
 /** What is no part of verification, and so can change while an operator is looking. */
 const UNVERIFIED = ['satSchoolIds', 'hidden'];
 
-/** Another school or grade is no longer what the operator decided on, so it is reviewed again. */
+/** Another school or grade is no longer what the operator decided on, so it is verified again. */
 export async function changeDetails(context, actor, childId, input) {
   const child = await changeableChild(actor, childId);
   const changed = Object.entries(input).filter(([name, value]) => value !== child[name]);
