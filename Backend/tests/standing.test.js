@@ -97,6 +97,23 @@ test('whoever proposed a time that goes to someone else hears at once, and again
   await stands(made, 'offered sharer');
 });
 
+test('a time that a block or a deletion frees gets its card, in the threads that stay open', async () => {
+  const severings = [
+    ({ asker, sharer }) => sharer.put(`/blocks/${asker.id}`),
+    ({ asker }) => asker.delete('/me'),
+  ];
+  for (const sever of severings) {
+    const slotAt = slotIn(server, 2);
+    const made = await acceptedThread(server, { proposedSlots: [slotAt] });
+    await succeeds(sever(await bookedCall(server, { sharer: made.sharer, slotAt })));
+    assert.deepEqual(
+      (await cardsIn(made, 'proposal_')).map(({ type }) => type),
+      ['proposal_taken', 'proposal_freed'],
+    );
+    await stands(made, 'offered sharer');
+  }
+});
+
 test('a move takes one time and frees another, and a time that stays taken is told once', async () => {
   const sharer = await createSharer(server);
   const [before, after, held] = [2, 3, 4].map((days) => slotIn(server, days));

@@ -63,7 +63,7 @@ export async function transitionBooking(context, booking, action, how = {}) {
     ? await Booking.change({ _id: booking.id }, { status })
     : await end(context, booking, status, how);
   await publishBooking(context, changed);
-  // Not after `sever`, which may be about to close those threads too.
+  // After `sever` it is for `severThreads`, which may be about to close those threads too.
   if (holdsTime(booking) && ['cancel', 'annul'].includes(action)) {
     await tellOtherThreads(context, changed, { from: booking.startAt, byId: how.byId });
   }

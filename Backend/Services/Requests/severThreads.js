@@ -2,12 +2,13 @@ import { changeableUntil, closingAction, holdsTime } from '#shared/bookingLifecy
 import { isThreadWritable, roleIn } from '#shared/requestLifecycle.js';
 import Request from '../../Models/Request.js';
 import { lockPeople } from '../Accounts/people.js';
+import { tellOtherThreads } from '../Bookings/tellOtherThreads.js';
 import { transitionBooking } from '../Bookings/transitionBooking.js';
 import { appendCard } from '../Threads/appendMessage.js';
 import { transitionRequest } from './answerRequest.js';
 import { withBooking } from '../Threads/ownRequest.js';
 
-/** Gives the booking, if it is cancelled past the cut-off. */
+/** Gives `{ booking, late }` if it cancels a booking, `late` being past the cut-off. */
 async function sever(context, request, byId, isBlock) {
   if (request.status === 'open') {
     const action = roleIn(request, byId) === 'asker' ? 'withdraw' : 'decline';
@@ -24,7 +25,7 @@ async function sever(context, request, byId, isBlock) {
   if (action) await transitionBooking(context, booking, action, { byId, evenIfSilenced });
   await Request.updateOne({ _id: request.id }, { closesAt: context.clock.now() });
   await appendCard(context, request, null, { type: 'thread_closed' });
-  return late ? booking : null;
+  return action === 'sever' ? { booking, late } : null;
 }
 
 /**
@@ -39,11 +40,16 @@ export async function severThreads(context, userId, otherId) {
     participants: { $all: people },
     status: { $in: ['open', 'accepted'] },
   });
-  const late = [];
+  const cancelled = [];
   for (const request of requests) {
     if (request.status === 'open' || isThreadWritable(request, context.clock.now())) {
-      late.push(await sever(context, request, userId, Boolean(otherId)));
+      const outcome = await sever(context, request, userId, Boolean(otherId));
+      if (outcome) cancelled.push(outcome);
     }
   }
-  return late.filter(Boolean);
+  // Last, so that only the threads that stay open hear of the freed times.
+  for (const { booking } of cancelled) {
+    await tellOtherThreads(context, booking, { from: booking.startAt, byId: userId });
+  }
+  return cancelled.filter(({ late }) => late).map(({ booking }) => booking);
 }
