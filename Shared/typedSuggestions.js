@@ -11,16 +11,19 @@ const RECENT = 20;
 
 const isAboutBooking = ({ card }) => card?.type.startsWith('booking_');
 
-/** The times that cards among `messages` say have fallen through, in epoch ms. */
+/** The times that cards among `messages` say have fallen through, as windows. */
 const fallenThrough = (messages) =>
   messages
     .filter(({ card }) => /^proposal_(declined|withdrawn|taken)$/.test(card?.type))
-    .map(({ card }) => toMs(card.startAt));
+    .map(({ card }) => ({ from: toMs(card.startAt), to: toMs(card.startAt) }));
+
+const isInside = (windows, at) => windows.some(({ from, to }) => from <= at && at <= to);
 
 /**
  * The texts whose times are still being spoken of, oldest first: since any change to the booking, the
  * last to offer times, and those that its writer sent since the other side last offered one. Each is
- * `{ message, windows, ruledOut }`, the last being the times that have fallen through since.
+ * `{ message, windows, ruledOut }`, the last being the windows that have been refused or have fallen
+ * through since.
  * @param offsetOf Gives a text's writer's minutes ahead of UTC, or nothing for Japan's.
  */
 export function typedOffers(messages, offsetOf) {
@@ -31,14 +34,19 @@ export function typedOffers(messages, offsetOf) {
   );
   const settled = recent.findLastIndex(isAboutBooking);
   const offers = texts
-    .map((message, index) => ({ message, windows: read[index] }))
+    .map((message, index) => ({ message, index, ...read[index] }))
     .filter(({ message, windows }) => windows.length > 0 && recent.indexOf(message) > settled);
   const writerId = offers.at(-1)?.message.senderId;
   return offers
     .slice(offers.findLastIndex(({ message }) => message.senderId !== writerId) + 1)
-    .map((offer) => ({
-      ...offer,
-      ruledOut: fallenThrough(recent.slice(recent.indexOf(offer.message))),
+    .filter((_offer, at, run) => !run[at + 1]?.corrects)
+    .map(({ message, index, windows }) => ({
+      message,
+      windows,
+      ruledOut: [
+        ...read.slice(index + 1).flatMap(({ refused }) => refused),
+        ...fallenThrough(recent.slice(recent.indexOf(message))),
+      ],
     }));
 }
 
@@ -66,7 +74,7 @@ function rankOf({ problem, obstacle, usual }) {
  */
 export function suggestedSlots({ windows, ruledOut = [] }, { diary, booking }, now) {
   const bookedAt = holdsTime(booking) && toMs(booking.startAt);
-  if (windows.some(({ from, to }) => from <= bookedAt && bookedAt <= to)) return [];
+  if (isInside(windows, bookedAt)) return [];
 
   function judge(at) {
     const { obstacle = null, usual = true } = diary ? judgeSlot(diary, at) : {};
@@ -77,7 +85,7 @@ export function suggestedSlots({ windows, ruledOut = [] }, { diary, booking }, n
     .filter(({ to }) => to > now)
     .flatMap((window) =>
       startsIn(window, now)
-        .filter((at) => !ruledOut.includes(at))
+        .filter((at) => !isInside(ruledOut, at))
         .map((at) => ({ ...judge(at), exact: isSpecificTime(window) }))
         .filter(({ problem, exact }) => !problem || exact)
         .sort((one, other) => one.rank - other.rank || one.at - other.at)

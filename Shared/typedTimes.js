@@ -1,7 +1,7 @@
 // Reads the times that a chat message offers. docs/arranging.md says what is read.
 import { DAY, JAPAN_OFFSET, MINUTE, toMs } from './time.js';
 import { mentionsIn } from './typedTimes/mentions.js';
-import { offersIn } from './typedTimes/offers.js';
+import { offersIn, refusalsIn, rulesOut } from './typedTimes/offers.js';
 import { readMentions } from './typedTimes/readings.js';
 import { respell } from './typedTimes/spelling.js';
 import { judgeMentions } from './typedTimes/stance.js';
@@ -26,14 +26,18 @@ function tidy(windows, now) {
   return merged;
 }
 
+const NOTHING = { windows: [], refused: [], corrects: false };
+
 /** A window in `lastOffered` that has no `to` only names a day. */
 function read(typed, now, writerOffset, lastOffered) {
   const { text, offset = writerOffset ?? JAPAN_OFFSET / MINUTE } = takeZone(respell(typed));
   const tokens = tokenize(text);
-  if (tokens.length === 0) return [];
+  if (tokens.length === 0) return NOTHING;
   const mentions = mentionsIn(text, tokens);
   judgeMentions(mentions);
-  if (!mentions.some(({ stance }) => stance === 'offer')) return [];
+  const matters = (mention) =>
+    mention.stance === 'offer' || (lastOffered.length > 0 && rulesOut(mention));
+  if (!mentions.some(matters)) return NOTHING;
 
   const dayOf = (instant) => Math.floor((instant + offset * MINUTE) / DAY);
   const instantOf = (day, minutes) => day * DAY + (minutes - offset) * MINUTE;
@@ -46,12 +50,15 @@ function read(typed, now, writerOffset, lastOffered) {
     })
     .filter(({ day }) => day >= today);
   const readings = readMentions(mentions, { today, minute: minutesInto(today, now), earlier });
-  const offers = offersIn(readings, earlier);
-  const windows = offers.map(({ day, span }) => ({
+  const windowOf = ({ day, span }) => ({
     from: instantOf(day, span[0]),
     to: instantOf(day, span[1]),
-  }));
-  return tidy(windows, now);
+  });
+  return {
+    windows: tidy(offersIn(readings, earlier).map(windowOf), now),
+    refused: refusalsIn(readings).map(windowOf),
+    corrects: mentions[0].retracts,
+  };
 }
 
 /**
@@ -62,19 +69,20 @@ function read(typed, now, writerOffset, lastOffered) {
  * default; a zone named in the text wins. `day` is any instant on the day just spoken of.
  */
 export function timesInText(text, { now = Date.now(), offset, day } = {}) {
-  return read(text, toMs(now), offset, day == null ? [] : [{ from: toMs(day) }]);
+  return read(text, toMs(now), offset, day == null ? [] : [{ from: toMs(day) }]).windows;
 }
 
 /**
- * The windows of each of `[{ text, sentAt, offset }]`, oldest first. Each is read in the light of
- * the last offer before it, so 「では21時で」 takes that day and 「では木曜で」 that time.
+ * Reads each of `[{ text, sentAt, offset }]`, oldest first, in the light of the last offer before
+ * it, so 「では21時で」 takes that day and 「では木曜で」 that time. Each gives the `windows` that it
+ * offers, those that it has `refused`, and whether it `corrects` what its writer said last.
  */
 export function timesInMessages(messages) {
   let earlier = [];
   return messages.map(({ text, sentAt, offset }) => {
-    const windows = read(text, toMs(sentAt), offset, earlier);
-    if (windows.length > 0) earlier = windows;
-    return windows;
+    const reading = read(text, toMs(sentAt), offset, earlier);
+    if (reading.windows.length > 0) earlier = reading.windows;
+    return reading;
   });
 }
 

@@ -91,6 +91,27 @@ test('× on a time takes away that suggestion, and no other', () => {
   assert.deepEqual(left(declined('04 20:00')), []);
 });
 
+test('a time that is refused or corrected in a later message is not suggested', () => {
+  const left = (...talk) =>
+    typedOffers(talk, () => undefined)
+      .flatMap((offer) => suggestedSlots(offer, { diary }, now))
+      .map(({ slotAt }) => shown(slotAt));
+  const offer = say('sharer', '水曜21時か木曜20時はどうですか');
+  assert.deepEqual(left(offer, say('asker', '水曜は無理です')), ['04 20:00']);
+  assert.deepEqual(left(offer, say('asker', "Sorry, I can't do Thursday")), ['03 21:00']);
+  assert.deepEqual(left(offer, say('asker', '水曜の午前は難しいです')), ['03 21:00', '04 20:00']);
+  assert.deepEqual(left(say('asker', '水曜は無理です'), offer), ['03 21:00', '04 20:00']);
+
+  const one = say('sharer', '17日の10時はいかがですか');
+  assert.deepEqual(left(one, say('asker', 'すみません、その日は都合が悪いです')), []);
+  for (const correction of [
+    'すみません、間違えました。18日の10時です',
+    '17日ではなく18日の10時で',
+  ]) {
+    assert.deepEqual(left(one, say('sharer', correction)), ['18 10:00']);
+  }
+});
+
 test('a text is read on its writer’s clock', () => {
   const talk = [say('asker', 'How about Wednesday at 8pm?')];
   assert.deepEqual(spokenOf(talk, { asker: -300 }), ['04 10:00']);

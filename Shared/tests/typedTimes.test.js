@@ -17,7 +17,7 @@ const read = (text, options) => timesInText(text, { now: SENT_AT, ...options }).
 const lastOf = (...texts) =>
   timesInMessages(texts.map((text) => ({ text, sentAt: SENT_AT })))
     .at(-1)
-    .map(show);
+    .windows.map(show);
 
 for (const [kind, cases] of Object.entries(OFFERS)) {
   test(`reads ${kind}`, () => {
@@ -82,11 +82,14 @@ test('a reply is read in the light of the last offer', () => {
 });
 
 test('each message is read from when and where it was sent', () => {
-  const windows = timesInMessages([
+  const readings = timesInMessages([
     { text: '明日の夜はどうですか', sentAt: new Date(SENT_AT - DAY).toISOString() },
     { text: 'How about 7am?', sentAt: SENT_AT, offset: -300 },
   ]);
-  assert.deepEqual(windows.flat().map(show), ['6 19:00-23:30', '6 21:00']);
+  assert.deepEqual(readings.flatMap(({ windows }) => windows).map(show), [
+    '6 19:00-23:30',
+    '6 21:00',
+  ]);
 });
 
 const SAMPLES = [

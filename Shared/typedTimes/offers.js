@@ -4,6 +4,7 @@ import { overlaps, WHOLE_DAY, without } from './clock.js';
 const FOR_EVERY_DAY = /いずれも|どちらも|どれも|どの日も|両日|時間は|\b(?:all|each|both)\b/;
 const ANY_HOUR = /いつでも|何時でも|終日|any ?time|all day/;
 const ALL_HOURS = [0, Infinity];
+const MIDNIGHT_TO_MIDNIGHT = [0, 24 * 60 - 1];
 
 /** Whether `next` says more exactly what `reading` began: 「明日は空いています。21時はどうですか」. */
 function isNarrowedBy(reading, next) {
@@ -81,3 +82,15 @@ export function offersIn(readings, earlier) {
   }
   return offers;
 }
+
+export const rulesOut = ({ stance }) => stance === 'refusal' || stance === 'replaced';
+
+/** The `{ day, span }` pairs that are turned down or taken back. */
+export const refusalsIn = (readings) =>
+  readings
+    .filter(({ mention }) => rulesOut(mention))
+    .flatMap(({ days, spans, hasTime }) =>
+      days.flatMap((day) =>
+        (hasTime ? spans : [MIDNIGHT_TO_MIDNIGHT]).map((span) => ({ day, span })),
+      ),
+    );
