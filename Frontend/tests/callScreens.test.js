@@ -3,12 +3,15 @@ import { HOUR, MINUTE, toMs } from '@advice/shared/time.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import App from '../App';
+import NoticeBanner from '../Screens/Common/Notices/NoticeBanner';
 import { i18n } from '../Src/Locales';
 import { bookingsQuery } from '../Src/Services/bookings';
 import { hangUpAtSignOut } from '../Src/Services/Call';
 import { connectionOf, startConnection } from '../Src/Services/Connection';
 import { restoreSession, session, whileSignedIn } from '../Src/Services/session';
+import { size } from '../Src/Theme';
 import { vault } from '../utils/storage/vault';
 import fixture from './fixtures/store-v1.json';
 import { FIXED_USER } from './standIns/accounts';
@@ -23,8 +26,10 @@ jest.mock('../utils/call/audioRoute', () => jest.requireActual('../utils/call/au
 
 [startConnection, hangUpAtSignOut].forEach(whileSignedIn);
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 const openMicrophones = () => audio.tracks.filter(({ readyState }) => readyState === 'live').length;
 
 const booked = (letter, nickname, startAt) =>
@@ -165,6 +170,17 @@ test('a call goes on under a bar, which leads back to it, and on to Rating when 
   await screen.findByRole('radio', { name: '5 stars' });
   expect(screen.queryByText('The call has ended')).toBeNull();
   expect(openMicrophones()).toBe(0);
+});
+
+test('a notice’s banner keeps clear of the call bar, for as long as there is one', async () => {
+  const { travel } = await launchWith(booked('d', 'Yuzu', NOW));
+  const bannerTop = () =>
+    StyleSheet.flatten(screen.UNSAFE_getByType(NoticeBanner).children[0].props.style).top;
+  const bar = await screen.findByLabelText(i18n.t('call.bar.label'));
+  fireEvent(bar, 'layout', { nativeEvent: { layout: { height: 70 } } });
+  expect(bannerTop()).toBe(size.bar + 70);
+  travel(NOW + HOUR);
+  expect(bannerTop()).toBe(size.bar + 8);
 });
 
 test('Start talk on another booking asks before it ends this call', async () => {

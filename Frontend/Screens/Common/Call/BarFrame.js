@@ -1,16 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, Icon, Row, Tap } from '../../../components';
 import { radius, size, tones, usePalette } from '../../../Src/Theme';
+import { createStore } from '../../../utils/state/createStore';
+
+/** The `height` of the bar on the screen in front, or 0, for what floats there to keep clear of. */
+export const barInFront = createStore({ height: 0 });
+
+/** Gives the bar's `onLayout`. */
+function useMeasuring() {
+  const focused = useIsFocused();
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (!focused) return undefined;
+    barInFront.set({ height });
+    return () => barInFront.set({ height: 0 });
+  }, [focused, height]);
+  return (event) => setHeight(event.nativeEvent.layout.height);
+}
 
 /** The call bar's look. `button` is a second control, and `children` go beneath. */
 export default function BarFrame({ tone, icon, title, text, onPress, button, children }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const measure = useMeasuring();
   const { ink, fill } = tones[tone];
   const colors = { backgroundColor: palette[fill], borderColor: palette[ink] };
   return (
-    <Column role="region" aria-label={t('call.bar.label')} style={styles.place}>
+    <Column role="region" aria-label={t('call.bar.label')} onLayout={measure} style={styles.place}>
       <Row style={[styles.bar, colors]}>
         <Tap onPress={onPress} style={styles.words}>
           <Icon name={icon} size={20} color={ink} />

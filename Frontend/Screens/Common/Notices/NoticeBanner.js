@@ -7,25 +7,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton, Tap } from '../../../components';
 import SpringIn from '../../../components/SpringIn';
 import { useNoticeFeed } from '../../../Src/Hooks/useNotices';
+import { useStore } from '../../../Src/Hooks/useStore';
 import { useTappedNotice } from '../../../Src/Hooks/useSystemNotifications';
 import { radius, size, useStyles } from '../../../Src/Theme';
+import { barInFront } from '../Call/BarFrame';
 import NoticeSummary, { useNoticeWords } from './NoticeSummary';
 import { useOpenNotice } from './useOpenNotice';
 
 const SHOWN_MS = 5000;
 
-/** Floats under every screen's title bar, clear of its controls. `navigation` is the container's. */
+/** Floats under the title bar and the call bar, clear of their controls. `navigation` is the container's. */
 export default function NoticeBanner() {
   const styles = useStyles(build);
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const callBar = useStore(barInFront).height;
   const { banner, attach, present, dismiss } = useNoticeFeed();
   useEffect(() => attach(() => navigation.getCurrentRoute()), [attach, navigation]);
   // Reaching a notice's subject by any other way reads it too.
   useEffect(() => navigation.addListener('state', present), [present, navigation]);
   useTappedNotice(useOpenNotice());
   return (
-    <View aria-live="polite" style={[styles.place, { top: top + size.bar + 8 }]}>
+    <View aria-live="polite" style={[styles.place, { top: top + size.bar + (callBar || 8) }]}>
       {banner && <Banner key={banner.notice.id} {...banner} onGone={dismiss} />}
     </View>
   );

@@ -41,7 +41,10 @@ export const callOf = perAccount((account) => {
   let current = null;
 
   function show(patch) {
-    const { phase, stuck } = state.getSnapshot();
+    const shown = state.getSnapshot();
+    // The seat says how things stand twice a second, and every screen listens.
+    if (Object.keys(patch).every((key) => patch[key] === shown[key])) return;
+    const { phase, stuck } = shown;
     if (patch.phase !== phase) logEvent('call', patch.phase ?? 'over', patch.over);
     if (patch.stuck && !stuck) logEvent('call', 'stuck');
     state.set(patch);
