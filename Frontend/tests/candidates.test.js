@@ -8,6 +8,7 @@ import { startConnection } from '../Src/Services/Connection';
 import { startChat } from '../Src/Services/Conversation';
 import { whileSignedIn } from '../Src/Services/session';
 import { FIXED_USER, tokenOf } from './standIns/accounts';
+import { answerWith } from './support/network';
 import { renderScreen } from './support/render';
 import { serveStandIn } from './support/standIn';
 import { NOW } from './support/threads';
@@ -70,6 +71,20 @@ test('a row tells of the sharer’s limit, of the other clock, and of her other 
   await within(rowOf(THURSDAY)).findByText(/asks for this time too/);
 });
 
+test('a time asked for in a thread beyond the first page of Chats is marked too', async () => {
+  await ask(server.addSharer(), [THURSDAY], {});
+  const requestId = await ask(asker, [THURSDAY], {});
+  answerWith(async (request) => {
+    const reply = await server.answer(request);
+    if (request.path !== '/threads') return reply;
+    const [first, ...rest] = reply.body.items;
+    const page = request.query.cursor ? { items: rest } : { items: [first], nextCursor: 'rest' };
+    return { body: { ...reply.body, ...page } };
+  });
+  await openThread(requestId, sharer);
+  await within(rowOf(THURSDAY)).findByText(/asks for this time too/);
+});
+
 test('a request starts on its first free time, which one tap books', async () => {
   await ask(asker, [WEDNESDAY, THURSDAY]);
   await ask(server.addSharer(), [WEDNESDAY], { slotAt: WEDNESDAY });
@@ -122,4 +137,11 @@ test('a typed time is read on its writer’s clock', async () => {
   await press(screen, /6:00 for them/);
   await waitFor(() => expect(server.records.messages.at(-1).slotAt).toBe(WEDNESDAY));
   await screen.findByText('Waiting for an answer to your proposal');
+});
+
+test('a move that is only agreed in words says that the booked time stands', async () => {
+  const requestId = await ask(asker, [WEDNESDAY], { slotAt: WEDNESDAY });
+  server.send(sharer, { requestId, kind: 'text', body: 'Could we do Friday at 8pm instead?' });
+  await openThread(requestId, asker);
+  await screen.findByText('The booked time has not changed yet');
 });

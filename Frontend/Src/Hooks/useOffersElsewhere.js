@@ -1,26 +1,34 @@
+import { SLOT_MAX_AHEAD } from '@advice/shared/limits.js';
 import { slotsOverlap } from '@advice/shared/slots.js';
 import { threadStanding } from '@advice/shared/threadStanding.js';
-import { useMemo } from 'react';
+import { toMs } from '@advice/shared/time.js';
+import { useEffect, useMemo } from 'react';
 import { itemsOf } from './usePagedQuery';
-import { useOpenRequests } from './useRequests';
 import { useMe } from './useSession';
 import { useThreads } from './useThreads';
 
-// The tabs keep both lists fresh.
-const AS_HELD = { enabled: false };
+/** The Chats list, which the tabs keep fresh, read on as far as a thread can have a time on offer. */
+function useRecentThreads(now) {
+  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = useThreads({ enabled: false });
+  const oldest = data?.pages.at(-1).items.at(-1);
+  const hasMore = hasNextPage && toMs(oldest.lastMessage.sentAt) > now - SLOT_MAX_AHEAD;
+  const due = hasMore && fetchStatus === 'idle' && !isError;
+  useEffect(() => {
+    if (due) fetchNextPage({ cancelRefetch: false });
+  }, [due, data, fetchNextPage]);
+  return data;
+}
 
 /**
  * `offerElsewhere(slotAt)`: `{ side, counterpart }` if a time that overlaps it is on offer in another
- * of the reader's listed threads. `side` is 'offered' for her own, and 'asked' for someone else's.
+ * of the reader's threads. `side` is 'offered' for her own, and 'asked' for someone else's.
  * @param [requestId] The thread to leave out.
  */
 export function useOffersElsewhere(requestId, now) {
   const { id: myId } = useMe();
-  const { data: threads } = useThreads(AS_HELD);
-  const { data: requests } = useOpenRequests('sharer', AS_HELD);
+  const data = useRecentThreads(now);
   return useMemo(() => {
-    const offers = [threads, requests]
-      .flatMap((data) => itemsOf({ data }))
+    const offers = itemsOf({ data })
       .filter(({ id }) => id !== requestId)
       .flatMap((thread) =>
         threadStanding(thread, now).offers.map(({ slotAt, senderId }) => ({
@@ -30,5 +38,5 @@ export function useOffersElsewhere(requestId, now) {
         })),
       );
     return (slotAt) => offers.find((offer) => slotsOverlap(offer.slotAt, slotAt));
-  }, [threads, requests, requestId, myId, now]);
+  }, [data, requestId, myId, now]);
 }

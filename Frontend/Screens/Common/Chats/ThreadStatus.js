@@ -44,28 +44,30 @@ export default function ThreadStatus({ record, now, sheets }) {
   const { stage, waitingOn, lost } = standing;
   const myTurn = waitingOn !== null && waitingOn !== counterpart.id;
   const unverified = childUnverified && t('errors.codes.child_unverified');
+  const pick = () => sheets.openPicker();
+
+  /** A time that has only been typed, or whose proposal is still on the device, settles nothing. */
+  function notYetProposed(title) {
+    if (unsent.length > 0) return { ...WAITING, title: t('chats.standing.unsent') };
+    const agreed = typed.flatMap(({ slots }) => slots).filter(({ exact }) => exact);
+    if (agreed.length === 0) return null;
+    if (agreed.some(({ problem }) => !problem))
+      return { ...WARNING, title, detail: t('chats.standing.howToBook') };
+    return { ...WARNING, title, detail: t('chats.standing.next.mine'), onPress: pick };
+  }
 
   function whileChoosing() {
-    if (unsent.length > 0) return { ...WAITING, title: t('chats.standing.unsent') };
-    const onPress = () => sheets.openPicker();
-    const agreed = typed.flatMap(({ slots }) => slots).filter(({ exact }) => exact);
-    if (agreed.length > 0) {
-      const title = t('chats.standing.notBooked');
-      if (agreed.some(({ problem }) => !problem))
-        return { ...WARNING, title, detail: t('chats.standing.howToBook') };
-      return { ...WARNING, title, detail: t('chats.standing.next.mine'), onPress };
-    }
     if (lost) {
       const detail = t(`chats.standing.next.${myTurn ? 'mine' : 'theirs'}`);
       return {
         ...(myTurn ? WARNING : WAITING),
         title: t(`chats.standing.lost.${lost}`),
         detail,
-        onPress,
+        onPress: pick,
       };
     }
     if (booking && !myTurn) return null;
-    return { icon: 'calendar-outline', color: 'link', title: t('chats.noTimeYet'), onPress };
+    return { icon: 'calendar-outline', color: 'link', title: t('chats.noTimeYet'), onPress: pick };
   }
 
   function turn() {
@@ -89,7 +91,9 @@ export default function ThreadStatus({ record, now, sheets }) {
     }
     if (stage === 'booked' && unverified)
       return { ...WARNING, title: t('chats.standing.stays'), detail: unverified };
-    return stage === 'choosing' ? whileChoosing() : null;
+    if (stage === 'booked') return notYetProposed(t('chats.standing.notMoved'));
+    if (stage !== 'choosing') return null;
+    return notYetProposed(t('chats.standing.notBooked')) ?? whileChoosing();
   }
 
   const strip = turn();

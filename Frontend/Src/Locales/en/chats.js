@@ -39,6 +39,7 @@ export default {
     haltedTag: 'Can’t be booked',
     unsent: 'Your proposal has not been sent yet',
     notBooked: 'No call is booked yet',
+    notMoved: 'The booked time has not changed yet',
     howToBook: 'Tap the time below, and they confirm it',
     halted: { asker: 'Find another sharer', sharer: 'Check your child’s registration' },
     stays: 'This call goes ahead',

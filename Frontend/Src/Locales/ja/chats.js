@@ -29,6 +29,7 @@ export default {
     haltedTag: '予約できません',
     unsent: '候補はまだ送信されていません',
     notBooked: '通話はまだ予約されていません',
+    notMoved: '予約の日時はまだ変更されていません',
     howToBook: '日時をタップし、お相手が確定すると予約完了',
     halted: { asker: 'ほかの先輩保護者をさがす', sharer: 'お子さまの登録を確認する' },
     stays: 'この予約はそのまま有効です',
