@@ -1,27 +1,43 @@
 import { Platform, Text } from 'react-native';
 import { sharedStyle, typeScale, usePalette } from '../Src/Theme';
 
-// Japanese has no spaces, so a centred line would otherwise break in the middle of a word.
-const CENTRED = { textAlign: 'center', ...Platform.select({ web: { wordBreak: 'auto-phrase' } }) };
+// Japanese has no spaces, so a line would otherwise end anywhere, even one character from the end.
+const wrapping = (balanced) => ({
+  wordBreak: 'auto-phrase',
+  textWrapStyle: balanced ? 'balance' : 'pretty',
+});
 
-const look = sharedStyle((variant, color, center) => ({
+const look = sharedStyle((variant, color, center, balanced) => ({
   ...typeScale[variant],
   color,
   flexShrink: 1,
   // Without it, a browser lets one long word push its row off the screen.
   minWidth: 0,
-  ...(center && CENTRED),
+  ...(center && { textAlign: 'center' }),
+  ...(Platform.OS === 'web' && wrapping(balanced)),
 }));
 
-/** `variant` is a key of the type scale and `color` a key of the palette. */
-export default function AppText({ variant = 'body', color = 'text', center, style, ...rest }) {
+/**
+ * `variant` is a key of the type scale and `color` a key of the palette. `balanced` text wraps into
+ * lines of even length, as whatever is centred or bold does.
+ */
+export default function AppText({
+  variant = 'body',
+  color = 'text',
+  center,
+  balanced = Boolean(center || typeScale[variant].fontWeight),
+  style,
+  ...rest
+}) {
   const palette = usePalette();
   const level = rest.role === 'heading' ? (['title', 'bar'].includes(variant) ? 1 : 2) : undefined;
   return (
     <Text
       aria-level={level}
       maxFontSizeMultiplier={2}
-      style={[look(variant, palette[color], center), style]}
+      lineBreakStrategyIOS="push-out"
+      textBreakStrategy={balanced ? 'balanced' : 'highQuality'}
+      style={[look(variant, palette[color], center, balanced), style]}
       {...rest}
     />
   );

@@ -38,7 +38,7 @@ export default function Note({ tone = 'info', icon, title, text, action, onActio
             </AppText>
           ) : null}
           {text ? (
-            <AppText variant="small" color={look.ink}>
+            <AppText balanced variant="small" color={look.ink}>
               {text}
             </AppText>
           ) : null}

@@ -13,7 +13,7 @@ function glyph(value, step) {
 /** Five stars to read or, with `onChange`, to choose from. */
 export default function Stars({ value, onChange, size = onChange ? 36 : 14 }) {
   const { t } = useTranslation();
-  const star = (step) => <Icon key={step} name={glyph(value, step)} size={size} color="amber" />;
+  const star = (step) => <Icon key={step} name={glyph(value, step)} size={size} color="star" />;
   if (!onChange) {
     return (
       <Row gap={1} accessible role="img" aria-label={t('common.starsOutOfFive', { value })}>

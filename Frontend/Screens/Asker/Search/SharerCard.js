@@ -26,7 +26,7 @@ export function TrackRecord({ sharer: { ratingAvg, ratingCount, callCount } }) {
   return (
     <Row gap={average ? 2 : 6}>
       {average ? (
-        <Icon name="star" size={14} color="amber" />
+        <Icon name="star" size={14} color="star" />
       ) : (
         <Tag title={t('search.card.new')} style={styles.tight} />
       )}
