@@ -9,7 +9,7 @@ import { hashPassword } from '../../Backend/Services/Accounts/passwords.js';
 import { openSession } from '../../Backend/Services/Accounts/sessions.js';
 import { markRead } from '../../Backend/Services/Chat/history.js';
 import { decideOnChild } from '../../Backend/Services/Children/verification.js';
-import { markPaid } from '../../Backend/Services/Payouts/markPaid.js';
+import { markPaid } from '../../Backend/Services/Payouts/settle.js';
 import { ensureCallSoon } from './callSoon.js';
 import { drawBlankProof, drawNewsletter } from './sampleProof.js';
 import { LISTED_SHARERS, REVIEW_COMMENTS, SAMPLE_SHARERS } from './sampleSharers.js';
