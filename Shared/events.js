@@ -1,4 +1,4 @@
-/** The socket's event names. docs/api.md gives their payloads. */
+/** The socket's event names. docs/api/README.md gives their payloads. */
 export const EVENTS = {
   // From the app
   messageSend: 'message.send',

@@ -6,7 +6,7 @@ import { useStore } from './useStore';
 
 /**
  * A thread's `messages` and, under them, its `pending` ones. `thread` is its record, which `send`
- * checks against. docs/offline.md lists the rest.
+ * checks against. docs/offline.md explains the outbox.
  */
 export function useConversation(requestId, thread) {
   const chat = chatOf(useSession().account);
