@@ -39,17 +39,20 @@ export const comingDays = (today) => between(today, today + HORIZON);
 function daysOfDate({ year, month, inMonths, date, weekdays }, { today, anchor }) {
   const now = calendarOf(today);
   const from = anchor > today ? calendarOf(anchor) : now;
-  let candidates = [0, 1, 2].map((ahead) => dayOf(from.year, from.month + ahead, date));
-  if (inMonths !== undefined) candidates = [dayOf(now.year, now.month + inMonths, date)];
-  if (month !== undefined) {
-    if (month < 1 || month > 12) return [];
-    candidates = (year ? [year] : [now.year, now.year + 1]).map((one) => dayOf(one, month, date));
+  if (month < 1 || month > 12) return [];
+  let months = [0, 1, 2].map((ahead) => [from.year, from.month + ahead]);
+  if (inMonths !== undefined) months = [[now.year, now.month + inMonths]];
+  if (month !== undefined)
+    months = (year ? [year] : [now.year, now.year + 1]).map((one) => [one, month]);
+  const real = [];
+  for (const [inYear, inMonth] of months) {
+    const day = dayOf(inYear, inMonth, date);
+    const isInReach = date > 0 && day >= today && day <= today + FURTHEST_DATE;
+    if (isInReach && (date <= 28 || day < dayOf(inYear, inMonth + 1, 1))) real.push(day);
   }
-  const real = candidates.filter(
-    (day) => calendarOf(day).date === date && day >= today && day <= today + FURTHEST_DATE,
-  );
   // Where the weekday and the date disagree, the date is believed.
-  return [(weekdays && real.slice(0, 2).find(fallsOn(weekdays))) ?? real[0]].filter(Boolean);
+  const day = (weekdays && real.slice(0, 2).find(fallsOn(weekdays))) ?? real[0];
+  return day ? [day] : [];
 }
 
 function daysOfMonth({ month, inMonths = 0, portion }, today) {

@@ -18,6 +18,10 @@ const SO_THEN = /じゃ|では/;
 const MEETS_AT = /^に(?:.*で)?$/;
 const PROPOSES = /^(?:から)?では?(?:いかが|どうで)/;
 
+// Looking is far cheaper than splitting, and most mentions are followed by one clause.
+const clausesOf = (words) =>
+  (CLAUSE.test(words) ? words.split(CLAUSE) : [words]).filter((clause) => /[^\s、,]/.test(clause));
+
 function judgeClause(clause, isIf, { hasDay, hasClock, hasTime, isVague }) {
   const doubt = cues.DOUBTS.exec(clause);
   if (doubt && hasDay && isAboutUs(clause.slice(0, doubt.index))) return 'offer';
@@ -64,24 +68,24 @@ function isOfferByShape(after, facts) {
   return hasTime && (hasDay || hasClock) && cues.MEETING.test(after) && cues.REQUESTS.test(after);
 }
 
-function judgeClauses(after, endsSentence, facts) {
-  const isIf = cues.IF.test(after);
+function judgeClauses(after, endsSentence, isIf, facts) {
   const { isVague, hasClock } = facts;
-  const [first = '', ...rest] = after.split(CLAUSE).filter((clause) => /[^\s、,]/.test(clause));
-  const isAside = cues.OTHER_MATTER.test(first) || cues.PAST_OR_THANKS.test(first);
-  const isBusy = cues.BUSY.test(first);
+  const [first = '', ...rest] = clausesOf(after);
   // The last clause, if a mention follows it, is leading up to that one.
   if (!endsSentence && !/(?:が|けど|ので|し|[、,])\s*$/.test(after)) rest.pop();
+  const own = judgeClause(first, isIf, facts);
+  if (own === 'offer') return !isIf && isForSomethingElse(first, rest[0]) ? 'aside' : own;
+
   const end = hasClock ? -1 : rest.findIndex((clause) => cues.OTHER_TIME.test(clause));
   const later = (end < 0 ? rest : rest.slice(0, end)).map((clause) =>
     judgeClause(clause, isIf, facts),
   );
 
-  const own = judgeClause(first, isIf, facts);
-  if (own === 'offer') return !isIf && isForSomethingElse(first, rest[0]) ? 'aside' : own;
   // After なら, a reason may sound like a refusal: 「火曜なら子どもが出られないので話せます」.
   if (isIf && later.includes('offer')) return 'offer';
   if (own) return own;
+  const isAside = cues.OTHER_MATTER.test(first) || cues.PAST_OR_THANKS.test(first);
+  const isBusy = cues.BUSY.test(first);
   const isFreed = /休み|いないので|なくなった/.test(first);
   const leadsOn = !isVague && (cues.TALK.test(rest.join('')) || isFreed || !isAside) && !isBusy;
   const mayOffer =
@@ -108,7 +112,7 @@ export function judgeJapanese(mention, facts) {
   if (cues.THANKS_FOR.test(after) || cues.PLACE_AS_SUBJECT.test(before)) return 'aside';
   const isIf = cues.IF.test(after);
   const isListed = LISTED.test(after);
-  const topic = TOPIC.exec(before)?.[1];
+  const topic = before && TOPIC.exec(before)?.[1];
   if (topic && !isAboutUs(topic) && !mention.retracts) {
     // 「空いているのは火曜です」 puts the predicate first.
     const said = judgeJapaneseHeading(topic);
@@ -128,5 +132,5 @@ export function judgeJapanese(mention, facts) {
   // 「来週の会議で…」 is about that meeting, and says nothing of being free.
   if (/^の(?:会議|ミーティング|打ち?合わ?せ)(?:で(?!すが)|の|に[はも]?(?!つい))/.test(after))
     return 'aside';
-  return judgeClauses(after, endsSentence, facts);
+  return judgeClauses(after, endsSentence, isIf, facts);
 }

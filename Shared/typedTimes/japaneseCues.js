@@ -16,7 +16,9 @@ const ARRANGING = everywhere(
     /今|例えば|是非|直接|再度|改めて|早速|急|[遅早良][いくめけ]|短|軽く|詳し|静か|落ち着|最短|笑/,
   ),
 );
-export const isAboutUs = (words) => !/[一-鿿ァ-ヶ]|[a-z]{3}/.test(words.replace(ARRANGING, ''));
+const CONTENT = /[一-鿿ァ-ヶ]|[a-z]{3}/;
+export const isAboutUs = (words) =>
+  !CONTENT.test(words) || !CONTENT.test(words.replace(ARRANGING, ''));
 
 /** Beside an exact time, only another noun's part in the clause, or a daily chore, rules it out. */
 export const hasNoOtherSubject = (words) =>

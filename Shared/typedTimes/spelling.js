@@ -40,10 +40,13 @@ const RESPELLINGS = [
 
 const NEEDS_RESPELLING = new RegExp(RESPELLINGS.map(([{ source }]) => source).join('|'), 'u');
 
+/** Most messages have nothing that NFKC would change. */
+const BEYOND_PLAIN = /[^ -~\n、。「」ぁ-ゖァ-ー一-鿿〜]/;
+
 export function respell(text) {
   // NFKC would join ① to the date after it.
-  const listed = CIRCLED.test(text) ? text.split(CIRCLED).join('\n・') : text;
-  let result = normaliseSafely(listed, 'NFKC');
+  const listed = () => (CIRCLED.test(text) ? text.split(CIRCLED).join('\n・') : text);
+  let result = BEYOND_PLAIN.test(text) ? normaliseSafely(listed(), 'NFKC') : text;
   if (/[A-Z]/.test(result)) result = result.toLowerCase();
   // Looking is far cheaper than replacing nothing.
   if (!NEEDS_RESPELLING.test(result)) return result;

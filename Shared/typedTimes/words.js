@@ -1,12 +1,10 @@
 // Finds the words for days and times in a text, and any short number that may turn out to be one.
 import { CLOCK_WORDS } from './clockWords.js';
 import { ENGLISH_DAY_WORDS, JAPANESE_DAY_WORDS } from './dayWords.js';
+import { firstLetters } from './firstLetters.js';
 
 /** Days multiply times, so a bound on the words keeps the work in step with the text's length. */
 const MOST_WORDS = 120;
-
-/** Most of a message is passed over here, without trying each rule. "Tonight" is two words. */
-const NO_WORD_STARTS = /[のをがでまんっうたてなりるれいく]|(?<=[a-z])(?!ni)[a-z]/;
 
 const NUMBER = [
   /(\d+)/,
@@ -58,56 +56,42 @@ const blankToken = (start, end) => ({
   framed: false,
 });
 
-const RULES_A_GROUP = 8;
-const GROUP_OPENING = /\\.|\[(?:\\.|[^\]])*\]|(\((?!\?))/g;
-const withoutGroups = ([{ source }]) =>
-  source.replace(GROUP_OPENING, (all, opening) => (opening ? '(?:' : all));
+const RULES = [...JAPANESE_DAY_WORDS, ...ENGLISH_DAY_WORDS, ...CLOCK_WORDS, NUMBER].map(
+  ([{ source }, read]) => ({ exact: new RegExp(source, 'y'), first: firstLetters(source), read }),
+);
+const RULES_BY_LETTER = new Map();
 
-/** One pattern for all the rules. Captures are dear, so each stands for a few rules to try in turn. */
-function scannerOf(rules) {
-  const groups = [];
-  for (let at = 0; at < rules.length; at += RULES_A_GROUP) {
-    groups.push(rules.slice(at, at + RULES_A_GROUP));
+function rulesFor(code) {
+  let rules = RULES_BY_LETTER.get(code);
+  if (!rules) {
+    rules = RULES.filter(({ first }) => first.test(String.fromCharCode(code)));
+    RULES_BY_LETTER.set(code, rules);
   }
-  const sources = groups.map((group) => `(${group.map(withoutGroups).join('|')})`);
-  // A word can only start with a letter that some rule spells out. The app's bundler writes each as
-  // an escape.
-  const letters = [...new Set(sources.join('').match(/[ぁ-ヶ一-鿿]|\\u[\da-f]{4}/gi))].join('');
-  const start = `(?=[\\d(a-z${letters}])(?!${NO_WORD_STARTS.source})`;
-  return {
-    finder: new RegExp(`${start}(?:${sources.join('|')})`, 'g'),
-    groups: groups.map((group) =>
-      group.map(([{ source }, read]) => ({ exact: new RegExp(source, 'y'), read })),
-    ),
-  };
+  return rules;
 }
 
-function readWord(rules, text, start) {
-  for (const { exact, read } of rules) {
+const isLatin = (code) => code >= 0x61 && code <= 0x7a;
+
+/** Adds the word that starts here, if there is one, and gives the place to look next. */
+function takeWord(text, start, tokens) {
+  const code = text.charCodeAt(start);
+  // "Tonight" is two words.
+  if (isLatin(code) && isLatin(text.charCodeAt(start - 1)) && !text.startsWith('ni', start)) {
+    return start + 1;
+  }
+  for (const { exact, read } of rulesFor(code)) {
     exact.lastIndex = start;
     const match = exact.exec(text);
-    if (match) return read(match[1], match[2], match[3], match[4]);
+    if (!match) continue;
+    const word = read(match[1], match[2], match[3], match[4]);
+    if (word) tokens.push(Object.assign(blankToken(start, exact.lastIndex), word));
+    return exact.lastIndex;
   }
-  return null;
+  return start + 1;
 }
 
-const ANY_LANGUAGE = scannerOf([
-  ...JAPANESE_DAY_WORDS,
-  ...ENGLISH_DAY_WORDS,
-  ...CLOCK_WORDS,
-  NUMBER,
-]);
-const WITHOUT_ENGLISH_DAYS = scannerOf([...JAPANESE_DAY_WORDS, ...CLOCK_WORDS, NUMBER]);
-
 export function findWords(text) {
-  const { finder, groups } = /[a-z]/.test(text) ? ANY_LANGUAGE : WITHOUT_ENGLISH_DAYS;
   const tokens = [];
-  finder.lastIndex = 0;
-  while (tokens.length < MOST_WORDS) {
-    const match = finder.exec(text);
-    if (!match) break;
-    const word = readWord(groups[match.indexOf(match[0], 1) - 1], text, match.index);
-    if (word) tokens.push(Object.assign(blankToken(match.index, finder.lastIndex), word));
-  }
+  for (let at = 0; at < text.length && tokens.length < MOST_WORDS;) at = takeWord(text, at, tokens);
   return tokens;
 }
