@@ -154,7 +154,7 @@ test('a new operator pays several sharers at once, and an open Earnings tab foll
   await button(left, 'Show e-mail address').click();
   await expect(left.getByText(leaver.email)).toBeVisible();
   await button(desk, 'Select 2 unflagged sharers').click();
-  await button(desk, 'Mark selected paid').click();
+  await button(desk, 'Mark as paid').click();
   await expect(desk.getByRole('dialog')).toContainText('¥6,000 to these 2 sharers');
   await button(desk, 'Mark paid').click();
   await expect(earnings.getByRole('button', { name: /¥3,000 Paid/ })).toBeVisible();

@@ -63,7 +63,7 @@ test('one question marks several sharers: none flagged, free or own, and no late
   groups[0].payouts.push(payout('later', { asker: { nickname: 'Latecomer' } }));
   await refetch(account);
   await screen.findByText('Latecomer');
-  await press('Mark selected paid');
+  await press('Mark as paid');
   await screen.findByText('Have you paid ¥6,000 to these 2 sharers?');
   await press('Mark paid');
   await screen.findByText('Marked paid');

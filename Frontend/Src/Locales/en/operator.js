@@ -94,7 +94,7 @@ export default {
     selected_one: '{{count}} sharer · {{amount}}',
     selected_other: '{{count}} sharers · {{amount}}',
     unselect: 'Clear',
-    markSelected: 'Mark selected paid',
+    markSelected: 'Mark as paid',
     confirmSeveral: 'Have you paid {{amount}} to these {{number}} sharers?',
     close: {
       action: 'Close unpaid',

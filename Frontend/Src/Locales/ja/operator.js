@@ -63,7 +63,7 @@ export default {
     month: '対象月',
     hasUnpaid: '{{month}}（未払いあり）',
     filter: '支払い状況',
-    filters: { all: 'すべて', unpaid: '未払い', paid: '支払い済み', closed: '中止' },
+    filters: { all: 'すべて', unpaid: '未払い', paid: '支払済', closed: '中止' },
     totals: 'この月の合計',
     total: '合計（{{count}}件）',
     csv: 'CSVを保存',
