@@ -180,9 +180,9 @@ test('deletion first names the unpaid honoraria, and tells the counterpart', asy
   const theirs = await openApp(asker, { path: '/app/notices' });
   const page = await openApp(sharer, PROFILE);
   await button(page, 'Delete account').click();
-  await expect(page.getByText(/¥3,000 stay with the operator/)).toBeVisible();
+  await expect(page.getByText(/¥3,000 still to be paid to you/)).toBeVisible();
   await button(page, 'Delete my account').click();
-  await expect(page.getByRole('dialog')).toContainText(/\?Your unpaid honoraria of ¥3,000/);
+  await expect(page.getByRole('dialog')).toContainText(/¥3,000 still to be paid to you/);
   await button(page, 'Delete for good').click();
 
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
