@@ -19,11 +19,23 @@ const fallenThrough = (messages) =>
 
 const isInside = (windows, at) => windows.some(({ from, to }) => from <= at && at <= to);
 
+const namesOneTime = ({ windows }) => windows.some(isSpecificTime);
+
 /**
- * The texts whose times are still being spoken of, oldest first: since any change to the booking, the
- * last to offer times, and those that its writer sent since the other side last offered one. Each is
- * `{ message, windows, ruledOut }`, the last being the windows that have been refused or have fallen
- * through since.
+ * The last writer's offers since the other side's, less those corrected. An exact time from the other
+ * side outlasts a vaguer answer, which may be no more than 「午前でしたら大丈夫です」.
+ */
+function stillSpokenOf(offers) {
+  const writerId = offers.at(-1)?.message.senderId;
+  const theirs = offers.findLastIndex(({ message }) => message.senderId !== writerId);
+  const own = offers.slice(theirs + 1).filter((_offer, at, run) => !run[at + 1]?.corrects);
+  const outlasts = theirs >= 0 && namesOneTime(offers[theirs]) && !own.some(namesOneTime);
+  return outlasts ? [offers[theirs], ...own] : own;
+}
+
+/**
+ * The texts whose times are still being spoken of since any change to the booking, oldest first. Each
+ * is `{ message, windows, ruledOut }`, the last being what has been refused or has fallen through since.
  * @param offsetOf Gives a text's writer's minutes ahead of UTC, or nothing for Japan's.
  */
 export function typedOffers(messages, offsetOf) {
@@ -36,18 +48,14 @@ export function typedOffers(messages, offsetOf) {
   const offers = texts
     .map((message, index) => ({ message, index, ...read[index] }))
     .filter(({ message, windows }) => windows.length > 0 && recent.indexOf(message) > settled);
-  const writerId = offers.at(-1)?.message.senderId;
-  return offers
-    .slice(offers.findLastIndex(({ message }) => message.senderId !== writerId) + 1)
-    .filter((_offer, at, run) => !run[at + 1]?.corrects)
-    .map(({ message, index, windows }) => ({
-      message,
-      windows,
-      ruledOut: [
-        ...read.slice(index + 1).flatMap(({ refused }) => refused),
-        ...fallenThrough(recent.slice(recent.indexOf(message))),
-      ],
-    }));
+  return stillSpokenOf(offers).map(({ message, index, windows }) => ({
+    message,
+    windows,
+    ruledOut: [
+      ...read.slice(index + 1).flatMap(({ refused }) => refused),
+      ...fallenThrough(recent.slice(recent.indexOf(message))),
+    ],
+  }));
 }
 
 /** A window's start, and each half-hour after it that is not too far ahead. */

@@ -78,6 +78,14 @@ test('the last side to name times has the word, until a booking settles it', () 
   );
 });
 
+test('an exact time outlasts a vaguer answer', () => {
+  const talk = [
+    say('asker', 'では17日の10時でお願いします'),
+    say('sharer', '木曜の夜も空いています'),
+  ];
+  assert.deepEqual(spokenOf(talk), ['17 10:00', '04 19:00']);
+});
+
 test('× on a time takes away that suggestion, and no other', () => {
   const declined = (time) => ({
     kind: 'system',
