@@ -26,10 +26,13 @@ jest.mock('../utils/call/audioRoute', () => jest.requireActual('../utils/call/au
 
 [startConnection, hangUpAtSignOut].forEach(whileSignedIn);
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
+// A call runs on its own timers, which no `act` can enclose, so these tests wait for what they expect.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
 const openMicrophones = () => audio.tracks.filter(({ readyState }) => readyState === 'live').length;
 
 const booked = (letter, nickname, startAt) =>
@@ -74,10 +77,10 @@ async function launchWith(...bookings) {
   });
   render(<App />);
 
-  async function change(fields) {
+  function change(fields) {
     Object.assign(bookings[0], fields);
     audio.peers.at(-1).packets += 100;
-    await act(async () => tell(EVENTS.callPing, { bookingId: bookings[0].id }));
+    tell(EVENTS.callPing, { bookingId: bookings[0].id });
   }
   const left = () => sent.filter(({ path }) => path.endsWith('/leave')).map(({ path }) => path);
   const travel = (to) => act(() => setServerTime((now = to)));
@@ -88,7 +91,7 @@ async function inCall(...others) {
   const app = await launchWith(booked('d', 'Yuzu', NOW), ...others);
   await press('Start talk');
   await screen.findByText('Connecting…');
-  await app.change({ connectedAt: NOW - 386_000, actualSeconds: 129 });
+  app.change({ connectedAt: NOW - 386_000, actualSeconds: 129 });
   return app;
 }
 
@@ -139,9 +142,9 @@ test('the counted time shows until five minutes, live in the End dialog, which a
 
   await press('End');
   await screen.findByText(/^You have talked for 2 min 9 s/);
-  await change({ actualSeconds: 299 });
+  change({ actualSeconds: 299 });
   await screen.findByText(/^You have talked for 4 min 59 s/);
-  await change({ actualSeconds: 300 });
+  change({ actualSeconds: 300 });
   await screen.findByText(/will be completed/);
   await press('Stay in the call');
   expect(screen.queryByText(/minutes needed/)).toBeNull();
@@ -165,7 +168,7 @@ test('a call goes on under a bar, which leads back to it, and on to Rating when 
   expect(screen.queryByRole('switch', { name: 'Mute' })).toBeNull();
   expect(openMicrophones()).toBe(1);
 
-  await change({ status: 'completed', actualSeconds: 400, endedAt: NOW });
+  change({ status: 'completed', actualSeconds: 400, endedAt: NOW });
   await press(/The call has ended/);
   await screen.findByRole('radio', { name: '5 stars' });
   expect(screen.queryByText('The call has ended')).toBeNull();
@@ -205,10 +208,10 @@ test('when the browser refuses to play, the call does not say Connected, and off
   audio.mayPlay = false;
   await press('Start talk');
   await screen.findByText('Connecting…');
-  await change();
+  change();
   await screen.findByText('Sound is off');
   audio.mayPlay = true;
   await press('Tap to hear');
-  await change();
+  change();
   await screen.findByText('Connected');
 });
