@@ -1,6 +1,9 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { isUnanswered } from '../Src/Hooks/useAction';
 import { useErrorText, useProblemText } from '../Src/Hooks/useErrorText';
+import { useOnline } from '../Src/Hooks/useOnline';
 import { useShownError } from '../Src/Hooks/useShownError';
 import Labelled from './Labelled';
 import Note from './Note';
@@ -41,16 +44,25 @@ export function FormFailure({ form }) {
   return <ErrorNote error={form.failure} onRetry={form.submit} />;
 }
 
-/** Any failed action as a sentence. Shows nothing without an error. */
-export function ErrorNote({ error, onRetry }) {
+/** Once the network is back, "needs a connection" is untrue, but the action is still undone. */
+function Failure({ error, onRetry, style }) {
+  const { t } = useTranslation();
   const errorText = useErrorText();
-  useShownError(error);
-  if (!error) return null;
+  const online = useOnline();
+  const [beganOffline] = useState(!online);
+  const isOver = beganOffline && online && error.code === 'offline';
   return (
     <Note
-      tone="error"
-      text={errorText(error)}
+      tone={isOver ? 'warn' : 'error'}
+      text={isOver ? t('errors.backOnline') : errorText(error)}
       onAction={isUnanswered(error) ? onRetry : undefined}
+      style={style}
     />
   );
+}
+
+/** Any failed action as a sentence. Shows nothing without an error. */
+export function ErrorNote(props) {
+  useShownError(props.error);
+  return props.error ? <Failure {...props} /> : null;
 }

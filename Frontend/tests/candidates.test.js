@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import Chats from '../Screens/Common/Chats/Chats';
@@ -55,6 +56,15 @@ test('times proposed together share a card, and × on each passes the turn back'
   await screen.findByText('None of the proposed times works');
   expect(screen.getByText(/^Wait for another/)).toBeOnTheScreen();
   expect(screen.getAllByText(/^You can’t make .+, .+/)).toHaveLength(1);
+});
+
+test('Confirm says that it needs a connection, until there is one', async () => {
+  await openThread(await ask(asker, [WEDNESDAY], {}), sharer);
+  act(() => onlineManager.setOnline(false));
+  await press(screen, 'Confirm');
+  await screen.findByText(/^This needs a connection/);
+  act(() => onlineManager.setOnline(true));
+  await screen.findByText('You are back online. Please try that again.');
 });
 
 test('a row tells of the sharer’s limit, of the other clock, and of her other threads', async () => {
@@ -119,6 +129,8 @@ describe('a pending move, with a text after it', () => {
   test('is confirmed from the sheet of times on offer, which then closes', async () => {
     await openThread(requestId, asker, { open: 'offers' });
     await screen.findByText('Times on offer');
+    const ways = screen.queryAllByText('Another time', { includeHiddenElements: true });
+    expect(ways).toHaveLength(1);
     await act(async () =>
       fireEvent.press(screen.getAllByRole('button', { name: 'Confirm' }).at(-1)),
     );

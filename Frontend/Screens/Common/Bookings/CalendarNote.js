@@ -5,8 +5,8 @@ import { useFormat } from '../../../Src/Hooks/useFormat';
 import { useOutdatedEvent } from '../../../Src/Hooks/useOutdatedEvent';
 import { radius, size, useStyles } from '../../../Src/Theme';
 
-/** After a move or a cancellation, helps to correct the calendar. `strip` runs it edge to edge. */
-export default function CalendarNote({ booking, strip }) {
+/** After a move or a cancellation, helps to correct the calendar. */
+export default function CalendarNote({ booking, style }) {
   const { t } = useTranslation();
   const styles = useStyles(build);
   const format = useFormat();
@@ -25,7 +25,7 @@ export default function CalendarNote({ booking, strip }) {
     />
   );
   return (
-    <Column gap={0} style={[styles.frame, !strip && styles.rounded]}>
+    <Column gap={0} style={[styles.frame, style]}>
       <Note
         strip
         tone="warn"
@@ -46,8 +46,7 @@ export default function CalendarNote({ booking, strip }) {
 }
 
 const build = (palette) => ({
-  frame: { backgroundColor: palette.amberTint, overflow: 'hidden' },
-  rounded: { borderRadius: radius.control },
+  frame: { backgroundColor: palette.amberTint, borderRadius: radius.control, overflow: 'hidden' },
   words: { paddingTop: 12, paddingBottom: 0, backgroundColor: palette.clear },
   // Under the words, past their icon.
   actions: { columnGap: 20, paddingLeft: size.gutter + 24, paddingRight: size.gutter },

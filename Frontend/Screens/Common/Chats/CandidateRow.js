@@ -131,7 +131,7 @@ export default function CandidateRow({ proposal, chat }) {
         )}
       </Row>
       {body ? <AppText selectable>{body}</AppText> : null}
-      {!isVoid && <ErrorNote error={answer.error} />}
+      {!isVoid && <ErrorNote error={answer.error} style={styles.error} />}
       {state === 'confirmed' && <BookedLinks slotAt={slotAt} chat={chat} />}
     </Column>
   );
@@ -143,6 +143,7 @@ const styles = StyleSheet.create({
   struck: { textDecorationLine: 'line-through' },
   book: { paddingHorizontal: 12 },
   decline: { marginLeft: -2, marginRight: -10 },
+  error: { marginTop: 4 },
   tag: { alignSelf: 'center' },
   links: { marginTop: -10, marginBottom: -6 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Column, Note, Row, Rule, TopicPills } from '../../../components';
 import { useFormat } from '../../../Src/Hooks/useFormat';
 import { size } from '../../../Src/Theme';
+import CalendarNote from '../Bookings/CalendarNote';
 import CandidatesCard from './CandidatesCard';
 import TextMessage from './TextMessage';
 import PendingState from './PendingState';
@@ -43,6 +44,8 @@ function Opening({ thread, at, now }) {
   );
 }
 
+const changesBooking = ({ card }) => /^booking_(moved|cancelled)$/.test(card?.type);
+
 const KINDS = { text: TextMessage, proposal: CandidatesCard };
 
 /** `chat` is what every row shares: the thread, the time, and the things that rows can do. */
@@ -53,6 +56,9 @@ export default function MessageRow({ row, chat }) {
   const typed = chat.typed.find(
     ({ message: text }) => text.clientId === message.clientId && text.senderId === message.senderId,
   );
+  const isLastChange =
+    changesBooking(message) &&
+    message.id === chat.conversation.messages.findLast(changesBooking).id;
   return (
     <View style={[styles.row, joinsNext && styles.joined]}>
       {message.seq === 1 && <Opening thread={thread} at={message.sentAt} now={now} />}
@@ -61,6 +67,7 @@ export default function MessageRow({ row, chat }) {
       {message.state && <PendingState items={messages.filter(({ state }) => state)} chat={chat} />}
       {typed && <TypedTimes slots={typed.slots} mine={mine} chat={chat} />}
       {message.card?.type === 'proposal_taken' && <TakenTime card={message.card} chat={chat} />}
+      {isLastChange && <CalendarNote booking={thread.booking} style={styles.calendar} />}
       {dayAfter && <DayLine at={dayAfter} now={now} />}
     </View>
   );
@@ -70,6 +77,7 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: size.gutter, paddingBottom: 10 },
   joined: { paddingBottom: 5 },
   opening: { paddingTop: size.gutter },
+  calendar: { marginTop: 8 },
   day: { marginTop: 14 },
   fill: { flex: 1 },
   topics: { maxWidth: '80%', alignSelf: 'flex-start', marginBottom: 6 },

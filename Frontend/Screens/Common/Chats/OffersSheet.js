@@ -13,9 +13,11 @@ export default function OffersSheet({ chat, onClose }) {
     if (isEmpty) onClose();
   }, [isEmpty, onClose]);
 
+  // No way on to the picker: iOS does not present one Modal while another is closing.
+  const inSheet = { ...chat, openPicker: null };
   function card(mine) {
     const messages = offers.filter(({ senderId }) => (senderId === myId) === mine);
-    return messages.length > 0 && <CandidatesCard {...{ messages, mine, chat }} />;
+    return messages.length > 0 && <CandidatesCard {...{ messages, mine }} chat={inSheet} />;
   }
   return (
     <Sheet visible={!isEmpty} title={t('chats.candidates.all')} onClose={onClose}>

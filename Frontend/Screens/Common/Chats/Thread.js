@@ -7,7 +7,6 @@ import SafetyMenu from '../../../components/SafetyMenu';
 import { useCounterpart } from '../../../Src/Hooks/useCounterpart';
 import { useServerNow } from '../../../Src/Hooks/useServerNow';
 import { useThread } from '../../../Src/Hooks/useThreads';
-import CalendarNote from '../Bookings/CalendarNote';
 import Conversation from './Conversation';
 import ThreadStatus from './ThreadStatus';
 
@@ -40,7 +39,6 @@ export default function Thread({ route, navigation }) {
       pinned={thread && <ThreadStatus record={thread} now={now} sheets={sheets} />}
       scroll={false}
     >
-      <CalendarNote strip booking={thread?.booking} />
       <QueryView query={query}>
         {() => <Conversation record={thread} now={now} sheets={sheets} />}
       </QueryView>

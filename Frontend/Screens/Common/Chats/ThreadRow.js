@@ -76,7 +76,7 @@ export default function ThreadRow({ thread }) {
           <AppText variant="heading" numberOfLines={1} style={styles.fill}>
             {name}
             <AppText variant="caption" color="secondary" style={styles.school}>
-              {`  ${school}`}
+              {`\u2002${school}`}
             </AppText>
           </AppText>
           <AppText variant="caption" color="secondary">

@@ -57,6 +57,9 @@ export default function ThreadStatus({ record, now, sheets }) {
   }
 
   function whileChoosing() {
+    const inWords = notYetProposed(t('chats.standing.notBooked'));
+    // Whoever has just turned times down is told first that the turn has passed.
+    if (inWords && (!lost || myTurn || unsent.length > 0)) return inWords;
     if (lost) {
       const detail = t(`chats.standing.next.${myTurn ? 'mine' : 'theirs'}`);
       return {
@@ -92,8 +95,7 @@ export default function ThreadStatus({ record, now, sheets }) {
     if (stage === 'booked' && unverified)
       return { ...WARNING, title: t('chats.standing.stays'), detail: unverified };
     if (stage === 'booked') return notYetProposed(t('chats.standing.notMoved'));
-    if (stage !== 'choosing') return null;
-    return notYetProposed(t('chats.standing.notBooked')) ?? whileChoosing();
+    return stage === 'choosing' ? whileChoosing() : null;
   }
 
   const strip = turn();
