@@ -19,6 +19,14 @@ const fallenThrough = (messages) =>
 
 const isInside = (windows, at) => windows.some(({ from, to }) => from <= at && at <= to);
 
+/** The time that a message has booked, or the candidates on its card as far as its own. */
+function shownAt(messages, index) {
+  const { kind, slotAt } = messages[index];
+  if (kind !== 'proposal') return slotAt ? [slotAt] : [];
+  const first = messages.findLastIndex((one, at) => at < index && one.kind !== 'proposal') + 1;
+  return messages.slice(first, index + 1).map((one) => one.slotAt);
+}
+
 const namesOneTime = ({ windows }) => windows.some(isSpecificTime);
 
 /**
@@ -40,20 +48,23 @@ function stillSpokenOf(offers) {
  */
 export function typedOffers(messages, offsetOf) {
   const recent = messages.slice(-RECENT);
-  const texts = recent.filter(({ kind }) => kind === 'text');
   const read = timesInMessages(
-    texts.map((one) => ({ text: one.body, sentAt: one.sentAt, offset: offsetOf(one) })),
+    recent.map((one, index) =>
+      one.kind === 'text'
+        ? { text: one.body, sentAt: one.sentAt, offset: offsetOf(one) }
+        : { shown: shownAt(recent, index) },
+    ),
   );
   const settled = recent.findLastIndex(isAboutBooking);
-  const offers = texts
+  const offers = recent
     .map((message, index) => ({ message, index, ...read[index] }))
-    .filter(({ message, windows }) => windows.length > 0 && recent.indexOf(message) > settled);
+    .filter(({ index, windows }) => windows.length > 0 && index > settled);
   return stillSpokenOf(offers).map(({ message, index, windows }) => ({
     message,
     windows,
     ruledOut: [
       ...read.slice(index + 1).flatMap(({ refused }) => refused),
-      ...fallenThrough(recent.slice(recent.indexOf(message))),
+      ...fallenThrough(recent.slice(index)),
     ],
   }));
 }

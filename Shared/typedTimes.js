@@ -76,10 +76,13 @@ export function timesInText(text, { now = Date.now(), offset, day } = {}) {
  * Reads each of `[{ text, sentAt, offset }]`, oldest first, in the light of the last offer before
  * it, so 「では21時で」 takes that day and 「では木曜で」 that time. Each gives the `windows` that it
  * offers, those that it has `refused`, and whether it `corrects` what its writer said last.
+ * An entry with `shown` has no text, and stands for times that were on screen in another form.
  */
 export function timesInMessages(messages) {
   let earlier = [];
-  return messages.map(({ text, sentAt, offset }) => {
+  return messages.map(({ text, sentAt, offset, shown = [] }) => {
+    if (shown.length > 0) earlier = shown.map((at) => ({ from: toMs(at), to: toMs(at) }));
+    if (!text) return NOTHING;
     const reading = read(text, toMs(sentAt), offset, earlier);
     if (reading.windows.length > 0) earlier = reading.windows;
     return reading;

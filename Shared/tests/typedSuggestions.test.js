@@ -78,6 +78,15 @@ test('the last side to name times has the word, until a booking settles it', () 
   );
 });
 
+test('a reply takes its missing day or time from the candidates, or from the booking', () => {
+  const proposal = (time) => ({ kind: 'proposal', senderId: 'asker', slotAt: inJapan(time) });
+  const card = [proposal('03 20:00'), proposal('04 21:00')];
+  assert.deepEqual(spokenOf([card[0], say('sharer', '21時でもいいですか？')]), ['03 21:00']);
+  assert.deepEqual(spokenOf([...card, say('sharer', 'では水曜でお願いします')]), ['03 20:00']);
+  const booked = { ...card[1], kind: 'confirm', card: { type: 'booking_confirmed' } };
+  assert.deepEqual(spokenOf([...card, booked, say('asker', '21時にお願いします')]), ['04 21:00']);
+});
+
 test('an exact time outlasts a vaguer answer', () => {
   const talk = [
     say('asker', 'では17日の10時でお願いします'),
