@@ -1,15 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Schedule from '../Screens/Sharer/Schedule/Schedule';
-import { answerWith, refusal } from './support/network';
+import { answerWith, refusal, UNREACHABLE } from './support/network';
 import { renderScreen } from './support/render';
 import { NOW, sampleBooking, setServerTime } from './support/threads';
 
 const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
-async function drawSchedule(profile) {
+async function drawSchedule(profile, { losesReply } = {}) {
   setServerTime(NOW);
   const sent = answerWith(({ path, body }) => {
-    if (path === '/profile') return { body: { ...profile, ...body } };
+    if (path === '/profile') {
+      Object.assign(profile, body);
+      return body && losesReply ? UNREACHABLE : { body: { ...profile } };
+    }
     const items = [sampleBooking({ role: 'sharer' })];
     return path === '/bookings' ? { body: { items, nextCursor: null } } : refusal('not_found');
   });
@@ -51,4 +54,11 @@ test('past days off are dropped, a call on a day off is pointed out, and a limit
     maxCallsPerDay: null,
     gapMinutes: 45,
   });
+});
+
+test('a save whose reply is lost is found to have arrived', async () => {
+  const save = await drawSchedule({}, { losesReply: true });
+  await press('checkbox', 'Fri 26 Feb');
+  await save();
+  expect(screen.queryByText(/needs a connection/)).toBeNull();
 });

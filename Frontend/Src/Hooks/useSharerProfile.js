@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
 import { queryKeys } from '../Services/queryKeys';
 import {
   changeProfile,
@@ -24,7 +24,14 @@ const keeping =
 export const useSaveProfile = () => useAction(keeping(putProfile), { refreshes: 'ownListing' });
 
 /** Days off, the daily maximum and the gap. */
-export const useSaveSchedule = () => useAction(keeping(changeProfile), { refreshes: 'ownHours' });
+export const useSaveSchedule = () =>
+  useAction(keeping(changeProfile), {
+    refreshes: 'ownSchedule',
+    isDone(schedule, { queryClient }) {
+      const stored = queryClient.getQueryData(queryKeys.profile());
+      return hashKey([stored]) === hashKey([{ ...stored, ...schedule }]);
+    },
+  });
 
 /** `run(true)` pauses the profile, and `run(false)` resumes it. */
 export const usePauseProfile = () =>

@@ -1,6 +1,5 @@
 import { isDayOff, japanDate, joinDaysOff, toggleDayOff } from '@advice/shared/daysOff.js';
 import dayjs from 'dayjs';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Note, Panel, Pill, Row } from '../../../components';
@@ -9,30 +8,44 @@ import { useFormat } from '../../../Src/Hooks/useFormat';
 import { itemsOf } from '../../../Src/Hooks/usePagedQuery';
 import MonthCalendar from './MonthCalendar';
 
-/** A tap takes a day off or gives it back. After two, one more takes off all the days between. */
-export default function DaysOff({ today, value, onChange }) {
+function useRangeWords() {
+  const { t } = useTranslation();
+  return ({ from, to }, pattern) => {
+    const [first, last] = [from, to].map((date) => pattern(dayjs(date).valueOf()));
+    return from === to ? first : t('schedule.range', { from: first, to: last });
+  };
+}
+
+/** After two days are `tapped` off, it takes off all between. It belongs where it is always in view. */
+export function FillDaysOff({ value, tapped, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const inWords = useRangeWords();
+  const [from, to] = [...tapped].sort();
+  if (!to || value.some((range) => range.from <= from && to <= range.to)) return null;
+  return (
+    <Button
+      compact
+      kind="outline"
+      icon="calendar-outline"
+      title={t('schedule.fill', { range: inWords({ from, to }, format.date) })}
+      onPress={() => onChange(joinDaysOff([...value, { from, to }]))}
+    />
+  );
+}
+
+/** A tap takes a day off or gives it back. `onChange(daysOff, tapped)` has the last two taken off. */
+export default function DaysOff({ today, value, tapped, onChange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const inWords = useRangeWords();
   const callDates = itemsOf(useBookings('upcoming'))
     .filter(({ role }) => role === 'sharer')
     .map(({ startAt }) => japanDate(startAt));
-  const [lastTwo, setLastTwo] = useState([]);
   const isOff = (date) => isDayOff(value, date);
-
-  function change(daysOff, tapped = []) {
-    setLastTwo(tapped);
-    onChange(daysOff);
-  }
   const toggle = (date) =>
-    change(toggleDayOff(value, date), isOff(date) ? [] : [...lastTwo.slice(-1), date]);
+    onChange(toggleDayOff(value, date), isOff(date) ? [] : [...tapped.slice(-1), date]);
 
-  function inWords({ from, to }, pattern) {
-    const [first, last] = [from, to].map((date) => pattern(dayjs(date).valueOf()));
-    return from === to ? first : t('schedule.range', { from: first, to: last });
-  }
-
-  const [from, to] = [...lastTwo].sort();
-  const canFill = Boolean(to) && !value.some((range) => range.from <= from && to <= range.to);
   const clashes = callDates.filter(isOff).length;
   return (
     <>
@@ -42,16 +55,6 @@ export default function DaysOff({ today, value, onChange }) {
           hasCall={(date) => callDates.includes(date)}
           onPress={toggle}
         />
-        {canFill && (
-          <Button
-            compact
-            kind="outline"
-            icon="calendar-outline"
-            title={t('schedule.fill', { range: inWords({ from, to }, format.date) })}
-            onPress={() => change(joinDaysOff([...value, { from, to }]))}
-            style={styles.fill}
-          />
-        )}
       </Panel>
       {value.length > 0 && (
         <Row wrap style={styles.ranges}>
@@ -63,7 +66,7 @@ export default function DaysOff({ today, value, onChange }) {
               title={inWords(range, format.day)}
               aria-label={t('schedule.remove', { range: inWords(range, format.day) })}
               endIcon="close"
-              onPress={() => change(value.filter((other) => other !== range))}
+              onPress={() => onChange(value.filter((other) => other !== range))}
             />
           ))}
         </Row>
@@ -75,6 +78,5 @@ export default function DaysOff({ today, value, onChange }) {
 
 const styles = StyleSheet.create({
   panel: { padding: 6 },
-  fill: { margin: 4 },
   ranges: { rowGap: 0 },
 });

@@ -1,6 +1,8 @@
 import { daysOffBetween, japanDate } from '@advice/shared/daysOff.js';
 import { profileChangeSchema } from '@advice/shared/schemas/sharers.js';
 import { MINUTE } from '@advice/shared/time.js';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
@@ -19,7 +21,7 @@ import { useSettled } from '../../../Src/Hooks/useSettled';
 import { useSaveSchedule, useSharerProfile } from '../../../Src/Hooks/useSharerProfile';
 import { Choice, ChoiceGrid } from '../../Common/Slots/ChoiceGrid';
 import FormFooter from '../FormFooter';
-import DaysOff from './DaysOff';
+import DaysOff, { FillDaysOff } from './DaysOff';
 
 const LABELS = {
   daysOff: 'schedule.daysOff',
@@ -97,20 +99,32 @@ function ScheduleForm({ profile }) {
   });
   const allowLeaving = useLeaveGuard(form.dirty);
 
+  const [tapped, setTapped] = useState([]);
+  const days = {
+    value: useWatch({ control: form.control, name: 'daysOff' }),
+    tapped,
+    onChange(value, lastTwo = []) {
+      setTapped(lastTwo);
+      form.setValue('daysOff', value, { shouldDirty: true });
+    },
+  };
+  const footer = (
+    <>
+      <FillDaysOff {...days} />
+      <FormFooter form={form} title={t('common.save')} labels={LABELS} />
+    </>
+  );
+
   return (
-    <Screen
-      gap={20}
-      title={t('schedule.title')}
-      footer={<FormFooter form={form} title={t('common.save')} labels={LABELS} />}
-    >
+    <Screen gap={20} title={t('schedule.title')} footer={footer}>
       <AppText color="secondary">{t('schedule.about')}</AppText>
       <FormControl form={form} name="daysOff" label={t(LABELS.daysOff)}>
-        {(field) => (
+        {() => (
           <>
             <AppText variant="caption" color="secondary">
               {t('schedule.daysOffHint')} {format.differsFromJapan(now) && t('schedule.inJapan')}
             </AppText>
-            <DaysOff today={japanDate(now)} {...field} />
+            <DaysOff today={japanDate(now)} {...days} />
           </>
         )}
       </FormControl>

@@ -59,6 +59,7 @@ export const AFTER_ACTION = {
   ownListing: () => [...OWN_LISTING, me()],
   settings: ({ failed }) => (failed ? [me()] : []),
   ownHours: ({ failed }) => [sharers(), sharer(), freeTimes(), ...(failed ? [me()] : [])],
+  ownSchedule: ({ failed }) => [sharers(), sharer(), freeTimes(), ...(failed ? [profile()] : [])],
   savedSchools: () => [savedSchools()],
   search: () => [sharers()],
   verification: () => [operator('verification')],
