@@ -20,8 +20,8 @@ const PLACE_COST = { word: 20, edge: 70, ignored: 450 };
 const SCHOOLS_PER_SLICE = 20;
 
 /**
- * Builds the index in short slices, so that taps are answered meanwhile. Call it when the app is
- * idle. There is no need to wait for it: a search finishes whatever is left.
+ * Builds the index in short slices, so that taps are answered meanwhile. Call it ahead of the
+ * typing. There is no need to wait for it: a search finishes whatever is left.
  */
 export async function prepareSchoolSearch() {
   while (indexMore(SCHOOLS_PER_SLICE).entries.length < SCHOOLS.length) {

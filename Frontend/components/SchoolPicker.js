@@ -1,3 +1,4 @@
+import { prepareSchoolSearch } from '@advice/shared/schoolSearch.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../Src/Hooks/useFormat';
 import { useSchoolSuggestions } from '../Src/Hooks/useSchoolSuggestions';
@@ -24,6 +25,8 @@ export function SchoolBox({ suggestions, ...rest }) {
       autoCorrect={false}
       enterKeyHint="search"
       value={text}
+      // The index is built while the keyboard rises, so that a launch does not pay for it.
+      onFocus={() => prepareSchoolSearch()}
       onChangeText={type}
       end={text ? clearButton : null}
       {...rest}

@@ -1,11 +1,9 @@
-import { prepareSchoolSearch, searchSchools } from '@advice/shared/schoolSearch.js';
+import { searchSchools } from '@advice/shared/schoolSearch.js';
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
 
 const SUGGESTIONS = 8;
 const TYPING_PAUSE_MS = 80;
-// The index is built once the screen has had time to draw.
-const INDEX_DELAY_MS = 600;
 
 /**
  * `{ text, type, clear, settled, schools }`. `settled` is the text at the last pause in typing, and
@@ -17,13 +15,7 @@ export function useSchoolSuggestions() {
   const [settle] = useState(() => debounce(setSettled, TYPING_PAUSE_MS));
   const schools = useMemo(() => (settled ? searchSchools(settled, SUGGESTIONS) : null), [settled]);
 
-  useEffect(() => {
-    const timer = setTimeout(prepareSchoolSearch, INDEX_DELAY_MS);
-    return () => {
-      clearTimeout(timer);
-      settle.cancel();
-    };
-  }, [settle]);
+  useEffect(() => settle.cancel, [settle]);
 
   function type(query) {
     setText(query);
