@@ -39,7 +39,9 @@ const build = (palette) => ({
     backgroundColor: palette.card,
   },
   segment: {
-    flex: 1,
+    // Spare room is shared out, so that a long title takes from a short one before it wraps.
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: size.target,
     justifyContent: 'center',
     paddingHorizontal: 6,

@@ -1,7 +1,7 @@
 import { countCharacters, tidyText } from '@advice/shared/text.js';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { radius, size, usePalette, useStyles } from '../Src/Theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -104,5 +104,12 @@ const build = (palette) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 120, paddingVertical: 12, lineHeight: 22, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 120,
+    paddingVertical: 12,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+    // It grows with its text, as a phone's does.
+    ...Platform.select({ web: { fieldSizing: 'content', maxHeight: 300 } }),
+  },
 });

@@ -43,7 +43,7 @@ export function SwitchRow({ value, onChange, ...rest }) {
   const styles = useStyles(build);
   const toggle = (
     <View style={[styles.track, value && styles.trackOn]}>
-      <View style={styles.thumb} />
+      <View style={[styles.thumb, value && styles.thumbOn]} />
     </View>
   );
   return (
@@ -87,7 +87,13 @@ const build = (palette) => ({
   },
   disabled: { opacity: 0.5 },
   title: { fontSize: 15, fontWeight: '500' },
-  track: { width: 48, padding: 3, borderRadius: 14, backgroundColor: palette.muted },
-  trackOn: { alignItems: 'flex-end', backgroundColor: palette.primary },
-  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: palette.onPrimary },
+  // Hollow while off: a filled track in the muted blue is too like one that is on.
+  track: { width: 48, padding: 1, borderRadius: 14, borderWidth: 2, borderColor: palette.muted },
+  trackOn: {
+    alignItems: 'flex-end',
+    borderColor: palette.primary,
+    backgroundColor: palette.primary,
+  },
+  thumb: { width: 16, height: 16, margin: 3, borderRadius: 11, backgroundColor: palette.muted },
+  thumbOn: { width: 22, height: 22, margin: 0, backgroundColor: palette.onPrimary },
 });

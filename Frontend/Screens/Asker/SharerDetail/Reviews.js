@@ -117,6 +117,6 @@ export default function Reviews({ sharer }) {
 const build = (palette) => ({
   average: { alignItems: 'center' },
   track: { flex: 1, height: 6, borderRadius: 3, backgroundColor: palette.border },
-  fill: { height: 6, borderRadius: 3, backgroundColor: palette.amber },
+  fill: { height: 6, borderRadius: 3, backgroundColor: palette.star },
   number: { minWidth: 22, textAlign: 'right' },
 });

@@ -23,7 +23,7 @@ export default {
     booking_moved: '{{name}}との通話の日時が変わりました',
     booking_cancelled: '{{name}}との通話がキャンセルされました',
     call_coming: '{{name}}との通話が近づいています',
-    call_open: 'まもなく{{name}}との通話の時間です',
+    call_open: '{{name}}との通話がまもなく始まります',
     request_expiring: '{{name}}からのリクエストの返答期限が近づいています',
     reply_awaited: '{{name}}との日程調整は、あなたのお返事待ちです',
     call_started: '{{name}}が通話を始めました',

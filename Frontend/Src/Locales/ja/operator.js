@@ -77,7 +77,7 @@ export default {
     },
     selectSharer: '{{name}}さんの未払いをすべて選択',
     selectCall: '{{time}}の通話を選択',
-    selectUnflagged: '注意のない{{count}}人を選択',
+    selectUnflagged: '注意表示のない{{count}}人を選択',
     selectHint: '通話を選んで、支払いや中止を記録します。',
     hasMore: '下へスクロールすると続きを読み込みます。',
     selected: '{{count}}人・{{amount}}',
