@@ -2,6 +2,8 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import Notice from '../Backend/Models/Notice.js';
+import { createPerson } from '../Backend/tests/support/people.js';
 import { createTestClock } from '../Backend/tests/support/testClock.js';
 import { startTestServer } from '../Backend/tests/support/testServer.js';
 import { projectRoot } from '../Backend/utils/startup/paths.js';
@@ -18,39 +20,56 @@ const PHONE = { width: 390, height: 800 };
 const DESKTOP = { width: 1200, height: 760 };
 const SCALE = 1.5;
 const GAP = 24;
+const NO_HINTS = {
+  name: 'device:preferences',
+  value: JSON.stringify({ hiddenHints: ['notify', 'install'] }),
+};
 
 const visible = (page, words) => page.getByText(words).filter({ visible: true }).first().waitFor();
 
-const phoneScreens = ({ asker, chatRequestId, bookingSoonId }) =>
+const QUESTION =
+  '小5の娘でサピックスに通っています。神奈川の女子校で、フェリスや洗足の併願について知りたいです';
+const TYPED_TIME = 'すみません、その日は塾のお迎えでした。来週の火曜か水曜の夜9時はいかがですか？';
+
+async function typeQuestion(page) {
+  await page.getByRole('textbox').fill(QUESTION);
+  await visible(page, 'この内容でさがす');
+}
+
+const phoneScreens = ({ asker, chatRequestId }, newcomer) =>
   [
+    { person: newcomer, address: 'search', colorScheme: 'light', prepare: typeQuestion },
     {
-      address: 'search?schoolId=tokyo-kaisei',
-      locale: 'ja-JP',
+      person: newcomer,
+      address: 'search',
       colorScheme: 'dark',
-      prepare: (page) => visible(page, 'けやき（見本）'),
+      async prepare(page) {
+        await typeQuestion(page);
+        await page.keyboard.press('Enter');
+        await visible(page, 'フェリス女学院を受験');
+      },
     },
     {
+      person: asker,
       address: `chats/${chatRequestId}`,
-      locale: 'ja-JP',
       colorScheme: 'light',
-      prepare: (page) => visible(page, 'からの候補'),
+      async prepare(page) {
+        await page.getByRole('textbox').fill(TYPED_TIME);
+        await page.getByRole('button', { name: '送信', exact: true }).click();
+        await visible(page, 'タップして提案');
+      },
     },
     {
+      person: asker,
       address: `chats/${chatRequestId}`,
       locale: 'en-GB',
       colorScheme: 'dark',
       async prepare(page) {
-        await page.getByRole('button', { name: 'Another time' }).click();
+        await page.getByRole('button', { name: 'Other times…' }).click();
         for (const name of [/^20:00/, /^21:30/]) await page.getByRole('checkbox', { name }).click();
       },
     },
-    {
-      address: `bookings/${bookingSoonId}`,
-      locale: 'en-GB',
-      colorScheme: 'light',
-      prepare: (page) => visible(page, 'Start talk'),
-    },
-  ].map((screen) => ({ ...screen, person: asker, viewport: PHONE, deviceScaleFactor: SCALE }));
+  ].map((screen) => ({ locale: 'ja-JP', ...screen, viewport: PHONE, deviceScaleFactor: SCALE }));
 
 const verificationScreen = ({ operator, pendingChildId }) => ({
   person: operator,
@@ -65,12 +84,15 @@ const verificationScreen = ({ operator, pendingChildId }) => ({
 });
 
 async function capture(browser, origin, { person, address, prepare, ...options }) {
+  // A reminder's banner would cover the screen.
+  await Notice.updateMany({ userId: person.id }, { seen: true });
+  const localStorage = [...signedInStorage(person), NO_HINTS];
   const context = await browser.newContext({
     ...options,
     timezoneId: 'Asia/Tokyo',
     reducedMotion: 'reduce',
     serviceWorkers: 'block',
-    storageState: { cookies: [], origins: [{ origin, localStorage: signedInStorage(person) }] },
+    storageState: { cookies: [], origins: [{ origin, localStorage }] },
   });
   const page = await context.newPage();
   await page.goto(`${origin}/app/${address}`);
@@ -113,11 +135,12 @@ await runToEnd(async () => {
   let browser;
   try {
     const demo = await seedDemo(server.context);
+    const newcomer = await createPerson(server);
     browser = await launchBrowser();
     const shoot = (screen) => capture(browser, server.url, screen);
-    // In turn, since opening the thread changes the unread count that Search shows.
+    // In turn, since the picker opens from the message that the picture before it sends.
     const phones = [];
-    for (const screen of phoneScreens(demo)) phones.push(await shoot(screen));
+    for (const screen of phoneScreens(demo, newcomer)) phones.push(await shoot(screen));
     await save(await strip(phones), 'phones.png');
     await save(sharp(await shoot(verificationScreen(demo))), 'review.png');
   } finally {
