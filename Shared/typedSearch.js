@@ -13,8 +13,11 @@ export const BLANK_SEARCH = {
   publicSchools: [],
 };
 
-// Keywords have no particles, and seldom three Latin words.
-const SENTENCE = /[ぁ-ん?？]|[a-z]\s+[a-z']+\s+[a-z]/i;
+// Keywords have no particles, nor the small words that hold English or romaji together.
+const SMALL_WORDS =
+  'i me my we our you your a an the is are was do does did can how what which any about at in for ' +
+  'of to with please no wa ga wo o ni de desu ka';
+const SENTENCE = new RegExp(`[ぁ-ん?？]|\\b(${SMALL_WORDS.replaceAll(' ', '|')})\\b`, 'i');
 const WHERE = ['schoolIds', 'prefectures', 'types'];
 
 /** Whether the server would take each of these filters. */

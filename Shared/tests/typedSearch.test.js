@@ -30,6 +30,13 @@ test('the next question drops what the last one set, and keeps what was chosen b
   assert.equal(next.question, 'How was the interview?');
 });
 
+test('English keywords draft no message, however many they are', () => {
+  assert.equal(readTyped('co-ed tokyo returnee').question, '');
+  for (const sentence of ['Interviews at schools in Kanagawa', 'ferisu no mensetsu ga shiritai']) {
+    assert.equal(readTyped(sentence).question, sentence);
+  }
+});
+
 test('keywords add to a search, and never become its question', () => {
   const search = typing(BLANK_SEARCH, '面接について', '渋谷教育学園幕張中学校', 'しぶしぶ', '校風');
   assert.equal(search.question, '面接について');
