@@ -3,7 +3,7 @@ import { sharedStyle, typeScale, usePalette } from '../Src/Theme';
 
 // Japanese has no spaces, so a line would otherwise end anywhere, even one character from the end.
 const wrapping = (balanced) => ({
-  wordBreak: 'auto-phrase',
+  wordBreak: balanced ? 'var(--label-breaks)' : 'auto-phrase',
   textWrapStyle: balanced ? 'balance' : 'pretty',
 });
 

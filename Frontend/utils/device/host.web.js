@@ -13,6 +13,8 @@ export function applyThemeToSystem({ palette, language }) {
   root.lang = language;
   // No line starts with a small kana or a long-vowel mark.
   root.style.lineBreak = 'strict';
+  // A browser finds phrases only on a Japanese page. On another, a label keeps a name whole.
+  root.style.setProperty('--label-breaks', language === 'ja' ? 'auto-phrase' : 'keep-all');
   root.style.colorScheme = palette.scheme;
   root.style.backgroundColor = palette.page;
   document.querySelector('meta[name=theme-color]').content = palette.page;

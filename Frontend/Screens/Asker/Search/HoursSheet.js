@@ -35,7 +35,7 @@ export default function HoursSheet({ onClose }) {
               role="checkbox"
               aria-label={hoursText([name])}
               title={t(`search.hours.parts.${part}`)}
-              detail={`${from}:00–${to}:00`}
+              detail={`${from}:00${t('common.formats.until')}${to}:00`}
               selected={hours.includes(name)}
               onPress={() => toggle(name)}
             />

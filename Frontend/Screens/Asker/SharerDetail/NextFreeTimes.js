@@ -21,10 +21,13 @@ function stretchesByDay(slots) {
 }
 
 function Stretch({ start, end }) {
+  const { t } = useTranslation();
   const format = useFormat();
   return (
     <>
-      <AppText variant="strong">{`${format.time(start)}–${format.time(end)}`}</AppText>
+      <AppText variant="strong">
+        {[start, end].map((at) => format.time(at)).join(t('common.formats.until'))}
+      </AppText>
       {format.differsFromJapan(start) && (
         <AppText variant="caption" color="secondary">
           {format.japanNote(start)}
