@@ -78,3 +78,14 @@ test('a text, a card or a reading in a quiet thread shows at once, and stays', a
   await goQuiet(sharer);
   assert.deepEqual(await allThreads(sharer), woken);
 });
+
+test('a child who is deleted wakes no thread that has been quiet for months', async () => {
+  const { asker, sharer, requestId } = await acceptedThread(server);
+  await server.travel({ by: 60 * DAY });
+  const recent = await acceptedThread(server, { sharer });
+  await succeeds(sharer.delete(`/children/${sharer.childId}`));
+  const lastCardOf = async (person) => (await allThreads(person)).items[0].lastMessage.card.type;
+  assert.equal(await lastCardOf(recent.asker), 'child_unverified');
+  assert.equal(await lastCardOf(asker), 'request_accepted');
+  assert.equal((await succeeds(asker.get(`/requests/${requestId}`))).childUnverified, true);
+});

@@ -1,23 +1,15 @@
-import { SLOT_MAX_AHEAD } from '#shared/limits.js';
 import { counterpartIn } from '#shared/requestLifecycle.js';
 import { isFree, slotsOverlap } from '#shared/slots.js';
 import Request from '../../Models/Request.js';
 import { notify } from '../Notices/notify.js';
 import { appendCard } from '../Threads/appendMessage.js';
 import { asThreads } from '../Threads/ownRequest.js';
+import { recentThreadsOf } from '../Threads/threadSummaries.js';
 import { nearestFreeTimes } from './freeTimes.js';
 import { openProposalsIn, readBusyTimes } from './offers.js';
 
 const otherThreadsOf = async ({ participants, requestId }, now) =>
-  asThreads(
-    await Request.find({
-      _id: { $ne: requestId },
-      participants: { $in: participants },
-      // A thread that has been quiet for longer has no time on offer, and a sharer has years of them.
-      'summary.activeAt': { $not: { $lt: now - SLOT_MAX_AHEAD } },
-      closesAt: { $not: { $lte: now } },
-    }),
-  );
+  asThreads(await Request.find({ _id: { $ne: requestId }, ...recentThreadsOf(participants, now) }));
 
 async function tell(context, thread, { senderId: proposerId, slotAt }, type, byId) {
   const card = { type, startAt: slotAt, proposerId };

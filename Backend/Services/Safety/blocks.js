@@ -49,7 +49,7 @@ export const block = (context, actor, personId) =>
     if ((await Block.countDocuments({ blockerId: pair.blockerId })) >= MAX_BLOCKS) {
       throw new Refusal('too_many_records', { limit: MAX_BLOCKS });
     }
-    const asked = { participants: { $in: theirIds }, sharerId: actor.id };
+    const asked = { askerId: { $in: theirIds }, sharerId: actor.id };
     await Block.add({
       ...pair,
       ...(personId !== pair.blockedId && { chosenId: personId }),

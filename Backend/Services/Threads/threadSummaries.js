@@ -2,6 +2,7 @@
 // needs no second write. Once it has been quiet for a day the sweep stores both as its `summary`,
 // so that listing years of threads costs no more than a page. A writer first renews `activeUntil`,
 // which drops the summary and keeps the sweep away.
+import { SLOT_MAX_AHEAD } from '#shared/limits.js';
 import { isUnderWay } from '#shared/requestLifecycle.js';
 import { DAY, HOUR, toMs } from '#shared/time.js';
 import ChatMessage from '../../Models/ChatMessage.js';
@@ -18,6 +19,16 @@ export const dropSummary = (until = 0) => ({
 });
 
 export const activeFrom = (now) => now + DAY;
+
+/**
+ * The filter for these people's threads that can have a time booked or on offer. One that has been
+ * quiet for longer has none, and a sharer has years of those.
+ */
+export const recentThreadsOf = (userIds, now) => ({
+  participants: { $in: userIds },
+  'summary.activeAt': { $not: { $lt: now - SLOT_MAX_AHEAD - DAY } },
+  closesAt: { $not: { $lte: now } },
+});
 
 /** Call it before adding a message. It writes about once a day, and gives the thread as it is then. */
 export async function keepActive(thread, now) {
