@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, toMs } from '#shared/time.js';
 import Booking from '../Models/Booking.js';
 import ChatMessage from '../Models/ChatMessage.js';
 import Request from '../Models/Request.js';
+import { acceptRequest } from '../Services/Requests/answerRequest.js';
+import { atomically } from '../utils/database/transactions.js';
 import { assertRulesHold } from './support/invariants.js';
 import { startServerProcess } from './support/serverProcess.js';
 import {
@@ -127,4 +130,19 @@ test('accept against withdraw and expiry: one of them happens', async () => {
   const { status } = await Request.findById(requestId);
   assert.deepEqual(await cardsIn(requestId), [`request_${status}`]);
   assert.deepEqual([ok, late], status === 'expired' ? [0, 50] : [1, 49]);
+});
+
+test('a time that is proposed while its booking elsewhere is being stored is refused', async () => {
+  const slotAt = slotIn(server, 2);
+  const { asker, sharer, requestId } = await acceptedThread(server);
+  const rival = await openRequest(server, { sharer, proposedSlots: [slotAt] });
+  const socket = await connect(server, asker);
+  let proposing;
+  await atomically(async () => {
+    await acceptRequest(server.context, sharer, rival.requestId, { slotAt });
+    // The booking has looked for times on offer, so nobody would be told that this one is taken.
+    proposing = socket.propose(requestId, slotAt);
+    await Promise.race([proposing, sleep(500)]);
+  });
+  assert.equal((await proposing).error?.code, 'slot_taken');
 });

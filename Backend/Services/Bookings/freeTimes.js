@@ -45,14 +45,15 @@ export async function nearestFreeTimes(thread, slotAt, now) {
   );
 }
 
-/** Refuses a slot that is too soon, too far or taken, and offers the nearest free times. */
-export async function requireFreeSlot(thread, slotAt, now) {
-  const problem =
-    slotProblem(slotAt, now) ??
-    (isFree(slotAt, busyTimesIn(await otherBookings(thread, now))) ? null : 'slot_taken');
-  if (!problem) return;
-  const nearest = await nearestFreeTimes(thread, slotAt, now);
-  throw new Refusal(problem, { slotAt: toIso(slotAt), nearest });
+/** Refuses the first slot that is too soon, too far or taken, and offers the nearest free times. */
+export async function requireFreeSlots(thread, slots, now) {
+  const busy = slots.length > 0 && busyTimesIn(await otherBookings(thread, now));
+  for (const slotAt of slots) {
+    const problem = slotProblem(slotAt, now) ?? (isFree(slotAt, busy) ? null : 'slot_taken');
+    if (!problem) continue;
+    const nearest = await nearestFreeTimes(thread, slotAt, now);
+    throw new Refusal(problem, { slotAt: toIso(slotAt), nearest });
+  }
 }
 
 /** For the picker in a thread. Once the thread is read-only, neither sees the other's times. */

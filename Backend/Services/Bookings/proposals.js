@@ -9,7 +9,7 @@ import Request from '../../Models/Request.js';
 import { atomically } from '../../utils/database/transactions.js';
 import { appendCard, appendMessages } from '../Threads/appendMessage.js';
 import { lockOwnThread } from '../Threads/ownRequest.js';
-import { requireFreeSlot } from './freeTimes.js';
+import { requireFreeSlots } from './freeTimes.js';
 import { publishBooking, tellOfBooking } from './publishBooking.js';
 import { tellOtherThreads } from './tellOtherThreads.js';
 
@@ -40,7 +40,8 @@ export async function bookProposal(context, actor, thread, proposal) {
   if (state === 'confirmed' && holdsTime(thread.booking)) return thread.booking;
   refuseIf(arrangingProblem(thread, now));
   // One whose time has come too close is refused with the nearest free times.
-  if (state === 'open' || state === 'lapsed') await requireFreeSlot(thread, proposal.slotAt, now);
+  if (state === 'open' || state === 'lapsed')
+    await requireFreeSlots(thread, [proposal.slotAt], now);
   if (state !== 'open') throw new Refusal('proposal_closed');
 
   const booking = await bookOrMove(thread, proposal.slotAt, now);

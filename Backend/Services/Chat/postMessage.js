@@ -10,7 +10,9 @@ import ChatMessage from '../../Models/ChatMessage.js';
 import { newId } from '../../Models/defineModel.js';
 import { isDuplicate } from '../../utils/database/database.js';
 import { sameAsFirst } from '../../utils/database/repeats.js';
-import { requireFreeSlot } from '../Bookings/freeTimes.js';
+import { atomically } from '../../utils/database/transactions.js';
+import { lockPeople } from '../Accounts/people.js';
+import { requireFreeSlots } from '../Bookings/freeTimes.js';
 import { createMessageAlerts } from '../Notices/messageAlerts.js';
 import { ownThread } from '../Threads/ownRequest.js';
 import { latestMessages, messageView } from '../Threads/appendMessage.js';
@@ -45,10 +47,17 @@ function deliver(context, actor, thread, message) {
   return view;
 }
 
+/** A booking of that time in another thread comes first and refuses it, or later and tells its sender. */
+const insertProposal = (thread, message, now) =>
+  atomically(async () => {
+    await lockPeople(thread.participants);
+    await requireFreeSlots(thread, [message.slotAt], now);
+    await ChatMessage.add(message);
+  });
+
 async function store(context, actor, { thread, recent }, input) {
   const now = context.clock.now();
   const { kind, body, slotAt } = checkOutgoing(input, { thread, senderId: actor.id, recent, now });
-  if (slotAt) await requireFreeSlot(thread, slotAt, now);
   const message = {
     _id: newId(),
     requestId: thread.id,
@@ -61,7 +70,7 @@ async function store(context, actor, { thread, recent }, input) {
     sentAt: new Date(now),
   };
   const active = await keepActive(thread, now);
-  await context.chat.insert(message);
+  await (slotAt ? insertProposal(thread, message, now) : context.chat.insert(message));
   context.chat.threads.set(thread.id, {
     thread: active,
     recent: [...recent.slice(1 - RECENT_MESSAGES), message],

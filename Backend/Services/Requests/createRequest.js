@@ -8,7 +8,7 @@ import User from '../../Models/User.js';
 import { sameAsFirst } from '../../utils/database/repeats.js';
 import { atomically } from '../../utils/database/transactions.js';
 import { lockPeople } from '../Accounts/people.js';
-import { requireFreeSlot } from '../Bookings/freeTimes.js';
+import { requireFreeSlots } from '../Bookings/freeTimes.js';
 import { appendMessages } from '../Threads/appendMessage.js';
 import { asThreads } from '../Threads/ownRequest.js';
 import { activeFrom } from '../Threads/threadSummaries.js';
@@ -51,7 +51,7 @@ export const createRequest = (context, actor, input) =>
     refuseIf(...newRequestProblem(await threadsLimitingRequest(actor.id, sharerId), sharerId, now));
     const askAgainAt = await readAskAgainAt(actor.id, sharerId, now);
     if (askAgainAt) throw new Refusal('request_too_soon', { askAgainAt });
-    for (const slotAt of slots) await requireFreeSlot(pair, slotAt, now);
+    await requireFreeSlots(pair, slots, now);
 
     // After the checks, so that refusals hold nobody up. A change since the first read still conflicts.
     await lockPeople(pair.participants);
