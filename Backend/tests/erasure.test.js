@@ -137,7 +137,7 @@ test('a rewrite drops what was erased, and keeps every message acknowledged mean
   await eventually(() => socket.disconnected);
 });
 
-test('a backup that meets a rewrite is whole, and a call through both loses no second', async (t) => {
+test('a backup waits for a rewrite, and a call through both loses no second', async (t) => {
   const { asker, sharer, booking } = await dueCall(server);
   const seats = [await takeSeat(server, asker, booking), await takeSeat(server, sharer, booking)];
   await succeeds(asker.get('/sharers'));
@@ -146,17 +146,10 @@ test('a backup that meets a rewrite is whole, and a call through both loses no s
   // The backup begins at the worst moment: as mongod is about to stop.
   let backingUp;
   const overlapped = Object.create(database);
-  overlapped.restart = (whileStopped) => {
+  overlapped.restart = async (whileStopped) => {
     backingUp = backUp({ uri: database.uri, dataDir, target });
-    return database.restart(async () => {
-      await eventually(() =>
-        server.context.databaseWatch.ping().then(
-          () => false,
-          () => true,
-        ),
-      );
-      await whileStopped();
-    });
+    await database.restart(whileStopped);
+    assert.ok(!existsSync(databaseFolder(target)));
   };
   let seconds = 0;
   await during(
