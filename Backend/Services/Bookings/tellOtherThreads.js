@@ -1,5 +1,7 @@
+import { SLOT_LENGTH } from '#shared/limits.js';
 import { counterpartIn } from '#shared/requestLifecycle.js';
 import { isFree, slotsOverlap } from '#shared/slots.js';
+import ChatMessage from '../../Models/ChatMessage.js';
 import Request from '../../Models/Request.js';
 import { notify } from '../Notices/notify.js';
 import { appendCard } from '../Threads/appendMessage.js';
@@ -8,8 +10,16 @@ import { recentThreadsOf } from '../Threads/threadSummaries.js';
 import { nearestFreeTimes } from './freeTimes.js';
 import { openProposalsIn, readBusyTimes } from './offers.js';
 
-const otherThreadsOf = async ({ participants, requestId }, now) =>
-  asThreads(await Request.find({ _id: { $ne: requestId }, ...recentThreadsOf(participants, now) }));
+/** The other threads of a booking's people in which a time in reach of `starts` has been proposed. */
+async function otherThreadsOffering({ participants, requestId }, starts, now) {
+  const others = { _id: { $ne: requestId }, ...recentThreadsOf(participants, now) };
+  const ids = await ChatMessage.distinct('requestId', {
+    requestId: { $in: await Request.distinct('_id', others) },
+    kind: 'proposal',
+    slotAt: { $gt: Math.min(...starts) - SLOT_LENGTH, $lt: Math.max(...starts) + SLOT_LENGTH },
+  });
+  return ids.length > 0 ? asThreads(await Request.find({ _id: { $in: ids } })) : [];
+}
 
 async function tell(context, thread, { senderId: proposerId, slotAt }, type, byId) {
   const card = { type, startAt: slotAt, proposerId };
@@ -32,7 +42,7 @@ async function tell(context, thread, { senderId: proposerId, slotAt }, type, byI
  */
 export async function tellOtherThreads(context, booking, { from, to, byId }) {
   const now = context.clock.now();
-  const others = await otherThreadsOf(booking, now);
+  const others = await otherThreadsOffering(booking, [from, to].filter(Boolean), now);
   const proposals = await openProposalsIn(others, now);
   const meets = (startAt, { slotAt }) => Boolean(startAt) && slotsOverlap(startAt, slotAt);
   const changedIn = ({ id }) =>
