@@ -1,3 +1,4 @@
+import { threadStanding } from '@advice/shared/threadStanding.js';
 import { DAY, HOUR, toIso } from '@advice/shared/time.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import LockedFooter from '../Screens/Common/Chats/LockedFooter';
@@ -49,7 +50,9 @@ test.each([
 ])('a declined thread says when to ask again, while that is to come', async (ago, shown) => {
   const now = Date.now();
   const thread = sampleThread({ role: 'asker', status: 'declined', declinedAt: toIso(now - ago) });
-  await renderScreen(() => <LockedFooter {...{ thread, now }} />);
+  await renderScreen(() => (
+    <LockedFooter {...{ thread, now }} standing={threadStanding(thread, now)} />
+  ));
   expect(screen.queryAllByText(/ask this sharer again from/)).toHaveLength(shown);
 });
 
