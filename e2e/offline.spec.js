@@ -162,7 +162,7 @@ test('launched offline a week later, it shows bookings and chats that were never
   await expect(conversation(page)).toContainText('Bring your questions');
 
   await page.goto('/app/bookings');
-  await page.getByText('Hinata’s mum').filter({ visible: true }).click();
+  await page.getByRole('button', { name: /21:00–21:30 Hinata’s mum/ }).click();
   await expect(page).toHaveURL(`/app/bookings/${booking.id}`);
   await expect(shown(page, 'Connect to the internet to start the call')).toBeVisible();
 });

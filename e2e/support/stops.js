@@ -59,8 +59,12 @@ export function stopsOf(demo) {
       Earnings: { path: 'earnings', shows: SAMPLE },
       SharerSetup: { path: 'profile/sharer', shows: 'sharer.setup.price' },
       Schedule: { path: 'profile/schedule', shows: 'schedule.maximum' },
-      Children: { path: 'profile/children', shows: /中学/, sheets: ['sharer.children.remove'] },
-      ChildRegistration: { path: `profile/child/${demo.sharer.childId}`, shows: /中学/ },
+      Children: {
+        path: 'profile/children',
+        shows: /中学|Kaisei/,
+        sheets: ['sharer.children.remove'],
+      },
+      ChildRegistration: { path: `profile/child/${demo.sharer.childId}`, shows: /中学|Kaisei/ },
       Profile: {
         path: 'profile',
         shows: 'settings.sharer.pause',

@@ -65,7 +65,7 @@ export default function ThreadRow({ thread }) {
   const navigation = useNavigation();
   const now = useServerNow(MINUTE, thread.closesAt);
   const words = useMessageWords(thread);
-  const { name, nickname, school } = useCounterpart(thread);
+  const { name, nickname } = useCounterpart(thread);
   const unsent = useOutboxItems().filter(({ requestId }) => requestId === thread.id);
   const { lastMessage, unread } = thread;
   return (
@@ -73,11 +73,11 @@ export default function ThreadRow({ thread }) {
       <InitialCircle name={nickname} size={52} />
       <Column grow gap={4} style={styles.body}>
         <Row>
-          <AppText variant="heading" numberOfLines={1} style={styles.fill}>
+          <AppText variant="heading" numberOfLines={1} style={styles.name}>
             {name}
-            <AppText variant="caption" color="secondary" style={styles.school}>
-              {`\u2002${school}`}
-            </AppText>
+          </AppText>
+          <AppText variant="caption" color="secondary" numberOfLines={1} style={styles.fill}>
+            {format.shortSchool(thread.child.schoolId)}
           </AppText>
           <AppText variant="caption" color="secondary">
             {format.stamp(lastMessage.sentAt, now)}
@@ -120,7 +120,7 @@ const build = (palette) => ({
     borderBottomColor: palette.border,
   },
   fill: { flex: 1 },
-  school: { fontWeight: '400' },
+  name: { flexShrink: 1 },
   count: {
     minWidth: 22,
     alignItems: 'center',
