@@ -2,10 +2,11 @@ import { Platform, Text } from 'react-native';
 import { sharedStyle, typeScale, usePalette } from '../Src/Theme';
 
 // Japanese has no spaces, so a line would otherwise end anywhere, even one character from the end.
-const wrapping = (balanced) => ({
-  wordBreak: balanced ? 'var(--label-breaks)' : 'auto-phrase',
-  textWrapStyle: balanced ? 'balance' : 'pretty',
-});
+// Running text fills its lines, as Japanese prose does, and the rest breaks between phrases.
+const wrapping = (variant, balanced) =>
+  balanced
+    ? { wordBreak: 'var(--label-breaks)', textWrapStyle: 'balance' }
+    : { wordBreak: variant === 'body' ? 'normal' : 'auto-phrase', textWrapStyle: 'pretty' };
 
 const look = sharedStyle((variant, color, center, balanced) => ({
   ...typeScale[variant],
@@ -14,7 +15,7 @@ const look = sharedStyle((variant, color, center, balanced) => ({
   // Without it, a browser lets one long word push its row off the screen.
   minWidth: 0,
   ...(center && { textAlign: 'center' }),
-  ...(Platform.OS === 'web' && wrapping(balanced)),
+  ...(Platform.OS === 'web' && wrapping(variant, balanced)),
 }));
 
 /**

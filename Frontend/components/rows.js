@@ -13,7 +13,7 @@ function BaseRow({ title, detail, icon, start, end, danger, style, ...rest }) {
       {start}
       {icon && <Icon name={icon} color={danger ? 'red' : 'link'} />}
       <Column grow gap={2}>
-        <AppText color={danger ? 'red' : 'text'} style={styles.title}>
+        <AppText balanced color={danger ? 'red' : 'text'} style={styles.title}>
           {title}
         </AppText>
         {detail ? (
