@@ -29,7 +29,7 @@ const visible = (page, words) => page.getByText(words).filter({ visible: true })
 
 const QUESTION =
   '小5の娘でサピックスに通っています。神奈川の女子校で、フェリスや洗足の併願について知りたいです';
-const TYPED_TIME = 'すみません、その日は塾のお迎えでした。来週の火曜か水曜の夜9時はいかがですか？';
+const TYPED_TIME = 'すみません、やっぱり来週の火曜か水曜の夜9時はいかがですか？';
 
 async function typeQuestion(page) {
   await page.getByRole('textbox').fill(QUESTION);
@@ -56,7 +56,8 @@ const phoneScreens = ({ asker, chatRequestId }, newcomer) =>
       async prepare(page) {
         await page.getByRole('textbox').fill(TYPED_TIME);
         await page.getByRole('button', { name: '送信', exact: true }).click();
-        await visible(page, 'タップして提案');
+        // A message shows its time once the server has it.
+        for (const words of ['2月16日（火）21:00', /^19:51$/]) await visible(page, words);
       },
     },
     {
@@ -65,7 +66,7 @@ const phoneScreens = ({ asker, chatRequestId }, newcomer) =>
       locale: 'en-GB',
       colorScheme: 'dark',
       async prepare(page) {
-        await page.getByRole('button', { name: 'Other times…' }).click();
+        await page.getByRole('button', { name: 'Other times…' }).last().click();
         for (const name of [/^20:00/, /^21:30/]) await page.getByRole('checkbox', { name }).click();
       },
     },
