@@ -1,11 +1,13 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import dgram from 'node:dgram';
 import { once } from 'node:events';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { encodeMessage, Kind, Method } from '../../Embedded/Relay/stun.js';
 import { projectRoot } from '../../utils/startup/paths.js';
 import { findFreePort } from '../../utils/startup/ports.js';
 import { findOnPath } from '../../utils/startup/programs.js';
@@ -62,6 +64,19 @@ export async function startRedis(samePort) {
   return { url: `redis://127.0.0.1:${port}`, port, stop };
 }
 
+/** coturn accepts on TCP before its UDP port is open, and a datagram sent sooner is lost. */
+async function untilUdpAnswers(port) {
+  const socket = dgram.createSocket('udp4');
+  const probe = encodeMessage({ method: Method.allocate, kind: Kind.request, id: randomBytes(12) });
+  const probing = setInterval(() => socket.send(probe, port, '127.0.0.1'), 25);
+  try {
+    await once(socket, 'message', { signal: AbortSignal.timeout(20_000) });
+  } finally {
+    clearInterval(probing);
+    socket.close();
+  }
+}
+
 /** coturn as the docs configure it, moved to loopback. Resolves to `{ url, port, secret, stop() }`. */
 export async function startCoturn() {
   const secret = randomBytes(16).toString('hex');
@@ -78,5 +93,6 @@ export async function startCoturn() {
       ...[`--pidfile=${folder}/pid`, `--db=${folder}/users`],
     ];
   });
+  await untilUdpAnswers(port);
   return { url: `turn:127.0.0.1:${port}?transport=udp`, port, secret, stop };
 }
