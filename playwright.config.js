@@ -7,7 +7,7 @@ export default defineConfig({
   testMatch: '*.spec.js',
   globalSetup: './scripts/lib/playwrightSetup.js',
   // Each worker runs a server, a database and a browser, and spends much of its time waiting.
-  workers: Math.min(4, Math.max(2, Math.floor(availableParallelism() * 0.75))),
+  workers: Math.min(4, Math.max(2, availableParallelism())),
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 10_000 },

@@ -11,6 +11,14 @@ const NO_BACKGROUND_NETWORKING = [
   '--no-pings',
 ];
 
+// Chromium reads only the last such switch, so the first two rows repeat Playwright's own. The third
+// is the browser's own toolbar, which costs a second of CPU for every context.
+const FEATURES_OFF = [
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,PaintHolding',
+  'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
+  'InitialWebUI,PreloadTopChromeWebUI,WebUIOmniboxAimPopup,WebUIOmniboxPopup,WebUIReloadButton',
+];
+
 /** Chromium from CHROMIUM_PATH or PATH. Undefined leaves Playwright to use its own. */
 export const findChromium = () =>
   process.env.CHROMIUM_PATH ||
@@ -22,7 +30,7 @@ export function browserLaunchOptions(args = []) {
   return {
     // The channel picks the full Chromium that people use over Playwright's headless shell.
     ...(executablePath ? { executablePath } : { channel: 'chromium' }),
-    args: [...NO_BACKGROUND_NETWORKING, ...args],
+    args: [...NO_BACKGROUND_NETWORKING, `--disable-features=${FEATURES_OFF.join()}`, ...args],
   };
 }
 
