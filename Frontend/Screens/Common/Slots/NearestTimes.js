@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Column } from '../../../components';
-import { useFormat } from '../../../Src/Hooks/useFormat';
-import { Choice, ChoiceGrid } from './ChoiceGrid';
-import { useSlotWords } from './useSlotWords';
+import SlotChoices from './SlotChoices';
 
 /**
  * The free times closest to one that cannot be had. One press takes a time, and a time
@@ -10,26 +8,17 @@ import { useSlotWords } from './useSlotWords';
  */
 export default function NearestTimes({ slots, title, marks = {}, onPick }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const words = useSlotWords();
   if (!slots?.length) return null;
   return (
     <Column gap={6}>
       <AppText variant="label" color="secondary">
         {title}
       </AppText>
-      <ChoiceGrid role="group" aria-label={t('slots.nearest')} columns={3}>
-        {slots.map((slotAt) => (
-          <Choice
-            key={slotAt}
-            aria-label={words.full(slotAt)}
-            title={format.time(slotAt)}
-            detail={[format.day(slotAt), words.inJapan(slotAt)].filter(Boolean).join('\n')}
-            disabled={slotAt in marks}
-            onPress={() => onPick(slotAt)}
-          />
-        ))}
-      </ChoiceGrid>
+      <SlotChoices
+        slots={slots}
+        label={t('slots.nearest')}
+        propsFor={(slotAt) => ({ disabled: slotAt in marks, onPress: () => onPick(slotAt) })}
+      />
     </Column>
   );
 }
