@@ -47,6 +47,8 @@ describe('two processes with MONGO_URI and REDIS_URL', { skip: skipWithoutRedis 
 
   /** The asker is on the first process, and the sharer on the second. */
   async function apart({ asker, sharer, ...thread }) {
+    // What two processes store in the same millisecond has no order.
+    server.clock.advance(SECOND);
     await second.keepUp();
     const [here, there] = [await connect(server, asker), await connect(server, sharer, second.url)];
     return { ...thread, asker, sharer: second.as(sharer), here, there };
