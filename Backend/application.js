@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import express from 'express';
+import { compileContactCheck } from '#shared/contactFilter.js';
 import { answerErrors, logFailures, refuseUnknown } from './Middleware/errors.js';
 import { standardHeaders } from './Middleware/headers.js';
 import { mountRoute } from './Middleware/mountRoute.js';
@@ -22,6 +23,7 @@ import { watchDatabase } from './utils/database/databaseWatch.js';
 import { createRateLimits } from './utils/network/rateLimits.js';
 import { shareThroughRedis } from './utils/network/redisAdapter.js';
 import { followInvalidations } from './utils/database/invalidations.js';
+import { yieldToChat } from './utils/work/yieldToChat.js';
 
 /** The `context` that every service is given: settings, the clock, and this process's state. */
 async function createContext({ config, clock, log, io, relay, databaseWatch, pushSender }) {
@@ -40,7 +42,7 @@ async function createContext({ config, clock, log, io, relay, databaseWatch, pus
 function createRestApp(context) {
   const { config, log } = context;
   const app = express().set('trust proxy', config.trustProxy).set('etag', false);
-  app.use(standardHeaders(context));
+  app.use((_request, _response, next) => yieldToChat(next), standardHeaders(context));
   for (const route of ROUTES) mountRoute(app, context, route);
   return app.use(webApp(config.webDir), refuseUnknown, logFailures(log), answerErrors(log));
 }
@@ -77,6 +79,7 @@ export async function openApplication({ config, clock, log, pushSender, relay })
     io.attach(server);
     closers.push(serveSockets(io, context), keepSweeping(context), keepPinging(context));
 
+    compileContactCheck();
     await once(server.listen(config.port, config.host), 'listening');
     closers.push(() => Promise.all([io.close(), server.closeAllConnections()]));
     return { port: server.address().port, context, close };

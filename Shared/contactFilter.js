@@ -1,9 +1,8 @@
-import { hasDigits } from './contactFilter/digits.js';
 import { findEmails } from './contactFilter/email.js';
-import { findHandles } from './contactFilter/handle.js';
+import { findHandles, mayEndHandle } from './contactFilter/handle.js';
 import { findLinks } from './contactFilter/link.js';
 import { normalise } from './contactFilter/normalise.js';
-import { findPhones } from './contactFilter/phone.js';
+import { findPhones, mayEndPhone } from './contactFilter/phone.js';
 
 /** How many of a sender's preceding messages are read for a label or the start of a number. */
 export const SPLIT_LOOKBACK = 4;
@@ -12,6 +11,8 @@ const LONGEST_REACH = 400;
 
 /** Where two kinds claim exactly the same text, the earlier one here names it. */
 const DETECTORS = { phone: findPhones, email: findEmails, link: findLinks, handle: findHandles };
+/** Most messages could end neither, which spares reading the earlier ones again. */
+const MAY_END = { phone: mayEndPhone, handle: mayEndHandle };
 
 function detect(text, kinds = Object.keys(DETECTORS)) {
   const found = [];
@@ -37,12 +38,27 @@ export function findSplitContactDetails(earlierTexts, text) {
   return mergeOverlaps(found.map(toOriginal));
 }
 
+/**
+ * An engine compiles a pattern as it first meets Latin text, again for Japanese, and each once more
+ * on its second use. A server calls this as it starts, so that no message waits a tenth of a second.
+ */
+export function compileContactCheck() {
+  const sample =
+    'My LINE ID is sample_01, or call 090-0000-0000 at one, a@example.com, example.com';
+  for (const text of [sample, `${sample}です`]) {
+    findContactDetails(text);
+    findSplitContactDetails([text], text);
+  }
+}
+
 function findContinued(earlierTexts, plain) {
-  if (earlierTexts.length === 0 || !(/[a-z]/i.test(plain) || hasDigits(plain))) return [];
+  if (earlierTexts.length === 0) return [];
+  const kinds = Object.keys(MAY_END).filter((kind) => MAY_END[kind](plain));
+  if (kinds.length === 0) return [];
   const earlier = earlierTexts.slice(-SPLIT_LOOKBACK).join(' ').slice(-LONGEST_REACH);
   const before = normalise(`${earlier} `).plain;
   const offset = before.length;
-  return detect(before + plain, ['phone', 'handle'])
+  return detect(before + plain, kinds)
     .filter(({ end }) => end > offset)
     .map(({ kind, start, end, parts }) => ({
       kind,

@@ -7,6 +7,9 @@ import { StartupError } from '../utils/startup/StartupError.js';
 
 export const databaseFolder = (dataDir) => path.join(dataDir, 'database');
 
+/** Holds each upload until it is answered. */
+export const uploadsFolder = (dataDir) => path.join(dataDir, 'uploads');
+
 /** Present in a backup from before its first byte until after its last. */
 export const incompleteMark = (folder) => path.join(folder, 'INCOMPLETE');
 
@@ -83,6 +86,8 @@ export async function lockDataFolder(dataDir) {
     throw error.code === 'ELOCKED' ? new FolderInUseError(dataDir) : error;
   });
   writeFileSync(ownerFile, String(process.pid));
+  // A crash leaves them as they came, with their metadata.
+  rmSync(uploadsFolder(dataDir), { recursive: true, force: true });
 
   return async () => {
     if (!held) return;

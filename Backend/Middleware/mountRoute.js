@@ -11,7 +11,7 @@ const readJson = express.json({ limit: '128kb' });
  * @property {string} path
  * @property {'public'|'account'|'member'|'operator'} access A member is an account with a nickname.
  * @property {string} [limit] A rate limit by account, besides the one on all calls.
- * @property {Function} [upload] Middleware that reads the body, where it is not JSON.
+ * @property {Function} [upload] Makes, from the context, middleware for a body that is not JSON.
  * @property {object} [params] A schema for each path parameter that is not a record's id.
  * @property {object} [query] A zod schema. Without one, the query is not read.
  * @property {object} [body] A zod schema. Without one, the body is not read.
@@ -68,6 +68,6 @@ export function mountRoute(app, context, route) {
     else response.status(route.status ?? 200).json(result);
   }
 
-  const readBody = route.upload ?? (route.body && readJson);
+  const readBody = route.upload?.(context) ?? (route.body && readJson);
   app[route.method](route.path, [guard, readBody, answer].filter(Boolean));
 }

@@ -1,7 +1,7 @@
 import { pageQuery } from '#shared/fields.js';
 import { approvalSchema, refusalSchema, verificationListQuery } from '#shared/schemas/operator.js';
 import { childChangeSchema, newChildSchema } from '#shared/schemas/sharers.js';
-import { readProofUpload } from '../Middleware/upload.js';
+import { proofUploadReader } from '../Middleware/upload.js';
 import { childView } from '../Services/Children/childViews.js';
 import {
   listChildren,
@@ -22,7 +22,7 @@ const childRoute = (act) => ({
   handle: async (call) => childView(await act(call)),
 });
 
-const WITH_PROOF = { method: 'post', limit: 'uploadsByAccount', upload: readProofUpload };
+const WITH_PROOF = { method: 'post', limit: 'uploadsByAccount', upload: proofUploadReader };
 
 const decisionRoute = (decision, body) => ({
   method: 'post',
@@ -53,7 +53,7 @@ export default [
     body: newChildSchema,
     status: 201,
     ...childRoute(({ context, actor, body, file }) =>
-      registerWithProof(context, actor, body, file.buffer),
+      registerWithProof(context, actor, body, file.path),
     ),
   },
   {
@@ -75,7 +75,7 @@ export default [
     path: '/children/:id/proof',
     body: childChangeSchema,
     ...childRoute(({ context, actor, params, body, file }) =>
-      submitProof(context, actor, params.id, file.buffer, body),
+      submitProof(context, actor, params.id, file.path, body),
     ),
   },
   {

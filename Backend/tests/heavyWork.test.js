@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { stat } from 'node:fs/promises';
+import { stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import bcryptHere from 'bcryptjs';
 import sharp from 'sharp';
@@ -9,11 +11,20 @@ import { startRelay } from '../Embedded/Relay/relay.js';
 import { decodeMessage, encodeMessage, Kind, Method } from '../Embedded/Relay/stun.js';
 import { bcrypt, MAX_HASHES } from '../Services/Accounts/hashing.js';
 import { cleanImage, MAX_IMAGES_WAITING } from '../Services/Children/cleanImage.js';
+import { createTurns } from '../utils/work/turns.js';
+import { yieldToChat } from '../utils/work/yieldToChat.js';
+import { temporaryFolder } from './support/processes.js';
 
 const CHEAPEST = 4;
 
 const blank = (width, height, channels = 3) =>
   sharp({ create: { width, height, channels, background: 'white' } });
+
+async function saved(bytes) {
+  const file = path.join(temporaryFolder(), 'upload');
+  await writeFile(file, bytes);
+  return file;
+}
 
 /** What became of each: `done`, or its refusal's code. */
 const outcomes = async (tries) =>
@@ -35,7 +46,7 @@ test('one hash more than can wait is refused, and a fault ends no thread', async
 });
 
 test('a 48-megapixel photo passes, and files are read meanwhile', async () => {
-  const photo = await blank(8064, 6048).jpeg({ optimiseCoding: false }).toBuffer();
+  const photo = await saved(await blank(8064, 6048).jpeg({ optimiseCoding: false }).toBuffer());
   const order = [];
   const photos = [1, 2, 3, 4].map(() => cleanImage(photo).finally(() => order.push('photo')));
   // Node has four threads for files, which decoding in this process would fill.
@@ -51,12 +62,12 @@ test('49 megapixels at 16 bits are refused from the header alone', async () => {
   png.writeUInt32BE(7000, 16);
   png.writeUInt32BE(7000, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
-  await assert.rejects(cleanImage(png), { code: 'too_many_pixels' });
+  await assert.rejects(cleanImage(await saved(png)), { code: 'too_many_pixels' });
 });
 
 test('an image that takes too long is given up, and so is one more than can wait', async () => {
   const [slow, small] = await Promise.all(
-    [4000, 8].map((side) => blank(side, side).jpeg().toBuffer()),
+    [4000, 8].map((side) => blank(side, side).jpeg().toBuffer().then(saved)),
   );
   const waiting = () => Array.from({ length: MAX_IMAGES_WAITING + 1 }, () => cleanImage(small));
   assert.deepEqual(await outcomes([cleanImage(slow, { patienceMs: 1 }), ...waiting()]), [
@@ -64,6 +75,27 @@ test('an image that takes too long is given up, and so is one more than can wait
     ...Array(MAX_IMAGES_WAITING).fill('done'),
     'unavailable',
   ]);
+});
+
+test('a burst of work is spread over as many turns of the event loop, in order', async () => {
+  const done = [];
+  for (const name of 'abc') yieldToChat(() => done.push(name));
+  for (const expected of ['a', 'ab', 'abc']) {
+    await nextTurn();
+    assert.equal(done.join(''), expected);
+  }
+});
+
+test('work waits only for that on its own key, and goes on after a failure', async () => {
+  const inTurn = createTurns();
+  const order = [];
+  const slowFailure = () => nextTurn().then(() => Promise.reject(order.push('failed')));
+  await Promise.allSettled([
+    inTurn('one', slowFailure),
+    inTurn('one', async () => order.push('next')),
+    inTurn('other', async () => order.push('other')),
+  ]);
+  assert.deepEqual(order, ['other', 'failed', 'next']);
 });
 
 test('the relay answers while the event loop is blocked', async (t) => {

@@ -1,12 +1,17 @@
 import assert from 'node:assert/strict';
+import { readdirSync, writeFileSync } from 'node:fs';
+import http from 'node:http';
+import path from 'node:path';
 import { test } from 'node:test';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { PROOF_MAX_BYTES } from '#shared/limits.js';
+import { uploadsFolder } from '../Embedded/dataFolder.js';
 import { childAwaitingVerification, sampleJpeg, samplePage, sendProof } from './support/proofs.js';
 import {
   createOperator,
   createPerson,
+  eventually,
   refused,
   restClient,
   serverForTests,
@@ -62,6 +67,29 @@ test('the place where a photo was taken is not kept', async () => {
   const photo = await (await samplePage()).withExif(gps).jpeg().toBuffer();
   assert.ok((await sharp(photo).metadata()).exif);
   assert.equal((await (await asOperatorSees(photo)).metadata()).exif, undefined);
+});
+
+test('an upload as it came is gone once it is answered or cut, and after a crash', async () => {
+  const folder = uploadsFolder(server.context.config.dataDir);
+  const holds = (count) => eventually(() => readdirSync(folder).length === count);
+  await succeeds(send(await sampleJpeg()));
+  await refused(send('No image'), 415, 'unsupported_image');
+  await refused(send(await sampleJpeg(), { details: { grade: 99 } }), 400, 'invalid_input');
+  await holds(0);
+
+  const headers = {
+    authorization: `Bearer ${sharer.token}`,
+    'content-type': 'multipart/form-data; boundary=edge',
+  };
+  const cut = http.request(server.url + address, { method: 'post', headers });
+  cut.on('error', () => {});
+  cut.write('--edge\r\ncontent-disposition: form-data; name=proof; filename=a\r\n\r\nFirst bytes');
+  await holds(1);
+  cut.destroy();
+  await holds(0);
+
+  await server.restart(() => writeFileSync(path.join(folder, 'left'), 'By a crash'));
+  assert.deepEqual(readdirSync(folder), []);
 });
 
 test('a large photo is shrunk, and a long screenshot keeps its width', async () => {

@@ -76,8 +76,6 @@ export function readAllDigits(text) {
   return withGaps(text, chains.map(withoutParticles).filter(isNumber).flat());
 }
 
-export const hasDigits = (text) => /\d/.test(text) || readAllDigits(text).length > 0;
-
 /** Even when it is all in words, a number has a zero or a plus sign. */
 const NUMERAL_OR_ZERO = pattern`[\d〇零○◯+] | ${eitherKana('ぜろ|れ(?:い|ー)|まる|おー|ぷらす')} | zero | plus | \boh?\b`;
 

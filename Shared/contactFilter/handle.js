@@ -62,8 +62,10 @@ const findCaptured = (regex, text) =>
 
 const HINT = pattern`@ | ${ANY_LABEL} | ${MEETING_APP}`;
 
+export const mayEndHandle = (text) => /[a-z「]|\d{3}/i.test(text);
+
 export function findHandles(text) {
-  if (!/[a-z\d「]/i.test(text) || !HINT.test(text)) return [];
+  if (!mayEndHandle(text) || !HINT.test(text)) return [];
   return [
     ...readAccountNames(text).filter(isHandle),
     ...findCaptured(JAPANESE_NAME, text),

@@ -20,6 +20,9 @@ export function findPhones(text) {
   return readings.flatMap((groups) => findAmong(groups, text));
 }
 
+/** Whether the text has a digit of its own, if it is read straight after one. */
+export const mayEndPhone = (text) => readAllDigits(`0 ${hideMarkedNumbers(text)}`).length > 1;
+
 /** Takes in a plus sign, and a bracket that closes inside the number. */
 function startOf({ start, before, parts }, text) {
   const opener = text[parts[0].end] === ')' ? /\(?\+?$/ : /\+?$/;

@@ -1,5 +1,7 @@
 // What sample people do, each step through the schema and the service that a real person's would.
 import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { parseInput } from '#shared/fields.js';
 import { nickname as nicknameSchema } from '#shared/schemas/accounts.js';
 import { newRequestSchema } from '#shared/schemas/arranging.js';
@@ -13,6 +15,7 @@ import {
   SECOND,
   toIso,
 } from '#shared/time.js';
+import { uploadsFolder } from '../../Backend/Embedded/dataFolder.js';
 import Booking from '../../Backend/Models/Booking.js';
 import User from '../../Backend/Models/User.js';
 import { transitionBooking } from '../../Backend/Services/Bookings/transitionBooking.js';
@@ -57,7 +60,9 @@ export async function setUpSharer(context, person, { profile, child }, proof) {
   const entryYear = schoolYear(context.clock.now()) - child.grade + 1;
   const details = parseInput(newChildSchema, { ...child, entryYear });
   const { id } = await registerChild(context, person, details);
-  return submitProof(context, person, id, proof);
+  const file = path.join(uploadsFolder(context.config.dataDir), id);
+  await writeFile(file, proof);
+  return submitProof(context, person, id, file).finally(() => rm(file));
 }
 
 export function ask(context, asker, { childId }, { slots = [], ...fields }) {

@@ -1,6 +1,6 @@
 import bcrypt from 'bcryptjs';
-import { lowerOwnPriority } from '../../utils/work/lowPriority.js';
+import { lowerThreadPriority } from '../../utils/work/lowPriority.js';
 import { serveThread } from '../../utils/work/threads.js';
 
-lowerOwnPriority();
+lowerThreadPriority();
 serveThread({ hash: bcrypt.hashSync, compare: bcrypt.compareSync });

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createSecretKey, randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { LRUCache } from 'lru-cache';
 import { Refusal } from '#shared/errors.js';
@@ -11,6 +11,9 @@ import { atomically } from '../../utils/database/transactions.js';
 const TOKEN_LIFETIME = 180 * DAY;
 const MAX_SESSIONS = 20;
 const CACHED_TOKENS = 20_000;
+
+/** Given a string, jsonwebtoken first tries it as a PEM key, which costs more than the signature. */
+const keyOf = ({ tokenSecret }) => createSecretKey(tokenSecret, 'utf8');
 
 /** Spares each call a signature check and a read. 'account' invalidations keep it true. */
 export function createAccountCache() {
@@ -55,9 +58,7 @@ export async function openSession({ config, clock }, user) {
   });
   const iat = Math.floor(clock.now() / SECOND);
   const claims = { sub: user.id, sid, pwv: user.passwordVersion, iat };
-  return opened
-    ? jwt.sign(claims, config.tokenSecret, { expiresIn: TOKEN_LIFETIME / SECOND })
-    : null;
+  return opened ? jwt.sign(claims, keyOf(config), { expiresIn: TOKEN_LIFETIME / SECOND }) : null;
 }
 
 export const closeSession = ({ id, sessionId }) =>
@@ -70,7 +71,7 @@ function readClaims({ config, accounts }, token) {
   let claims = accounts.claims.get(token);
   if (claims) return claims;
   try {
-    claims = jwt.verify(token, config.tokenSecret, {
+    claims = jwt.verify(token, keyOf(config), {
       algorithms: ['HS256'],
       ignoreExpiration: true,
     });

@@ -1,5 +1,4 @@
 import { LRUCache } from 'lru-cache';
-import pLimit from 'p-limit';
 import { Refusal } from '#shared/errors.js';
 import { EVENTS } from '#shared/events.js';
 import { parseInput } from '#shared/fields.js';
@@ -11,6 +10,7 @@ import { newId } from '../../Models/defineModel.js';
 import { isDuplicate } from '../../utils/database/database.js';
 import { sameAsFirst } from '../../utils/database/repeats.js';
 import { atomically } from '../../utils/database/transactions.js';
+import { createTurns } from '../../utils/work/turns.js';
 import { lockPeople } from '../Accounts/people.js';
 import { requireFreeSlots } from '../Bookings/freeTimes.js';
 import { createMessageAlerts } from '../Notices/messageAlerts.js';
@@ -28,7 +28,7 @@ const CACHED_THREADS = 5000;
 export const createChatState = (context) => ({
   threads: new LRUCache({ max: CACHED_THREADS }),
   // One thread's sends run one after another, in the order in which they arrived.
-  turns: new LRUCache({ max: CACHED_THREADS, memoMethod: () => pLimit(1) }),
+  inTurn: createTurns(),
   insert: createGroupedInserts(ChatMessage, context.databaseWatch),
   alert: createMessageAlerts(context),
 });
@@ -113,6 +113,6 @@ async function post(context, actor, input) {
 /** Stores a text or a proposal exactly once, and sends it to both people. */
 export function postMessage(context, actor, input) {
   const { requestId } = parseInput(sendIdentitySchema, input);
-  const inTurn = context.chat.turns.memo(requestId);
-  return inTurn(() => context.databaseWatch.waitFor(post(context, actor, input)));
+  const send = () => context.databaseWatch.waitFor(post(context, actor, input));
+  return context.chat.inTurn(requestId, send);
 }

@@ -1,17 +1,16 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Refusal, refuseIf } from '#shared/errors.js';
-import { imageKind } from '#shared/proofImage.js';
+import { refuseIf } from '#shared/errors.js';
 import { SECOND } from '#shared/time.js';
 import { createBoundedQueue } from '../../utils/work/boundedQueue.js';
+import { lowerPriorityOf } from '../../utils/work/lowPriority.js';
 
 // Images are decoded one at a time, in a process of their own. A decoder cannot be interrupted, and
 // a small JPEG can hold minutes of work, but a process can be ended, which also frees its memory.
 
 const TIME_FOR_ONE = 20 * SECOND;
 const KEPT_IDLE = 30 * SECOND;
-/** Each holds its upload of up to 10 MB. */
 export const MAX_IMAGES_WAITING = 12;
 
 const inTurn = createBoundedQueue({ running: 1, waiting: MAX_IMAGES_WAITING });
@@ -21,6 +20,7 @@ let idleTimer;
 function startDecoder() {
   const program = new URL('imageProcess.js', import.meta.url);
   const child = fork(program, { execArgv: [], serialization: 'advanced' });
+  if (child.pid) lowerPriorityOf(child.pid);
   child.unref();
   child.channel?.unref();
   return child;
@@ -31,13 +31,13 @@ function endDecoder() {
   decoder = null;
 }
 
-async function decode(bytes, patienceMs) {
+async function decode(file, patienceMs) {
   clearTimeout(idleTimer);
   if (!decoder?.connected) decoder = startDecoder();
   const abandoned = new AbortController();
   const { signal } = abandoned;
   try {
-    decoder.send(bytes);
+    decoder.send(file);
     const [answer] = await Promise.race([
       once(decoder, 'message', { signal }),
       once(decoder, 'exit', { signal }).then(() => refuseIf('unavailable')),
@@ -53,11 +53,9 @@ async function decode(bytes, patienceMs) {
   }
 }
 
-/** An upload as an upright sRGB JPEG on white, with none of its metadata. */
-export async function cleanImage(bytes, { patienceMs = TIME_FOR_ONE } = {}) {
-  // Checked first, so that none of sharp's other decoders (SVG, TIFF, HEIF) ever sees an upload.
-  if (!imageKind(bytes)) throw new Refusal('unsupported_image');
-  const { jpeg, problem } = await inTurn(() => decode(bytes, patienceMs));
+/** The image at a path, as an upright sRGB JPEG on white, with none of its metadata. */
+export async function cleanImage(file, { patienceMs = TIME_FOR_ONE } = {}) {
+  const { jpeg, problem } = await inTurn(() => decode(file, patienceMs));
   refuseIf(problem);
   return jpeg;
 }

@@ -21,18 +21,18 @@ async function storeProof(context, child, jpeg) {
 }
 
 /** Stores a new proof together with any `changes` to the child's details, or neither. */
-export async function submitProof(context, actor, childId, bytes, changes = {}) {
+export async function submitProof(context, actor, childId, file, changes = {}) {
   // Decoding is slow, so it is done outside the transaction, and only for the child's parent.
   await changeableChild(actor, childId);
-  const jpeg = await cleanImage(bytes);
+  const jpeg = await cleanImage(file);
   return asSharer(context, actor, async () =>
     storeProof(context, await changeDetails(context, actor, childId, changes), jpeg),
   );
 }
 
 /** Adds a child together with its proof, or neither. A repeat must bring the same image. */
-export async function registerWithProof(context, actor, input, bytes) {
-  const jpeg = await cleanImage(bytes);
+export async function registerWithProof(context, actor, input, file) {
+  const jpeg = await cleanImage(file);
   return asSharer(context, actor, async () => {
     const child = await addChild(context, actor, input);
     if (childState(child) === 'proof_missing') return storeProof(context, child, jpeg);

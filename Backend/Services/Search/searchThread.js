@@ -2,6 +2,7 @@
 import { workerData } from 'node:worker_threads';
 import { openDatabase } from '../../utils/database/database.js';
 import { asRefusal } from '../../utils/network/asRefusal.js';
+import { lowerThreadPriority } from '../../utils/work/lowPriority.js';
 import { serveThread } from '../../utils/work/threads.js';
 import { Catalogue } from './catalogue.js';
 import { countsAt, resultPage } from './resultPage.js';
@@ -33,6 +34,7 @@ const answering =
     }
   };
 
+lowerThreadPriority();
 serveThread({
   markStale: (sharerId) => catalogue.markStale(sharerId),
   markAllStale: () => catalogue.markAllStale(),
