@@ -56,7 +56,7 @@ function read(typed, now, writerOffset, lastOffered) {
   });
   return {
     windows: tidy(offersIn(readings, earlier).map(windowOf), now),
-    refused: refusalsIn(readings).map(windowOf),
+    refused: lastOffered.length > 0 ? refusalsIn(readings).map(windowOf) : [],
     corrects: mentions[0].retracts,
   };
 }

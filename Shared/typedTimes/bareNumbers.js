@@ -1,4 +1,5 @@
 // Decides what the 12 is in 「12、13日」, "12 to 1" and "at 12".
+import { previousIn } from './previous.js';
 
 const INVITES_HOUR = /\b(?:about|make it|say|do|for|to|is|does|would|maybe) $/;
 const ENDS_HOUR =
@@ -49,7 +50,7 @@ export function readBareNumbers(text, tokens) {
   }
   tokens.forEach((token, at) => {
     if (token.type !== 'number') return;
-    Object.assign(token, readNumber(text, token, tokens[at - 1], tokens[at + 1]));
+    Object.assign(token, readNumber(text, token, previousIn(tokens, at), tokens[at + 1]));
     if (token.type === 'number' && tokens[at + 1]) tokens[at + 1].link = undefined;
   });
   return tokens.filter(({ type }) => type !== 'number');

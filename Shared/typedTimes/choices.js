@@ -1,5 +1,6 @@
 // Pairs the days and times of one mention. 「月曜か火曜の夜、土曜の10時」 has two choices, each
 // { days, times, exceptDays, exceptTimes }. A day is one token, and a time is a list of them.
+import { previousIn } from './previous.js';
 
 const DAY_FIELDS = [
   'inDays',
@@ -68,7 +69,9 @@ function piecesOf(tokens) {
       piece.day.until = token;
       continue;
     }
-    const followsTime = piece && !term && (token.link === 'tight' || token.link === 'comma');
+    // In 「木曜は10時と15時、金曜は…」 the 15時 is still Thursday's.
+    const isJoined = token.link === 'tight' || (token.link === 'comma' && pieces[0]?.timeFirst);
+    const followsTime = piece && !term && isJoined;
     if (!followsTime) open();
     piece.day = token;
   }
@@ -81,7 +84,7 @@ const isExcepted = (day) => Boolean(day.except || day.until?.except);
 function spreadExceptions(pieces, isJapanese) {
   const ordered = isJapanese ? [...pieces].reverse() : pieces;
   ordered.forEach((piece, at) => {
-    const neighbour = ordered[at - 1];
+    const neighbour = previousIn(ordered, at);
     if (!piece.day || !neighbour?.day || !isExcepted(neighbour.day)) return;
     const { link } = isJapanese ? neighbour : piece;
     if (

@@ -49,7 +49,7 @@ export const JAPANESE_DAY_WORDS = [
   [/(\d\d?)[.-](\d\d?)(?= ?\([日月火水木金土]| \d\d?[時:])/, dated],
   [/(\d\d?)(日|週間)後/, (count, unit) => day({ inDays: count * (unit === '日' ? 1 : 7) })],
   [
-    /(\d\d?)(?:日(?!ほど|くらい|ぐらい|程度|かか)|(?= ?\([日月火水木金土]))/,
+    /(\d\d?)(?:日(?!ほど|くらい|ぐらい|程度|かか|制)|(?= ?\([日月火水木金土]))/,
     (d) => day({ date: +d }),
   ],
   [pattern`(${KANA_DATE})`, (kana) => day({ date: KANA_DATES.indexOf(kana) + 1 })],
@@ -84,13 +84,13 @@ export const JAPANESE_DAY_WORDS = [
   [/祝日/, fixed({ weekdays: [HOLIDAY] })],
   [/毎日|毎(?=[晩朝])|何曜日?でも/, fixed({ weekdays: EVERY_DAY, broad: true, repeats: true })],
   [/毎週/, fixed({ repeats: true })],
-  [/前半|上旬|(?<=[週月]の?)(?:初め|はじめ|頭|早々)/, fixed({ portion: 'early' })],
+  [/前半|上旬|(?<=[週月]の?)(?:初め|はじめ|頭|あたま|早々)/, fixed({ portion: 'early' })],
   [/半ば|中旬|中頃/, fixed({ portion: 'middle' })],
   [/後半|下旬|月末|(?<=月)末/, fixed({ portion: 'late' })],
   [/\(([日月火水木金土])(?:曜日?)?(?:[・、/,]?祝日?)?\)/, (k) => day({ weekdays: weekdaysOf(k) })],
   [/([日月火水木金土]{1,6})(?:曜[日び]?|ようび?)/, (kanji) => day({ weekdays: weekdaysOf(kanji) })],
   [
-    /(にち|げつ|か|すい|もく|きん|ど)ようび/,
+    /(にち|げつ|か(?=ようび)|すい|もく|きん|ど)よう(?:び|(?=[のはなでがと、\d]))/,
     (kana) => day({ weekdays: [KANA_DAYS.indexOf(kana)] }),
   ],
   [

@@ -6,7 +6,7 @@ const CLAUSE =
 const AND = /\b(?:and|or)\b/;
 const FILLER =
   /\b(?:[a-z]{2,}ly|but|or|and|also|too|maybe|perhaps|either|so|ok|okay|yes|sure|great|sorry|well|say|like|option \w|all day|any ?time)\b|[\s,:;()・*•>.-]/g;
-const TRAILS_OFF = /^§(?:then|please|instead|if(?:possible|that|you|it).*)$|^then§$/;
+const TRAILS_OFF = /^§(?:then|please|instead|for(?:me|us)|if(?:possible|that|you|it).*)$|^then§$/;
 /** What the call would be about has no bearing on when it is. */
 const SUBJECT_OF_CALL = /(?<!how |what )\b(?:about|regarding|to discuss|to go over)\b[^§]*/g;
 
@@ -25,8 +25,11 @@ function judgeClause(clause, { hasDay, hasTime, hasClock, isVague }) {
     const isAgenda = (isVague && !cues.JUST_MEETS.test(wished)) || wished.includes("§'s");
     if ((cues.MEET.test(wished) && !isAgenda) || cues.MOVE.test(wished)) return 'offer';
   }
-  if (hasClock && (cues.SETTLES.test(clause) || cues.PROPOSES.test(clause))) return 'offer';
-  if (hasDay && hasTime && cues.WILLING.test(clause)) return 'offer';
+  const isExact = hasDay && hasTime;
+  if ((hasClock || isExact) && (cues.SETTLES.test(clause) || cues.PROPOSES.test(clause)))
+    return 'offer';
+  if ((isExact && cues.WILLING.test(clause)) || (!isVague && cues.INVITES.test(clause)))
+    return 'offer';
   return cues.BUSY.test(clause) ? 'refusal' : undefined;
 }
 

@@ -39,7 +39,7 @@ export const BUSY =
 export const AVAILABLE = anyOf(
   pattern`${WE}${SOFT}(?:free|available|around|open|flexible|good|fine|ok|okay|home|at home)\b(?! (?:to (?!${MEET})|at \w|with (?!§|either|any)))`,
   pattern`^(?:(?:and|but|or) )?${SOFT}(?:free|available) §`,
-  /\b(?:have|(?<=if you )had|got|spare|make|find|there's|there is) (?:(?:some|any|an?|little|bit of|free|open|the) ){0,3}(?:time|slot|opening|availability|moment|minute|few minutes|window|gap|\d+ min\w*|half an hour|hour)\b(?! (?:off|difference|to (?!talk|chat|speak|meet|discuss)))/,
+  /\b(?:have|(?<=if you )had|got|spare|make|find|there's|there is) (?:(?:some|any|an?|little|bit of|free|open|the) ){0,3}(?:time|slots?|openings?|availability|moment|minute|few minutes|window|gap|\d+ min\w*|half an hour|hour)\b(?! (?:off|difference|to (?!talk|chat|speak|meet|discuss)))/,
   /\ball yours\b|\bhave (?:nothing|no plans)\b|\bdon't have (?:any(?! time| free| open| slot| avail)|other plans)|(?:'m|\bam) not busy/,
 );
 export const SUITS = anyOf(
@@ -63,13 +63,15 @@ export const SETTLES = anyOf(
 );
 export const WILLING =
   /\b(?:(?:i|we) (?:can|could)|(?:can|could|would) (?:i|we|you)|(?:like|happy) to)\b.*(?<!for )\b(?:you|us|me|together)\b|^(?:can|could|are|should) we\b/;
+export const INVITES =
+  /(?:^|\byou )(?:want|like|care) to (?:go|come|join|hang|get|grab|have)\b|\binvite you\b|\bcan (?:you )?come\b/;
 export const FREE_THEN =
   /\b(?:happy|free|available|glad) to (?:talk|chat|speak)|\b(?:talk|chat|speak|call|meet|free) then|\b(?:that|it) (?:works|suits|would work)|\bis that (?:ok|all ?right)|\b(?:does|would) that (?:work|suit)/;
 
 export const RETRACTS = /\b(?:i meant?|oops|scratch that|make that|no wait|correction)\b/;
 export const PAST = /\b(?:was|were|had|did|went)\b(?! (?:thinking|hoping|wondering))/;
-/** "The 2 pm meeting" is already set. */
-export const NAMES_EVENT = /§ meeting\b/;
+/** "The 2 pm meeting" is already set, and "we open at 9" is about a place. */
+export const NAMES_EVENT = /§ meeting\b|\b(?:we|it|it's|they|they're) (?:open|close)s? §/;
 export const THANKS = /\bthank(?:s| you)(?: \w+ much)? for/;
 export const OTHER_MATTER = anyOf(
   /\b(?:send|sent|submit|finish|deliver|delivery|ship|due|deadline|ready|e-?mail|get back|book an? (?:table|room|taxi)|remind|wake)\b/,
@@ -81,4 +83,4 @@ export const HEADS_OFFER = anyOf(
   /\b(?:how about|(?:can|could) do|(?:that|it) (?:be )?(?:ok|okay))\b/,
 );
 export const ASKS_IF_IT_SUITS =
-  /^(?:(?:does|would|will) that (?:work|suit|be (?:ok|all ?right|convenient))|is that (?:ok|all ?right|convenient)|how(?:'s| is| does) that|(?:can|could|shall) we (?:talk|meet|chat)|are you (?:free|available))/;
+  /^(?:(?:does|would|will) that (?:work|suit|be (?:ok|all ?right|convenient))|is that (?:ok|all ?right|convenient)|how(?:'s| is| does) that|(?:can|could|shall) we (?:talk|meet|chat)|are you (?:free|available)|can you make (?:it|that))/;

@@ -38,7 +38,7 @@ function judgeClause(clause, isIf, { hasDay, hasClock, hasTime, isVague }) {
   const isOffer =
     holds(cues.AVAILABLE, (lead) => isOnTopic(lead) || (isIf && !isVague)) ||
     holds(cues.AGREEABLE, isOurs) ||
-    (!isVague && holds(cues.INVITES, hasClock ? isOnTopic : isOurs)) ||
+    (!isVague && holds(cues.INVITES, hasClock || cues.JOINS.test(clause) ? isOnTopic : isOurs)) ||
     (hasClock && holds(cues.SETTLES, isOurs)) ||
     (!isVague && /^ということで/.test(clause)) ||
     ((isIf || (hasClock && /^は/.test(clause))) && holds(cues.AT_HOME, isOurs)) ||
@@ -64,7 +64,7 @@ function isOfferByShape(after, facts) {
   }
   const ending = after.split(CLAUSE).at(-1);
   if (hasClock && cues.BECKONS.test(ending) && cues.hasNoOtherSubject(ending)) return true;
-  if (hasDay && hasClock && /伺います$/.test(ending)) return true;
+  if (hasDay && hasClock && /(?:伺い|でお待ちして(?:い|おり))ますね?$/.test(ending)) return true;
   return hasTime && (hasDay || hasClock) && cues.MEETING.test(after) && cues.REQUESTS.test(after);
 }
 

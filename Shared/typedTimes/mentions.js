@@ -1,9 +1,12 @@
 // Joins tokens into mentions. A mention is an unbroken run such as 「月曜か火曜の夜、土曜の10時」.
 import { JAPANESE } from './patterns.js';
+import { previousIn } from './previous.js';
 
 const CONTEXT_LENGTH = 120;
 const SENTENCE_END = /[。!?\n]|(?<!\.|\bmrs?|\bms)\.(?= |$)/;
 const CONDITION = /なら|でしたら|であれば/;
+
+const hasWords = (sentence) => sentence.trim() !== '';
 
 function runsOf(tokens) {
   const runs = [];
@@ -22,7 +25,7 @@ function runsOf(tokens) {
 export function mentionsIn(text, tokens) {
   const runs = runsOf(tokens);
   const gaps = [...runs, null].map((run, at) =>
-    text.slice(runs[at - 1]?.at(-1).end ?? 0, run?.[0].start ?? text.length),
+    text.slice(previousIn(runs, at)?.at(-1).end ?? 0, run?.[0].start ?? text.length),
   );
   const cuts = gaps.map((gap) => (SENTENCE_END.test(gap) ? gap.split(SENTENCE_END) : [gap]));
   let sentence = 0;
@@ -50,9 +53,9 @@ export function mentionsIn(text, tokens) {
       after,
       opensSentence: at === 0 || lead.length > 1,
       endsSentence: isLast || tail.length > 1,
-      isQuestion: gaps[at + 1][tail[0].length] === '?',
-      above: lead.findLast((one, n) => n < lead.length - 1 && (n > 0 || at === 0) && one.trim()),
-      below: tail.find((one, n) => n > 0 && (n < tail.length - 1 || isLast) && one.trim()),
+      isQuestion: tail.length > 1 && gaps[at + 1][tail[0].length] === '?',
+      above: lead.length > 1 ? lead.slice(at === 0 ? 0 : 1, -1).findLast(hasWords) : undefined,
+      below: tail.length > 1 ? tail.slice(1, isLast ? undefined : -1).find(hasWords) : undefined,
     };
   });
 }

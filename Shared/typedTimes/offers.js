@@ -1,5 +1,6 @@
 // Weighs a message's readings against one another, and leaves what is on offer.
 import { overlaps, WHOLE_DAY, without } from './clock.js';
+import { previousIn } from './previous.js';
 
 const FOR_EVERY_DAY = /いずれも|どちらも|どれも|どの日も|両日|時間は|\b(?:all|each|both)\b/;
 const ANY_HOUR = /いつでも|何時でも|終日|any ?time|all day/;
@@ -74,7 +75,7 @@ export function offersIn(readings, earlier) {
   const refusals = taking('refusal');
   const offers = [];
   const made = narrow(shareTimes(taking('offer')));
-  for (const offer of made.filter((one, at) => !restates(one, made[at - 1]))) {
+  for (const offer of made.filter((one, at) => !restates(one, previousIn(made, at)))) {
     // 「では木曜で」 takes the times that were offered for that day.
     const isPick = offer.days.length === 1 && offer.spans[0] === WHOLE_DAY;
     const picked = isPick ? earlier.filter(({ day, span }) => span && day === offer.days[0]) : [];

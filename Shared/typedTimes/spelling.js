@@ -29,6 +29,7 @@ const RESPELLINGS = [
   ],
   [/[〇一二三四五六七八九十]{1,3}(?=[時日月分週])/g, kanjiNumber],
   [/〇/g, '○'],
+  [/下さ/g, 'くださ'],
   [
     new RegExp(`\\b(${NUMBER_WORDS.join('|')})\\b`, 'g'),
     (word) => NUMBER_WORDS.indexOf(word) + 1, //

@@ -5,6 +5,7 @@ import * as english from './englishCues.js';
 import { judgeJapanese, judgeJapaneseHeading } from './japanese.js';
 import * as japanese from './japaneseCues.js';
 import { JAPANESE } from './patterns.js';
+import { previousIn } from './previous.js';
 
 const MARK_AFTER = /^[\s:→~=…\-.)はも(]*(?:終日 ?|なら|でしたら|のみ|だけ)?([○△×]|x(?![a-z]))/;
 const MARK_BEFORE = /([○△×])[\s:]*$/;
@@ -84,7 +85,7 @@ export function judgeMentions(mentions) {
     ({ before, opensSentence }) => opensSentence && /^[\s・]*[○△×][\s:]*$/.test(before),
   );
   mentions.forEach((mention, at) => {
-    const previous = mentions[at - 1];
+    const previous = previousIn(mentions, at);
     mention.retracts = retracts(mention, previous);
     mention.stance = judge(mention, previous, marksLead);
     if (mention.retracts && previous && previous.stance !== 'refusal') previous.stance = 'replaced';
@@ -94,7 +95,7 @@ export function judgeMentions(mentions) {
     let end = start + 1;
     while (mentions[end]?.stance === 'listed' && !mentions[end].above) end += 1;
     const list = mentions.slice(start, end);
-    const stance = stanceOfList(list, mentions[start - 1], mentions[end]);
+    const stance = stanceOfList(list, previousIn(mentions, start), mentions[end]);
     for (const mention of list) mention.stance = stance === 'listed' ? undefined : stance;
   }
 }

@@ -1,12 +1,13 @@
 // Gives each word for a day or a time what is attached to it, and how it joins the one before.
 import { readBareNumbers } from './bareNumbers.js';
 import { anyOf, pattern } from './patterns.js';
+import { previousIn } from './previous.js';
 import { findWords } from './words.js';
 
 const AFFIX_LENGTH = 40;
 
 const VAGUE =
-  /ごろ|頃|くらい|ぐらい|あたり|辺り|前後|ちょうど|の?(?:間|あいだ)|にかけて|の?時間帯|の時間|の(?:どこか|うち)|の?遅め|の?早め| ?-?ish\b| sharp\b| or so\b/;
+  /ごろ|頃|くらい|ぐらい|あたり|辺り|前後|ちょうど|の?(?:間(?!違|に合)|あいだ)|にかけて|の?時間帯|の時間|の(?:どこか|うち)|の?遅め|の?早め| ?-?ish\b| sharp\b| or so\b/;
 const SUFFIXES = [
   ['deadline', /までに|迄に|中に(?!お?話|お?時間|[1一]度|どこか|お?電話)/],
   [
@@ -70,11 +71,18 @@ function takeAffixes(token, text, affix) {
   return text.length - left.length;
 }
 
+function linkOf(gap) {
+  if (gap === '') return 'tight';
+  const match = LINK.words.exec(gap);
+  return match ? LINK.nameOf(match) : undefined;
+}
+
 function attach(text, tokens) {
   tokens.forEach((token, at) => {
-    const previous = tokens[at - 1];
+    const previous = previousIn(tokens, at);
     const lead = text.slice(Math.max(previous?.end ?? 0, token.start - AFFIX_LENGTH), token.start);
-    if (PREFIX_ENDS.includes(lead.at(-1))) token.start -= takeAffixes(token, lead, PREFIX);
+    if (lead && PREFIX_ENDS.includes(lead[lead.length - 1]))
+      token.start -= takeAffixes(token, lead, PREFIX);
     // "Any day but Friday"
     if (previous?.broad && /^ but (?:not )?$/.test(text.slice(previous.end, token.start))) {
       token.except = 'but';
@@ -84,8 +92,7 @@ function attach(text, tokens) {
     // A spaced dash is a range only between two tokens.
     const tail = text.slice(token.end, limit);
     token.end += takeAffixes(token, tail === ' - ' ? ' ~' : tail, SUFFIX);
-    const link = previous && LINK.words.exec(text.slice(previous.end, token.start));
-    if (link) token.link = LINK.nameOf(link);
+    if (previous) token.link = linkOf(text.slice(previous.end, token.start));
   });
 }
 
@@ -97,7 +104,8 @@ function markRanges(text, tokens) {
   for (let at = 1; at < tokens.length; at += 1) {
     const [previous, token] = [tokens[at - 1], tokens[at]];
     const opened = previous.from || ((previous.since || previous.after) && token.before);
-    if (opened && token.link === 'tight' && !(token.from && previous.from)) token.link = 'to';
+    const isJoined = token.link === 'tight' || (token.link === 'comma' && token.before);
+    if (opened && isJoined && !(token.from && previous.from)) token.link = 'to';
     if (previous.between && token.link === 'or') token.link = 'to';
   }
   // "From Tuesday to Wednesday" is no range where something is being moved.

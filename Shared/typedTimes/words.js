@@ -59,27 +59,21 @@ const blankToken = (start, end) => ({
 const RULES = [...JAPANESE_DAY_WORDS, ...ENGLISH_DAY_WORDS, ...CLOCK_WORDS, NUMBER].map(
   ([{ source }, read]) => ({ exact: new RegExp(source, 'y'), first: firstLetters(source), read }),
 );
-const RULES_BY_LETTER = new Map();
+const RULES_BY_LETTER = new Array(0x10000);
 
-function rulesFor(code) {
-  let rules = RULES_BY_LETTER.get(code);
-  if (!rules) {
-    rules = RULES.filter(({ first }) => first.test(String.fromCharCode(code)));
-    RULES_BY_LETTER.set(code, rules);
-  }
-  return rules;
-}
+const rulesStartingWith = (letter) => RULES.filter(({ first }) => first.test(letter));
 
 const isLatin = (code) => code >= 0x61 && code <= 0x7a;
 
 /** Adds the word that starts here, if there is one, and gives the place to look next. */
 function takeWord(text, start, tokens) {
   const code = text.charCodeAt(start);
+  const rules = (RULES_BY_LETTER[code] ??= rulesStartingWith(text[start]));
+  if (rules.length === 0) return start + 1;
+  const isInWord = start > 0 && isLatin(code) && isLatin(text.charCodeAt(start - 1));
   // "Tonight" is two words.
-  if (isLatin(code) && isLatin(text.charCodeAt(start - 1)) && !text.startsWith('ni', start)) {
-    return start + 1;
-  }
-  for (const { exact, read } of rulesFor(code)) {
+  if (isInWord && !(text[start] === 'n' && text.startsWith('ni', start))) return start + 1;
+  for (const { exact, read } of rules) {
     exact.lastIndex = start;
     const match = exact.exec(text);
     if (!match) continue;
