@@ -16,8 +16,8 @@ function readNumber(text, token, previous, next) {
   const ends = next?.link || isAtOnDay || ENDS_HOUR.test(tail);
   const asDate = { type: 'day', date: value };
   const asHour = value <= 29 && { type: 'time', hour: value, minute: 0 };
-  if (isListed(next?.link) && isHour(next) && !(isListed(token.link) && previous.date))
-    return asHour;
+  const listsDates = isListed(token.link) && previous.date && next?.link !== 'to';
+  if (isListed(next?.link) && isHour(next) && !listsDates) return asHour;
   const counts = /^[a-z%点人名回年歳分件個つ]/.test(tail);
   if (isListed(token.link) && !counts && !token.at) {
     if (previous.date && (ends || tail[0] !== ' ')) return asDate;

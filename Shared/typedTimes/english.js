@@ -5,7 +5,7 @@ const CLAUSE =
   /[,;:()]| - |\b(?=(?:but|so|though|although|however|because|since|while|if|unless|when)\b|(?:and|or|as) (?:i|we|you|my|it|then|free|busy|not)\b)/;
 const AND = /\b(?:and|or)\b/;
 const FILLER =
-  /\b(?:[a-z]{2,}ly|but|or|and|also|too|maybe|perhaps|either|so|ok|okay|yes|sure|great|sorry|well|say|like|option \w|all day|any ?time)\b|[\s,:;()・*•>.-]/g;
+  /\b(?:[a-z]{2,}ly|but|or|and|also|too|maybe|perhaps|either|so|ok|okay|yes|sure|great|sorry|well|say|like|option \w|all day|any ?(?:time|where))\b|[\s,:;()・*•>.-]/g;
 const TRAILS_OFF = /^§(?:then|please|instead|for(?:me|us)|if(?:possible|that|you|it).*)$|^then§$/;
 /** What the call would be about has no bearing on when it is. */
 const SUBJECT_OF_CALL = /(?<!how |what )\b(?:about|regarding|to discuss|to go over)\b[^§]*/g;

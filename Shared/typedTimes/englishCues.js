@@ -6,7 +6,7 @@ const ADVERB =
   /[a-z]{2,}ly|also|both|all|either|still|pretty|always|just|much|more|most|wide|quite|very|then|maybe/;
 const SOFT = pattern`(?:(?:${ADVERB}|the|a|any|be|would|should|will|could|might|may|to|'d|'ll) ){0,5}`;
 const PRAISE = anyOf(
-  /fine|good|great|ok|okay|perfect|ideal|best|better|easier|easiest|convenient|all ?right|lovely/,
+  /fine|good|great|ok|okay|perfect|ideal|best|better|easy|easier|easiest|convenient|all ?right|lovely/,
   /possible|doable|free|open|clear|available|preferable|preferred|an option|no problem/,
 );
 const GOOD = pattern`${PRAISE}\b(?! (?:weather|day to (?!talk|chat|meet)|for (?:the|a) (?!call|chat|meeting|quick)))`;

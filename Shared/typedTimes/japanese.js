@@ -101,7 +101,8 @@ function judgeClauses(after, endsSentence, isIf, facts) {
 /** What words without a time say of the list beside them. */
 export function judgeJapaneseHeading(words) {
   if (cues.REFUSAL.test(words) && !/けれ?ば|たら|場合|なら|ようで/.test(words)) return 'refusal';
-  if (cues.OTHER_MATTER.test(words) && !cues.TALK.test(words)) return 'aside';
+  const isAboutCall = cues.TALK.test(words) || /候補|都合|空き時間/.test(words);
+  if (cues.OTHER_MATTER.test(words) && !isAboutCall) return 'aside';
   return cues.HEADS_OFFER.test(words) || cues.AVAILABLE.test(words) ? 'offer' : undefined;
 }
 

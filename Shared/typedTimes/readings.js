@@ -58,7 +58,10 @@ function readOtherDays(choice, mention, talk) {
   const times = choice.times.map((tokens) => tokens.filter(({ toSpoken }) => !toSpoken));
   const named = spansIn(times, mention, talk, { hasDay: true, earliest: 0 });
   const spans = [named, talk.spans, [WHOLE_DAY]].find(({ length }) => length > 0);
-  days = days.filter((day) => day >= talk.today && !talk.spoken.includes(day));
+  // After 「火曜と金曜は」, every Tuesday and Friday is left out.
+  const isSpoken = (day) =>
+    talk.spoken.some((one) => one === day || (talk.isWeekly && (one - day) % 7 === 0));
+  days = days.filter((day) => day >= talk.today && !isSpoken(day));
   return { mention, days, spans, hasDay: true, hasTime: spans[0] !== WHOLE_DAY };
 }
 
@@ -119,6 +122,7 @@ export function readMentions(mentions, { today, minute, earlier }) {
     isHabit: false,
     isReplacing: false,
     isFramed: false,
+    isWeekly: false,
   };
   const readings = [];
   mentions.forEach((mention, at) => {
@@ -137,6 +141,9 @@ export function readMentions(mentions, { today, minute, earlier }) {
         talk.monday = undefined;
     }
     talk.isFramed = mention.tokens.some(({ framed }) => framed);
+    talk.isWeekly = mention.tokens.every(
+      ({ type, weekdays, date, week }) => type === 'time' || (weekdays && !date && !week),
+    );
     talk.isReplacing = mention.stance === 'replaced';
     const next = mentions[at + 1];
     if (next && !passesOn(mention, next)) Object.assign(talk, { spoken, spans, monday, anchor });

@@ -46,7 +46,8 @@ function judge(mention, previous, marksLead) {
 /** Bare mentions in a row take their stance from the rest of the sentence, or the lines around. */
 function stanceOfList(list, previous, next) {
   const [first, last] = [list[0], list.at(-1)];
-  if (!first.isJapanese && !first.opensSentence && previous.stance) return previous.stance;
+  const goesOn = !first.isJapanese || /^[○△×] ?\($/.test(first.before);
+  if (goesOn && !first.opensSentence && previous.stance) return previous.stance;
   if (!last.endsSentence && !/^ ?\($/.test(last.after)) return next.stance;
   const { above } = first;
   const heading = judgeHeading(first.before) ?? judgeHeading(above);

@@ -18,7 +18,7 @@ const SUFFIXES = [
   ['from', /から|より| ?~|[-ー](?![ ]?[a-z]{5})/],
   [
     'except',
-    /以外(?![はだ]と?(?:難し|厳し|無理|ダメ|だめ|ng|埋ま|空いて(?:い|おり)?(?:な|ませ)))|[をは](?:除|のぞ)(?:いて|けば|く|きます|き)/,
+    /以外(?![はだ]と?(?:難し|厳し|無理|ダメ|だめ|ng|埋ま|空いて(?:い|おり)?(?:な|ませ)))|[をは](?:除|のぞ)(?:いて|けば|く|きます|き)| (?:aside|excepted)\b/,
   ],
   ['within', /台/],
   ['vague', anyOf(VAGUE, /過ぎ|すぎ|\(祝\)|中(?![一-鿿\d])/)],
@@ -77,6 +77,10 @@ function linkOf(gap) {
   return match ? LINK.nameOf(match) : undefined;
 }
 
+/** In 「火○(21時) 水×」 the time is not Wednesday's. */
+const closesRemark = (text, previous, token) =>
+  previous.type === 'time' && token.type === 'day' && text.startsWith(') ', previous.end);
+
 function attach(text, tokens) {
   tokens.forEach((token, at) => {
     const previous = previousIn(tokens, at);
@@ -92,7 +96,8 @@ function attach(text, tokens) {
     // A spaced dash is a range only between two tokens.
     const tail = text.slice(token.end, limit);
     token.end += takeAffixes(token, tail === ' - ' ? ' ~' : tail, SUFFIX);
-    if (previous) token.link = linkOf(text.slice(previous.end, token.start));
+    if (previous && !closesRemark(text, previous, token))
+      token.link = linkOf(text.slice(previous.end, token.start));
   });
 }
 
