@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /** How many accounts' keys a device keeps, and may send at once. */
 export const MAX_DEVICE_KEYS = 8;
 
@@ -9,7 +7,3 @@ export const MAX_DEVICE_KEYS = 8;
  * from signing anyone in. So a device can make it offline, and keep it after signing out.
  */
 export const deviceKeyOf = (token) => /^(.+\.[\w-]{22})[\w-]{21}$/.exec(token)?.[1] ?? null;
-
-export const deviceKeysSchema = z.object({
-  deviceKeys: z.array(z.string().max(400)).max(MAX_DEVICE_KEYS).default([]),
-});

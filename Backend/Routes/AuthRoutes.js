@@ -1,5 +1,4 @@
-import { deviceKeysSchema } from '#shared/deviceKeys.js';
-import { accountChangeSchema, signInSchema } from '#shared/schemas/accounts.js';
+import { accountChangeSchema, deviceKeysSchema, signInSchema } from '#shared/schemas/accounts.js';
 import { readAccount } from '../Services/Accounts/account.js';
 import { updateAccount } from '../Services/Listing/updateAccount.js';
 import { findDeletedAccounts } from '../Services/Accounts/knownDevices.js';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_DEVICE_KEYS } from '../deviceKeys.js';
 import { contactProblem, setOf, text } from '../fields.js';
 import { LENGTH } from '../limits.js';
 import { nicknameProblem } from '../nicknameRules.js';
@@ -27,6 +28,9 @@ export const nickname = text(LENGTH.nickname, {
 const parentRole = z.enum(['asker', 'sharer']);
 
 export const signInSchema = z.object({ email, password });
+export const deviceKeysSchema = z.object({
+  deviceKeys: z.array(z.string().max(400)).max(MAX_DEVICE_KEYS).default([]),
+});
 export const roleChoiceSchema = z.object({ role: parentRole, nickname });
 export const accountChangeSchema = roleChoiceSchema
   .extend({

@@ -1,6 +1,6 @@
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { deviceLanguages } from '../../utils/device/host';
 import { preferences } from '../../utils/storage/preferences';
 import * as en from './en';
 import * as ja from './ja';
@@ -9,7 +9,7 @@ export const sentences = { en: { ...en }, ja: { ...ja } };
 
 /** The language chosen in Settings, else the first of the device's that the app speaks. */
 function wantedLanguage() {
-  const wanted = [preferences.getSnapshot().language, ...getLocales().map((l) => l.languageCode)];
+  const wanted = [preferences.getSnapshot().language, ...deviceLanguages()];
   return wanted.find((language) => language in sentences) ?? 'en';
 }
 

@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import { Appearance, Linking } from 'react-native';
 
 // What the app asks of the phone around it. The web twin asks the same of the page.
@@ -13,6 +14,8 @@ export const linkOptions = { getInitialURL: () => waitingLink };
 export function forgetLink() {
   waitingLink = null;
 }
+
+export const deviceLanguages = () => getLocales().map(({ languageCode }) => languageCode);
 
 /** Makes the system's own parts (keyboard, pickers) follow the theme chosen in Settings. */
 export function applyThemeToSystem({ theme }) {

@@ -7,6 +7,9 @@ export function forgetLink() {
   window.history.replaceState(null, '', '/app/');
 }
 
+/** expo-localization would first load number formats for each, which holds up the launch. */
+export const deviceLanguages = () => navigator.languages.map((tag) => tag.split('-')[0]);
+
 /** The language picks Japanese glyph shapes; the scheme colours scroll bars and focus rings. */
 export function applyThemeToSystem({ palette, language }) {
   const root = document.documentElement;
