@@ -14,36 +14,37 @@ export const WORD_LENGTH = { min: 1, max: 40 };
 /** A list in a query: "a,b", or the parameter repeated. */
 const list = (items, between = /[\s,]+/) => ({
   none: [],
-  field: z.preprocess(
-    (value) =>
-      String(value ?? '')
-        .split(between)
-        .filter((item) => item.trim()),
-    items,
-  ),
+  field: () =>
+    z.preprocess(
+      (value) =>
+        String(value ?? '')
+          .split(between)
+          .filter((item) => item.trim()),
+      items(),
+    ),
 });
 
-const listOf = (values) => list(setOf(z.enum(values), values.length));
+const listOf = (values) => list(() => setOf(z.enum(values), values.length));
 
 /**
  * Each filter of a search, under the name of its query parameter.
- * - `field` reads the parameter, and `none` is its value when it is not set.
+ * - `field` makes the parameter's schema, and `none` is its value when it is not set.
  * - `ofSchool` gives what a school must have among the filter's values.
  * - `needs` gives measures, of which a result must have at least one. The reply's field named by
  *   `countWithout` says how many results there would be without it.
  * A filter with neither only changes the order: see matching.js.
  */
 export const FILTERS = {
-  schoolIds: list(setOf(schoolId, MAX_SEARCH_SCHOOLS)),
+  schoolIds: list(() => setOf(schoolId, MAX_SEARCH_SCHOOLS)),
   prefectures: { ...listOf(PREFECTURES), ofSchool: (school) => school.prefecture },
   types: { ...listOf(SCHOOL_TYPES), ofSchool: (school) => school.type },
-  topics: { ...list(topicList), needs: topicsCovered, countWithout: 'anyTopic' },
-  words: list(setOf(text(WORD_LENGTH), MAX_SEARCH_WORDS), /[,，、]/),
-  cramSchool: { none: '', field: text(LENGTH.cramSchool) },
+  topics: { ...list(() => topicList), needs: topicsCovered, countWithout: 'anyTopic' },
+  words: list(() => setOf(text(WORD_LENGTH), MAX_SEARCH_WORDS), /[,，、]/),
+  cramSchool: { none: '', field: () => text(LENGTH.cramSchool) },
   usualHours: listOf(USUAL_HOURS),
   onlyUsualHours: {
     none: false,
-    field: z.stringbool().default(false),
+    field: () => z.stringbool().default(false),
     needs: (search) =>
       search.onlyUsualHours && search.usualHours.length > 0
         ? [isFreeIn(hoursOf(search), search.at)]
@@ -60,7 +61,11 @@ const byFilter = (valueOf) =>
   Object.fromEntries(ALL.map((filter) => [filter.name, valueOf(filter)]));
 
 export const NO_FILTERS = byFilter(({ none }) => none);
-export const FILTER_FIELDS = byFilter(({ field }) => field);
+
+let fields;
+
+/** Made on first use, which keeps zod out of the app's launch. */
+export const filterFields = () => (fields ??= byFilter(({ field }) => field()));
 
 /** The query parameters for these filters. One that is not set is undefined. */
 export const filterParams = (filters) =>

@@ -1,7 +1,7 @@
 import { LENGTH } from './limits.js';
 import { readQuestion } from './readQuestion.js';
 import { searchSchools } from './schoolSearch.js';
-import { FILTER_FIELDS, filterChips, NO_FILTERS, withoutChip } from './searchFilters.js';
+import { filterChips, filterFields, NO_FILTERS, withoutChip } from './searchFilters.js';
 import { countCharacters, tidyLine, tidyText } from './text.js';
 
 /** What the Search screen holds: filters, their order, and a question with what it left open. */
@@ -22,7 +22,7 @@ const WHERE = ['schoolIds', 'prefectures', 'types'];
 
 /** Whether the server would take each of these filters. */
 export const fitsLimits = (filters) =>
-  Object.entries(FILTER_FIELDS).every(
+  Object.entries(filterFields()).every(
     ([name, field]) => field.safeParse(String(filters[name] ?? NO_FILTERS[name])).success,
   );
 

@@ -14,8 +14,8 @@ import { writeShellWorker } from './lib/shellWorker.js';
 const STAMP = '.source-hash';
 const NOT_SOURCE = /^(Frontend|Shared)\/(\.(?!env)|(tests|dist|node_modules|android|ios)$)/;
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|otf|ico)$/;
-// Brotli's default of 11 takes 30 times as long, for a tenth less.
-const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 6 } };
+// Brotli's default of 11 takes over twice as long, for under 2% less.
+const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 } };
 
 async function sourceFiles(folder) {
   const files = [];

@@ -2,17 +2,17 @@ import { z } from 'zod';
 import { pageLimit, pageQuery, publicText, recordId, wholeNumber } from '../fields.js';
 import { LENGTH } from '../limits.js';
 import { ORDERS } from '../matching.js';
-import { FILTER_FIELDS } from '../searchFilters.js';
+import { filterFields } from '../searchFilters.js';
 
 export const searchQuery = pageQuery.extend({
-  ...FILTER_FIELDS,
+  ...filterFields(),
   order: z.enum(ORDERS).default('recommended'),
   related: z.stringbool().default(false),
 });
 
 export const sharerQuery = z.object({
   childId: recordId.optional(),
-  schoolIds: FILTER_FIELDS.schoolIds,
+  schoolIds: filterFields().schoolIds,
 });
 
 export const reviewListQuery = z.object({

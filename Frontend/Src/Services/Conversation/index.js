@@ -2,7 +2,7 @@ import { onStoredElsewhere } from '../../../utils/device/host';
 import { perAccount } from '../../../utils/state/perAccount';
 import { serverNow } from '../../../utils/network/serverTime';
 import { api } from '../../apiClient';
-import { connectionOf } from '../Connection';
+import { connectionOf, onceConnected } from '../Connection';
 import { createDrafts } from '../Outbox/drafts';
 import { OUTBOX_PREFIX } from '../Outbox/queueMirror';
 import { session } from '../session';
@@ -24,20 +24,27 @@ export const chatOf = perAccount((account) => {
   return { ...chat, draftOf: createDrafts(storage) };
 });
 
+/** The server answers no list until the account has a nickname. */
+function cacheOnceNamed(account, chat) {
+  let stop;
+  const look = ({ user }) => {
+    if (user?.nickname) stop ??= cacheAhead(account, chat);
+  };
+  look(session.getSnapshot());
+  const stopLooking = session.subscribe(look);
+  return () => {
+    stopLooking();
+    stop?.();
+  };
+}
+
 export function startChat(account) {
   const chat = chatOf(account);
-  let stopCaching = null;
-  // The server answers no list until the account has a nickname.
-  const cacheOnceNamed = ({ user }) => {
-    if (user?.nickname) stopCaching ??= cacheAhead(account, chat);
-  };
-  cacheOnceNamed(session.getSnapshot());
   const stops = [
     chat.start(),
     startReadMarks(account),
-    session.subscribe(cacheOnceNamed),
+    onceConnected(account, () => cacheOnceNamed(account, chat)),
     onStoredElsewhere(({ key }) => key.includes(OUTBOX_PREFIX) && chat.outbox.flush()),
-    () => stopCaching?.(),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -3,7 +3,7 @@ import { focusManager, InfiniteQueryObserver } from '@tanstack/react-query';
 import { perAccount } from '../../../utils/state/perAccount';
 import { serverNow } from '../../../utils/network/serverTime';
 import { api } from '../../apiClient';
-import { connectionOf } from '../Connection';
+import { connectionOf, onceConnected } from '../Connection';
 import { repeatsReminder } from '../Notifications/reminders';
 import { pagedQuery } from '../pagedQuery';
 import { queryKeys } from '../queryKeys';
@@ -51,7 +51,9 @@ export function startNotices(account) {
     feed.start(),
     focusManager.subscribe(feed.present),
     // Keeps the list on the device, whether or not it is opened.
-    new InfiniteQueryObserver(account.queryClient, noticesQuery()).subscribe(() => {}),
+    onceConnected(account, () =>
+      new InfiniteQueryObserver(account.queryClient, noticesQuery()).subscribe(() => {}),
+    ),
   ];
   return () => stops.forEach((stop) => stop());
 }
