@@ -17,7 +17,7 @@ export default defineModel(
     blockedId: required(String),
     // The account that the blocker chose, if it is not `blockedId`. Their list shows no other.
     chosenId: String,
-    // What the blocked side goes on seeing: see Services/Accounts/sight.js.
+    // What the blocked side goes on seeing: see Services/Accounts/sight.js. Deletion unsets it.
     lastSeen: new Schema({ nickname: String, children: [CHILD] }, { _id: false }),
     createdAt: required(Date),
   },

@@ -78,6 +78,19 @@ test('a block follows the blocker too, who can still lift it', async () => {
   await succeeds(askSharer(back, sharer));
 });
 
+test('whoever takes over a deleted address is not told whom it has blocked', async () => {
+  const { asker, sharer } = await acceptedThread(server);
+  await succeeds(sharer.put(`/blocks/${asker.id}`));
+  const stranger = await returnAs(server, sharer);
+  const [{ id, nickname, inherited }] = await listed(stranger, '/blocks');
+  assert.deepEqual([id === asker.id, nickname, inherited], [false, null, true]);
+  for (const guess of [id, asker.id]) {
+    await refused(stranger.get(`/blocks/${guess}`), 404, 'not_found');
+  }
+  await succeeds(asker.delete(`/blocks/${id}`));
+  assert.equal((await listed(stranger, '/blocks')).length, 1);
+});
+
 test('a blocked sharer who comes back is hidden from a search that has been made before', async () => {
   const { asker, sharer } = await acceptedThread(server);
   await succeeds(asker.put(`/blocks/${sharer.id}`));

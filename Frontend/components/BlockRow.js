@@ -6,9 +6,9 @@ import { ListRow } from './rows';
 import { toast } from './Toast';
 
 /** `change(true)` blocks and `change(false)` unblocks, once the effects have been confirmed. */
-export function useBlockQuestion({ id, nickname }, onChanged) {
+export function useBlockQuestion({ id, nickname, inherited }, onChanged) {
   const { t } = useTranslation();
-  const name = nickname ?? t('common.deletedUser');
+  const name = nickname ?? t(inherited ? 'common.hiddenUser' : 'common.deletedUser');
   const { run, busy, error } = useSetBlocked(id);
   async function change(blocked) {
     const words = blocked ? 'safety.block' : 'safety.unblock';

@@ -17,11 +17,20 @@ const blockOf = async (actor, personId) => ({
   blockedId: await lastingIdOf(personId),
 });
 
+/**
+ * Addresses are not verified, so a later account on one may be a stranger's. It is told nothing of
+ * whom an earlier account blocked, and lifts that block by the block's own id.
+ */
+const inheritedView = ({ id }) => ({ id, nickname: null, deleted: false, inherited: true });
+
 export async function listBlocks(actor, query) {
   const page = await findPage(Block, { blockerId: await lastingIdOf(actor.id) }, query);
   const idIn = ({ chosenId, blockedId }) => chosenId ?? blockedId;
   const sight = await sightOf(actor.id, page.items.map(idIn));
-  const view = (one) => ({ ...sight.person(idIn(one)), blockedAt: one.createdAt });
+  const view = (one) => ({
+    ...(one.lastSeen ? sight.person(idIn(one)) : inheritedView(one)),
+    blockedAt: one.createdAt,
+  });
   return { ...page, items: page.items.map(view) };
 }
 
@@ -61,11 +70,15 @@ export const block = (context, actor, personId) =>
   });
 
 /** What the block closed stays closed. */
-export const unblock = (actor, personId) =>
+export const unblock = (actor, listedId) =>
   atomically(async () => {
-    const { deletedCount } = await Block.deleteOne(await blockOf(actor, personId));
-    if (deletedCount === 0) return;
-    await announce('block', { userIds: [actor.id, ...(await accountIdsOf(personId))] });
+    const { blockerId, blockedId } = await blockOf(actor, listedId);
+    const lifted = await Block.findOneAndDelete({
+      blockerId,
+      $or: [{ blockedId }, { _id: listedId }],
+    });
+    if (!lifted) return;
+    await announce('block', { userIds: [actor.id, ...(await accountIdsOf(lifted.blockedId))] });
   });
 
 /** For account deletion. The blocks stay, without what they kept of the person. */

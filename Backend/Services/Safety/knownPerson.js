@@ -7,7 +7,8 @@ import { personSeenBy } from '../Accounts/sight.js';
 
 async function isOnBlockList(actor, personId) {
   const blockerId = await lastingIdOf(actor.id);
-  return Block.exists({ blockerId, $or: [{ blockedId: personId }, { chosenId: personId }] });
+  const isOwn = { blockerId, lastSeen: { $exists: true } };
+  return Block.exists({ ...isOwn, $or: [{ blockedId: personId }, { chosenId: personId }] });
 }
 
 /**

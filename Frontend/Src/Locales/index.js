@@ -13,13 +13,13 @@ function wantedLanguage() {
   return wanted.find((language) => language in sentences) ?? 'en';
 }
 
-const FORMER_MEMBER = ja.common.deletedUser;
+const AFTER_NO_NAME = new RegExp(`(${ja.common.deletedUser}|${ja.common.hiddenUser})さん`, 'g');
 
-/** Japanese sentences put さん after a name, and what stands in for a deleted account is no name. */
+/** Japanese sentences put さん after a name, and what stands in for one is no name. */
 const withoutHonorific = {
   type: 'postProcessor',
   name: 'withoutHonorific',
-  process: (sentence) => sentence.replaceAll(`${FORMER_MEMBER}さん`, FORMER_MEMBER),
+  process: (sentence) => sentence.replace(AFTER_NO_NAME, '$1'),
 };
 
 export const i18n = createInstance();

@@ -17,12 +17,13 @@ function BlockedPerson({ person }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { name, change, busy, error } = useBlockQuestion(person);
+  const since = person.inherited ? 'settings.blocked.inherited' : 'settings.blocked.since';
   return (
     <Panel flush>
       <ListRow
         start={<InitialCircle name={person.nickname} />}
         title={name}
-        detail={t('settings.blocked.since', { date: format.fullDate(person.blockedAt) })}
+        detail={t(since, { date: format.fullDate(person.blockedAt) })}
         end={
           <Button
             compact

@@ -56,6 +56,7 @@ export default {
   blocked: {
     title: 'Blocked people',
     since: 'Blocked on {{date}}',
+    inherited: 'Blocked on {{date}} by an earlier account on this address',
     unblock: 'Unblock {{name}}',
     empty: {
       title: 'Nobody is blocked',
