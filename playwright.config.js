@@ -2,9 +2,15 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { browserLaunchOptions } from './scripts/lib/browser.js';
 
+const LONG = '{everyScreen,journey,call,offline}.spec.js';
+
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.js',
+  // Longest first, so that the workers finish together.
+  projects: [
+    { name: 'long', testMatch: LONG },
+    { name: 'short', testMatch: '*.spec.js', testIgnore: LONG },
+  ],
   globalSetup: './scripts/lib/playwrightSetup.js',
   // Each worker runs a server, a database and a browser, and spends much of its time waiting.
   workers: Math.min(4, Math.max(2, availableParallelism())),

@@ -9,7 +9,7 @@ import { chatOf, startChat } from '../Src/Services/Conversation';
 import { EMPTY, withNewer } from '../Src/Services/Conversation/timeline';
 import { queryKeys } from '../Src/Services/queryKeys';
 import { answerWith } from './support/network';
-import { renderScreen, sampleUser, signInAs } from './support/render';
+import { renderScreen, sampleUser, signInAs, startConnected } from './support/render';
 
 const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
 
@@ -71,7 +71,7 @@ test('recent threads and those of coming calls are cached unopened, and no other
     return { body: { items: path === '/threads' ? listed : bookings, nextCursor: null } };
   });
   const account = await signInAs(sampleUser());
-  const stop = startChat(account);
+  const stop = startConnected(account, startChat);
   const expected = ['booked-long-ago', ...listed.slice(0, 12).map(({ id }) => id)];
   await waitFor(
     async () => {

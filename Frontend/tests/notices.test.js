@@ -7,7 +7,7 @@ import { freshNoticesOf, startNotices } from '../Src/Services/Notices';
 import { createFreshNotices } from '../Src/Services/Notices/createFreshNotices';
 import { createNoticeFeed } from '../Src/Services/Notices/createNoticeFeed';
 import { answerWith } from './support/network';
-import { renderScreen, sampleUser, signInAs } from './support/render';
+import { renderScreen, sampleUser, signInAs, startConnected } from './support/render';
 
 const NOW = Date.UTC(2027, 1, 1);
 
@@ -167,9 +167,9 @@ test('the list opens offline without an earlier visit, and reads only what it sh
   const listed = notice(1, 'child_approved');
   answerWith(() => ({ body: { items: [listed], nextCursor: null } }));
   const first = await signInAs(sampleUser());
-  const stop = startNotices(first);
-  freshNoticesOf(first).add([listed, notice(2, 'child_rejected')]);
+  const stop = startConnected(first, startNotices);
   await waitFor(async () => expect(await first.storage.getItem('cache')).toContain(listed.kind));
+  await act(async () => freshNoticesOf(first).add([notice(2, 'child_rejected')]));
   stop();
   await act(() => first.expire());
 

@@ -35,6 +35,13 @@ test('someone who has left stays on the block list, and can be unblocked', async
   await screen.findByText('Unblock Former member?');
 });
 
+test('a block that an earlier account made has no name, and says why', async () => {
+  servePage([{ id: 'c'.repeat(24), nickname: null, inherited: true, blockedAt: toIso(0) }]);
+  await renderScreen(BlockedPeople, { language: 'ja' });
+  await screen.findByText(/以前のアカウントでブロック/);
+  screen.getByRole('button', { name: '名前非表示のユーザーのブロックを解除する' });
+});
+
 test('the confirmation of a deletion begins with the three things that are kept', async () => {
   servePage([], { months: [], unpaidTotal: 0 });
   await renderScreen(DeleteAccount);

@@ -14,8 +14,8 @@ function nodeTests(folder) {
     .filter((name) => name.endsWith('.test.js'))
     .map((name) => path.join(folder, name));
   if (files.length === 0) return { ok: false, output: `${folder} has no tests.` };
-  // These tests wait on a database for much of their time, so they get a worker more.
-  const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${workers + 1}`];
+  // The backend's are the longest step, so they must not be left to finish on a part of the cores.
+  const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${Math.max(2, availableParallelism())}`];
   return runCommand([process.execPath, ...flags, ...files]);
 }
 

@@ -6,6 +6,7 @@ import { DialogHost } from '../../components/Dialog';
 import { ToastHost } from '../../components/Toast';
 import { SessionProvider, useSession } from '../../Src/Hooks/useSession';
 import { i18n } from '../../Src/Locales';
+import { connectionOf } from '../../Src/Services/Connection';
 import { restoreSession, session } from '../../Src/Services/session';
 import { PaletteProvider } from '../../Src/Theme';
 import { openAccountStorage } from '../../utils/storage/storage';
@@ -22,6 +23,14 @@ export async function signInAs(user, token = tokenOf(user)) {
   await vault.write({ token, userId: user.id });
   await restoreSession();
   return session.getSnapshot().account;
+}
+
+/** Starts one of an account's services, and tells it that the socket is up. Gives its `stop`. */
+export function startConnected(account, start) {
+  const onConnected = jest.spyOn(connectionOf(account), 'onConnected');
+  const stop = start(account);
+  for (const [listener] of onConnected.mock.calls) listener();
+  return stop;
 }
 
 function WhileSignedIn({ children }) {

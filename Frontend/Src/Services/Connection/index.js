@@ -23,16 +23,6 @@ export const connectionOf = perAccount(({ getToken, expire }) =>
   }),
 );
 
-/** Puts off work in the background until the socket is up, so that the first screen goes first. */
-export function onceConnected(account, start) {
-  let stop;
-  const stopWaiting = connectionOf(account).onConnected(() => void (stop ??= start()));
-  return () => {
-    stopWaiting();
-    stop?.();
-  };
-}
-
 /** Going from Wi-Fi to mobile data leaves the device online, and its socket open but dead. */
 function onNetworkKindChange(listener) {
   let last;

@@ -2,7 +2,8 @@ import { onStoredElsewhere } from '../../../utils/device/host';
 import { perAccount } from '../../../utils/state/perAccount';
 import { serverNow } from '../../../utils/network/serverTime';
 import { api } from '../../apiClient';
-import { connectionOf, onceConnected } from '../Connection';
+import { connectionOf } from '../Connection';
+import { onceConnected } from '../Connection/onceConnected';
 import { createDrafts } from '../Outbox/drafts';
 import { OUTBOX_PREFIX } from '../Outbox/queueMirror';
 import { session } from '../session';
@@ -43,7 +44,7 @@ export function startChat(account) {
   const stops = [
     chat.start(),
     startReadMarks(account),
-    onceConnected(account, () => cacheOnceNamed(account, chat)),
+    onceConnected(connectionOf(account), () => cacheOnceNamed(account, chat)),
     onStoredElsewhere(({ key }) => key.includes(OUTBOX_PREFIX) && chat.outbox.flush()),
   ];
   return () => stops.forEach((stop) => stop());

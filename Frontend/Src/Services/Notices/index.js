@@ -3,7 +3,8 @@ import { focusManager, InfiniteQueryObserver } from '@tanstack/react-query';
 import { perAccount } from '../../../utils/state/perAccount';
 import { serverNow } from '../../../utils/network/serverTime';
 import { api } from '../../apiClient';
-import { connectionOf, onceConnected } from '../Connection';
+import { connectionOf } from '../Connection';
+import { onceConnected } from '../Connection/onceConnected';
 import { repeatsReminder } from '../Notifications/reminders';
 import { pagedQuery } from '../pagedQuery';
 import { queryKeys } from '../queryKeys';
@@ -51,7 +52,7 @@ export function startNotices(account) {
     feed.start(),
     focusManager.subscribe(feed.present),
     // Keeps the list on the device, whether or not it is opened.
-    onceConnected(account, () =>
+    onceConnected(connectionOf(account), () =>
       new InfiniteQueryObserver(account.queryClient, noticesQuery()).subscribe(() => {}),
     ),
   ];
