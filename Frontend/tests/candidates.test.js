@@ -151,6 +151,17 @@ test('a typed time is read on its writer’s clock', async () => {
   await screen.findByText('Waiting for an answer to your proposal');
 });
 
+test('a text’s times give way to the proposal that answers it, until that is marked ×', async () => {
+  const requestId = await ask(asker, [], {});
+  server.send(asker, { requestId, kind: 'text', body: 'Weekday evenings work for me' });
+  server.send(sharer, { requestId, kind: 'proposal', body: '', slotAt: THURSDAY });
+  await openThread(requestId, asker);
+  const row = await waitFor(() => within(rowOf(THURSDAY)));
+  expect(screen.queryByText('Tap to propose')).toBeNull();
+  await act(async () => fireEvent.press(row.getAllByRole('button').at(-1)));
+  await screen.findByText('Tap to propose');
+});
+
 test('a move that is only agreed in words says that the booked time stands', async () => {
   const requestId = await ask(asker, [WEDNESDAY], { slotAt: WEDNESDAY });
   server.send(sharer, { requestId, kind: 'text', body: 'Could we do Friday at 8pm instead?' });

@@ -1,11 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { AppText, Button, confirm, PagedList, Screen } from '../components';
 import SpringIn from '../components/SpringIn';
 import CrashGuard from '../Navigation/CrashGuard';
 import { api } from '../Src/apiClient';
 import { usePagedQuery } from '../Src/Hooks/usePagedQuery';
+import { useServerNow } from '../Src/Hooks/useServerNow';
+import { noteServerTime } from '../utils/network/serverTime';
 import { answerWith, TIMED_OUT } from './support/network';
 import { renderScreen } from './support/render';
 
@@ -112,4 +115,13 @@ test('what springs in on a phone keeps its label and its content', async () => {
     </SpringIn>
   ));
   expect(screen.getByLabelText('Notice')).toHaveTextContent('A request has come');
+});
+
+test('a correction of the clock that comes as a screen first draws is not missed', async () => {
+  function Year() {
+    useLayoutEffect(() => noteServerTime(Date.UTC(2040, 5)), []);
+    return <AppText>{new Date(useServerNow(60_000)).getFullYear()}</AppText>;
+  }
+  await renderScreen(Year);
+  expect(screen.getByText('2040')).toBeOnTheScreen();
 });

@@ -163,6 +163,15 @@ test('the thread on screen raises a banner only for its call, and the call on sc
   expect([shown(), fresh()]).toEqual([null, []]);
 });
 
+test('a tab’s call bar is not repeated by a banner, but a caller who is waiting has one', () => {
+  const { world, shown, push, fresh } = startFeed();
+  world.route = { name: 'Search', isTab: true };
+  push({ ...call(1, NOW), kind: 'call_open' });
+  expect([shown(), fresh()]).toEqual([null, []]);
+  push(call(2, NOW));
+  expect(shown()).toEqual(['n2', 0]);
+});
+
 test('the list opens offline without an earlier visit, and reads only what it shows', async () => {
   const listed = notice(1, 'child_approved');
   answerWith(() => ({ body: { items: [listed], nextCursor: null } }));

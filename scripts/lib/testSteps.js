@@ -15,7 +15,11 @@ function nodeTests(folder) {
     .map((name) => path.join(folder, name));
   if (files.length === 0) return { ok: false, output: `${folder} has no tests.` };
   // The backend's are the longest step, so they must not be left to finish on a part of the cores.
-  const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${Math.max(2, availableParallelism())}`];
+  const flags = [
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${Math.max(2, availableParallelism())}`,
+  ];
   return runCommand([process.execPath, ...flags, ...files]);
 }
 

@@ -7,15 +7,18 @@ import { NOISE_MS, serverClock, serverNow } from '../../utils/network/serverTime
  */
 export function useServerNow(intervalMs = 1000, deadline) {
   const [now, setNow] = useState(serverNow);
+  const [firstClock] = useState(serverClock.getSnapshot);
   useEffect(() => {
     const tick = () => setNow(serverNow());
     const timer = setInterval(tick, intervalMs);
     const unsubscribe = serverClock.subscribe(tick);
+    // A correction may have come since the first render.
+    if (serverClock.getSnapshot() !== firstClock) tick();
     return () => {
       clearInterval(timer);
       unsubscribe();
     };
-  }, [intervalMs]);
+  }, [intervalMs, firstClock]);
   useEffect(() => {
     if (!deadline) return undefined;
     const timers = [0, NOISE_MS].map((ms) => setTimeout(() => setNow(serverNow()), ms));

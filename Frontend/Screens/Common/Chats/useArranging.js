@@ -13,7 +13,7 @@ import { useMe } from '../../../Src/Hooks/useSession';
 const isOnItsWay = ({ state }) => state !== 'failed';
 
 /** The texts that have times under them, each with its `message` and `slots`. */
-function useTyped({ messages, pending }, { thread, times, myId, now }) {
+function useTyped({ messages, pending }, { thread, standing, times, myId, now }) {
   const canArrange = !arrangingProblem(thread, now);
   const theirOffset = times?.[`${roleIn(thread, thread.counterpart.id)}UtcOffset`];
   const offers = useMemo(() => {
@@ -27,15 +27,18 @@ function useTyped({ messages, pending }, { thread, times, myId, now }) {
   }, [canArrange, messages, pending, myId, theirOffset]);
 
   const { booking } = thread;
+  // While the other side's proposal waits, confirming it is the one obvious tap.
+  const answeredUpTo = standing.offers.findLast(({ senderId }) => senderId !== myId)?.seq ?? 0;
   return useMemo(
     () =>
       offers
+        .filter(({ message }) => !(message.seq < answeredUpTo))
         .map((one) => ({
           ...one,
           slots: suggestedSlots(one, { diary: times, booking }, now),
         }))
         .filter(({ slots }) => slots.length > 0),
-    [offers, times, booking, now],
+    [offers, answeredUpTo, times, booking, now],
   );
 }
 
@@ -51,7 +54,7 @@ export function useArranging(record, now) {
   const { data: times } = useFreeTimes({ requestId: record.id }, { enabled });
   const thread = caughtUp(record, conversation.messages);
   const standing = threadStanding(thread, now);
-  const typed = useTyped(conversation, { thread, times, myId, now });
+  const typed = useTyped(conversation, { thread, standing, times, myId, now });
   const unsent = conversation.pending.filter(
     (item) => item.kind === 'proposal' && isOnItsWay(item),
   );

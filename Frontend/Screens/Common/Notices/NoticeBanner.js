@@ -16,6 +16,11 @@ import { useOpenNotice } from './useOpenNotice';
 
 const SHOWN_MS = 5000;
 
+const routeInFront = (navigation) => ({
+  ...navigation.getCurrentRoute(),
+  isTab: navigation.getRootState()?.index === 0,
+});
+
 /** Floats under the title bar and the call bar, clear of their controls. `navigation` is the container's. */
 export default function NoticeBanner() {
   const styles = useStyles(build);
@@ -23,7 +28,7 @@ export default function NoticeBanner() {
   const { top } = useSafeAreaInsets();
   const callBar = useStore(barInFront).height;
   const { banner, attach, present, dismiss } = useNoticeFeed();
-  useEffect(() => attach(() => navigation.getCurrentRoute()), [attach, navigation]);
+  useEffect(() => attach(() => routeInFront(navigation)), [attach, navigation]);
   // Reaching a notice's subject by any other way reads it too.
   useEffect(() => navigation.addListener('state', present), [present, navigation]);
   useTappedNotice(useOpenNotice());

@@ -115,7 +115,7 @@ export default {
       resolved: { title: 'No resolved reports', text: 'Each one stays here, with who decided it.' },
     },
     about: 'Report about {{name}}',
-    from: 'Reported by {{name}} · {{time}}',
+    from: 'Reported by {{name}}\n{{time}}',
     reporters: 'Reported by {{number}} people',
     left: 'Account deleted',
     cameBack:

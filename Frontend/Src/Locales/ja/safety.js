@@ -114,7 +114,7 @@ export default {
       },
     },
     about: '{{name}}についての報告',
-    from: '報告者：{{name}} · {{time}}',
+    from: '報告者：{{name}}\n{{time}}',
     reporters: '{{number}}人から報告',
     left: '退会済み',
     cameBack:

@@ -9,6 +9,8 @@ export const isKnownNotice = ({ kind }) => kind in NOTICE_KINDS;
 /** Whether the screen in front shows what the notice would say. A thread has no card for a call. */
 function isShownBy(route, notice) {
   const { requestId, bookingId } = route?.params ?? {};
+  // Every tab has the call bar.
+  if (route?.isTab) return notice.kind === 'call_open';
   if (route?.name === 'Call') return bookingId === notice.data.bookingId;
   return route?.name === 'Thread' && requestId === notice.data.requestId && !isCallNotice(notice);
 }
@@ -76,7 +78,7 @@ export function createNoticeFeed({ connection, freshNotices, isInFront, now, isT
   return {
     store,
     present,
-    /** Banners show until the result is called. `getRoute()` gives the screen in front. */
+    /** Banners show until the result is called. `getRoute()` gives the screen in front, with `isTab`. */
     attach(getRoute) {
       currentRoute = getRoute;
       present();
