@@ -9,6 +9,7 @@ import { SOCKET_EVENTS } from './Routes/index.js';
 import { asRefusal } from './utils/network/asRefusal.js';
 import { joinWrites } from './utils/network/joinWrites.js';
 import { onInvalidation } from './utils/database/invalidations.js';
+import { createBatches } from './utils/work/batches.js';
 
 /**
  * @typedef {object} SocketEvent
@@ -80,6 +81,7 @@ async function dispatch(context, socket, event, payload, acknowledge) {
 /** Starts taking connections. The function that it gives stops the timer that it runs. */
 export function serveSockets(io, context) {
   const events = new Map(SOCKET_EVENTS.map((event) => [event.name, event]));
+  const inBatch = createBatches();
   const socketsOf = (userId) => [...(io.sockets.adapter.rooms.get(roomOf(userId)) ?? [])];
   const recheck = (ids) =>
     Promise.allSettled(ids.map((id) => recheckToken(context, io.sockets.sockets.get(id))));
@@ -115,7 +117,7 @@ export function serveSockets(io, context) {
     recheck([socket.id]);
     socket.onAny((name, ...rest) => {
       const acknowledge = typeof rest.at(-1) === 'function' ? rest.pop() : undefined;
-      dispatch(context, socket, events.get(name), rest[0], acknowledge);
+      inBatch(() => dispatch(context, socket, events.get(name), rest[0], acknowledge));
     });
   });
 

@@ -11,6 +11,7 @@ import { startRelay } from '../Embedded/Relay/relay.js';
 import { decodeMessage, encodeMessage, Kind, Method } from '../Embedded/Relay/stun.js';
 import { bcrypt, MAX_HASHES } from '../Services/Accounts/hashing.js';
 import { cleanImage, MAX_IMAGES_WAITING } from '../Services/Children/cleanImage.js';
+import { createBatches } from '../utils/work/batches.js';
 import { createTurns } from '../utils/work/turns.js';
 import { yieldToChat } from '../utils/work/yieldToChat.js';
 import { temporaryFolder } from './support/processes.js';
@@ -83,6 +84,17 @@ test('a burst of work is spread over as many turns of the event loop, in order',
   for (const expected of ['a', 'ab', 'abc']) {
     await nextTurn();
     assert.equal(done.join(''), expected);
+  }
+});
+
+test('a batch runs in order and in one turn, and the next gathers anew', async () => {
+  const inBatch = createBatches();
+  for (const names of ['abc', 'de']) {
+    const done = [];
+    for (const name of names) inBatch(() => done.push(name));
+    assert.deepEqual(done, []);
+    await nextTurn();
+    assert.equal(done.join(''), names);
   }
 });
 

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { DialogHost } from '../components/Dialog';
@@ -44,7 +44,8 @@ export default function AppRoot() {
   );
 }
 
-function SignedIn() {
+/** The fonts' arrival does not draw it again. */
+const SignedIn = memo(function SignedIn() {
   const { user } = useSession();
   useFreshUser();
   return (
@@ -53,4 +54,4 @@ function SignedIn() {
       <DialogHost />
     </>
   );
-}
+});

@@ -7,10 +7,15 @@ async function countsBySchool({ signal }) {
   return Object.fromEntries(items.map(({ schoolId, sharerCount }) => [schoolId, sharerCount]));
 }
 
+const countsQuery = () => ({
+  queryKey: queryKeys.sharerCounts(),
+  queryFn: countsBySchool,
+  meta: { persist: true },
+});
+
 /** How many sharers each school has, by its id, once known. A school with none is left out. */
-export const useSharerCounts = () =>
-  useQuery({
-    queryKey: queryKeys.sharerCounts(),
-    queryFn: countsBySchool,
-    meta: { persist: true },
-  }).data;
+export const useSharerCounts = () => useQuery(countsQuery()).data;
+
+/** Keeps them at hand for the first suggestions, without drawing the caller again. */
+export const useSharerCountsAhead = () =>
+  void useQuery({ ...countsQuery(), notifyOnChangeProps: [] });

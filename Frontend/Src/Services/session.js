@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, replaceEqualDeep } from '@tanstack/react-query';
 import { clearLog, logFailure } from '../../utils/state/deviceLog';
 import { createStore } from '../../utils/state/createStore';
 import { forgetLink } from '../../utils/device/host';
@@ -187,10 +187,11 @@ export async function changePassword(passwords) {
 
 /** Takes a newer user record from any reply. */
 export async function setUser(user, patch) {
-  const { account, role: current } = session.getSnapshot();
+  const { account, user: known, role: current } = session.getSnapshot();
   if (account?.userId !== user.id) return user;
   const role = activeRole(user, patch?.role ?? current);
-  session.set({ ...patch, user, role });
+  // Most reads find nothing new, and a change of the session draws every screen again.
+  if (patch || replaceEqualDeep(known, user) !== known) session.set({ ...patch, user, role });
   await Promise.all([account.storage.write('user', user), account.storage.write('role', role)]);
   return user;
 }

@@ -15,7 +15,7 @@ import { IconButton, Row, Screen, toast } from '../../../components';
 import { SchoolBox } from '../../../components/SchoolPicker';
 import { useLastSearch } from '../../../Src/Hooks/useLastSearch';
 import { useSchoolSuggestions } from '../../../Src/Hooks/useSchoolSuggestions';
-import { useSharerCounts } from '../../../Src/Hooks/useSharerCounts';
+import { useSharerCountsAhead } from '../../../Src/Hooks/useSharerCounts';
 import { useSearchAgain } from '../../../Src/Hooks/useSharerSearch';
 import { radius, size } from '../../../Src/Theme';
 import FilterSheet from './FilterSheet';
@@ -54,8 +54,7 @@ export default function SearchScreen(props) {
   const input = useRef(null);
   const [sheet, setSheet] = useState(null);
   const OpenSheet = SHEETS[sheet];
-  // Asked for early, so that the first suggestions have them.
-  useSharerCounts();
+  useSharerCountsAhead();
 
   function show(next) {
     if (!fitsLimits(next)) {
