@@ -44,6 +44,7 @@ test('a tap that started the app opens its subject once the screens are there', 
   Notifications.tap({ content: { data: { notice } } });
   const Banner = ({ navigation }) => {
     navigation.getCurrentRoute = () => ({ name: 'Subject' });
+    navigation.getRootState = navigation.getState;
     return <NoticeBanner />;
   };
   const { opened } = await renderScreen(Banner);
