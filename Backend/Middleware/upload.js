@@ -1,3 +1,4 @@
+import { mkdirSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { finished } from 'node:stream';
 import multer from 'multer';
@@ -39,7 +40,9 @@ function readInTurns(request) {
  * until the answer: in memory, a few would have the garbage collector stop everyone's chat.
  */
 export function proofUploadReader({ config, log }) {
-  const readForm = multer({ dest: uploadsFolder(config.dataDir), limits: LIMITS }).any();
+  const dest = uploadsFolder(config.dataDir);
+  mkdirSync(dest, { recursive: true, mode: 0o700 });
+  const readForm = multer({ dest, limits: LIMITS }).any();
   const remove = ({ path }) => rm(path, { force: true }).catch(({ stack }) => log.error(stack));
 
   return (request, response, next) => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 import { test } from 'node:test';
@@ -69,7 +69,7 @@ test('the place where a photo was taken is not kept', async () => {
   assert.equal((await (await asOperatorSees(photo)).metadata()).exif, undefined);
 });
 
-test('an upload as it came is gone once it is answered or cut, and after a crash', async () => {
+test('an upload as it came is private, and gone once it is answered or cut, and after a crash', async () => {
   const folder = uploadsFolder(server.context.config.dataDir);
   const holds = (count) => eventually(() => readdirSync(folder).length === count);
   await succeeds(send(await sampleJpeg()));
@@ -90,6 +90,7 @@ test('an upload as it came is gone once it is answered or cut, and after a crash
 
   await server.restart(() => writeFileSync(path.join(folder, 'left'), 'By a crash'));
   assert.deepEqual(readdirSync(folder), []);
+  assert.equal(statSync(folder).mode & 0o777, 0o700);
 });
 
 test('a large photo is shrunk, and a long screenshot keeps its width', async () => {
