@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { browserLaunchOptions } from './scripts/lib/browser.js';
 
-const LONG = '{everyScreen,journey,call,offline}.spec.js';
+const LONG = '{everyScreen,journey,call,offline,operator,search}.spec.js';
 
 export default defineConfig({
   testDir: 'e2e',
