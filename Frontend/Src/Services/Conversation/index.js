@@ -1,9 +1,9 @@
 import { onStoredElsewhere } from '../../../utils/device/host';
 import { perAccount } from '../../../utils/state/perAccount';
+import { startOnce } from '../../../utils/state/startOnce';
 import { serverNow } from '../../../utils/network/serverTime';
 import { api } from '../../apiClient';
 import { connectionOf } from '../Connection';
-import { onceConnected } from '../Connection/onceConnected';
 import { createDrafts } from '../Outbox/drafts';
 import { OUTBOX_PREFIX } from '../Outbox/queueMirror';
 import { session } from '../session';
@@ -26,25 +26,20 @@ export const chatOf = perAccount((account) => {
 });
 
 /** The server answers no list until the account has a nickname. */
-function cacheOnceNamed(account, chat) {
-  let stop;
-  const look = ({ user }) => {
-    if (user?.nickname) stop ??= cacheAhead(account, chat);
-  };
+function onNamed(listener) {
+  const look = ({ user }) => user?.nickname && listener();
   look(session.getSnapshot());
-  const stopLooking = session.subscribe(look);
-  return () => {
-    stopLooking();
-    stop?.();
-  };
+  return session.subscribe(look);
 }
 
 export function startChat(account) {
   const chat = chatOf(account);
+  const cacheOnceNamed = () => startOnce(onNamed, () => cacheAhead(account, chat));
   const stops = [
     chat.start(),
     startReadMarks(account),
-    onceConnected(connectionOf(account), () => cacheOnceNamed(account, chat)),
+    // Put off until the socket is up, so that the first screen goes first.
+    startOnce(connectionOf(account).onConnected, cacheOnceNamed),
     onStoredElsewhere(({ key }) => key.includes(OUTBOX_PREFIX) && chat.outbox.flush()),
   ];
   return () => stops.forEach((stop) => stop());

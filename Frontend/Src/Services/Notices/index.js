@@ -1,10 +1,10 @@
 import { MAX_PAGE_SIZE } from '@advice/shared/limits.js';
 import { focusManager, InfiniteQueryObserver } from '@tanstack/react-query';
 import { perAccount } from '../../../utils/state/perAccount';
+import { startOnce } from '../../../utils/state/startOnce';
 import { serverNow } from '../../../utils/network/serverTime';
 import { api } from '../../apiClient';
 import { connectionOf } from '../Connection';
-import { onceConnected } from '../Connection/onceConnected';
 import { repeatsReminder } from '../Notifications/reminders';
 import { pagedQuery } from '../pagedQuery';
 import { queryKeys } from '../queryKeys';
@@ -51,8 +51,8 @@ export function startNotices(account) {
   const stops = [
     feed.start(),
     focusManager.subscribe(feed.present),
-    // Keeps the list on the device, whether or not it is opened.
-    onceConnected(connectionOf(account), () =>
+    // Keeps the list on the device, whether or not it is opened. The first screen goes first.
+    startOnce(connectionOf(account).onConnected, () =>
       new InfiniteQueryObserver(account.queryClient, noticesQuery()).subscribe(() => {}),
     ),
   ];
