@@ -9,6 +9,10 @@ const CHILD = {
   examClass: String,
 };
 
+/** A block outlives the account that made it, and a later one on that address inherits it. */
+export const isInherited = (block) => !block.lastSeen;
+export const NOT_INHERITED = { lastSeen: { $exists: true } };
+
 export default defineModel(
   'Block',
   {

@@ -38,7 +38,7 @@ test('someone who has left stays on the block list, and can be unblocked', async
 test('a block that an earlier account made has no name, and says why', async () => {
   servePage([{ id: 'c'.repeat(24), nickname: null, inherited: true, blockedAt: toIso(0) }]);
   await renderScreen(BlockedPeople, { language: 'ja' });
-  await screen.findByText(/以前のアカウントでブロック/);
+  await screen.findByText(/以前のアカウントでのブロック/);
   screen.getByRole('button', { name: '名前非表示のユーザーのブロックを解除する' });
 });
 

@@ -1,6 +1,6 @@
 // Whatever one parent is told of another passes through here, so that a block holds on every route:
 // the blocked side goes on seeing the blocker as they were when they blocked.
-import Block from '../../Models/Block.js';
+import Block, { isInherited } from '../../Models/Block.js';
 import Child from '../../Models/Child.js';
 import User from '../../Models/User.js';
 import { lastingId } from './identity.js';
@@ -23,7 +23,7 @@ export async function sightOf(viewerId, personIds, childIds = []) {
       const [user, block] = [users.get(id), blockBy(id)];
       if (!block || user.deleted) return user && personView(user);
       // Deletion erases `lastSeen`, so an account that the blocker makes later is never shown.
-      return { id, nickname: block.lastSeen?.nickname ?? null, deleted: !block.lastSeen };
+      return { id, nickname: block.lastSeen?.nickname ?? null, deleted: isInherited(block) };
     },
 
     /** The child that a request or booking is about, unless deleted or moved to another school. */

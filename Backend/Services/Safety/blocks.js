@@ -1,6 +1,6 @@
 import { Refusal } from '#shared/errors.js';
 import { MAX_BLOCKS } from '#shared/limits.js';
-import Block from '../../Models/Block.js';
+import Block, { isInherited } from '../../Models/Block.js';
 import Request from '../../Models/Request.js';
 import { findPage } from '../../utils/database/paging.js';
 import { announce } from '../../utils/database/invalidations.js';
@@ -28,7 +28,7 @@ export async function listBlocks(actor, query) {
   const idIn = ({ chosenId, blockedId }) => chosenId ?? blockedId;
   const sight = await sightOf(actor.id, page.items.map(idIn));
   const view = (one) => ({
-    ...(one.lastSeen ? sight.person(idIn(one)) : inheritedView(one)),
+    ...(isInherited(one) ? inheritedView(one) : sight.person(idIn(one))),
     blockedAt: one.createdAt,
   });
   return { ...page, items: page.items.map(view) };

@@ -1,5 +1,5 @@
 import { Refusal } from '#shared/errors.js';
-import Block from '../../Models/Block.js';
+import Block, { NOT_INHERITED } from '../../Models/Block.js';
 import Request from '../../Models/Request.js';
 import SharerProfile from '../../Models/SharerProfile.js';
 import { lastingIdOf } from '../Accounts/identity.js';
@@ -7,8 +7,8 @@ import { personSeenBy } from '../Accounts/sight.js';
 
 async function isOnBlockList(actor, personId) {
   const blockerId = await lastingIdOf(actor.id);
-  const isOwn = { blockerId, lastSeen: { $exists: true } };
-  return Block.exists({ ...isOwn, $or: [{ blockedId: personId }, { chosenId: personId }] });
+  const $or = [{ blockedId: personId }, { chosenId: personId }];
+  return Block.exists({ blockerId, ...NOT_INHERITED, $or });
 }
 
 /**

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
+  AppText,
   Button,
   EmptyView,
   ErrorNote,
@@ -17,13 +19,12 @@ function BlockedPerson({ person }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { name, change, busy, error } = useBlockQuestion(person);
-  const since = person.inherited ? 'settings.blocked.inherited' : 'settings.blocked.since';
   return (
     <Panel flush>
       <ListRow
         start={<InitialCircle name={person.nickname} />}
         title={name}
-        detail={t(since, { date: format.fullDate(person.blockedAt) })}
+        detail={t('settings.blocked.since', { date: format.fullDate(person.blockedAt) })}
         end={
           <Button
             compact
@@ -35,6 +36,11 @@ function BlockedPerson({ person }) {
           />
         }
       />
+      {person.inherited && (
+        <AppText variant="caption" color="secondary" style={styles.why}>
+          {t('settings.blocked.inherited')}
+        </AppText>
+      )}
       <ErrorNote error={error} />
     </Panel>
   );
@@ -54,3 +60,5 @@ export default function BlockedPeople() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ why: { paddingBottom: 10 } });

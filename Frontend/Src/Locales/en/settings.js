@@ -56,7 +56,7 @@ export default {
   blocked: {
     title: 'Blocked people',
     since: 'Blocked on {{date}}',
-    inherited: 'Blocked on {{date}} by an earlier account on this address',
+    inherited: 'An earlier account on this address made this block.',
     unblock: 'Unblock {{name}}',
     empty: {
       title: 'Nobody is blocked',

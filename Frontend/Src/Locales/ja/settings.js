@@ -56,7 +56,7 @@ export default {
   blocked: {
     title: 'ブロックリスト',
     since: '{{date}}にブロック',
-    inherited: '{{date}}に、このアドレスの以前のアカウントでブロック',
+    inherited: 'このアドレスの以前のアカウントでのブロックです。',
     unblock: '{{name}}さんのブロックを解除する',
     empty: {
       title: 'ブロック中の方はいません',
