@@ -1,13 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { Appearance, View } from 'react-native';
 import { AppText, Button, confirm, PagedList, Screen } from '../components';
 import SpringIn from '../components/SpringIn';
 import CrashGuard from '../Navigation/CrashGuard';
 import { api } from '../Src/apiClient';
 import { usePagedQuery } from '../Src/Hooks/usePagedQuery';
 import { useServerNow } from '../Src/Hooks/useServerNow';
+import { PaletteProvider, usePalette } from '../Src/Theme';
 import { noteServerTime } from '../utils/network/serverTime';
 import { answerWith, TIMED_OUT } from './support/network';
 import { renderScreen } from './support/render';
@@ -124,4 +125,15 @@ test('a correction of the clock that comes as a screen first draws is not missed
   }
   await renderScreen(Year);
   expect(screen.getByText('2040')).toBeOnTheScreen();
+});
+
+test('the device turning dark as the app first draws is not missed', () => {
+  const scheme = jest.spyOn(Appearance, 'getColorScheme').mockReturnValue('light');
+  function Scheme() {
+    useLayoutEffect(() => void scheme.mockReturnValue('dark'), []);
+    return <AppText>{usePalette().scheme}</AppText>;
+  }
+  render(<Scheme />, { wrapper: PaletteProvider });
+  scheme.mockRestore();
+  expect(screen.getByText('dark')).toBeOnTheScreen();
 });

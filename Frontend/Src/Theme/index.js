@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
 import { preferences } from '../../utils/storage/preferences';
 import { useStore } from '../Hooks/useStore';
 import { palettes } from './palettes';
@@ -10,9 +10,18 @@ export * from './tokens';
 
 const PaletteContext = createContext(palettes.light);
 
+// react-native-web's `useColorScheme` misses a change between a render and its effects.
+const deviceScheme = {
+  getSnapshot: () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'),
+  subscribe(listener) {
+    const subscription = Appearance.addChangeListener(listener);
+    return () => subscription.remove();
+  },
+};
+
 /** Follows the device unless Settings overrides it. `scheme` pins one part of a screen. */
 export function PaletteProvider({ scheme, children }) {
-  const device = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const device = useStore(deviceScheme);
   const { theme } = useStore(preferences);
   const palette = palettes[scheme ?? theme] ?? palettes[device];
   return <PaletteContext value={palette}>{children}</PaletteContext>;
