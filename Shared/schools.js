@@ -1,4 +1,3 @@
-import { toRomaji } from 'wanakana';
 import schools from './schools.json' with { type: 'json' };
 
 /** Japan's private junior high schools. Ids are stored on children and never change. */
@@ -23,8 +22,6 @@ export function shortSchoolName(school) {
 }
 
 const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
-const withoutLongVowels = (romaji) =>
-  romaji.replace(/[^a-z]/g, '').replace(/(o)[ou]|(u)u/g, '$1$2');
 
 // Words of an id that are English underneath.
 const TRANSLATED = {
@@ -53,12 +50,12 @@ const TRANSLATED = {
  * The name for English readers, without "Junior High": Kaisei, Meiji University Nakano. An id is
  * the reading cut into words, after the prefecture, which also starts some names: Osaka Toin.
  */
-export function englishSchoolName({ id, reading, englishName }) {
-  if (englishName) return englishName;
-  const [prefecture, ...words] = id.split('-');
+export function englishSchoolName(school) {
+  if (school.englishName) return school.englishName;
+  const [prefecture, ...words] = school.id.split('-');
   const startsWithPrefecture =
     words[0] !== prefecture &&
-    withoutLongVowels(toRomaji(reading)).startsWith(prefecture + words[0][0]);
+    shortSchoolName(school).startsWith(school.prefecture.replace(/[都府県]$/, ''));
   return (startsWithPrefecture ? [prefecture, ...words] : words)
     .map((word) => TRANSLATED[word] ?? capitalised(word))
     .join(' ');

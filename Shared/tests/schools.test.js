@@ -56,6 +56,8 @@ test('an English name keeps a prefecture that is part of it, and translates what
     'tokyo-kaisei': 'Kaisei',
     'osaka-toin': 'Osaka Toin',
     'shizuoka-futaba': 'Shizuoka Futaba',
+    'kagawa-meizen': 'Kagawa Meizen',
+    'kanagawa-midorigaoka-joshi': 'Midorigaoka Joshi',
     'tokyo-meiji-dai-nakano': 'Meiji University Nakano',
     'kanagawa-sei-seshiria-joshi': 'St. Cecilia Joshi',
     'kanagawa-keio-sfc': 'Keio SFC',
