@@ -13,10 +13,11 @@ const Gap = () => <View style={styles.gap} />;
 
 /**
  * The list of a `usePagedQuery`, with its loading, error, offline and `empty` states, pull to
- * refresh and paging. `rows` replaces the items, to add headings. Other props go to FlashList.
+ * refresh and paging. `rows` replaces the items, to add headings. Other props go to FlashList,
+ * which draws every row again whenever `renderItem` is a new function.
  */
 export default function PagedList({ query, rows, header, empty, ...rest }) {
-  const { data, error, isFetching, isFetchingNextPage, isFetchNextPageError } = query;
+  const { data, error, isFetchingNextPage, isFetchNextPageError } = query;
   const items = useMemo(() => rows ?? itemsOf({ data }), [rows, data]);
   const online = useOnline();
   const { isTab } = useContext(ScreenPlace);
@@ -26,7 +27,7 @@ export default function PagedList({ query, rows, header, empty, ...rest }) {
     setPulled(true);
     query.refetch().finally(() => setPulled(false));
   };
-  const failure = data && !isFetching && error && (
+  const failure = data && error && !query.isFetching && (
     <View style={styles.failure}>
       <ErrorNote
         error={error}

@@ -1,10 +1,12 @@
-import { onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import Chats from '../Screens/Common/Chats/Chats';
 import PendingMove from '../Screens/Common/Bookings/PendingMove';
 import Thread from '../Screens/Common/Chats/Thread';
 import Requests from '../Screens/Sharer/Requests/Requests';
+import { useOffersElsewhere } from '../Src/Hooks/useOffersElsewhere';
+import { useThreads } from '../Src/Hooks/useThreads';
 import { startConnection } from '../Src/Services/Connection';
 import { startChat } from '../Src/Services/Conversation';
 import { whileSignedIn } from '../Src/Services/session';
@@ -102,6 +104,26 @@ test('a request starts on its first free time, which one tap books', async () =>
   await screen.findByText('This time is no longer free');
   await press(screen, 'Accept and book');
   await waitFor(() => expect(server.records.bookings[1]).toMatchObject({ startAt: THURSDAY }));
+});
+
+test('a refresh of Chats that brings nothing new draws no request’s card again', async () => {
+  const requestId = await ask(asker, [WEDNESDAY]);
+  const drawn = jest.fn();
+  function Card() {
+    useOffersElsewhere(requestId, NOW);
+    drawn(useThreads().data);
+  }
+  const { account } = await renderScreen(Card, { user: sharer });
+  const refresh = () =>
+    act(async () => {
+      await account.queryClient.refetchQueries();
+      await new Promise(notifyManager.schedule);
+    });
+  await refresh();
+  expect(drawn).toHaveBeenLastCalledWith(expect.anything());
+  drawn.mockClear();
+  await refresh();
+  expect(drawn).not.toHaveBeenCalled();
 });
 
 describe('a pending move, with a text after it', () => {

@@ -46,8 +46,10 @@ export function useAction(send, options) {
 
 /** Clears a refusal with `code` once `query` has been read since, and `isOver(data, details)`. */
 export function useRefusalEnd({ error, failedAt, clear }, code, query, isOver) {
+  // Always read: a query of which nothing is read draws its component again at every change.
+  const { data } = query;
   const over =
-    error?.code === code && query.dataUpdatedAt > failedAt && isOver(query.data, error.details);
+    error?.code === code && query.dataUpdatedAt > failedAt && isOver(data, error.details);
   useEffect(() => {
     if (over) clear();
   }, [over, clear]);

@@ -9,10 +9,11 @@ import { useThreads } from './useThreads';
 
 /** The Chats list, which the tabs keep fresh, read on as far as a thread can have a time on offer. */
 function useRecentThreads(now) {
-  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = useThreads({ enabled: false });
+  const threads = useThreads({ enabled: false });
+  const { data, hasNextPage, fetchNextPage } = threads;
   const oldest = data?.pages.at(-1).items.at(-1);
   const hasMore = hasNextPage && toMs(oldest.lastMessage.sentAt) > now - SLOT_MAX_AHEAD;
-  const due = hasMore && fetchStatus === 'idle' && !isError;
+  const due = hasMore && threads.fetchStatus === 'idle' && !threads.isError;
   useEffect(() => {
     if (due) fetchNextPage({ cancelRefetch: false });
   }, [due, data, fetchNextPage]);

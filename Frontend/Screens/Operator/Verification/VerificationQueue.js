@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -20,7 +21,9 @@ import ListFilter from '../ListFilter';
 
 const LISTS = ['pending', 'approved'];
 
-export default function VerificationQueue({ navigation }) {
+const renderChild = ({ item }) => <QueueCard child={item} />;
+
+export default function VerificationQueue() {
   const { t } = useTranslation();
   const [list, setList] = useState('pending');
   const query = useVerificationList(list);
@@ -40,12 +43,7 @@ export default function VerificationQueue({ navigation }) {
         key={list}
         query={query}
         header={<ContactPrompt />}
-        renderItem={({ item }) => (
-          <QueueCard
-            child={item}
-            onPress={() => navigation.navigate('ChildVerification', { childId: item.id })}
-          />
-        )}
+        renderItem={renderChild}
         empty={
           <EmptyView
             icon="shield-checkmark-outline"
@@ -60,15 +58,16 @@ export default function VerificationQueue({ navigation }) {
   );
 }
 
-function QueueCard({ child, onPress }) {
+function QueueCard({ child }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const isOwn = child.sharerId === useMe().id;
   const since = child.submittedAt
     ? t('operator.verification.submittedOn', { date: format.dateTime(child.submittedAt) })
     : t('operator.verification.approvedOn', { date: format.fullDate(child.reviewedAt) });
   return (
-    <Panel onPress={onPress}>
+    <Panel onPress={() => navigation.navigate('ChildVerification', { childId: child.id })}>
       <Row gap={12}>
         <Column grow gap={2}>
           <AppText variant="heading">{format.officialSchool(child.schoolId)}</AppText>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyView, PagedList, Screen } from '../../../components';
@@ -27,8 +27,9 @@ export default function Requests({ navigation }) {
       onAction={standing ? undefined : () => navigation.navigate('SharerSetup')}
     />
   );
-  const renderRequest = ({ item }) => (
-    <RequestCard key={item.id} request={item} onDecline={() => setDeclining(item)} />
+  const renderRequest = useCallback(
+    ({ item }) => <RequestCard key={item.id} request={item} onDecline={() => setDeclining(item)} />,
+    [],
   );
   return (
     <Screen title={t('common.tabs.Requests')} scroll={false}>
