@@ -1,23 +1,21 @@
 import { judgeSlot } from '@advice/shared/freeTime.js';
 import { MAX_OPEN_REQUESTS } from '@advice/shared/limits.js';
 import { isUnderWay } from '@advice/shared/requestLifecycle.js';
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { serverNow } from '../../utils/network/serverTime';
 import { freeTimesQuery } from '../Services/freeTimes';
-import { queryKeys } from '../Services/queryKeys';
-import { answerProposal, answerRequest, fetchRequests, sendRequest } from '../Services/requests';
+import {
+  answerProposal,
+  answerRequest,
+  openRequestsQuery,
+  sendRequest,
+} from '../Services/requests';
 import { useAction, useRefusalEnd } from './useAction';
-import { itemsOf, usePagedQuery } from './usePagedQuery';
+import { itemsOf } from './usePagedQuery';
 import { useThread } from './useThreads';
 
-/** The requests awaiting a reply in which the reader has `role`, oldest first. */
 export const useOpenRequests = (role, options) =>
-  usePagedQuery({
-    queryKey: queryKeys.requests(role),
-    fetchPage: (cursor, signal) => fetchRequests({ role, status: 'open' }, cursor, signal),
-    meta: { persist: true },
-    ...options,
-  });
+  useInfiniteQuery({ ...openRequestsQuery(role), ...options });
 
 /** A refusal of a taken time lasts until no booking overlaps it. */
 function useTakenEnd(action, source) {

@@ -1,27 +1,22 @@
 import { MINUTE } from '@advice/shared/time.js';
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import {
   fetchChildToVerify,
   fetchProof,
-  fetchVerificationList,
   postDecision,
+  verificationListQuery,
 } from '../Services/operatorDesk';
 import { queryKeys } from '../Services/queryKeys';
 import { useAction } from './useAction';
-import { usePagedQuery } from './usePagedQuery';
 
-const VERIFICATION = queryKeys.operator('verification');
-
-/** verification: pending for the queue, or approved. */
 export const useVerificationList = (verification) =>
-  usePagedQuery({
-    queryKey: [...VERIFICATION, 'list', verification],
-    fetchPage: (cursor, signal) => fetchVerificationList({ verification, cursor }, signal),
+  useInfiniteQuery({
+    ...verificationListQuery(verification),
     staleTime: 0,
     refetchInterval: MINUTE,
   });
 
-const childKey = (childId) => [...VERIFICATION, 'child', childId];
+const childKey = (childId) => [...queryKeys.operator('verification'), 'child', childId];
 
 export const useChildToVerify = (childId) =>
   useQuery({

@@ -9,6 +9,7 @@ import { coalesced } from '../../utils/state/turns';
 import { hangUpAtSignOut } from './Call';
 import { startConnection } from './Connection';
 import { startChat } from './Conversation';
+import { loadFirstTab } from './firstTab';
 import { followOtherTabs } from './otherTabs';
 import { startNotices } from './Notices';
 import { prepareNotifications, startNotifications } from './Notifications';
@@ -18,6 +19,7 @@ const keepStorage = () => void askToKeepStorage().catch(logFailure('storage', 'a
 
 /** What runs for the signed-in account: each is `(account) => stop`. */
 const ACCOUNT_SERVICES = [
+  loadFirstTab,
   startConnection,
   startChat,
   startNotices,

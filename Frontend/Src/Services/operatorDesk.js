@@ -1,10 +1,17 @@
 import { saveFile } from '../../utils/files/saveFile';
 import { api } from '../apiClient';
+import { pagedQuery } from './pagedQuery';
+import { queryKeys } from './queryKeys';
 
 const BYTE_ORDER_MARK = '\ufeff';
 
-export const fetchVerificationList = (params, signal) =>
-  api.get('/operator/children', { params, signal });
+/** verification: pending for the queue, or approved. */
+export const verificationListQuery = (verification) =>
+  pagedQuery({
+    queryKey: [...queryKeys.operator('verification'), 'list', verification],
+    fetchPage: (cursor, signal) =>
+      api.get('/operator/children', { params: { verification, cursor }, signal }),
+  });
 
 export const fetchChildToVerify = (childId, signal) =>
   api.get(`/operator/children/${childId}`, { signal });

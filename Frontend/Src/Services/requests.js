@@ -9,8 +9,14 @@ export const threadsQuery = () =>
     meta: { persist: true },
   });
 
-export const fetchRequests = (filter, cursor, signal) =>
-  api.get('/requests', { params: { ...filter, cursor }, signal });
+/** The requests awaiting a reply in which the reader has `role`, oldest first. */
+export const openRequestsQuery = (role) =>
+  pagedQuery({
+    queryKey: queryKeys.requests(role),
+    fetchPage: (cursor, signal) =>
+      api.get('/requests', { params: { role, status: 'open', cursor }, signal }),
+    meta: { persist: true },
+  });
 
 export const fetchRequest = (id, signal) => api.get(`/requests/${id}`, { signal });
 
