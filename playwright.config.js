@@ -2,15 +2,9 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { browserLaunchOptions } from './scripts/lib/browser.js';
 
-const LONG = '{everyScreen,journey,call,offline,operator,search}.spec.js';
-
 export default defineConfig({
   testDir: 'e2e',
-  // Longest first, so that the workers finish together.
-  projects: [
-    { name: 'long', testMatch: LONG },
-    { name: 'short', testMatch: '*.spec.js', testIgnore: LONG },
-  ],
+  testMatch: '*.spec.js',
   globalSetup: './scripts/lib/playwrightSetup.js',
   // Each worker runs a server, a database and a browser, and spends much of its time waiting.
   workers: Math.min(4, Math.max(2, availableParallelism())),

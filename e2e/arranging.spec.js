@@ -14,7 +14,6 @@ import {
 import { button } from './support/locators.js';
 import { chooseTimes, composer, conversation, goBack, proposal } from './support/threads.js';
 
-test.use({ serverName: 'arranging' });
 test.beforeEach(({ server }) => server.clock.set(TEST_START));
 
 const formPath = ({ id, childId }) => `/app/sharers/${id}/request?childId=${childId}`;

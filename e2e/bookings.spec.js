@@ -13,7 +13,6 @@ import {
 import { button } from './support/locators.js';
 import { chooseTimes, composer, conversation, goBack, proposal } from './support/threads.js';
 
-test.use({ serverName: 'arranging' });
 test.beforeEach(({ server }) => server.clock.set(TEST_START));
 
 /** Opens a booking on a device whose clock is `out` from the server's. Gives a way to pass time. */

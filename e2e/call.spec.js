@@ -11,8 +11,6 @@ import {
   unplugMicrophone,
 } from './support/voice.js';
 
-test.use({ serverName: 'call' });
-
 async function expectHungUp(page) {
   await expect.poll(() => openMicrophones(page)).toBe(0);
   await expectToHear(page, null);

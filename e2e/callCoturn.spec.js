@@ -4,14 +4,11 @@ import { expect } from './support/fixtures.js';
 import { talkFor, test as base } from './support/voice.js';
 
 const test = base.extend({
-  serverSettings: [
-    async ({ browserName: _name }, use) => {
-      const coturn = await startCoturn();
-      await use({ TURN_URLS: coturn.url, TURN_SECRET: coturn.secret });
-      await coturn.stop();
-    },
-    { scope: 'worker' },
-  ],
+  async serverSettings({ browserName: _name }, use) {
+    const coturn = await startCoturn();
+    await use({ TURN_URLS: coturn.url, TURN_SECRET: coturn.secret });
+    await coturn.stop();
+  },
 });
 
 test.skip(Boolean(skipWithoutCoturn), String(skipWithoutCoturn));

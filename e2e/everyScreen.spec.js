@@ -1,23 +1,24 @@
 import { seedDemo } from '../scripts/demo/seedDemo.js';
-import { test as base, createSharer, expect } from './support/fixtures.js';
+import { createSharer, expect, test } from './support/fixtures.js';
 import { button } from './support/locators.js';
 import { accessFaults, overflowing } from './support/pageFaults.js';
 import { signIn, signInButton } from './support/signIn.js';
 import { screenNames, stopsOf, wordsOf } from './support/stops.js';
 
-const test = base.extend({
-  demo: [async ({ server }, use) => use(await seedDemo(server.context)), { scope: 'worker' }],
+test.describe.configure({ timeout: 400_000 });
+
+let demo;
+test.beforeAll(async ({ server }) => {
+  demo = await seedDemo(server.context);
 });
-test.use({ serverName: 'everyScreen' });
-test.describe.configure({ timeout: 240_000 });
 
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, reducedMotion: 'reduce' };
 const visible = (locator) => locator.filter({ visible: true }).first();
 
 /** Opens each screen by its link and calls `look(page, stop)`. The three people walk side by side. */
-async function walk({ demo, openApp }, { prepare, only = () => true, ...options }, look) {
+async function walk(openApp, { prepare, only = () => true }, look) {
   const walks = Object.entries(stopsOf(demo)).map(async ([who, stops]) => {
-    const page = await openApp(demo[who], { ...SMALL_PHONE, ...options, path: '/health' });
+    const page = await openApp(demo[who], { ...SMALL_PHONE, path: '/health' });
     await prepare?.(page);
     for (const [name, stop] of Object.entries(stops).filter(([, each]) => only(each))) {
       await test.step(name, async () => {
@@ -30,8 +31,9 @@ async function walk({ demo, openApp }, { prepare, only = () => true, ...options 
 }
 
 /** The screen once it has loaded, and each of its sheets, are fit to be used. */
-async function inspect(page, stop, { t, rawKey }) {
+async function inspect(page, stop, { t, rawKey, language }) {
   async function check(what, within) {
+    await expect(page.locator('html')).toHaveAttribute('lang', language);
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     expect.soft(await page.locator('body').innerText(), what).not.toMatch(rawKey);
     expect.soft(await overflowing(page), what).toEqual([]);
@@ -51,31 +53,33 @@ async function inspect(page, stop, { t, rawKey }) {
 const loaded = (page, { shows }, t) =>
   visible(page.getByRole('main').getByText(typeof shows === 'string' ? t(shows) : shows));
 
-test('the walk knows every screen of the navigator', ({ demo }) => {
+test('the walk knows every screen of the navigator', () => {
   const walked = Object.values(stopsOf(demo)).flatMap(Object.keys);
   expect(walked.sort()).toEqual(screenNames().sort());
 });
 
-test('every screen, in Japanese and dark', async ({ demo, openApp }) => {
-  const words = await wordsOf('ja');
-  await walk({ demo, openApp }, { locale: 'ja-JP', colorScheme: 'dark' }, (page, stop) =>
-    inspect(page, stop, words),
+/** As Settings stores them, for the page's next load. */
+const prefer = (page, preferences) =>
+  page.evaluate(
+    (json) => localStorage.setItem('device:preferences', json),
+    JSON.stringify(preferences),
   );
-});
 
-test('every screen, in English and light, and then a reload and Back', async ({
-  demo,
+test('every screen in Japanese and dark, after a reload in English and light, and Back', async ({
   openApp,
 }) => {
-  const words = await wordsOf('en');
-  await walk({ demo, openApp }, { colorScheme: 'light' }, async (page, stop) => {
-    await inspect(page, stop, words);
+  const [japanese, english] = [await wordsOf('ja'), await wordsOf('en')];
+  const prepare = (page) => prefer(page, { language: 'ja', theme: 'dark' });
+  await walk(openApp, { prepare }, async (page, stop) => {
+    await inspect(page, stop, japanese);
+    await prefer(page, { language: 'en', theme: 'light' });
     await page.reload();
-    await expect(loaded(page, stop, words.t)).toBeVisible();
+    await inspect(page, stop, english);
     expect(new URL(page.url()).pathname).toBe(`/app/${stop.path}`);
     const tab = page.getByRole('tab', { selected: true });
     if (!(await tab.isVisible())) await button(page, 'Back').click();
     await expect(tab).toBeVisible();
+    await prepare(page);
   });
 });
 
@@ -90,47 +94,49 @@ test('Sign-in and Role Choice, which come before the navigator', async ({ openAp
 });
 
 const UNAVAILABLE = { status: 503, json: { error: { code: 'unavailable' } } };
-const FAULTS = {
-  'the server answers 503': { fail: (route) => route.fulfill(UNAVAILABLE), says: /unavailable/ },
-  'the server is out of reach': { fail: (route) => route.abort(), says: 'You are offline' },
+const ANSWERS = {
+  outOfReach: (route) => route.abort(),
+  unavailable: (route) => route.fulfill(UNAVAILABLE),
+  sound: (route) => route.continue(),
 };
 
-for (const [fault, { fail, says }] of Object.entries(FAULTS)) {
-  test(`while ${fault}, each screen says so, and Retry loads it`, async ({ demo, openApp }) => {
-    const { t } = await wordsOf('en');
-    const mended = new Set();
-    async function prepare(page) {
-      await page.routeWebSocket(/./, (socket) => socket.close());
-      await page.route(/./, (route) => {
-        const isApi = ['xhr', 'fetch'].includes(route.request().resourceType());
-        return isApi && !mended.has(page) ? fail(route) : route.continue();
-      });
-      // What an earlier screen stored would be shown in place of the fault.
-      await page.addInitScript(
-        (ids) => {
-          for (const id of ids) localStorage.removeItem(`account:${id}:cache`);
-        },
-        [demo.asker.id, demo.sharer.id],
-      );
-    }
-    await walk({ demo, openApp }, { prepare, only: ({ local }) => !local }, async (page, stop) => {
-      await expect(visible(page.getByText(says))).toBeVisible();
-      const retry = visible(button(page, 'Retry'));
-      // Mended as the press begins, since the app would otherwise find the server by itself.
-      await retry.hover();
-      await page.mouse.down();
-      mended.add(page);
-      await page.mouse.up();
-      await expect(loaded(page, stop, t)).toBeVisible();
-      mended.delete(page);
-    });
-  });
-}
-
-test('a link to a record that does not exist says so, and leads back', async ({
-  demo,
+test('each screen tells of a server out of reach, then of a 503, and Retry loads it', async ({
   openApp,
 }) => {
+  const { t } = await wordsOf('en');
+  const answers = new Map();
+  async function prepare(page) {
+    await page.routeWebSocket(/./, (socket) => socket.close());
+    await page.route(/./, (route) => {
+      const isApi = ['xhr', 'fetch'].includes(route.request().resourceType());
+      return (isApi ? (answers.get(page) ?? ANSWERS.outOfReach) : ANSWERS.sound)(route);
+    });
+    // What an earlier screen stored would be shown in place of the fault.
+    await page.addInitScript(
+      (ids) => {
+        for (const id of ids) localStorage.removeItem(`account:${id}:cache`);
+      },
+      [demo.asker.id, demo.sharer.id],
+    );
+  }
+  /** The answer changes as the press begins, since the app would otherwise find it by itself. */
+  async function retry(page, answer) {
+    await visible(button(page, 'Retry')).hover();
+    await page.mouse.down();
+    answers.set(page, answer);
+    await page.mouse.up();
+  }
+  await walk(openApp, { prepare, only: ({ local }) => !local }, async (page, stop) => {
+    await expect(visible(page.getByText('You are offline'))).toBeVisible();
+    await retry(page, ANSWERS.unavailable);
+    await expect(visible(page.getByText(/unavailable/))).toBeVisible();
+    await retry(page, ANSWERS.sound);
+    await expect(loaded(page, stop, t)).toBeVisible();
+    answers.delete(page);
+  });
+});
+
+test('a link to a record that does not exist says so, and leads back', async ({ openApp }) => {
   const gone = '0'.repeat(24);
   const page = await openApp(demo.operator, { path: '/health' });
   const links = ['chats/', 'bookings/', 'profile/child/', 'operator/review/', 'report?userId='];
@@ -142,7 +148,7 @@ test('a link to a record that does not exist says so, and leads back', async ({
   }
 });
 
-test('the widest nickname wraps inside its row', async ({ server, demo, openApp }) => {
+test('the widest nickname wraps inside its row', async ({ server, openApp }) => {
   const { id, user } = await createSharer(server, { nickname: 'W'.repeat(20) });
   const page = await openApp(demo.asker, { ...SMALL_PHONE, path: `/app/report?userId=${id}` });
   await expect(page.getByText(user.nickname)).toBeVisible();

@@ -10,8 +10,6 @@ import { signIn } from './support/signIn.js';
 import { chooseTimes, conversation, goBack, proposal, write } from './support/threads.js';
 import { expectToHearEachOther, talkFor, test } from './support/voice.js';
 
-test.use({ serverName: 'journey' });
-
 const SHARER = 'Hinata’s mum';
 const ASKER = 'Sota’s dad';
 const QUESTION = 'What did they ask at the interview?';

@@ -20,8 +20,6 @@ import {
 import { button } from './support/locators.js';
 import { tickAll } from './support/proofForms.js';
 
-test.use({ serverName: 'operator' });
-
 const DESKTOP = { width: 1280, height: 800 };
 
 const openDesk = async (server, openApp, path) =>

@@ -12,9 +12,6 @@ import {
   test,
 } from './support/fixtures.js';
 
-// Acceptance 1 needs a database with no sharers, so it comes first on a server of its own.
-test.use({ serverName: 'search' });
-
 const button = (page, name) => page.getByRole('button', { name });
 const topic = (page, name) => page.getByRole('checkbox', { name });
 
@@ -29,6 +26,7 @@ async function chooseSchool(page, typed, name) {
     .click();
 }
 
+// First, because it needs a database with no sharers.
 test('Acceptance 1: sign in, choose Asker, and Home is an empty search', async ({ openApp }) => {
   const page = await openApp(null, { path: '/' });
   await page.getByLabel('E-mail address').fill(`${randomUUID()}@example.com`);

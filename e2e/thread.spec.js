@@ -12,8 +12,6 @@ import {
 import { button } from './support/locators.js';
 import { composer, conversation, goBack, write } from './support/threads.js';
 
-test.use({ serverName: 'arranging' });
-
 const NUMBER = '090-0000-0000';
 
 const storedTexts = async (person, requestId) =>

@@ -3,6 +3,7 @@ import Notice from '../../Backend/Models/Notice.js';
 import { createTestClock } from '../../Backend/tests/support/testClock.js';
 import { startTestServer } from '../../Backend/tests/support/testServer.js';
 import { signedInStorage } from './signIn.js';
+import { launchToneBrowsers } from './toneBrowsers.js';
 
 export * from '../../Backend/tests/support/arranging.js';
 export * from '../../Backend/tests/support/clients.js';
@@ -20,20 +21,47 @@ async function watchForFaults(context, faults) {
   );
 }
 
-export const test = base.extend({
-  /** Tests share their worker's server. A file that names its own gets a new, empty one. */
-  serverName: ['shared', { scope: 'worker', option: true }],
-  /** Named as in .env.example. */
-  serverSettings: [{}, { scope: 'worker', option: true }],
+/** Runs in the page. */
+function store(entries) {
+  for (const { name, value } of entries) localStorage.setItem(name, value);
+}
 
-  server: [
-    async ({ serverName: _name, serverSettings }, use) => {
-      const clock = createTestClock({ running: true });
-      const server = await startTestServer({ clock, settings: serverSettings });
-      await use(server);
-      await server.stop();
+// Playwright starts a new worker, at several seconds of CPU, for a file whose worker fixtures
+// differ from the last one's. So all of those are here.
+export const test = base.extend({
+  /** `serverOf(file, settings)` keeps one server running, and replaces it when the file changes. */
+  serverOf: [
+    async ({ browserName: _name }, use) => {
+      let last;
+      await use(async (file, settings) => {
+        if (last?.file === file) return last.server;
+        await last?.server.stop();
+        const clock = createTestClock({ running: true });
+        last = { file, server: await startTestServer({ clock, settings }) };
+        return last.server;
+      });
+      await last?.server.stop();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker' },
+  ],
+
+  toneBrowsers: [
+    async ({ browserName: _name }, use) => {
+      const browsers = await launchToneBrowsers();
+      await use(browsers);
+      await Promise.all(Object.values(browsers).map((browser) => browser.close()));
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Named as in .env.example. */
+  serverSettings: {},
+
+  /** A file's tests share a server, which starts empty. */
+  server: [
+    async ({ serverOf, serverSettings }, use, { file }) =>
+      use(await serverOf(file, serverSettings)),
+    { timeout: 120_000 },
   ],
 
   /**
@@ -49,19 +77,20 @@ export const test = base.extend({
       const { path = '/app/', role, browser = usualBrowser, missedNotices, ...options } = settings;
       if (person && !missedNotices) await Notice.updateMany({ userId: person.id }, { seen: true });
       // On `localhost`, going offline would leave a live WebSocket's frames waiting.
-      const origin = `http://127.0.0.1:${server.port}`;
-      const localStorage = person ? signedInStorage(person, role) : [];
+      const baseURL = `http://127.0.0.1:${server.port}`;
       const context = await browser.newContext({
-        baseURL: origin,
+        baseURL,
         // A service worker would hide the page's requests from `page.route`.
         serviceWorkers: 'block',
-        storageState: { cookies: [], origins: [{ origin, localStorage }] },
         ...options,
       });
       contexts.push(context);
       await watchForFaults(context, faults);
       const page = await context.newPage();
+      // `storageState` would open a second page to do this.
+      const storing = await page.addInitScript(store, person ? signedInStorage(person, role) : []);
       await page.goto(path);
+      await storing.dispose();
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

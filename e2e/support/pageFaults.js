@@ -1,9 +1,19 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { AxeBuilder } from '@axe-core/playwright';
+
+// It is sent to the page for every look, and this build is under half the size.
+const axeSource = readFileSync(
+  createRequire(import.meta.url).resolve('axe-core/axe.min.js'),
+  'utf8',
+);
 
 /** What axe rates serious or critical, in the page or `within` a selector. */
 export async function accessFaults(page, within = 'html') {
   // The app has no frames, so axe can run in one step, without a second page.
-  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode();
+  const axe = new AxeBuilder({ page, axeSource })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode();
   const { violations } = await axe.include(within).analyze();
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))

@@ -16,6 +16,7 @@ export async function wordsOf(language) {
     areas[file.replace('.js', '')] = (await import(new URL(file, folder).href)).default;
   }
   return {
+    language,
     t: (key) => key.split('.').reduce((tree, name) => tree[name], areas),
     rawKey: new RegExp(
       `\\b(${Object.keys(areas).join('|')})\\.[a-zA-Z]|\\{\\{|undefined|NaN|\\[object`,

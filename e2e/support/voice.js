@@ -1,45 +1,12 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { MINUTE } from '#shared/time.js';
 import Booking from '../../Backend/Models/Booking.js';
 import { pingCallers } from '../../Backend/Services/Calls/pings.js';
 import { CHECK_IN_GAP } from '../../Backend/Services/Calls/tally.js';
-import { temporaryFolder } from '../../Backend/tests/support/processes.js';
-import { launchBrowser } from '../../scripts/lib/browser.js';
 import { eventually, expect, test as base } from './fixtures.js';
+import { TONES } from './toneBrowsers.js';
 
-/** In hertz. Neither is a harmonic of the other. */
-const TONES = { asker: 440, sharer: 1000 };
-const SAMPLE_RATE = 48_000;
 // Half of the longest gap that counts, which leaves room for the real time that a step takes.
 const STEP = CHECK_IN_GAP / 2;
-
-/** One second of a tone as a WAV file. It pulses, or noise suppression would take it for a hum. */
-function toneFile(hertz) {
-  const samples = Int16Array.from({ length: SAMPLE_RATE }, (_, index) => {
-    const turn = (2 * Math.PI * index) / SAMPLE_RATE;
-    return 12_000 * Math.sin(turn * hertz) * Math.max(0, Math.sin(turn * 3));
-  });
-  const header = Buffer.alloc(44);
-  header.write('RIFF....WAVEfmt ....................data');
-  header.writeUInt32LE(36 + samples.byteLength, 4);
-  // The format's length; PCM in one channel; the rates; 2 bytes and 16 bits to a sample.
-  [16, 0x1_0001, SAMPLE_RATE, SAMPLE_RATE * 2, 0x10_0002].forEach((field, index) =>
-    header.writeUInt32LE(field, 16 + index * 4),
-  );
-  header.writeUInt32LE(samples.byteLength, 40);
-  return Buffer.concat([header, Buffer.from(samples.buffer)]);
-}
-
-async function launchWithTone(hertz) {
-  const file = path.join(temporaryFolder(), 'tone.wav');
-  await writeFile(file, toneFile(hertz));
-  return launchBrowser([
-    '--use-fake-device-for-media-stream',
-    `--use-file-for-fake-audio-capture=${file}`,
-    '--allow-loopback-in-peer-connection',
-  ]);
-}
 
 /** Runs in the page, and notes each player and microphone that the app opens. */
 function watchAudio() {
@@ -129,15 +96,6 @@ export async function talkFor(server, bookingId, minutes) {
 
 /** The usual `test`, with `openCaller(person, role, options)`: `openApp` with that role's tone. */
 export const test = base.extend({
-  toneBrowsers: [
-    async ({ browserName: _name }, use) => {
-      const [asker, sharer] = await Promise.all([TONES.asker, TONES.sharer].map(launchWithTone));
-      await use({ asker, sharer });
-      await Promise.all([asker.close(), sharer.close()]);
-    },
-    { scope: 'worker' },
-  ],
-
   openCaller: ({ toneBrowsers, openApp }, use) =>
     use(async (person, role, options) => {
       const browser = toneBrowsers[role];
