@@ -26,12 +26,14 @@ export function runCommand([program, ...args], { cwd = projectRoot, env, ...opti
   });
 }
 
+export const packageFolder = (name) => path.dirname(require.resolve(`${name}/package.json`));
+
 /** The command line of an installed package's program, which needs no shell on any system. */
 export function toolCommand(packageName, ...args) {
-  const manifest = require.resolve(`${packageName}/package.json`);
-  const { bin } = require(manifest);
+  const folder = packageFolder(packageName);
+  const { bin } = require(path.join(folder, 'package.json'));
   const script = typeof bin === 'string' ? bin : (bin[packageName] ?? Object.values(bin)[0]);
-  return [process.execPath, path.join(path.dirname(manifest), script), ...args];
+  return [process.execPath, path.join(folder, script), ...args];
 }
 
 export function expoExport(platforms, outputDir, { flags = [], signal } = {}) {

@@ -2,7 +2,8 @@ import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { frontendDir, projectRoot } from '../../Backend/utils/startup/paths.js';
-import { expoExport, runCommand, toolCommand } from './commands.js';
+import { runCommand, toolCommand } from './commands.js';
+import { checkPhoneBundles } from './phoneBundles.js';
 
 export const STEPS_AT_ONCE = Math.min(3, availableParallelism());
 const workers = Math.max(1, Math.floor(availableParallelism() / 2));
@@ -23,9 +24,6 @@ function nodeTests(folder) {
   return runCommand([process.execPath, ...flags, ...files]);
 }
 
-// Hermes ships no compiler for Linux on Arm. Elsewhere, compiling finds syntax that phones refuse.
-const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
-
 // Node 20 keeps its WebSocket client behind a flag.
 const BROWSER_FLAGS = [
   '--test-reporter=spec',
@@ -39,13 +37,7 @@ const BROWSER_FLAGS = [
 export const testSteps = [
   { name: 'web', run: () => runCommand([process.execPath, 'scripts/buildWeb.js']) },
   { name: 'backend', quick: true, needs: 'mongod', run: () => nodeTests('Backend/tests') },
-  {
-    name: 'phones',
-    run: () =>
-      expoExport(['ios', 'android'], '.cache/phones', {
-        flags: hasHermesCompiler ? [] : ['--no-bytecode'],
-      }),
-  },
+  { name: 'phones', run: checkPhoneBundles },
   {
     name: 'screens',
     quick: true,
@@ -55,7 +47,7 @@ export const testSteps = [
   { name: 'offline', needs: 'mongod', run: () => nodeTests('e2e') },
   { name: 'lint', quick: true, run: () => tool('eslint', '--max-warnings', '0', '.') },
   { name: 'rules', quick: true, run: () => nodeTests('Shared/tests') },
-  { name: 'format', quick: true, run: () => tool('prettier', '--check', '.') },
+  { name: 'format', quick: true, run: () => tool('prettier', '--check', '--cache', '.') },
   { name: 'launcher', needs: 'mongod', run: () => nodeTests('scripts/tests') },
   {
     name: 'journeys',
