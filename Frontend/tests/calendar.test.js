@@ -47,7 +47,7 @@ test('the system’s dialog gets the call, and a move leads to the event that it
     alarms: [{ relativeOffset: -10 }],
   });
   expect(Calendar.requestCalendarPermissionsAsync).not.toHaveBeenCalled();
-  expect(screen.queryByText(/your calendar may still show/)).toBeNull();
+  expect(screen.queryByText(/your calendar may still show/)).not.toBeOnTheScreen();
 
   await change({ startAt: LATER });
   await screen.findByText(/The call has moved, but your calendar may still show \w+ [34] Feb/);
@@ -56,7 +56,9 @@ test('the system’s dialog gets the call, and a move leads to the event that it
   const sinceAppleEpoch = (toMs(FIRST) - toMs('2001-01-01T00:00:00Z')) / 1000;
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(`calshow:${sinceAppleEpoch}`));
   await press('Deleted it');
-  await waitFor(() => expect(screen.queryByText(/your calendar may still show/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/your calendar may still show/)).not.toBeOnTheScreen(),
+  );
 
   await change({ status: 'cancelled' });
   await screen.findByText(/The call is off, but your calendar may still show/);
@@ -66,8 +68,8 @@ test('a dialog that was closed unsaved leaves nothing to correct', async () => {
   const change = await openBooking('18.1');
   await addWith('canceled');
   await change({ status: 'cancelled' });
-  await waitFor(() => expect(screen.queryByText('Add to calendar')).toBeNull());
-  expect(screen.queryByText(/your calendar may still show/)).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Add to calendar')).not.toBeOnTheScreen());
+  expect(screen.queryByText(/your calendar may still show/)).not.toBeOnTheScreen();
 });
 
 test('iOS 16 is asked first, and its refusal is explained', async () => {

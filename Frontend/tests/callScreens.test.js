@@ -98,7 +98,7 @@ async function inCall(...others) {
 test('the next call is on every tab from an hour before, with Start talk once it opens', async () => {
   const { travel } = await launchWith(booked('d', 'Yuzu', NOW + 2 * HOUR));
   await screen.findByText('No sharers yet');
-  expect(screen.queryByText(/with Yuzu/)).toBeNull();
+  expect(screen.queryByText(/with Yuzu/)).not.toBeOnTheScreen();
 
   travel(NOW + HOUR + MINUTE);
   for (const tab of ['Chats', 'Bookings', 'Profile', 'Search']) {
@@ -106,7 +106,7 @@ test('the next call is on every tab from an hour before, with Start talk once it
     await screen.findByRole('button', { name: /with Yuzu/ });
   }
   expect(screen.getByText('Starts in 59 minutes')).toBeTruthy();
-  expect(screen.queryByText('Start talk')).toBeNull();
+  expect(screen.queryByText('Start talk')).not.toBeOnTheScreen();
 
   travel(NOW + 2 * HOUR - 10 * MINUTE);
   audio.refusal = 'NotAllowedError';
@@ -114,7 +114,7 @@ test('the next call is on every tab from an hour before, with Start talk once it
   await screen.findByText('The call needs your microphone');
 
   travel(NOW + 2 * HOUR + 16 * MINUTE);
-  expect(screen.queryByText(/with Yuzu/)).toBeNull();
+  expect(screen.queryByText(/with Yuzu/)).not.toBeOnTheScreen();
 });
 
 test('offline, the next call comes from the device’s store, and says what Start talk needs', async () => {
@@ -147,7 +147,7 @@ test('the counted time shows until five minutes, live in the End dialog, which a
   change({ actualSeconds: 300 });
   await screen.findByText(/will be completed/);
   await press('Stay in the call');
-  expect(screen.queryByText(/minutes needed/)).toBeNull();
+  expect(screen.queryByText(/minutes needed/)).not.toBeOnTheScreen();
 
   await press('End');
   await screen.findByText(/will be completed/);
@@ -165,13 +165,13 @@ test('a call goes on under a bar, which leads back to it, and on to Rating when 
   await screen.findByRole('switch', { name: 'Mute' });
   await press('Back');
   await screen.findByRole('button', { name: /Call with Yuzu/ });
-  expect(screen.queryByRole('switch', { name: 'Mute' })).toBeNull();
+  expect(screen.queryByRole('switch', { name: 'Mute' })).not.toBeOnTheScreen();
   expect(openMicrophones()).toBe(1);
 
   change({ status: 'completed', actualSeconds: 400, endedAt: NOW });
   await press(/The call has ended/);
   await screen.findByRole('radio', { name: '5 stars' });
-  expect(screen.queryByText('The call has ended')).toBeNull();
+  expect(screen.queryByText('The call has ended')).not.toBeOnTheScreen();
   expect(openMicrophones()).toBe(0);
 });
 

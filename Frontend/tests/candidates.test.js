@@ -156,7 +156,7 @@ describe('a pending move, with a text after it', () => {
     await act(async () =>
       fireEvent.press(screen.getAllByRole('button', { name: 'Confirm' }).at(-1)),
     );
-    await waitFor(() => expect(screen.queryByText('Times on offer')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Times on offer')).not.toBeOnTheScreen());
     expect(server.records.bookings[0].startAt).toBe(THURSDAY);
   });
 });
@@ -179,7 +179,7 @@ test('a text’s times give way to the proposal that answers it, until that is m
   server.send(sharer, { requestId, kind: 'proposal', body: '', slotAt: THURSDAY });
   await openThread(requestId, asker);
   const row = await waitFor(() => within(rowOf(THURSDAY)));
-  expect(screen.queryByText('Tap to propose')).toBeNull();
+  expect(screen.queryByText('Tap to propose')).not.toBeOnTheScreen();
   await act(async () => fireEvent.press(row.getAllByRole('button').at(-1)));
   await screen.findByText('Tap to propose');
 });

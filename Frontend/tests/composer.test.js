@@ -51,7 +51,7 @@ test('blocked text stays, and the notice names and quotes what was found until i
   await type('hana@example.com へ');
   expect(screen.getByText('hana@example.com')).toBeVisible();
   await type('アプリでお願いします');
-  expect(screen.queryByText(/送信できませんでした/)).toBeNull();
+  expect(screen.queryByText(/送信できませんでした/)).not.toBeOnTheScreen();
 });
 
 test('text that could not be stored stays in the field', async () => {

@@ -61,7 +61,7 @@ test('a second device is told that the account is gone, and wipes it', async () 
   await i18n.changeLanguage('en');
   render(<SignIn />, { wrapper: SessionProvider });
   expect(screen.getByText(/Your account has been deleted/)).toBeOnTheScreen();
-  expect(screen.queryByText(/pick up where you left off/)).toBeNull();
+  expect(screen.queryByText(/pick up where you left off/)).not.toBeOnTheScreen();
 });
 
 test('a deletion whose reply is lost succeeds, and one that never arrived fails', async () => {

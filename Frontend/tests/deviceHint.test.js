@@ -35,7 +35,7 @@ test('Android is led to notifications, then to exact alarms, and then left alone
   expect(startActivityAsync).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', {
     data: 'package:sample.app',
   });
-  expect(screen.queryByRole('button')).toBeNull();
+  expect(screen.queryByRole('button')).not.toBeOnTheScreen();
 });
 
 test('a tap that started the app opens its subject once the screens are there', async () => {

@@ -63,7 +63,7 @@ test('Settings copies the log, says so if it cannot, and signing out clears it',
   fireEvent.press(screen.getByRole('button', { name: 'Copy log' }));
   await screen.findByText(/could not be copied/);
   fireEvent.press(screen.getByRole('button', { name: 'Copy log' }));
-  await waitFor(() => expect(screen.queryByText(/could not be copied/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/could not be copied/)).not.toBeOnTheScreen());
   expect(setStringAsync).toHaveBeenLastCalledWith(expect.stringContaining('connection offline'));
 
   await act(signOut);

@@ -61,7 +61,7 @@ test('a row’s size that is reported after the list has shrunk breaks nothing',
   const { onLayout } = screen.UNSAFE_getAllByType(View).findLast(isLastRow).props;
   answerWith(() => ({ body: PAGES.second }));
   await act(() => account.queryClient.refetchQueries());
-  await waitFor(() => expect(screen.queryByText('one')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('one')).not.toBeOnTheScreen());
   expect(() => onLayout({ nativeEvent: { layout: { width: 0, height: 0 } } })).not.toThrow();
 });
 
@@ -89,7 +89,7 @@ test.each([
   act(() => void (answer = confirm({ title: 'Block them?', action: 'Block' })));
   press(button);
   await expect(answer).resolves.toBe(agreed);
-  expect(screen.queryByText('Block them?')).toBeNull();
+  expect(screen.queryByText('Block them?')).not.toBeOnTheScreen();
 });
 
 test('a double tap does not press the button that its first half brought up', async () => {

@@ -31,15 +31,15 @@ test.each([
 ])('with no contact, %s sends nobody to the operator', async (code, sentence) => {
   await refusedSignIn(code);
   await screen.findByText(sentence);
-  expect(screen.queryByText(/operator/)).toBeNull();
-  expect(screen.queryByRole('link')).toBeNull();
+  expect(screen.queryByText(/operator/)).not.toBeOnTheScreen();
+  expect(screen.queryByRole('link')).not.toBeOnTheScreen();
 });
 
 test('with no contact, nor does the connection log', async () => {
   answerWith(() => ({ body: NOTHING_SET }));
   await renderScreen(DeviceLog);
   await screen.findByText(/This log covers/);
-  expect(screen.queryByText(/operator/)).toBeNull();
+  expect(screen.queryByText(/operator/)).not.toBeOnTheScreen();
 });
 
 test('Sign-in opens the contact and the terms that are set', async () => {
@@ -50,7 +50,7 @@ test('Sign-in opens the contact and the terms that are set', async () => {
   await press(/^Contact the operator/);
   await press('Terms of use', 'link');
   expect(open.mock.calls).toEqual([['mailto:help@example.com'], [termsUrl]]);
-  expect(screen.queryByText('Privacy notice')).toBeNull();
+  expect(screen.queryByText('Privacy notice')).not.toBeOnTheScreen();
 });
 
 test('the desk asks for a contact until one is set', async () => {
@@ -61,6 +61,8 @@ test('the desk asks for a contact until one is set', async () => {
   await press('Set contact');
   type(/^E-mail address, web page/, ' help@example.com ');
   await press('Save');
-  await waitFor(() => expect(screen.queryByText('Parents cannot reach you yet')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Parents cannot reach you yet')).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText('help@example.com')).toBeOnTheScreen();
 });

@@ -117,7 +117,9 @@ test('a child is shown with the intro and flags, until it is deleted', async () 
   screen.getByRole('button', { name: 'Approve' });
   desk.child = null;
   await refetch(desk.account);
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Approve' })).not.toBeOnTheScreen(),
+  );
 });
 
 test('a typed reason outlives the sharer’s edit, which is seen before it is sent', async () => {
@@ -127,7 +129,7 @@ test('a typed reason outlives the sharer’s edit, which is seen before it is se
   desk.child = { ...desk.child, revision: 2 };
   await press('Reject and send reason');
   await screen.findByText(/Your reason is kept/);
-  expect(screen.queryByLabelText('Reason')).toBeNull();
+  expect(screen.queryByLabelText('Reason')).not.toBeOnTheScreen();
   await press('Reject');
   await waitFor(() => expect(screen.getByRole('button', { name: /send reason/ })).not.toBeBusy());
   await press('Reject and send reason');
@@ -147,7 +149,7 @@ test('Earnings says in Japanese what is to be paid, what is free and what was cl
   screen.getByText('謝礼なし');
   screen.getByText(/中止.*ご辞退のため/);
   screen.getByText(/メールアドレスに運営からご連絡します/);
-  expect(screen.queryByText(/未払い/)).toBeNull();
+  expect(screen.queryByText(/未払い/)).not.toBeOnTheScreen();
 });
 
 test.each(['payout_paid', 'payout_closed', 'payout_awarded'])('%s refreshes Earnings', (kind) => {

@@ -87,7 +87,7 @@ test('a day off has no times and says why, and a sharer is told of her own hours
   const daysOff = [{ from: '2027-02-02', to: '2027-02-04' }];
   await drawPicker({ daysOff }, { around: at(20), thread: { role: 'sharer' }, language: 'ja' });
   await screen.findByText('お休みの日');
-  expect(screen.queryByRole('checkbox')).toBeNull();
+  expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
   await press('radio', '2月11日（木）祝日');
   await press('button', 'ほかの時間を選ぶ…');
   expect(screen.getByText('ふだんの受付時間外')).toBeVisible();
@@ -138,7 +138,7 @@ test('a refusal of a taken time outside the hours ends when nothing overlaps it'
   expect(screen.getByText(/no longer free/)).toBeVisible();
   diary.busy = [];
   await readAgain();
-  await waitFor(() => expect(screen.queryByText(/no longer free/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/no longer free/)).not.toBeOnTheScreen());
 });
 
 test('offline, a thread that was never opened has its free times, and their age', async () => {

@@ -85,7 +85,7 @@ describe.each([
     await press('Choose a file');
     expect(onChange).toHaveBeenCalledWith(proofAt('file:///small.jpg'));
     expect(ImagePicker[ask]).toHaveBeenCalledTimes(1);
-    expect(screen.queryByText(explanation)).toBeNull();
+    expect(screen.queryByText(explanation)).not.toBeOnTheScreen();
   });
 });
 
@@ -109,7 +109,7 @@ test('HEIC becomes JPEG whatever its name, and is not enlarged', async () => {
 test('cancelling says nothing, and a file that the phone cannot open says so', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   await press('Choose a file');
-  expect(screen.queryByText(/could not be opened/)).toBeNull();
+  expect(screen.queryByText(/could not be opened/)).not.toBeOnTheScreen();
 
   ImageManipulator.manipulate.mockReturnValue({ renderAsync: () => Promise.reject(new Error()) });
   getDocumentAsync.mockResolvedValue(picked('file:///heic-named.jpg'));

@@ -46,7 +46,7 @@ test('past days off are dropped, a call on a day off is pointed out, and a limit
   expect(screen.getByRole('radio', { name: '8', checked: true })).toBeVisible();
   await screen.findByText(/You have a call on a day off/);
   await press('checkbox', 'Wed 3 Feb, has a call');
-  expect(screen.queryByText(/You have a call on a day off/)).toBeNull();
+  expect(screen.queryByText(/You have a call on a day off/)).not.toBeOnTheScreen();
   await press('button', 'Remove Thu 4 Feb');
   await press('radio', 'No limit');
   expect(await save()).toEqual({
@@ -60,5 +60,5 @@ test('a save whose reply is lost is found to have arrived', async () => {
   const save = await drawSchedule({}, { losesReply: true });
   await press('checkbox', 'Fri 26 Feb');
   await save();
-  expect(screen.queryByText(/needs a connection/)).toBeNull();
+  expect(screen.queryByText(/needs a connection/)).not.toBeOnTheScreen();
 });

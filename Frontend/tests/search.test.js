@@ -95,7 +95,7 @@ test('a link clears the question and the box', async () => {
   const linked = { schoolIds: 'tokyo-oin', topics: undefined, prefectures: undefined };
   await waitFor(() => expect(lastQuery()).toMatchObject(linked));
   expect(screen.getByLabelText(/^Search for a school/).props.value).toBe('');
-  expect(screen.queryByRole('button', { name: /^Edit your question/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Edit your question/ })).not.toBeOnTheScreen();
 });
 
 test('a school with nobody leads on, and only the verified school has the badge', async () => {
@@ -112,7 +112,7 @@ test('a school with nobody leads on, and only the verified school has the badge'
   expect(screen.getByRole('button', { name: 'Save this school' })).toBeTruthy();
   expect(screen.getByText('Sat the exam, now at another school')).toBeTruthy();
   expect(screen.getByText('At similar schools in the area')).toBeTruthy();
-  expect(screen.queryByLabelText('Verified school: Azabu')).toBeNull();
+  expect(screen.queryByLabelText('Verified school: Azabu')).not.toBeOnTheScreen();
   fireEvent.press(screen.getByText('Sat the Azabu exam (self-reported)'));
   expect(opened).toMatchObject([{ params: { sharerId: 'a', schoolIds: satSchoolIds } }]);
 });

@@ -117,7 +117,7 @@ test('a child lists up to 8 other schools whose exam they sat', async () => {
   await type(box, '麻布');
   await press(/麻布中学校/);
   await screen.findByRole('button', { name: /^Remove Azabu/ });
-  expect(screen.queryByLabelText(box)).toBeNull();
+  expect(screen.queryByLabelText(box)).not.toBeOnTheScreen();
   await press('Save');
   await waitFor(() =>
     expect(writes.map(({ body }) => body)).toEqual([{ satSchoolIds: [...seven, 'tokyo-azabu'] }]),

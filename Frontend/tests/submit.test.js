@@ -21,7 +21,7 @@ const SLOT = '2027-02-03T11:00:00.000Z';
 const button = (name) => screen.getByRole('button', { name });
 const press = (name) => act(async () => fireEvent.press(button(name)));
 const page = (items) => ({ body: { items, nextCursor: null } });
-const gone = (find) => waitFor(() => expect(find()).toBeNull());
+const gone = (find) => waitFor(() => expect(find()).not.toBeOnTheScreen());
 const alert = () => screen.queryByRole('alert') ?? screen.queryByText(/took too long|not free/);
 
 /** Each reply is a function of the request. Gives a function that lists the writes so far. */
@@ -182,7 +182,7 @@ test('a sheet asks its question inside its own Modal, and keeps what was typed',
   fireEvent.changeText(screen.getByDisplayValue(sampleUser().nickname), 'Another name');
   await press('Close');
   expect(button('Discard')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
   const [modal, ...stacked] = screen.UNSAFE_getAllByType(Modal);
   expect(stacked).toHaveLength(0);
 

@@ -73,7 +73,7 @@ test('a failure in a thread that the server has lost is discarded from the strip
   await renderScreen(UnsentStrip);
   await screen.findByText('Discard');
   await press('Discard');
-  await waitFor(() => expect(screen.queryByText('A message was not sent.')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('A message was not sent.')).not.toBeOnTheScreen());
 });
 
 test('closing the picker keeps the failed proposal that was being edited', async () => {
