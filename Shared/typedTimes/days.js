@@ -140,6 +140,14 @@ function daysOfBounded(term, scene) {
   return term.after && days.length === 1 ? between(days[0], days[0] + 6) : days;
 }
 
+/** In 「14日、木曜の20時」 the weekday names the date again if the two agree, and else another day. */
+const namesAgain = ({ link, weekdays, date, week, until, broad, repeats }, datedDay) =>
+  link === 'comma' &&
+  (date ?? week ?? until) === undefined &&
+  !(broad || repeats) &&
+  weekdays?.length === 1 &&
+  weekdays[0] === weekdayOf(datedDay);
+
 /**
  * The days that listed terms name. `scene` has `today`, the days just `spoken` of, those `offered`
  * in an earlier message, and `isHabit`. A term leaves its week there as `monday` and its month as
@@ -150,8 +158,11 @@ export function daysOf(terms, scene) {
   if (closing?.weekLast && closing.weekdays)
     scene.monday = mondayOf(scene.today) + 7 * closing.week;
   const days = [];
+  let datedDay;
   for (const term of terms) {
+    if (namesAgain(term, datedDay)) continue;
     const found = daysOfBounded(term, scene).filter((day) => day >= scene.today);
+    datedDay = term.date === undefined ? undefined : found.at(-1);
     if (found.length === 0) continue;
     if (term.week !== undefined) scene.monday = mondayOf(found[0]);
     if ((term.month ?? term.inMonths) !== undefined) scene.anchor = found[0];
