@@ -1,8 +1,4 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { createFormat } from '../../utils/format';
+import { currentFormat } from '../Services/currentFormat';
+import { useStore } from './useStore';
 
-export function useFormat() {
-  const { t, i18n } = useTranslation();
-  return useMemo(() => createFormat(t, i18n.language), [t, i18n.language]);
-}
+export const useFormat = () => useStore(currentFormat);

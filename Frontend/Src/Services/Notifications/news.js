@@ -2,13 +2,13 @@ import { bookingDeadline } from '@advice/shared/bookingLifecycle.js';
 import { NOTICE_KINDS, wantsNotice } from '@advice/shared/notices.js';
 import { focusManager, InfiniteQueryObserver } from '@tanstack/react-query';
 import { systemNotifications } from '../../../utils/device/systemNotifications';
-import { createFormat } from '../../../utils/format';
 import { serverNow } from '../../../utils/network/serverTime';
 import { noticeWords } from '../../../utils/noticeWords';
 import { logFailure } from '../../../utils/state/deviceLog';
 import { perAccount } from '../../../utils/state/perAccount';
 import { coalesced } from '../../../utils/state/turns';
 import { i18n } from '../../Locales';
+import { currentFormat } from '../currentFormat';
 import { freshNoticesOf } from '../Notices';
 import { itemsOf } from '../pagedQuery';
 import { queryKeys } from '../queryKeys';
@@ -41,7 +41,7 @@ const isOvertaken = ({ kind, data }) =>
   serverNow() > bookingDeadline(data);
 
 function notificationOf(notice) {
-  const { title, detail } = noticeWords(notice, i18n.t, createFormat(i18n.t, i18n.language));
+  const { title, detail } = noticeWords(notice, i18n.t, currentFormat.getSnapshot());
   // A thread's next message takes the place of its last.
   const id = notice.kind === 'message' ? notice.data.requestId : notice.id;
   return { id, title, body: detail, notice };

@@ -3,11 +3,11 @@ import { wantsNotice } from '@advice/shared/notices.js';
 import { HOUR, toMs } from '@advice/shared/time.js';
 import { focusManager, InfiniteQueryObserver } from '@tanstack/react-query';
 import { systemNotifications } from '../../../utils/device/systemNotifications';
-import { createFormat } from '../../../utils/format';
 import { serverClock } from '../../../utils/network/serverTime';
 import { logFailure } from '../../../utils/state/deviceLog';
 import { coalesced } from '../../../utils/state/turns';
 import { i18n } from '../../Locales';
+import { currentFormat } from '../currentFormat';
 import { bookingsQuery } from '../bookings';
 import { itemsOf } from '../pagedQuery';
 import { session } from '../session';
@@ -19,7 +19,7 @@ const LEADS = { early: HOUR, opens: 0 };
 const MOST_REMINDERS = 60;
 
 function remindersOf(booking) {
-  const time = createFormat(i18n.t, i18n.language).time(booking.startAt);
+  const time = currentFormat.getSnapshot().time(booking.startAt);
   const words = { returnObjects: true, name: booking.counterpart.nickname, time };
   return Object.entries(LEADS).map(([name, lead]) => ({
     id: `${booking.id}-${toMs(booking.startAt)}-${name}`,
