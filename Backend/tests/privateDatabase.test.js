@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
 import os from 'node:os';
+import path from 'node:path';
 import { test } from 'node:test';
 import mongoose from 'mongoose';
 import { findMongod } from '../Embedded/mongodBinary.js';
@@ -34,10 +36,39 @@ test('a MONGOD_PATH that is not MongoDB 8.0 is refused by name', async () => {
   await assert.rejects(findMongod(), /^StartupError: MONGOD_PATH must be a MongoDB 8\.0 mongod/);
 });
 
-test('where MongoDB publishes no build, the message says what to set', async (t) => {
-  const bare = { MONGOD_PATH: '', PATH: '', XDG_CACHE_HOME: temporaryFolder() };
-  Object.assign(process.env, bare);
+/** A machine with no MongoDB build, and only these shell scripts on PATH. */
+function onBareMachine(t, scripts = {}) {
+  const bin = temporaryFolder();
+  for (const [name, script] of Object.entries(scripts)) {
+    writeFileSync(path.join(bin, name), `#!/bin/sh\nPATH=/usr/bin:/bin\n${script}`, {
+      mode: 0o755,
+    });
+  }
+  Object.assign(process.env, { MONGOD_PATH: '', PATH: bin, XDG_CACHE_HOME: temporaryFolder() });
   // The downloader refuses this processor before it asks the network.
   t.mock.method(os, 'arch', () => 'sparc');
+}
+
+test('where MongoDB publishes no build, the message says what to set', async (t) => {
+  onBareMachine(t);
   await assert.rejects(findMongod(), /sparc[^]*no build[^]*MONGOD_PATH[^]*MONGO_URI[^]*micromamba/);
+});
+
+test('a fetch from conda-forge that fails once is tried again', async (t) => {
+  onBareMachine(t, {
+    micromamba: `
+      [ -e "$0.tried" ] || { touch "$0.tried"; exit 1; }
+      mkdir -p "$3/bin" && cp "$(dirname "$0")/package" "$3/bin/mongod"`,
+    package: 'echo db version v8.0.23',
+  });
+  assert.match(await findMongod(), /conda\/bin\/mongod$/);
+});
+
+test('a fetch from conda-forge that keeps failing gives its cause', async (t) => {
+  onBareMachine(t, {
+    micromamba: `
+      case " $*" in *" -q"* | *" --quiet"*) ;; *) echo 'No space left' >&2 ;; esac
+      exit 1`,
+  });
+  await assert.rejects(findMongod(), /conda-forge: .*No space left/);
 });
