@@ -109,11 +109,11 @@ test('a request starts on its first free time, which one tap books', async () =>
 test('a refresh of Chats that brings nothing new draws no request’s card again', async () => {
   const requestId = await ask(asker, [WEDNESDAY]);
   const drawn = jest.fn();
-  function Card() {
+  function OffersReader() {
     useOffersElsewhere(requestId, NOW);
     drawn(useThreads().data);
   }
-  const { account } = await renderScreen(Card, { user: sharer });
+  const { account } = await renderScreen(OffersReader, { user: sharer });
   const refresh = () =>
     act(async () => {
       await account.queryClient.refetchQueries();
