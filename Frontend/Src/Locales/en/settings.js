@@ -55,7 +55,7 @@ export default {
   },
   blocked: {
     title: 'Blocked people',
-    since: 'Blocked on {{date}}',
+    since: 'Since {{date}}',
     inherited: 'An earlier account on this address made this block.',
     unblock: 'Unblock {{name}}',
     empty: {
